@@ -1,0 +1,120 @@
+import * as z from 'zod';
+import { ACCOUNT_TYPES, featureFlagsSchema } from './access';
+import { idSchema, noContentSchema } from './common';
+import { timestampSchema } from './dates';
+import { defineEndpoint } from './endpoint';
+import { localeSchema } from './locale';
+import { createTextSchema, createUntrimmedTextSchema } from './text';
+import { withMessage } from './validation';
+
+export const PASSWORD_LIMITS = { min: 10, max: 128 };
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const displayNameSchema = createTextSchema({ min: 1, max: 80 });
+/** An organization code or a staff ID. Both ignore case and outer spaces. */
+export const loginNameSchema = createTextSchema({ min: 1, max: 64 }).normalize('NFC').toLowerCase();
+
+const newPasswordSchema = createUntrimmedTextSchema(PASSWORD_LIMITS);
+const existingPasswordSchema = createUntrimmedTextSchema({ min: 1, max: PASSWORD_LIMITS.max });
+const codeSchema = z
+  .string()
+  .trim()
+  .refine(
+    (code) => /^\d{6}$/.test(code),
+    withMessage({
+      en: 'Enter the 6-digit code',
+      ko: '6자리 인증 코드를 입력해 주세요',
+      ja: '6桁のコードを入力してください',
+      'zh-Hans': '请输入 6 位验证码',
+      'zh-Hant': '請輸入 6 位數驗證碼',
+    }),
+  );
+
+const accountSchema = z.object({
+  id: idSchema,
+  authSubject: z.string(),
+  type: z.enum(ACCOUNT_TYPES),
+  displayName: z.string(),
+  email: z.string().nullable(),
+  staffId: z.string().nullable(),
+  orgId: idSchema.nullable(),
+  organizationName: z.string().nullable(),
+  featureFlags: featureFlagsSchema,
+  locale: localeSchema,
+  verified: z.boolean(),
+  mustChangePassword: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Account = z.infer<typeof accountSchema>;
+
+const credentialsSchema = z.object({ token: z.string(), account: accountSchema });
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const authApi = {
+  signUp: defineEndpoint({
+    method: 'POST',
+    path: '/auth/member/signup',
+    summary: 'Create a member account, sign it in and mail a verification code',
+    access: 'public',
+    body: z.object({ email: emailSchema, password: newPasswordSchema, displayName: displayNameSchema }),
+    response: credentialsSchema,
+    status: 201,
+  }),
+  signInMember: defineEndpoint({
+    method: 'POST',
+    path: '/auth/member/login',
+    summary: 'Sign in with an e-mail address',
+    access: 'public',
+    body: z.object({ email: emailSchema, password: existingPasswordSchema }),
+    response: credentialsSchema,
+  }),
+  signInStaff: defineEndpoint({
+    method: 'POST',
+    path: '/auth/staff/login',
+    summary: 'Sign in with an organization code and a staff ID',
+    access: 'public',
+    body: z.object({
+      organizationCode: loginNameSchema,
+      staffId: loginNameSchema,
+      password: existingPasswordSchema,
+    }),
+    response: credentialsSchema,
+  }),
+  signOut: defineEndpoint({
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'Revoke the token in use',
+    access: 'session',
+    response: noContentSchema,
+  }),
+  verifyEmail: defineEndpoint({
+    method: 'POST',
+    path: '/auth/verify',
+    summary: 'Verify the e-mail address with a mailed code',
+    access: 'membership',
+    body: z.object({ code: codeSchema }),
+    response: accountSchema,
+  }),
+  resendVerificationCode: defineEndpoint({
+    method: 'POST',
+    path: '/auth/verify/resend',
+    summary: 'Mail a new verification code',
+    access: 'membership',
+    response: noContentSchema,
+  }),
+  getAccount: defineEndpoint({
+    method: 'GET',
+    path: '/me',
+    summary: 'Read the signed-in account and its feature flags',
+    access: 'session',
+    response: accountSchema,
+  }),
+  updateAccount: defineEndpoint({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Change the language, or a member’s name',
+    access: 'account',
+    body: z.object({ locale: localeSchema.optional(), displayName: displayNameSchema.optional() }),
+    response: accountSchema,
+  }),
+};

@@ -1,0 +1,32 @@
+import { Command, CommanderError } from 'commander';
+import { ApiError } from '../http/api-error';
+import { SettingsError } from '../settings';
+import { type CommandContext, CommandError } from './command-context';
+import { addDecisionCommands } from './decision-commands';
+import { addImportCommand } from './import-command';
+
+/** Returns the process exit code. */
+export async function runAdminCommand(args: string[], commandContext: CommandContext): Promise<number> {
+  const { console } = commandContext;
+  const program = new Command('admin')
+    .description('Sonbit administration')
+    .exitOverride()
+    .configureOutput({
+      writeOut: (text) => console.log(text.trimEnd()),
+      writeErr: (text) => console.error(text.trimEnd()),
+    });
+  addImportCommand(program, commandContext);
+  addDecisionCommands(program, commandContext);
+
+  try {
+    await program.parseAsync(args, { from: 'user' });
+    return 0;
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode;
+    const isExpected =
+      error instanceof CommandError || error instanceof ApiError || error instanceof SettingsError;
+    if (!isExpected) throw error;
+    console.error(error.message);
+    return 1;
+  }
+}

@@ -1,0 +1,38 @@
+import type { ErrorResponse } from '@sonbit/contract/common';
+import type { Locale } from '@sonbit/contract/locale';
+import { describeIssue } from '@sonbit/contract/validation';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+import { ApiError } from './api-error';
+import { commonErrors } from './common-errors';
+import { getLocale } from './request-headers';
+
+const MAX_REPORTED_ISSUES = 3;
+
+function describeValidationError(error: ZodError, locale: Locale): ErrorResponse {
+  const reasons = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map((issue) => `${issue.path.join('.') || 'body'}: ${describeIssue(issue, locale)}`);
+  return { code: 'invalid_request', reason: reasons.join('; ') };
+}
+
+function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.statusCode === 413) {
+    return commonErrors.create('body_too_large', { maximumKb: request.routeOptions.bodyLimit / 1024 });
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500)
+    return commonErrors.create('malformed_request');
+  request.log.error({ err: error }, 'request failed');
+  return commonErrors.create('internal_error');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const locale = getLocale(request);
+  if (error instanceof ZodError && error.validationContext) {
+    reply.code(400).send(describeValidationError(error, locale));
+    return;
+  }
+  const apiError = toApiError(error, request);
+  reply.code(apiError.status).send({ code: apiError.code, reason: apiError.getReason(locale) });
+}

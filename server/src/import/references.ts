@@ -1,0 +1,64 @@
+import { loginNameSchema } from '@sonbit/contract/auth';
+import { createTextSchema } from '@sonbit/contract/text';
+import { and, eq } from 'drizzle-orm';
+import { equalsAny } from '../database/queries';
+import { buildStaffSubject } from '../modules/auth/accounts';
+import { accounts, organizations } from '../modules/auth/tables';
+import type { ImportRow, ImportRun } from './section';
+
+export const PUBLIC_AUDIENCE = 'public';
+
+export const keySchema = createTextSchema({ min: 1, max: 100 }).normalize('NFC');
+/** `public` or an organization code. */
+export const audienceSchema = loginNameSchema;
+/** The fields by which a row names a staff account. */
+export const staffReferenceShape = { organization: loginNameSchema, staffId: loginNameSchema };
+
+/** Adds `orgId` for the organization code in `field`. A row with an unknown code is reported and dropped. */
+export async function resolveOrganizations<
+  Field extends string,
+  Row extends ImportRow<Record<Field, string>>,
+>(run: ImportRun, rows: Row[], field: Field): Promise<(Row & { orgId: string })[]> {
+  const codes = rows.map((row) => row.value[field]);
+  const storedRows = await run.tx.select().from(organizations).where(equalsAny(organizations.code, codes));
+  const idsByCode = new Map(storedRows.map(({ code, id }) => [code, id]));
+  return rows.flatMap((row) => {
+    const orgId = idsByCode.get(row.value[field]);
+    if (orgId) return [{ ...row, orgId }];
+    run.reportError(row, [field], `Unknown organization "${row.value[field]}"`);
+    return [];
+  });
+}
+
+/** Adds `orgId` for `audience`: null when public. Public rows come first in the result. */
+export async function resolveAudiences<Row extends ImportRow<{ audience: string }>>(
+  run: ImportRun,
+  rows: Row[],
+): Promise<(Row & { orgId: string | null })[]> {
+  const publicRows = rows.filter((row) => row.value.audience === PUBLIC_AUDIENCE);
+  const organizationRows = rows.filter((row) => row.value.audience !== PUBLIC_AUDIENCE);
+  return [
+    ...publicRows.map((row) => ({ ...row, orgId: null })),
+    ...(await resolveOrganizations(run, organizationRows, 'audience')),
+  ];
+}
+
+/** Adds `orgId` and `accountId`. A row that names unknown staff is reported and dropped. */
+export async function resolveStaff<Row extends ImportRow<{ organization: string; staffId: string }>>(
+  run: ImportRun,
+  rows: Row[],
+): Promise<(Row & { orgId: string; accountId: string })[]> {
+  const getSubject = ({ value }: Row): string => buildStaffSubject(value.organization, value.staffId);
+  const storedRows = await run.tx
+    .select({ id: accounts.id, authSubject: accounts.authSubject })
+    .from(accounts)
+    .where(and(equalsAny(accounts.authSubject, rows.map(getSubject)), eq(accounts.type, 'staff')));
+  const idsBySubject = new Map(storedRows.map(({ authSubject, id }) => [authSubject, id]));
+  const organizationRows = await resolveOrganizations(run, rows, 'organization');
+  return organizationRows.flatMap((row) => {
+    const accountId = idsBySubject.get(getSubject(row));
+    if (accountId) return [{ ...row, accountId }];
+    run.reportError(row, ['staffId'], `Unknown staff "${getSubject(row)}"`);
+    return [];
+  });
+}

@@ -1,0 +1,62 @@
+import type { FeatureFlags } from '@sonbit/contract/access';
+import type { Account } from '@sonbit/contract/auth';
+import { eq } from 'drizzle-orm';
+import type { Executor } from '../../database/connection';
+import { commonErrors, requireFound } from '../../http/common-errors';
+import { accounts, organizations } from './tables';
+
+/** Select these from `accounts` left-joined to `organizations`, and convert with `toAccount`. */
+export const accountColumns = {
+  id: accounts.id,
+  authSubject: accounts.authSubject,
+  type: accounts.type,
+  displayName: accounts.displayName,
+  email: accounts.email,
+  staffId: accounts.staffId,
+  orgId: accounts.orgId,
+  organizationName: organizations.name,
+  featureFlags: organizations.featureFlags,
+  locale: accounts.locale,
+  verified: accounts.verified,
+  mustChangePassword: accounts.mustChangePassword,
+  createdAt: accounts.createdAt,
+};
+
+type AccountRow = Omit<Account, 'featureFlags' | 'createdAt'> & {
+  featureFlags: FeatureFlags | null;
+  createdAt: Date;
+};
+
+export function toAccount(row: AccountRow): Account {
+  return { ...row, featureFlags: row.featureFlags ?? {}, createdAt: row.createdAt.toISOString() };
+}
+
+export function buildStaffSubject(organizationCode: string, staffId: string): string {
+  return `${organizationCode}/${staffId}`;
+}
+
+export async function getAccount(db: Executor, accountId: string): Promise<Account> {
+  const [row] = await db
+    .select(accountColumns)
+    .from(accounts)
+    .leftJoin(organizations, eq(organizations.id, accounts.orgId))
+    .where(eq(accounts.id, accountId));
+  return toAccount(requireFound(row));
+}
+
+/** Serializes transactions per account. `NO KEY UPDATE` does not block inserts that reference the row. */
+export async function lockAccount(tx: Executor, accountId: string): Promise<void> {
+  await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('no key update');
+}
+
+export async function updateAccount(
+  db: Executor,
+  account: Account,
+  changes: Partial<Pick<Account, 'locale' | 'displayName'>>,
+): Promise<Account> {
+  // A staff name appears on the ID card, so only the organization's import sets it.
+  if (changes.displayName && account.type !== 'member') throw commonErrors.create('account_type');
+  if (!changes.displayName && !changes.locale) return account;
+  await db.update(accounts).set(changes).where(eq(accounts.id, account.id));
+  return getAccount(db, account.id);
+}

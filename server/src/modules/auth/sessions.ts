@@ -1,0 +1,68 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Account, Credentials } from '@sonbit/contract/auth';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { and, eq, not, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { definePreparedQuery } from '../../database/queries';
+import { accountColumns, getAccount, toAccount } from './accounts';
+import { accounts, organizations, sessions } from './tables';
+
+const TOKEN_BYTES = 32;
+const IDLE_TIMEOUT_MS = 30 * millisecondsInDay;
+// Recording every use would turn each read into a write.
+const LAST_USED_RESOLUTION_MS = 10 * millisecondsInMinute;
+
+export interface Session {
+  id: string;
+  account: Account;
+}
+
+type SessionLookup = (context: AppContext, value: string) => Promise<Session | undefined>;
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+function defineSessionLookup(statementName: string, column: PgColumn): SessionLookup {
+  const getQuery = definePreparedQuery((db) =>
+    db
+      .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
+      .from(sessions)
+      .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+      .leftJoin(organizations, eq(organizations.id, accounts.orgId))
+      .where(and(eq(column, sql.placeholder('value')), not(accounts.disabled)))
+      .prepare(statementName),
+  );
+
+  return async ({ db, clock }, value) => {
+    const [row] = await getQuery(db).execute({ value });
+    if (!row) return undefined;
+    const { sessionId, lastUsedAt, ...accountRow } = row;
+    const now = clock.now();
+    const idleMs = now.getTime() - lastUsedAt.getTime();
+    if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
+    if (idleMs >= LAST_USED_RESOLUTION_MS) {
+      await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, sessionId));
+    }
+    return { id: sessionId, account: toAccount(accountRow) };
+  };
+}
+
+const findSessionByTokenHash = defineSessionLookup('session_by_token_hash', sessions.tokenHash);
+export const findSessionById = defineSessionLookup('session_by_id', sessions.id);
+
+export function findSessionByToken(context: AppContext, token: string): Promise<Session | undefined> {
+  return findSessionByTokenHash(context, hashToken(token));
+}
+
+export async function createSession(db: Executor, accountId: string, now: Date): Promise<Credentials> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  await db.insert(sessions).values({ accountId, tokenHash: hashToken(token), lastUsedAt: now });
+  return { token, account: await getAccount(db, accountId) };
+}
+
+export async function revokeSession(db: Executor, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}

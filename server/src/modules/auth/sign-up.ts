@@ -1,0 +1,64 @@
+import type { Account, Credentials } from '@sonbit/contract/auth';
+import type { Locale } from '@sonbit/contract/locale';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { sendCodeMail } from './code-mail';
+import { redeemCode } from './codes';
+import { authErrors } from './errors';
+import { assertUncommonPassword, hashPassword } from './passwords';
+import { createSession } from './sessions';
+import { accounts } from './tables';
+
+interface SignUpInput {
+  email: string;
+  password: string;
+  displayName: string;
+  locale: Locale;
+}
+
+function sendVerificationCode(context: AppContext, member: Account): Promise<boolean> {
+  return sendCodeMail(context, {
+    accountId: member.id,
+    purpose: 'verify-email',
+    email: member.authSubject,
+    locale: member.locale,
+  });
+}
+
+export async function createMember(
+  { db, clock }: AppContext,
+  { password, ...profile }: SignUpInput,
+): Promise<Credentials> {
+  assertUncommonPassword(password);
+  const passwordHash = await hashPassword(password);
+  const now = clock.now();
+  return db.transaction(async (tx) => {
+    const [created] = await tx
+      .insert(accounts)
+      .values({ ...profile, type: 'member', authSubject: profile.email, passwordHash, createdAt: now })
+      .onConflictDoNothing()
+      .returning({ id: accounts.id });
+    if (!created) throw authErrors.create('email_in_use');
+    return createSession(tx, created.id, now);
+  });
+}
+
+/** Succeeds even when the mail server is down: the member can request the code again. */
+export async function signUpMember(context: AppContext, input: SignUpInput): Promise<Credentials> {
+  const credentials = await createMember(context, input);
+  await sendVerificationCode(context, credentials.account);
+  return credentials;
+}
+
+export async function resendVerificationCode(context: AppContext, account: Account): Promise<void> {
+  if (account.verified) return;
+  const isSent = await sendVerificationCode(context, account);
+  if (!isSent) throw authErrors.create('mail_unavailable');
+}
+
+export async function verifyEmail(context: AppContext, account: Account, code: string): Promise<Account> {
+  await redeemCode(context, { accountId: account.id, purpose: 'verify-email', code }, (tx) =>
+    tx.update(accounts).set({ verified: true }).where(eq(accounts.id, account.id)),
+  );
+  return { ...account, verified: true };
+}

@@ -1,0 +1,35 @@
+import { featureFlagsSchema } from '@sonbit/contract/access';
+import { loginNameSchema } from '@sonbit/contract/auth';
+import { weekdaySchema } from '@sonbit/contract/dates';
+import { titleSchema } from '@sonbit/contract/text';
+import * as z from 'zod';
+import { equalsAny } from '../../database/queries';
+import { PUBLIC_AUDIENCE } from '../../import/references';
+import type { ImportSection } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { organizations } from '../auth/tables';
+
+const rowSchema = z.strictObject({
+  code: loginNameSchema
+    .regex(/^[^\s/@]+$/, 'Must not contain a space, "/" or "@"')
+    .refine((code) => code !== PUBLIC_AUDIENCE, `"${PUBLIC_AUDIENCE}" is reserved`),
+  name: titleSchema,
+  featureFlags: featureFlagsSchema.optional(),
+  workWeek: z.array(weekdaySchema).min(1).max(7).optional(),
+});
+
+export const organizationsSection: ImportSection<z.infer<typeof rowSchema>> = {
+  name: 'organizations',
+  rowSchema,
+  async importRows(run, rows) {
+    const codes = rows.map((row) => row.value.code);
+    const storedRows = await run.tx.select().from(organizations).where(equalsAny(organizations.code, codes));
+    const storedFlagsByCode = new Map(storedRows.map(({ code, featureFlags }) => [code, featureFlags]));
+    const records = rows.map((row) => {
+      // A flag that the file omits keeps its stored value.
+      const featureFlags = { ...storedFlagsByCode.get(row.value.code), ...row.value.featureFlags };
+      return { source: row, values: { ...row.value, featureFlags } };
+    });
+    await upsertRecords(run, organizations, { label: 'organizations', keyColumns: ['code'], records });
+  },
+};

@@ -1,0 +1,36 @@
+import { displayNameSchema } from '@sonbit/contract/auth';
+import * as z from 'zod';
+import { resolveOrganizations, staffReferenceShape } from '../../import/references';
+import type { ImportSection } from '../../import/section';
+import { buildStaffSubject } from '../auth/accounts';
+import { importAccounts } from './import-accounts';
+
+const rowSchema = z.strictObject({
+  ...staffReferenceShape,
+  displayName: displayNameSchema,
+  archived: z.boolean().optional(),
+});
+
+export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
+  name: 'staff',
+  rowSchema,
+  async importRows(run, rows) {
+    const organizationRows = await resolveOrganizations(run, rows, 'organization');
+    const records = organizationRows.map((row) => {
+      const { organization, staffId, displayName, archived } = row.value;
+      const authSubject = buildStaffSubject(organization, staffId);
+      return {
+        source: row,
+        values: {
+          type: 'staff' as const,
+          authSubject,
+          orgId: row.orgId,
+          staffId,
+          displayName,
+          disabled: archived,
+        },
+      };
+    });
+    await importAccounts(run, 'staff', records);
+  },
+};
