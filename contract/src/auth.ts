@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ACCOUNT_TYPES, featureFlagsSchema } from './access';
+import { alertCategorySchema } from './alerts';
 import { idSchema, noContentSchema } from './common';
 import { timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -30,6 +31,8 @@ const codeSchema = z
     }),
   );
 
+const mutedCategoriesSchema = z.array(alertCategorySchema).max(alertCategorySchema.options.length);
+
 const accountSchema = z.object({
   id: idSchema,
   authSubject: z.string(),
@@ -43,6 +46,8 @@ const accountSchema = z.object({
   locale: localeSchema,
   verified: z.boolean(),
   mustChangePassword: z.boolean(),
+  /** Categories whose notifications and reminders are off. The inbox keeps their alerts. */
+  mutedCategories: mutedCategoriesSchema,
   createdAt: timestampSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
@@ -112,9 +117,47 @@ export const authApi = {
   updateAccount: defineEndpoint({
     method: 'PATCH',
     path: '/me',
-    summary: 'Change the language, or a member’s name',
+    summary: 'Change the language, the muted categories, or a member’s name',
     access: 'account',
-    body: z.object({ locale: localeSchema.optional(), displayName: displayNameSchema.optional() }),
+    body: z
+      .object({
+        locale: localeSchema,
+        displayName: displayNameSchema,
+        mutedCategories: mutedCategoriesSchema,
+      })
+      .partial(),
     response: accountSchema,
+  }),
+  deleteAccount: defineEndpoint({
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete a member account with all its rows and files',
+    access: 'membership',
+    body: z.object({ password: existingPasswordSchema }),
+    response: noContentSchema,
+  }),
+  changePassword: defineEndpoint({
+    method: 'POST',
+    path: '/me/password',
+    summary: 'Change the password and revoke every other token',
+    access: 'session',
+    body: z.object({ currentPassword: existingPasswordSchema, newPassword: newPasswordSchema }),
+    response: noContentSchema,
+  }),
+  requestPasswordReset: defineEndpoint({
+    method: 'POST',
+    path: '/auth/password/forgot',
+    summary: 'Mail a reset code. The response is the same for an unknown address.',
+    access: 'public',
+    body: z.object({ email: emailSchema }),
+    response: noContentSchema,
+  }),
+  resetPassword: defineEndpoint({
+    method: 'POST',
+    path: '/auth/password/reset',
+    summary: 'Set a new password with a mailed code, and revoke every token',
+    access: 'public',
+    body: z.object({ email: emailSchema, code: codeSchema, password: newPasswordSchema }),
+    response: noContentSchema,
   }),
 };

@@ -1,3 +1,13 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"target_route" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_subject" text NOT NULL,
@@ -9,16 +19,11 @@ CREATE TABLE "accounts" (
 	"password_hash" text,
 	"must_change_password" boolean DEFAULT false NOT NULL,
 	"locale" text DEFAULT 'ko' NOT NULL,
+	"muted_categories" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL,
 	"disabled" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "accounts_auth_subject_unique" UNIQUE("auth_subject")
-);
---> statement-breakpoint
-CREATE TABLE "failed_code_attempts" (
-	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"account_id" uuid NOT NULL,
-	"attempted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "organizations" (
@@ -38,6 +43,13 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "throttled_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"subject_hash" text NOT NULL,
+	"action" text NOT NULL,
+	"attempted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "verification_codes" (
 	"account_id" uuid NOT NULL,
 	"purpose" text NOT NULL,
@@ -46,10 +58,211 @@ CREATE TABLE "verification_codes" (
 	CONSTRAINT "verification_codes_account_id_purpose_pk" PRIMARY KEY("account_id","purpose")
 );
 --> statement-breakpoint
+CREATE TABLE "exam_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"pass_score" integer NOT NULL,
+	"questions" jsonb NOT NULL,
+	"answers" jsonb NOT NULL,
+	"score" integer NOT NULL,
+	"passed" boolean NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"deadline" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "exam_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"position" integer NOT NULL,
+	"text" text NOT NULL,
+	"options" jsonb NOT NULL,
+	"answer_index" integer NOT NULL,
+	"explanation" text DEFAULT '' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "exam_questions_key_unique" UNIQUE("exam_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "exams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"course_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"pass_score" integer NOT NULL,
+	"time_limit_min" integer,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "exams_course_unique" UNIQUE("course_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"page_count" integer,
+	"source_hash" text,
+	"uploader_id" uuid,
+	"is_attached" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"account_id" uuid NOT NULL,
+	"course_id" uuid,
+	"material_id" uuid,
+	"due_date" date,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "assignments_key_unique" UNIQUE("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"material_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"position" integer NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL,
+	"image_file_id" uuid,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "cards_key_unique" UNIQUE("material_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"field_tag" text NOT NULL,
+	"sort_index" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cover_file_id" uuid,
+	"lesson_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"active_lesson_ids" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "courses_key_unique" UNIQUE NULLS NOT DISTINCT("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lesson_progress" (
+	"account_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"position_sec" integer DEFAULT 0 NOT NULL,
+	"page_index" integer DEFAULT 0 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "lesson_progress_account_id_material_id_pk" PRIMARY KEY("account_id","material_id")
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid,
+	"key" text NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"field_tag" text NOT NULL,
+	"sort_index" integer NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"type" text NOT NULL,
+	"requires_verified" boolean DEFAULT false NOT NULL,
+	"length" integer DEFAULT 0 NOT NULL,
+	"file_id" uuid,
+	CONSTRAINT "materials_key_unique" UNIQUE NULLS NOT DISTINCT("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "study_sessions" (
+	"account_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"seconds" integer NOT NULL,
+	CONSTRAINT "study_sessions_account_id_id_pk" PRIMARY KEY("account_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "applied_note_edits" (
+	"account_id" uuid NOT NULL,
+	"fingerprint" text NOT NULL,
+	CONSTRAINT "applied_note_edits_account_id_fingerprint_pk" PRIMARY KEY("account_id","fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"account_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"search_text" text NOT NULL,
+	"deleted" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"revision" bigint NOT NULL,
+	"material_id" uuid,
+	"position" integer,
+	"card_id" uuid,
+	CONSTRAINT "notes_account_id_id_pk" PRIMARY KEY("account_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"source_type" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"interval_days" integer NOT NULL,
+	"due_date" date NOT NULL,
+	"material_id" uuid,
+	"position" integer,
+	"course_id" uuid,
+	"question" jsonb,
+	CONSTRAINT "review_items_source_unique" UNIQUE("account_id","source_type","source_id")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "failed_code_attempts" ADD CONSTRAINT "failed_code_attempts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_questions" ADD CONSTRAINT "exam_questions_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exams" ADD CONSTRAINT "exams_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_accounts_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_image_file_id_files_id_fk" FOREIGN KEY ("image_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "courses" ADD CONSTRAINT "courses_cover_file_id_files_id_fk" FOREIGN KEY ("cover_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_sessions" ADD CONSTRAINT "study_sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_note_edits" ADD CONSTRAINT "applied_note_edits_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_items" ADD CONSTRAINT "review_items_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_items" ADD CONSTRAINT "review_items_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_items" ADD CONSTRAINT "review_items_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_account_id_created_at_id_index" ON "alerts" USING btree ("account_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("account_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "accounts_org_id_index" ON "accounts" USING btree ("org_id");--> statement-breakpoint
-CREATE INDEX "failed_code_attempts_account_id_attempted_at_index" ON "failed_code_attempts" USING btree ("account_id","attempted_at");--> statement-breakpoint
-CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "throttled_attempts_subject_hash_action_attempted_at_index" ON "throttled_attempts" USING btree ("subject_hash","action","attempted_at");--> statement-breakpoint
+CREATE INDEX "exam_attempts_account_id_exam_id_started_at_index" ON "exam_attempts" USING btree ("account_id","exam_id","started_at");--> statement-breakpoint
+CREATE INDEX "files_source_hash_index" ON "files" USING btree ("source_hash");--> statement-breakpoint
+CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "assignments_account_id_index" ON "assignments" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "cards_image_file_id_index" ON "cards" USING btree ("image_file_id");--> statement-breakpoint
+CREATE INDEX "courses_sort_index_index" ON "courses" USING btree ("sort_index");--> statement-breakpoint
+CREATE INDEX "courses_cover_file_id_index" ON "courses" USING btree ("cover_file_id");--> statement-breakpoint
+CREATE INDEX "lesson_progress_unfinished_index" ON "lesson_progress" USING btree ("account_id","updated_at") WHERE completed_at is null;--> statement-breakpoint
+CREATE INDEX "lesson_progress_completed_index" ON "lesson_progress" USING btree ("account_id","completed_at","material_id") WHERE completed_at is not null;--> statement-breakpoint
+CREATE INDEX "materials_sort_index_index" ON "materials" USING btree ("sort_index");--> statement-breakpoint
+CREATE INDEX "materials_file_id_index" ON "materials" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "study_sessions_account_id_date_index" ON "study_sessions" USING btree ("account_id","date");--> statement-breakpoint
+CREATE INDEX "notes_account_id_revision_index" ON "notes" USING btree ("account_id","revision");--> statement-breakpoint
+CREATE INDEX "notes_account_id_updated_at_id_index" ON "notes" USING btree ("account_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "review_items_account_id_due_date_id_index" ON "review_items" USING btree ("account_id","due_date","id");

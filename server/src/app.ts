@@ -32,7 +32,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   // Any origin is allowed because requests authenticate with a bearer token, never a cookie.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Date'],
+    exposedHeaders: ['Server-Time'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
   await app.register(swagger, {
@@ -45,6 +45,11 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     },
   });
 
+  // Clients correct their clocks with this header, for exam countdowns and note timestamps.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('Server-Time', context.clock.now().getTime());
+    done();
+  });
   registerAuthorization(app, context);
   for (const module of MODULES) {
     app.register(async (scope) => module.registerRoutes?.(scope, context, MODULES));

@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { commonErrors } from '../http/common-errors';
 import type { Executor } from './connection';
+import { lockKey } from './queries';
 
 type OwnedTable = PgTable & { id: PgColumn; accountId: PgColumn };
 
@@ -16,7 +17,7 @@ export async function findPreviousCreate<Table extends OwnedTable>(
 ): Promise<Table['$inferSelect'] | undefined> {
   if (id === undefined) return undefined;
   // A retry that overlaps the first request waits here until that one commits.
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${id}, 0))`);
+  await lockKey(tx, id);
   const [row] = await tx.select().from<PgTable>(table).where(eq(table.id, id));
   if (row && row.accountId !== accountId) throw commonErrors.create('id_in_use');
   return row;

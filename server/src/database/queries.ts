@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@sonbit/contract/text';
-import { type Column, type SQL, sql } from 'drizzle-orm';
-import type { Database } from './connection';
+import { type Column, fillPlaceholders, type SQL, sql } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { Database, Executor } from './connection';
 
 /** Builds a prepared query once per pool. Building and planning on each call halves throughput. */
 export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query): (db: Database) => Query {
@@ -10,6 +11,27 @@ export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query):
     queriesByDatabase.set(db, query);
     return query;
   };
+}
+
+/** A prepared statement written in SQL, for reads that the query builder cannot express in one round trip. */
+export function defineSqlQuery<Row>(
+  name: string,
+  statement: SQL,
+): (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
+  const { sql: text, params } = new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+  return async (db, placeholderValues) => {
+    const { rows } = await db.$client.query({
+      name,
+      text,
+      values: fillPlaceholders(params, placeholderValues),
+    });
+    return rows;
+  };
+}
+
+/** Serializes the transactions that lock the same `key`, for cases with no row to lock. */
+export async function lockKey(tx: Executor, key: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 /** For statements that always return one row, such as `INSERT … RETURNING` or an aggregate. */

@@ -31,7 +31,8 @@ export function addRoute<E extends Endpoint>(
       const input = { params, query, body, request, account: session?.account, sessionId: session?.id };
       // Fastify has validated each part against the endpoint's schemas, which its types do not record.
       const response = await handleRequest(input as unknown as HandlerInput<E>);
-      return reply.code(status).send(response);
+      // Without no-store, the phone's HTTP cache would keep account data after sign-out.
+      return reply.code(status).header('Cache-Control', 'no-store').send(response);
     },
   });
 }

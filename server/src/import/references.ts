@@ -30,7 +30,7 @@ export async function resolveOrganizations<
   });
 }
 
-/** Adds `orgId` for `audience`: null when public. Public rows come first in the result. */
+/** Adds `orgId` for `audience`: null when public. Public rows come last in the result. */
 export async function resolveAudiences<Row extends ImportRow<{ audience: string }>>(
   run: ImportRun,
   rows: Row[],
@@ -38,8 +38,8 @@ export async function resolveAudiences<Row extends ImportRow<{ audience: string 
   const publicRows = rows.filter((row) => row.value.audience === PUBLIC_AUDIENCE);
   const organizationRows = rows.filter((row) => row.value.audience !== PUBLIC_AUDIENCE);
   return [
-    ...publicRows.map((row) => ({ ...row, orgId: null })),
     ...(await resolveOrganizations(run, organizationRows, 'audience')),
+    ...publicRows.map((row) => ({ ...row, orgId: null })),
   ];
 }
 

@@ -2,12 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Executor } from '../database/connection';
+import { insertInBatches } from '../database/batches';
 import { equalsAny } from '../database/queries';
 import type { ImportOutcome, ImportRun, ImportSource } from './section';
-
-// Keeps a multi-row INSERT under PostgreSQL's limit of 65,535 parameters.
-const INSERT_BATCH_SIZE = 1000;
 
 type KeyedTable = PgTable & { id: PgColumn };
 type ColumnName<Table extends KeyedTable> = keyof Table['$inferSelect'] & string;
@@ -33,16 +30,6 @@ interface UpsertResult<Table extends KeyedTable> {
   id: string;
   outcome: ImportOutcome;
   previous: Table['$inferSelect'] | undefined;
-}
-
-export async function insertInBatches<Table extends PgTable>(
-  tx: Executor,
-  table: Table,
-  rows: Table['$inferInsert'][],
-): Promise<void> {
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    await tx.insert<PgTable>(table).values(rows.slice(start, start + INSERT_BATCH_SIZE));
-  }
 }
 
 /** Compares as JSON, because jsonb drops `undefined` properties. */

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerAlertRoutes } from './routes';
 
-export const alertsModule: ServerModule = {};
+export const alertsModule: ServerModule = { registerRoutes: registerAlertRoutes };

@@ -19,6 +19,7 @@ export const accountColumns = {
   locale: accounts.locale,
   verified: accounts.verified,
   mustChangePassword: accounts.mustChangePassword,
+  mutedCategories: accounts.mutedCategories,
   createdAt: accounts.createdAt,
 };
 
@@ -52,11 +53,11 @@ export async function lockAccount(tx: Executor, accountId: string): Promise<void
 export async function updateAccount(
   db: Executor,
   account: Account,
-  changes: Partial<Pick<Account, 'locale' | 'displayName'>>,
+  changes: Partial<Pick<Account, 'locale' | 'displayName' | 'mutedCategories'>>,
 ): Promise<Account> {
   // A staff name appears on the ID card, so only the organization's import sets it.
   if (changes.displayName && account.type !== 'member') throw commonErrors.create('account_type');
-  if (!changes.displayName && !changes.locale) return account;
+  if (Object.keys(changes).length === 0) return account;
   await db.update(accounts).set(changes).where(eq(accounts.id, account.id));
   return getAccount(db, account.id);
 }

@@ -1,15 +1,14 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
-import { subHours } from 'date-fns/subHours';
 import { and, eq, gt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { lockAccount } from './accounts';
+import { computeSignature } from '../../signature';
 import { authErrors } from './errors';
-import { failedCodeAttempts, verificationCodes } from './tables';
+import { accounts, verificationCodes } from './tables';
+import { runThrottled } from './throttle';
 
 export const CODE_LIFETIME_MINUTES = 10;
-const MAX_FAILED_ATTEMPTS_PER_HOUR = 10;
 
 export type CodePurpose = typeof verificationCodes.$inferSelect.purpose;
 
@@ -20,9 +19,7 @@ interface CodeScope {
 
 /** Keyed, because a plain hash of six digits can be reversed by enumeration. */
 function hashCode({ settings }: AppContext, { accountId, purpose }: CodeScope, code: string): string {
-  return createHmac('sha256', settings.SECRET_KEY)
-    .update(`${purpose}:${accountId}:${code}`)
-    .digest('base64url');
+  return computeSignature(settings, [purpose, accountId, code]);
 }
 
 /** Replaces any earlier code of the same scope. */
@@ -39,40 +36,31 @@ export async function issueCode(context: AppContext, scope: CodeScope): Promise<
   return code;
 }
 
-/** Consumes `code` and runs `applyChange` in the same transaction, or records a failed attempt and throws. */
+/** Consumes `code` and runs `applyChange` in the same transaction, or counts a failed attempt and throws. */
 export async function redeemCode(
   context: AppContext,
-  { code, ...scope }: CodeScope & { code: string },
-  applyChange: (tx: Executor) => Promise<unknown>,
+  { email, purpose, code }: { email: string; purpose: CodePurpose; code: string },
+  applyChange: (tx: Executor, accountId: string) => Promise<unknown>,
 ): Promise<void> {
-  const { accountId, purpose } = scope;
-  const now = context.clock.now();
-  const isRedeemed = await context.db.transaction(async (tx) => {
-    await lockAccount(tx, accountId);
-    const failureCount = await tx.$count(
-      failedCodeAttempts,
-      and(eq(failedCodeAttempts.accountId, accountId), gt(failedCodeAttempts.attemptedAt, subHours(now, 1))),
-    );
-    if (failureCount >= MAX_FAILED_ATTEMPTS_PER_HOUR) {
-      throw authErrors.create('too_many_code_attempts', { maximum: MAX_FAILED_ATTEMPTS_PER_HOUR });
-    }
+  const isRedeemed = await runThrottled(context, { action: 'check-code', authSubject: email }, async (tx) => {
+    const [account] = await tx
+      .select({ id: accounts.id })
+      .from(accounts)
+      .where(eq(accounts.authSubject, email));
+    if (!account) return undefined;
+    const codeHash = hashCode(context, { accountId: account.id, purpose }, code);
     const { rowCount } = await tx
       .delete(verificationCodes)
       .where(
         and(
-          eq(verificationCodes.accountId, accountId),
-          eq(verificationCodes.purpose, purpose),
-          eq(verificationCodes.codeHash, hashCode(context, scope, code)),
-          gt(verificationCodes.expiresAt, now),
+          eq(verificationCodes.accountId, account.id),
+          eq(verificationCodes.codeHash, codeHash),
+          gt(verificationCodes.expiresAt, context.clock.now()),
         ),
       );
-    if (rowCount === 0) {
-      await tx.insert(failedCodeAttempts).values({ accountId, attemptedAt: now });
-      return false;
-    }
-    await applyChange(tx);
+    if (rowCount === 0) return undefined;
+    await applyChange(tx, account.id);
     return true;
   });
-  // Thrown after the commit, so that the failed attempt stays recorded.
   if (!isRedeemed) throw authErrors.create('wrong_code');
 }

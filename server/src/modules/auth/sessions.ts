@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Account, Credentials } from '@sonbit/contract/auth';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, ne, not, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
@@ -10,7 +10,7 @@ import { accountColumns, getAccount, toAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';
 
 const TOKEN_BYTES = 32;
-const IDLE_TIMEOUT_MS = 30 * millisecondsInDay;
+export const IDLE_TIMEOUT_MS = 30 * millisecondsInDay;
 // Recording every use would turn each read into a write.
 const LAST_USED_RESOLUTION_MS = 10 * millisecondsInMinute;
 
@@ -61,6 +61,18 @@ export async function createSession(db: Executor, accountId: string, now: Date):
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
   await db.insert(sessions).values({ accountId, tokenHash: hashToken(token), lastUsedAt: now });
   return { token, account: await getAccount(db, accountId) };
+}
+
+export async function revokeAccountSessions(
+  db: Executor,
+  accountId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(
+      and(eq(sessions.accountId, accountId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined),
+    );
 }
 
 export async function revokeSession(db: Executor, sessionId: string): Promise<void> {

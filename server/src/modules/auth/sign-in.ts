@@ -3,26 +3,25 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { buildStaffSubject } from './accounts';
 import { authErrors } from './errors';
-import { verifyPassword } from './passwords';
+import { runWithPassword } from './password-check';
 import { createSession } from './sessions';
-import { accounts, organizations } from './tables';
+import { organizations } from './tables';
 
-async function authenticateSubject(
-  { db, clock }: AppContext,
+function signInSubject(
+  context: AppContext,
   authSubject: string,
   password: string,
 ): Promise<Credentials | undefined> {
-  const [account] = await db.select().from(accounts).where(eq(accounts.authSubject, authSubject));
-  const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
-  if (!account || !isPasswordCorrect || account.disabled) return undefined;
-  return createSession(db, account.id, clock.now());
+  return runWithPassword(context, { authSubject, password }, (tx, accountId) =>
+    createSession(tx, accountId, context.clock.now()),
+  );
 }
 
 export async function signInMember(
   context: AppContext,
   { email, password }: { email: string; password: string },
 ): Promise<Credentials> {
-  const credentials = await authenticateSubject(context, email, password);
+  const credentials = await signInSubject(context, email, password);
   if (!credentials) throw authErrors.create('wrong_email_or_password');
   return credentials;
 }
@@ -33,11 +32,7 @@ export async function signInStaff(
 ): Promise<Credentials> {
   const organizationCount = await context.db.$count(organizations, eq(organizations.code, organizationCode));
   if (organizationCount === 0) throw authErrors.create('unknown_organization');
-  const credentials = await authenticateSubject(
-    context,
-    buildStaffSubject(organizationCode, staffId),
-    password,
-  );
+  const credentials = await signInSubject(context, buildStaffSubject(organizationCode, staffId), password);
   if (!credentials) throw authErrors.create('wrong_staff_id_or_password');
   return credentials;
 }

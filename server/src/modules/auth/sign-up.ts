@@ -8,6 +8,7 @@ import { authErrors } from './errors';
 import { assertUncommonPassword, hashPassword } from './passwords';
 import { createSession } from './sessions';
 import { accounts } from './tables';
+import { countCodeRequest } from './throttle';
 
 interface SignUpInput {
   email: string;
@@ -52,12 +53,13 @@ export async function signUpMember(context: AppContext, input: SignUpInput): Pro
 
 export async function resendVerificationCode(context: AppContext, account: Account): Promise<void> {
   if (account.verified) return;
+  await countCodeRequest(context, account.authSubject);
   const isSent = await sendVerificationCode(context, account);
   if (!isSent) throw authErrors.create('mail_unavailable');
 }
 
 export async function verifyEmail(context: AppContext, account: Account, code: string): Promise<Account> {
-  await redeemCode(context, { accountId: account.id, purpose: 'verify-email', code }, (tx) =>
+  await redeemCode(context, { email: account.authSubject, purpose: 'verify-email', code }, (tx) =>
     tx.update(accounts).set({ verified: true }).where(eq(accounts.id, account.id)),
   );
   return { ...account, verified: true };

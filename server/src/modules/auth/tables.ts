@@ -1,4 +1,5 @@
 import { ACCOUNT_TYPES, type FeatureFlags } from '@sonbit/contract/access';
+import type { AlertCategory } from '@sonbit/contract/alerts';
 import type { Weekday } from '@sonbit/contract/dates';
 import { LOCALES } from '@sonbit/contract/locale';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
@@ -27,6 +28,7 @@ export const accounts = pgTable(
     passwordHash: text(),
     mustChangePassword: boolean().notNull().default(false),
     locale: text({ enum: LOCALES }).notNull().default('ko'),
+    mutedCategories: jsonb().$type<AlertCategory[]>().notNull().default([]),
     verified: boolean().notNull().default(false),
     disabled: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
@@ -63,13 +65,14 @@ export const verificationCodes = pgTable(
   (table) => [primaryKey({ columns: [table.accountId, table.purpose] })],
 );
 
-/** Kept apart from the codes, so that issuing a new code does not reset the count. */
-export const failedCodeAttempts = pgTable(
-  'failed_code_attempts',
+/** Keyed by login name, not by account, so that an unknown name is throttled like a known one. */
+export const throttledAttempts = pgTable(
+  'throttled_attempts',
   {
     id: createIdColumn(),
-    accountId: createAccountIdColumn(),
+    subjectHash: text().notNull(),
+    action: text({ enum: ['check-password', 'check-code', 'send-code'] }).notNull(),
     attemptedAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.accountId, table.attemptedAt)],
+  (table) => [index().on(table.subjectHash, table.action, table.attemptedAt)],
 );

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerExamRoutes } from './routes';
 
-export const examsModule: ServerModule = {};
+export const examsModule: ServerModule = { registerRoutes: registerExamRoutes };

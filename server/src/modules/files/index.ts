@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerFileRoutes } from './routes';
 
-export const filesModule: ServerModule = {};
+export const filesModule: ServerModule = { registerRoutes: registerFileRoutes };

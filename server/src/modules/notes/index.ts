@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerNoteRoutes } from './routes';
 
-export const notesModule: ServerModule = {};
+export const notesModule: ServerModule = { registerRoutes: registerNoteRoutes };

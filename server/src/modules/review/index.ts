@@ -1,3 +1,4 @@
 import type { ServerModule } from '../server-module';
+import { registerReviewRoutes } from './routes';
 
-export const reviewModule: ServerModule = {};
+export const reviewModule: ServerModule = { registerRoutes: registerReviewRoutes };

@@ -1,0 +1,55 @@
+import * as z from 'zod';
+import { idParamsSchema, idSchema, noContentSchema } from './common';
+import { timestampSchema } from './dates';
+import { defineEndpoint } from './endpoint';
+import { createPageSchema, pageQuerySchema } from './pagination';
+
+export const alertCategorySchema = z.enum(['learning', 'training', 'application', 'work']);
+export type AlertCategory = z.infer<typeof alertCategorySchema>;
+
+const alertSchema = z.object({
+  id: idSchema,
+  accountId: idSchema,
+  category: alertCategorySchema,
+  /** The cause, such as `booking_confirmed`. New kinds can appear. */
+  kind: z.string(),
+  title: z.string(),
+  body: z.string(),
+  targetRoute: z.string(),
+  read: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertsApi = {
+  listAlerts: defineEndpoint({
+    method: 'GET',
+    path: '/alerts',
+    summary: 'List alerts, newest first, in the request language',
+    access: 'alerts',
+    query: pageQuerySchema,
+    response: createPageSchema(alertSchema),
+  }),
+  getUnreadCount: defineEndpoint({
+    method: 'GET',
+    path: '/alerts/unread-count',
+    summary: 'Count unread alerts',
+    access: 'alerts',
+    response: z.object({ unreadCount: z.int() }),
+  }),
+  markRead: defineEndpoint({
+    method: 'POST',
+    path: '/alerts/:id/read',
+    summary: 'Mark one alert read',
+    access: 'alerts',
+    params: idParamsSchema,
+    response: alertSchema,
+  }),
+  markAllRead: defineEndpoint({
+    method: 'POST',
+    path: '/alerts/read-all',
+    summary: 'Mark every alert read',
+    access: 'alerts',
+    response: noContentSchema,
+  }),
+};

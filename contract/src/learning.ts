@@ -1,0 +1,232 @@
+import * as z from 'zod';
+import { fieldTagSchema, idParamsSchema, idSchema, noContentSchema } from './common';
+import { dateSchema, timestampSchema } from './dates';
+import { defineEndpoint } from './endpoint';
+import { fileDetailsSchema } from './files';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import { searchQuerySchema } from './text';
+
+const SECONDS_PER_DAY = 86_400;
+
+export const MATERIAL_TYPES = ['card', 'document', 'video'] as const;
+export const materialTypeSchema = z.enum(MATERIAL_TYPES);
+export type MaterialType = z.infer<typeof materialTypeSchema>;
+
+/** A zero-based card or page index, or a second of a video. */
+export const positionSchema = z.int().min(0).max(SECONDS_PER_DAY);
+
+const assignmentSchema = z.object({ dueDate: dateSchema.nullable() });
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+const lessonProgressSchema = z.object({
+  completed: z.boolean(),
+  positionSec: z.int(),
+  /** The zero-based card or page. */
+  pageIndex: z.int(),
+  updatedAt: timestampSchema,
+});
+export type LessonProgress = z.infer<typeof lessonProgressSchema>;
+
+const materialSummarySchema = z.object({
+  id: idSchema,
+  orgId: idSchema.nullable(),
+  type: materialTypeSchema,
+  title: z.string(),
+  fieldTag: fieldTagSchema,
+  requiresVerified: z.boolean(),
+  /** The number of cards, pages or seconds. 0 for a PDF whose pages could not be counted. */
+  length: z.int(),
+  progress: lessonProgressSchema.nullable(),
+  assignment: assignmentSchema.nullable(),
+});
+export type MaterialSummary = z.infer<typeof materialSummarySchema>;
+
+const cardSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  text: z.string(),
+  imageUrl: z.string().nullable(),
+});
+export type Card = z.infer<typeof cardSchema>;
+
+const materialSchema = z.discriminatedUnion('type', [
+  materialSummarySchema.extend({ type: z.literal('card'), body: z.object({ cards: z.array(cardSchema) }) }),
+  materialSummarySchema.extend({
+    type: z.literal('document'),
+    body: z.object({ documentUrl: z.string(), file: fileDetailsSchema }),
+  }),
+  materialSummarySchema.extend({
+    type: z.literal('video'),
+    body: z.object({
+      videoUrl: z.string(),
+      videoUrlExpiresAt: timestampSchema,
+      durationSec: z.int(),
+      file: fileDetailsSchema,
+    }),
+  }),
+]);
+export type Material<Type extends MaterialType = MaterialType> = Extract<
+  z.infer<typeof materialSchema>,
+  { type: Type }
+>;
+
+const courseSummarySchema = z.object({
+  id: idSchema,
+  orgId: idSchema.nullable(),
+  title: z.string(),
+  fieldTag: fieldTagSchema,
+  coverUrl: z.string().nullable(),
+  lessonIds: z.array(idSchema),
+  completedLessonCount: z.int(),
+  completionPercent: z.int(),
+  examId: idSchema.nullable(),
+  examPassed: z.boolean(),
+  assignment: assignmentSchema.nullable(),
+});
+export type CourseSummary = z.infer<typeof courseSummarySchema>;
+
+const courseExamSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  questionCount: z.int(),
+  passScore: z.int(),
+  timeLimitMin: z.int().nullable(),
+  unlocked: z.boolean(),
+  openAttemptId: idSchema.nullable(),
+});
+export type CourseExam = z.infer<typeof courseExamSchema>;
+
+const courseSchema = courseSummarySchema.extend({
+  description: z.string(),
+  lessons: z.array(materialSummarySchema),
+  exam: courseExamSchema.nullable(),
+});
+export type Course = z.infer<typeof courseSchema>;
+
+const learnHomeSchema = z.object({
+  summary: z.object({ reviewDueCount: z.int(), minutesThisWeek: z.int(), examsPassed: z.int() }),
+  continue: z.array(materialSummarySchema),
+  courses: z.array(courseSummarySchema),
+  materials: z.array(materialSummarySchema),
+});
+export type LearnHome = z.infer<typeof learnHomeSchema>;
+
+const studyProgressSchema = z.object({
+  /** Oldest first. The last entry is the current week. */
+  weeks: z.array(z.object({ weekStart: dateSchema, minutes: z.int() })),
+  coursesCompleted: z.int(),
+  examsPassed: z.int(),
+});
+export type StudyProgress = z.infer<typeof studyProgressSchema>;
+
+const historyEntrySchema = z.object({
+  /** The id of the material, or of the exam attempt. */
+  id: idSchema,
+  type: z.enum([...MATERIAL_TYPES, 'exam']),
+  title: z.string(),
+  occurredAt: timestampSchema,
+  score: z.int().nullable(),
+  passed: z.boolean().nullable(),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+const progressUpdateSchema = z
+  .object({
+    completed: z.boolean(),
+    positionSec: z.number().min(0).max(SECONDS_PER_DAY),
+    pageIndex: positionSchema,
+    updatedAt: timestampSchema,
+  })
+  .partial();
+export type ProgressUpdate = z.infer<typeof progressUpdateSchema>;
+
+const studyReportSchema = z
+  .object({
+    id: idSchema,
+    date: dateSchema,
+    seconds: z.int().min(0).max(SECONDS_PER_DAY),
+    minutes: z
+      .int()
+      .min(0)
+      .max(SECONDS_PER_DAY / 60),
+  })
+  .partial()
+  .refine(({ seconds, minutes }) => (seconds === undefined) !== (minutes === undefined), {
+    path: ['seconds'],
+  });
+export type StudyReport = z.infer<typeof studyReportSchema>;
+
+export const learningApi = {
+  getHome: defineEndpoint({
+    method: 'GET',
+    path: '/learn',
+    summary: 'Read all of Learn home',
+    access: 'learning',
+    response: learnHomeSchema,
+  }),
+  listMaterials: defineEndpoint({
+    method: 'GET',
+    path: '/materials',
+    summary: 'List materials, assigned ones first',
+    access: 'learning',
+    query: pageQuerySchema.extend({ type: materialTypeSchema.optional(), q: searchQuerySchema.optional() }),
+    response: createPageSchema(materialSummarySchema),
+  }),
+  getMaterial: defineEndpoint({
+    method: 'GET',
+    path: '/materials/:id',
+    summary: 'Read a material with its body',
+    access: 'learning',
+    params: idParamsSchema,
+    response: materialSchema,
+  }),
+  saveProgress: defineEndpoint({
+    method: 'PUT',
+    path: '/materials/:id/progress',
+    summary: 'Save the position in a material. Completion is never undone.',
+    access: 'learning',
+    params: idParamsSchema,
+    body: progressUpdateSchema,
+    response: lessonProgressSchema,
+  }),
+  listCourses: defineEndpoint({
+    method: 'GET',
+    path: '/courses',
+    summary: 'List courses, assigned ones first',
+    access: 'learning',
+    query: pageQuerySchema.extend({ q: searchQuerySchema.optional() }),
+    response: createPageSchema(courseSummarySchema),
+  }),
+  getCourse: defineEndpoint({
+    method: 'GET',
+    path: '/courses/:id',
+    summary: 'Read a course with its lessons and exam',
+    access: 'learning',
+    params: idParamsSchema,
+    response: courseSchema,
+  }),
+  reportStudyTime: defineEndpoint({
+    method: 'POST',
+    path: '/study-sessions',
+    summary:
+      'Report study time in seconds or minutes. Reports with one id count once, at their highest value.',
+    access: 'learning',
+    body: studyReportSchema,
+    response: noContentSchema,
+  }),
+  getStudyProgress: defineEndpoint({
+    method: 'GET',
+    path: '/progress',
+    summary: 'Read weekly study minutes and totals',
+    access: 'learning',
+    response: studyProgressSchema,
+  }),
+  listHistory: defineEndpoint({
+    method: 'GET',
+    path: '/progress/history',
+    summary: 'List completed materials and graded attempts, newest first',
+    access: 'learning',
+    query: pageQuerySchema,
+    response: createPageSchema(historyEntrySchema),
+  }),
+};

@@ -1,0 +1,83 @@
+import * as z from 'zod';
+import { idParamsSchema, idSchema } from './common';
+import { timestampSchema } from './dates';
+import { defineEndpoint } from './endpoint';
+import { materialTypeSchema, positionSchema } from './learning';
+import { createPageSchema, pageQuerySchema } from './pagination';
+import { createUntrimmedTextSchema, searchQuerySchema } from './text';
+import { withMessage } from './validation';
+import { VALIDATION_MESSAGES } from './validation-messages';
+
+export const MAX_NOTE_LENGTH = 5000;
+
+export const noteTextSchema = createUntrimmedTextSchema({ max: MAX_NOTE_LENGTH }).refine(
+  (text) => text.trim() !== '',
+  withMessage(VALIDATION_MESSAGES.required),
+);
+
+const noteSchema = z.object({
+  id: idSchema,
+  /** Empty in a deletion marker. */
+  text: z.string(),
+  deleted: z.boolean(),
+  updatedAt: timestampSchema,
+  materialId: idSchema.nullable(),
+  material: z.object({ title: z.string(), type: materialTypeSchema }).nullable(),
+  position: z.int().nullable(),
+  /** Locates the card after its deck is reordered. */
+  cardId: idSchema.nullable(),
+});
+export type Note = z.infer<typeof noteSchema>;
+
+const noteEditSchema = z.object({
+  text: noteTextSchema,
+  updatedAt: timestampSchema,
+  materialId: idSchema.nullish(),
+  position: positionSchema.nullish(),
+  cardId: idSchema.nullish(),
+});
+export type NoteEdit = z.infer<typeof noteEditSchema>;
+
+/** The stored note after a write. `superseded` means that the write lost to a later version. */
+const noteWriteResultSchema = noteSchema.extend({ superseded: z.boolean() });
+export type NoteWriteResult = z.infer<typeof noteWriteResultSchema>;
+
+const noteChangesSchema = z.object({ items: z.array(noteSchema), revision: z.int(), hasMore: z.boolean() });
+export type NoteChanges = z.infer<typeof noteChangesSchema>;
+
+export const notesApi = {
+  listNotes: defineEndpoint({
+    method: 'GET',
+    path: '/notes',
+    summary: 'List notes, most recently edited first',
+    access: 'learning',
+    query: pageQuerySchema.extend({ q: searchQuerySchema.optional(), materialId: idSchema.optional() }),
+    response: createPageSchema(noteSchema),
+  }),
+  listChanges: defineEndpoint({
+    method: 'GET',
+    path: '/notes/changes',
+    summary: 'List up to 200 notes and deletion markers written after a revision',
+    access: 'learning',
+    query: z.object({ afterRevision: z.coerce.number<number>().int().min(0).default(0) }),
+    response: noteChangesSchema,
+  }),
+  saveNote: defineEndpoint({
+    method: 'PUT',
+    path: '/notes/:id',
+    summary: 'Create or edit a note. The latest updatedAt wins.',
+    access: 'learning',
+    params: idParamsSchema,
+    body: noteEditSchema,
+    response: noteWriteResultSchema,
+  }),
+  deleteNote: defineEndpoint({
+    method: 'DELETE',
+    path: '/notes/:id',
+    summary: 'Replace a note with a deletion marker. The latest updatedAt wins.',
+    access: 'learning',
+    params: idParamsSchema,
+    query: z.object({ updatedAt: timestampSchema.optional() }),
+    response: noteWriteResultSchema,
+  }),
+};

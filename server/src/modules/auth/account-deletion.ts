@@ -1,0 +1,29 @@
+import type { Account } from '@sonbit/contract/auth';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { removeMediaFiles } from '../files/media-directory';
+import { files } from '../files/tables';
+import type { ServerModule } from '../server-module';
+import { authErrors } from './errors';
+import { runWithPassword } from './password-check';
+import { accounts } from './tables';
+import { clearAttempts } from './throttle';
+
+export async function deleteAccount(
+  context: AppContext,
+  modules: readonly ServerModule[],
+  { authSubject }: Account,
+  password: string,
+): Promise<void> {
+  const fileIds = await runWithPassword(context, { authSubject, password }, async (tx, accountId) => {
+    // This lock blocks inserts that reference the account, so nothing is added after the reads below.
+    await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('update');
+    for (const module of modules) await module.beforeAccountDelete?.(tx, accountId);
+    const uploads = await tx.select({ id: files.id }).from(files).where(eq(files.uploaderId, accountId));
+    await clearAttempts(tx, context.settings, authSubject);
+    await tx.delete(accounts).where(eq(accounts.id, accountId));
+    return uploads.map(({ id }) => id);
+  });
+  if (!fileIds) throw authErrors.create('wrong_password');
+  await removeMediaFiles(context.settings, fileIds);
+}

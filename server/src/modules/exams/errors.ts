@@ -1,0 +1,36 @@
+import { defineErrors } from '../../http/api-error';
+
+export const examErrors = defineErrors({
+  exam_locked: {
+    status: 409,
+    en: 'Finish every lesson to unlock the exam',
+    ko: '모든 레슨을 마치면 시험을 볼 수 있어요',
+    ja: 'すべてのレッスンを終えると受験できます',
+    'zh-Hans': '完成所有课时后才能参加考试',
+    'zh-Hant': '完成所有單元後才能參加測驗',
+  },
+  attempt_closed: {
+    status: 409,
+    en: 'This attempt has ended',
+    ko: '이미 끝난 시험이에요',
+    ja: 'この受験は終了しています',
+    'zh-Hans': '本次考试已结束',
+    'zh-Hant': '本次測驗已結束',
+  },
+  attempt_open: {
+    status: 409,
+    en: 'Submit the exam first',
+    ko: '시험을 먼저 제출해 주세요',
+    ja: '先に解答を提出してください',
+    'zh-Hans': '请先交卷',
+    'zh-Hant': '請先交卷',
+  },
+  invalid_answers: {
+    status: 400,
+    en: 'Send at most {questionCount} answers, each an option of its question',
+    ko: '답안은 최대 {questionCount}개이며 보기 중에서 골라야 해요',
+    ja: '解答は{questionCount}件までで、選択肢から選ぶ必要があります',
+    'zh-Hans': '最多提交 {questionCount} 个答案，且须为题目的选项',
+    'zh-Hant': '最多提交 {questionCount} 個答案，且須為題目的選項',
+  },
+});

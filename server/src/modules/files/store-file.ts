@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { chmod, copyFile, writeFile } from 'node:fs/promises';
+import { FILE_FORMAT_NAMES, type FileMimeType } from '@sonbit/contract/files';
+import { fileTypeFromFile } from 'file-type';
+import type { Executor } from '../../database/connection';
+import { getOnlyRow } from '../../database/queries';
+import type { Settings } from '../../settings';
+import { normalizeImage } from './images';
+import { flushFile, prepareMediaPath, removeMediaFiles } from './media-directory';
+import { type FileRow, files } from './tables';
+
+const MAX_NAME_LENGTH = 200;
+
+/** Reads the type from the file's bytes. Returns `undefined` unless it is one of `allowedTypes`. */
+export async function detectMimeType(
+  path: string,
+  allowedTypes: readonly FileMimeType[],
+): Promise<FileMimeType | undefined> {
+  const detected = await fileTypeFromFile(path);
+  return allowedTypes.find((mime) => mime === detected?.mime);
+}
+
+/** Composes the decomposed names that macOS produces, and drops control characters. */
+export function normalizeFileName(name: string, mime: FileMimeType): string {
+  const characters = Array.from(
+    name
+      .normalize('NFC')
+      .replace(/[\p{Cc}\p{Cs}]/gu, '')
+      .trim(),
+  );
+  return characters.slice(-MAX_NAME_LENGTH).join('') || `file.${FILE_FORMAT_NAMES[mime].toLowerCase()}`;
+}
+
+/** Copies `sourcePath` into the media directory and inserts its row. */
+export async function storeFile(
+  db: Executor,
+  settings: Settings,
+  sourcePath: string,
+  values: Omit<typeof files.$inferInsert, 'id' | 'sizeBytes'>,
+): Promise<FileRow> {
+  const id = randomUUID();
+  const path = await prepareMediaPath(settings, id);
+  try {
+    if (values.mime.startsWith('image/')) await writeFile(path, await normalizeImage(sourcePath));
+    else await copyFile(sourcePath, path);
+    // A copy inherits the source's mode, which can be read-only.
+    await chmod(path, 0o640);
+    const sizeBytes = await flushFile(path);
+    return getOnlyRow(
+      await db
+        .insert(files)
+        .values({ ...values, id, sizeBytes })
+        .returning(),
+    );
+  } catch (error) {
+    await removeMediaFiles(settings, [id]);
+    throw error;
+  }
+}

@@ -1,0 +1,81 @@
+import { dateSchema } from '@sonbit/contract/dates';
+import * as z from 'zod';
+import { keySchema, resolveStaff, staffReferenceShape } from '../../import/references';
+import type { ImportSection } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { createAlerts, type NewAlert } from '../alerts/alerts';
+import { createKeyResolver } from './import-catalog';
+import { assignments, courses, materials } from './tables';
+
+const rowSchema = z
+  .strictObject({
+    key: keySchema,
+    ...staffReferenceShape,
+    course: keySchema.optional(),
+    material: keySchema.optional(),
+    dueDate: dateSchema.nullish(),
+    archived: z.boolean().optional(),
+  })
+  .refine(({ course, material }) => Boolean(course) !== Boolean(material), 'Give either course or material');
+
+export const assignmentsSection: ImportSection<z.infer<typeof rowSchema>> = {
+  name: 'assignments',
+  rowSchema,
+  async importRows(run, rows) {
+    const resolvers = {
+      course: await createKeyResolver(
+        run,
+        courses,
+        rows.flatMap((row) => row.value.course ?? []),
+      ),
+      material: await createKeyResolver(
+        run,
+        materials,
+        rows.flatMap((row) => row.value.material ?? []),
+      ),
+    };
+    const records = (await resolveStaff(run, rows)).flatMap((row) => {
+      const { orgId, accountId } = row;
+      const { key, dueDate, archived } = row.value;
+      const field = row.value.course ? 'course' : 'material';
+      const target = resolvers[field](row.value[field] ?? '', orgId);
+      if (!target) {
+        run.reportError(
+          row,
+          [field],
+          `No ${field} "${row.value[field]}" is visible to "${row.value.organization}"`,
+        );
+        return [];
+      }
+      const targetIds = {
+        courseId: field === 'course' ? target.id : null,
+        materialId: field === 'material' ? target.id : null,
+      };
+      const alert: NewAlert = {
+        accountId,
+        kind: `${field}_assigned`,
+        body: target.title,
+        targetRoute: `/${field}s/${target.id}`,
+      };
+      return [{ source: row, values: { key, orgId, accountId, ...targetIds, dueDate, archived }, alert }];
+    });
+    const results = await upsertRecords(run, assignments, {
+      label: 'assignments',
+      keyColumns: ['key', 'orgId'],
+      records,
+    });
+
+    const newlyAssigned = results.filter(({ values, previous }) => {
+      const isSameTarget =
+        previous?.accountId === values.accountId &&
+        previous.courseId === values.courseId &&
+        previous.materialId === values.materialId;
+      return !isSameTarget && !(values.archived ?? previous?.archived);
+    });
+    await createAlerts(
+      run.tx,
+      run.now,
+      newlyAssigned.map(({ alert }) => alert),
+    );
+  },
+};

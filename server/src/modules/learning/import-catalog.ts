@@ -1,0 +1,63 @@
+import { fieldTagSchema } from '@sonbit/contract/common';
+import { normalizeSearchText, titleSchema } from '@sonbit/contract/text';
+import { min, sql } from 'drizzle-orm';
+import * as z from 'zod';
+import { equalsAny, getOnlyRow } from '../../database/queries';
+import { audienceSchema, keySchema } from '../../import/references';
+import type { ImportRun } from '../../import/section';
+import type { courses, materials } from './tables';
+
+type CatalogTable = typeof materials | typeof courses;
+
+/** The fields that materials and courses share. */
+export const catalogRowSchema = z.strictObject({
+  key: keySchema,
+  audience: audienceSchema,
+  title: titleSchema,
+  fieldTag: fieldTagSchema,
+  archived: z.boolean().optional(),
+});
+type CatalogRow = z.infer<typeof catalogRowSchema>;
+
+export function toCatalogValues(
+  { key, title, fieldTag, archived }: CatalogRow,
+  orgId: string | null,
+): Omit<CatalogRow, 'audience'> & { orgId: string | null; searchText: string } {
+  return { orgId, key, title, fieldTag, archived, searchText: normalizeSearchText(title) };
+}
+
+/** Returns the first of `rowCount` consecutive sort indexes that precede every stored row. */
+export async function reserveSortIndexes(
+  run: ImportRun,
+  table: CatalogTable,
+  rowCount: number,
+): Promise<number> {
+  const { lowestIndex } = getOnlyRow(await run.tx.select({ lowestIndex: min(table.sortIndex) }).from(table));
+  return (lowestIndex ?? 0) - rowCount;
+}
+
+type KeyResolver = (key: string, orgId: string | null) => { id: string; title: string } | undefined;
+
+/** The resolver finds the organization's own row for a key, or else the public one, never another organization's. */
+export async function createKeyResolver(
+  run: ImportRun,
+  table: CatalogTable,
+  keys: string[],
+): Promise<KeyResolver> {
+  const rows = await run.tx
+    .select({ id: table.id, key: table.key, orgId: table.orgId, title: table.title })
+    .from(table)
+    .where(equalsAny(table.key, keys));
+  const rowsByScopedKey = new Map(rows.map((row) => [`${row.orgId}/${row.key}`, row]));
+  return (key, orgId) => rowsByScopedKey.get(`${orgId}/${key}`) ?? rowsByScopedKey.get(`${null}/${key}`);
+}
+
+/** Recomputes `activeLessonIds`. Call after changing a course's lessons or archiving a material. */
+export async function refreshActiveLessons(run: ImportRun): Promise<void> {
+  const activeLessonIds = sql`array(
+    select id from materials where id = any(lesson_ids) and not archived order by array_position(lesson_ids, id)
+  )`;
+  await run.tx.execute(
+    sql`update courses set active_lesson_ids = ${activeLessonIds} where active_lesson_ids <> ${activeLessonIds}`,
+  );
+}

@@ -1,0 +1,84 @@
+import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
+import { createTextSchema } from '@sonbit/contract/text';
+import * as z from 'zod';
+import { keySchema, resolveAudiences } from '../../import/references';
+import { getNestedSource, type ImportSection } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { examRowSchema, importExams } from '../exams/import-exams';
+import { filePathSchema, importOptionalFile } from '../files/import-file';
+import {
+  catalogRowSchema,
+  createKeyResolver,
+  refreshActiveLessons,
+  reserveSortIndexes,
+  toCatalogValues,
+} from './import-catalog';
+import { courses, materials } from './tables';
+
+const MAX_LESSONS = 500;
+
+const rowSchema = catalogRowSchema.extend({
+  description: createTextSchema({ max: 2000 }).optional(),
+  cover: filePathSchema.nullish(),
+  lessons: z
+    .array(keySchema)
+    .min(1, 'A course needs at least one lesson')
+    .max(MAX_LESSONS)
+    .refine((keys) => new Set(keys).size === keys.length, 'A lesson is listed twice')
+    .optional(),
+  exam: examRowSchema.optional(),
+});
+
+export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
+  name: 'courses',
+  rowSchema,
+  async importRows(run, rows) {
+    const firstSortIndex = await reserveSortIndexes(run, courses, rows.length);
+    const resolveMaterial = await createKeyResolver(
+      run,
+      materials,
+      rows.flatMap((row) => row.value.lessons ?? []),
+    );
+    const records = [];
+    for (const [index, row] of (await resolveAudiences(run, rows)).entries()) {
+      const { audience, description, cover, lessons } = row.value;
+      const lessonIds = lessons?.flatMap((key, lessonIndex) => {
+        const material = resolveMaterial(key, row.orgId);
+        if (!material)
+          run.reportError(
+            row,
+            ['lessons', lessonIndex],
+            `No material "${key}" is visible to audience "${audience}"`,
+          );
+        return material?.id ?? [];
+      });
+      const coverFileId = await importOptionalFile(run, {
+        source: row,
+        fieldPath: ['cover'],
+        path: cover,
+        allowedTypes: IMAGE_MIME_TYPES,
+      });
+      const values = { ...toCatalogValues(row.value, row.orgId), description, coverFileId, lessonIds };
+      records.push({ source: row, values, initialValues: { sortIndex: firstSortIndex + index } });
+    }
+    const results = await upsertRecords(run, courses, {
+      label: 'courses',
+      keyColumns: ['key', 'orgId'],
+      records,
+    });
+
+    for (const { source, previous } of results) {
+      if (!previous && !source.value.lessons)
+        run.reportError(source, ['lessons'], 'Required for a new course');
+    }
+    await refreshActiveLessons(run);
+    await importExams(
+      run,
+      results.flatMap(({ id, source }) =>
+        source.value.exam
+          ? [{ ...getNestedSource(source, ['exam']), value: source.value.exam, courseId: id }]
+          : [],
+      ),
+    );
+  },
+};

@@ -1,0 +1,34 @@
+import { learningApi } from '@sonbit/contract/learning';
+import type { FastifyInstance } from 'fastify';
+import type { AppContext } from '../../context';
+import { getLearnerToday } from '../../http/request-headers';
+import { addRoute } from '../../http/route';
+import { getCourse, listCourses } from './courses';
+import { listHistory } from './history';
+import { getLearnHome } from './home';
+import { saveLessonProgress } from './lesson-progress';
+import { getMaterial, listMaterials } from './materials';
+import { getStudyProgress, recordStudyTime } from './study-progress';
+
+export function registerLearningRoutes(app: FastifyInstance, context: AppContext): void {
+  const { db, clock } = context;
+  addRoute(app, learningApi.getHome, ({ account, request }) =>
+    getLearnHome(context, account, getLearnerToday(request, clock)),
+  );
+  addRoute(app, learningApi.listMaterials, ({ account, query }) => listMaterials(context, account, query));
+  addRoute(app, learningApi.getMaterial, ({ account, params, sessionId }) =>
+    getMaterial(context, account, params.id, sessionId),
+  );
+  addRoute(app, learningApi.saveProgress, ({ account, params, body }) =>
+    saveLessonProgress(context, account, params.id, body),
+  );
+  addRoute(app, learningApi.listCourses, ({ account, query }) => listCourses(context, account, query));
+  addRoute(app, learningApi.getCourse, ({ account, params }) => getCourse(context, account, params.id));
+  addRoute(app, learningApi.reportStudyTime, ({ account, body, request }) =>
+    recordStudyTime(db, account.id, body, getLearnerToday(request, clock)),
+  );
+  addRoute(app, learningApi.getStudyProgress, ({ account, request }) =>
+    getStudyProgress(context, account, getLearnerToday(request, clock)),
+  );
+  addRoute(app, learningApi.listHistory, ({ account, query }) => listHistory(context, account.id, query));
+}

@@ -1,0 +1,111 @@
+import { createHash } from 'node:crypto';
+import type { Account } from '@sonbit/contract/auth';
+import type { Note, NoteEdit, NoteWriteResult } from '@sonbit/contract/notes';
+import { normalizeSearchText } from '@sonbit/contract/text';
+import { and, eq, not, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { requireFound } from '../../http/common-errors';
+import { lockAccount } from '../auth/accounts';
+import { isInAudience } from '../learning/access';
+import { materials } from '../learning/tables';
+import { reviewItems } from '../review/tables';
+import { noteErrors } from './errors';
+import { findNote } from './note-reads';
+import { appliedNoteEdits, notes } from './tables';
+
+const MAX_NOTES = 10_000;
+
+type NoteWrite = NoteEdit & Pick<Note, 'id' | 'deleted'>;
+
+/** The latest timestamp wins. On a tie a deletion wins, and then the greater text. */
+function isSuperseded(write: NoteWrite, stored: Note): boolean {
+  const leadMs = Date.parse(write.updatedAt) - Date.parse(stored.updatedAt);
+  if (leadMs !== 0) return leadMs < 0;
+  return write.deleted === stored.deleted ? write.text < stored.text : stored.deleted;
+}
+
+/** Pulls a future timestamp back to `now`, but keeps it after the version that it replaces. */
+function clampTimestamp(write: NoteWrite, stored: Note | undefined, now: Date): Date {
+  const latestAllowedMs = Math.max(now.getTime(), stored ? Date.parse(stored.updatedAt) + 1 : 0);
+  return new Date(Math.min(Date.parse(write.updatedAt), latestAllowedMs));
+}
+
+function computeFingerprint({ id, updatedAt, text }: NoteWrite): string {
+  return createHash('sha256')
+    .update(`${id}:${Date.parse(updatedAt)}:${text}`)
+    .digest('base64url');
+}
+
+async function assertWriteAllowed(
+  tx: Executor,
+  account: Account,
+  write: NoteWrite,
+  stored: Note | undefined,
+): Promise<void> {
+  // An archived material is accepted, because the note may have been written offline before that.
+  if (write.materialId && write.materialId !== stored?.materialId) {
+    const [material] = await tx
+      .select({ id: materials.id })
+      .from(materials)
+      .where(and(eq(materials.id, write.materialId), isInAudience(materials, account)));
+    requireFound(material);
+  }
+  const isNewNote = !write.deleted && (!stored || stored.deleted);
+  if (
+    isNewNote &&
+    (await tx.$count(notes, and(eq(notes.accountId, account.id), not(notes.deleted)))) >= MAX_NOTES
+  ) {
+    throw noteErrors.create('too_many_notes', { maximum: MAX_NOTES });
+  }
+}
+
+async function storeNote(tx: Executor, accountId: string, write: NoteWrite, updatedAt: Date): Promise<void> {
+  // Revisions follow commit order because the account is locked. Keeping them at or above the database's
+  // clock means that a client's last revision stays valid after a restore from backup.
+  const revision = sql`greatest(
+    (select max(revision) + 1 from notes latest where latest.account_id = ${accountId}),
+    (extract(epoch from clock_timestamp()) * 1000)::bigint
+  )`;
+  const values = { ...write, updatedAt, revision, searchText: normalizeSearchText(write.text) };
+  await tx
+    .insert(notes)
+    .values({ ...values, accountId })
+    .onConflictDoUpdate({ target: [notes.accountId, notes.id], set: values });
+  if (write.deleted) {
+    await tx
+      .delete(reviewItems)
+      .where(
+        and(
+          eq(reviewItems.accountId, accountId),
+          eq(reviewItems.sourceType, 'note'),
+          eq(reviewItems.sourceId, write.id),
+        ),
+      );
+  }
+}
+
+export function writeNote(
+  { db, clock }: AppContext,
+  account: Account,
+  write: NoteWrite,
+): Promise<NoteWriteResult> {
+  const accountId = account.id;
+  const fingerprint = computeFingerprint(write);
+  return db.transaction(async (tx) => {
+    await lockAccount(tx, accountId);
+    const stored = await findNote(tx, accountId, write.id);
+    if (stored) {
+      const replayCount = await tx.$count(
+        appliedNoteEdits,
+        and(eq(appliedNoteEdits.accountId, accountId), eq(appliedNoteEdits.fingerprint, fingerprint)),
+      );
+      if (replayCount > 0) return { ...stored, superseded: false };
+      if (isSuperseded(write, stored)) return { ...stored, superseded: true };
+    }
+    await assertWriteAllowed(tx, account, write, stored);
+    await storeNote(tx, accountId, write, clampTimestamp(write, stored, clock.now()));
+    await tx.insert(appliedNoteEdits).values({ accountId, fingerprint });
+    return { ...requireFound(await findNote(tx, accountId, write.id)), superseded: false };
+  });
+}

@@ -1,0 +1,72 @@
+import type { ReviewItem } from '@sonbit/contract/review';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { requireFound } from '../../http/common-errors';
+import { getFileUrl } from '../files/urls';
+import { cards, courses, materials } from '../learning/tables';
+import { notes } from '../notes/tables';
+import { reviewItems } from './tables';
+
+/** Returns items with the content of their sources, earliest due date first. */
+export async function selectReviewItems(
+  { db, settings }: AppContext,
+  condition: SQL | undefined,
+  limit: number,
+): Promise<ReviewItem[]> {
+  const rows = await db
+    .select({
+      item: reviewItems,
+      noteText: notes.text,
+      card: {
+        title: cards.title,
+        text: cards.text,
+        position: cards.position,
+        imageFileId: cards.imageFileId,
+      },
+      material: {
+        id: materials.id,
+        title: materials.title,
+        type: materials.type,
+        archived: materials.archived,
+      },
+      course: { id: courses.id, title: courses.title },
+    })
+    .from(reviewItems)
+    .leftJoin(
+      notes,
+      and(
+        eq(reviewItems.sourceType, 'note'),
+        eq(notes.accountId, reviewItems.accountId),
+        eq(notes.id, reviewItems.sourceId),
+      ),
+    )
+    .leftJoin(cards, and(eq(reviewItems.sourceType, 'card'), eq(cards.id, reviewItems.sourceId)))
+    .leftJoin(materials, eq(materials.id, reviewItems.materialId))
+    .leftJoin(courses, eq(courses.id, reviewItems.courseId))
+    .where(condition)
+    .orderBy(reviewItems.dueDate, reviewItems.id)
+    .limit(limit);
+
+  return rows.map(({ item: { question, position, ...item }, noteText, card, material, course }) => ({
+    ...item,
+    prompt: question?.text ?? card?.title ?? noteText ?? material?.title ?? '',
+    answer: question?.options[question.answerIndex] ?? null,
+    details: question?.explanation ?? card?.text ?? null,
+    imageUrl: card?.imageFileId && !material?.archived ? getFileUrl(settings, card.imageFileId) : null,
+    material: material && { ...material, position: card?.position ?? position },
+    course,
+  }));
+}
+
+export async function getReviewItem(
+  context: AppContext,
+  accountId: string,
+  itemId: string,
+): Promise<ReviewItem> {
+  const [item] = await selectReviewItems(
+    context,
+    and(eq(reviewItems.id, itemId), eq(reviewItems.accountId, accountId)),
+    1,
+  );
+  return requireFound(item);
+}

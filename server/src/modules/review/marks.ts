@@ -1,0 +1,119 @@
+import type { Account } from '@sonbit/contract/auth';
+import type { IsoDate } from '@sonbit/contract/dates';
+import type { GradedQuestion } from '@sonbit/contract/exams';
+import { FIRST_INTERVAL_DAYS, type ReviewItem, type ReviewMark } from '@sonbit/contract/review';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { splitIntoBatches } from '../../database/batches';
+import type { Executor } from '../../database/connection';
+import { getOnlyRow } from '../../database/queries';
+import { commonErrors, requireFound } from '../../http/common-errors';
+import { lockAccount } from '../auth/accounts';
+import { getAttempt } from '../exams/attempt-reads';
+import { buildGradedCondition } from '../exams/attempt-status';
+import { examErrors } from '../exams/errors';
+import { examAttempts } from '../exams/tables';
+import { getReadableMaterial } from '../learning/access';
+import { cards } from '../learning/tables';
+import { findNote } from '../notes/note-reads';
+import { getReviewItem } from './item-reads';
+import { reviewItems } from './tables';
+
+type ReviewSource = Omit<typeof reviewItems.$inferInsert, 'accountId' | 'intervalDays' | 'dueDate'>;
+
+function toQuestionSource(question: GradedQuestion, courseId: string): ReviewSource {
+  return { sourceType: 'question', sourceId: question.id, question, courseId };
+}
+
+async function resolveQuestion(
+  tx: Executor,
+  accountId: string,
+  questionId: string,
+  now: Date,
+): Promise<ReviewSource> {
+  const [row] = await tx
+    .select()
+    .from(examAttempts)
+    .where(
+      and(
+        eq(examAttempts.accountId, accountId),
+        buildGradedCondition(now),
+        sql`${examAttempts.questions} @> ${JSON.stringify([{ id: questionId }])}`,
+      ),
+    )
+    .orderBy(desc(examAttempts.startedAt))
+    .limit(1);
+  const { questions, courseId } = requireFound(row);
+  return toQuestionSource(requireFound(questions.find(({ id }) => id === questionId)), courseId);
+}
+
+/** Throws unless `account` may read the marked source. */
+async function resolveSource(
+  tx: Executor,
+  account: Account,
+  mark: ReviewMark,
+  now: Date,
+): Promise<ReviewSource> {
+  if (mark.sourceType === 'question') return resolveQuestion(tx, account.id, mark.sourceId, now);
+  if (mark.sourceType === 'note') {
+    const note = await findNote(tx, account.id, mark.sourceId);
+    if (!note || note.deleted) throw commonErrors.create('not_found');
+    return { ...mark, materialId: note.materialId, position: note.position };
+  }
+  const [card] = await tx
+    .select({ materialId: cards.materialId })
+    .from(cards)
+    .where(eq(cards.id, mark.sourceId));
+  const material = await getReadableMaterial(tx, account, card?.materialId ?? mark.sourceId);
+  return { ...mark, materialId: material.id };
+}
+
+/** A source that already has an item keeps its schedule, and takes the new position or question text. */
+function upsertItems(
+  db: Executor,
+  accountId: string,
+  sources: ReviewSource[],
+  dueDate: IsoDate,
+): Promise<{ id: string }[]> {
+  return db
+    .insert(reviewItems)
+    .values(sources.map((source) => ({ ...source, accountId, intervalDays: FIRST_INTERVAL_DAYS, dueDate })))
+    .onConflictDoUpdate({
+      target: [reviewItems.accountId, reviewItems.sourceType, reviewItems.sourceId],
+      set: {
+        position: sql`coalesce(excluded.position, ${reviewItems.position})`,
+        question: sql`excluded.question`,
+      },
+    })
+    .returning({ id: reviewItems.id });
+}
+
+export async function markForReview(
+  context: AppContext,
+  account: Account,
+  mark: ReviewMark,
+  today: IsoDate,
+): Promise<ReviewItem> {
+  const { id } = await context.db.transaction(async (tx) => {
+    // Serialized with note writes, so that an item cannot outlive a note that is being deleted.
+    await lockAccount(tx, account.id);
+    const source = await resolveSource(tx, account, mark, context.clock.now());
+    return getOnlyRow(await upsertItems(tx, account.id, [source], today));
+  });
+  return getReviewItem(context, account.id, id);
+}
+
+export async function addWrongAnswers(
+  context: AppContext,
+  accountId: string,
+  attemptId: string,
+  today: IsoDate,
+): Promise<{ itemCount: number }> {
+  const attempt = await getAttempt(context, accountId, attemptId);
+  if (attempt.status === 'open') throw examErrors.create('attempt_open');
+  const sources = attempt.questions
+    .filter(({ answerIndex }, index) => attempt.answers[index] !== answerIndex)
+    .map((question) => toQuestionSource(question, attempt.courseId));
+  for (const batch of splitIntoBatches(sources)) await upsertItems(context.db, accountId, batch, today);
+  return { itemCount: sources.length };
+}

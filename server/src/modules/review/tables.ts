@@ -1,0 +1,27 @@
+import type { GradedQuestion } from '@sonbit/contract/exams';
+import { REVIEW_SOURCE_TYPES } from '@sonbit/contract/review';
+import { date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { createIdColumn } from '../../database/columns';
+import { createAccountIdColumn } from '../auth/tables';
+import { courses, materials } from '../learning/tables';
+
+export const reviewItems = pgTable(
+  'review_items',
+  {
+    id: createIdColumn(),
+    accountId: createAccountIdColumn(),
+    sourceType: text({ enum: REVIEW_SOURCE_TYPES }).notNull(),
+    sourceId: uuid().notNull(),
+    intervalDays: integer().notNull(),
+    dueDate: date().notNull(),
+    materialId: uuid().references(() => materials.id),
+    position: integer(),
+    courseId: uuid().references(() => courses.id),
+    /** Copied from the graded attempt, so that review never reveals a newer answer key. */
+    question: jsonb().$type<GradedQuestion>(),
+  },
+  (table) => [
+    unique('review_items_source_unique').on(table.accountId, table.sourceType, table.sourceId),
+    index().on(table.accountId, table.dueDate, table.id),
+  ],
+);
