@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
+  resolve: { tsconfigPaths: true },
   test: {
     include: ['{contract,server,dev,test}/**/*.test.ts'],
     globalSetup: ['server/test/global-setup.ts'],

@@ -49,13 +49,16 @@ const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
+/** `courseId` is one course that holds the material, which supplies the next lesson. */
+const materialBaseSchema = materialSummarySchema.extend({ courseId: idSchema.nullable() });
+
 const materialSchema = z.discriminatedUnion('type', [
-  materialSummarySchema.extend({ type: z.literal('card'), body: z.object({ cards: z.array(cardSchema) }) }),
-  materialSummarySchema.extend({
+  materialBaseSchema.extend({ type: z.literal('card'), body: z.object({ cards: z.array(cardSchema) }) }),
+  materialBaseSchema.extend({
     type: z.literal('document'),
     body: z.object({ documentUrl: z.string(), file: fileDetailsSchema }),
   }),
-  materialSummarySchema.extend({
+  materialBaseSchema.extend({
     type: z.literal('video'),
     body: z.object({
       videoUrl: z.string(),

@@ -258,6 +258,7 @@ CREATE INDEX "assignments_account_id_index" ON "assignments" USING btree ("accou
 CREATE INDEX "cards_image_file_id_index" ON "cards" USING btree ("image_file_id");--> statement-breakpoint
 CREATE INDEX "courses_sort_index_index" ON "courses" USING btree ("sort_index");--> statement-breakpoint
 CREATE INDEX "courses_cover_file_id_index" ON "courses" USING btree ("cover_file_id");--> statement-breakpoint
+CREATE INDEX "courses_active_lesson_ids_index" ON "courses" USING gin ("active_lesson_ids");--> statement-breakpoint
 CREATE INDEX "lesson_progress_unfinished_index" ON "lesson_progress" USING btree ("account_id","updated_at") WHERE completed_at is null;--> statement-breakpoint
 CREATE INDEX "lesson_progress_completed_index" ON "lesson_progress" USING btree ("account_id","completed_at","material_id") WHERE completed_at is not null;--> statement-breakpoint
 CREATE INDEX "materials_sort_index_index" ON "materials" USING btree ("sort_index");--> statement-breakpoint

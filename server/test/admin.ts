@@ -16,7 +16,10 @@ interface CommandResult {
 /** File contents by file name, written beside the import file. */
 export type ImportFiles = Record<string, string | Uint8Array>;
 
-export async function runAdmin({ context, directory }: TestServer, args: string[]): Promise<CommandResult> {
+export async function runAdmin(
+  { context, directory }: Pick<TestServer, 'context' | 'directory'>,
+  args: string[],
+): Promise<CommandResult> {
   const stdout = new PassThrough();
   const stderr = new PassThrough();
   const exitCode = await runAdminCommand(args, {

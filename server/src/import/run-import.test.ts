@@ -3,10 +3,10 @@ import { expect, it } from 'vitest';
 import { createMember, createStaff } from '../../test/accounts';
 import { importContent, tryImport } from '../../test/admin';
 import { getOutcome } from '../../test/api-client';
-import { useTestServer } from '../../test/use-test-server';
+import { setUpTestServer } from '../../test/set-up-test-server';
 import { organizations } from '../modules/auth/tables';
 
-const server = useTestServer();
+const server = setUpTestServer();
 const organization = { code: 'clinic', name: 'Clinic', featureFlags: { leave: true } };
 const content = {
   organizations: [organization],

@@ -2,10 +2,10 @@ import { authApi } from '@sonbit/contract/auth';
 import { describe, expect, it } from 'vitest';
 import { createMember, createOrganization, createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
-import { useTestServer } from '../../../test/use-test-server';
+import { setUpTestServer } from '../../../test/set-up-test-server';
 import { sessions } from './tables';
 
-const server = useTestServer();
+const server = setUpTestServer();
 
 describe('member sign-in', () => {
   it('ignores case and outer spaces in the e-mail address', async () => {

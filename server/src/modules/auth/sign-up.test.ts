@@ -1,11 +1,11 @@
 import { authApi } from '@sonbit/contract/auth';
 import { describe, expect, it } from 'vitest';
 import { createApiClient, getOutcome } from '../../../test/api-client';
+import { setUpTestServer } from '../../../test/set-up-test-server';
 import { getLatestCode } from '../../../test/smtp-server';
-import { useTestServer } from '../../../test/use-test-server';
 import { accounts } from './tables';
 
-const server = useTestServer();
+const server = setUpTestServer();
 const signUpBody = { email: 'new@example.com', password: 'quiet harbor lantern', displayName: 'New Member' };
 
 async function signUp() {

@@ -34,6 +34,7 @@ export const listMaterials = defineCatalogList<MaterialSummary>('list_materials'
 
 interface MaterialRow {
   summary: MaterialSummary;
+  courseId: string | null;
   file: Omit<FileDetails, 'url'> | null;
   cards: (Omit<Card, 'imageUrl'> & { imageFileId: string | null })[] | null;
 }
@@ -46,6 +47,11 @@ const selectMaterial = defineSqlQuery<MaterialRow>(
         select json_build_object('id', id, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
         from files where id = item.file_id
       ) as file,
+      (
+        select item.id from courses item
+        where active_lesson_ids @> array[${sql.placeholder('materialId')}::uuid] and ${IS_ITEM_VISIBLE}
+        order by org_id, sort_index limit 1
+      ) as "courseId",
       (
         select json_agg(
           json_build_object('id', id, 'title', title, 'text', text, 'imageFileId', image_file_id)
@@ -64,7 +70,8 @@ export async function getMaterial(
 ): Promise<Material> {
   const { db, clock, settings } = context;
   const [row] = await selectMaterial(db, { ...getViewerValues(account, clock.now()), materialId });
-  const { summary, file: fileRow, cards: cardRows } = requireFound(row);
+  const { summary: summaryRow, courseId, file: fileRow, cards: cardRows } = requireFound(row);
+  const summary = { ...summaryRow, courseId };
   assertUnlocked(account, summary);
 
   if (summary.type === 'card' || !fileRow) {

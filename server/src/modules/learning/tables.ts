@@ -73,6 +73,7 @@ export const courses = pgTable(
     unique('courses_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
     index().on(table.sortIndex),
     index().on(table.coverFileId),
+    index().using('gin', table.activeLessonIds),
   ],
 );
 

@@ -14,7 +14,7 @@ async function deleteAllRows({ context }: TestServer): Promise<void> {
 }
 
 /** Gives a test file one server, and each of its tests an empty database at `TEST_START_TIME`. */
-export function useTestServer(settingOverrides?: Record<string, string>): TestServer {
+export function setUpTestServer(settingOverrides?: Record<string, string>): TestServer {
   const server = {} as TestServer;
   beforeAll(async () => {
     Object.assign(server, await startTestServer(settingOverrides));

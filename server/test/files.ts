@@ -1,0 +1,50 @@
+import { existsSync } from 'node:fs';
+import { readdir, readFile } from 'node:fs/promises';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { filesApi } from '@sonbit/contract/files';
+import type { LightMyRequestResponse } from 'fastify';
+import sharp from 'sharp';
+import type { ApiClient } from './api-client';
+import type { TestServer } from './test-server';
+
+export const TEST_VIDEO_DURATION_SEC = 200;
+
+export function readTestVideo(): Promise<Buffer> {
+  return readFile(new URL('fixtures/video.mp4', import.meta.url));
+}
+
+/** Page N holds the text "Test page N". */
+export async function createPdf(pageCount = 1, { password }: { password?: string } = {}): Promise<Buffer> {
+  const document = await PDFDocument.create();
+  for (let number = 1; number <= pageCount; number++)
+    document.addPage().drawText(`Test page ${number}`, { x: 60, y: 760 });
+  if (password) document.encrypt({ userPassword: password, ownerPassword: password });
+  return Buffer.from(await document.save());
+}
+
+/** Bytes that are detected as a PDF, of exactly `sizeBytes`. */
+export function createPdfOfSize(sizeBytes: number): Buffer {
+  return Buffer.concat([Buffer.from('%PDF-1.7\n')], sizeBytes);
+}
+
+export function createImage({ width = 40, height = 30 } = {}): Promise<Buffer> {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+}
+
+export function sendUpload(
+  client: ApiClient,
+  bytes: Uint8Array,
+  name = 'upload',
+): Promise<LightMyRequestResponse> {
+  const body = new FormData();
+  body.append('file', new Blob([new Uint8Array(bytes)]), name);
+  return client.send(filesApi.uploadFile, { body });
+}
+
+export async function countMediaFiles({ context }: TestServer): Promise<number> {
+  if (!existsSync(context.settings.MEDIA_DIR)) return 0;
+  const entries = await readdir(context.settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).length;
+}

@@ -1,0 +1,70 @@
+import { learningApi } from '@sonbit/contract/learning';
+import { exams } from '../src/modules/exams/tables';
+import { courses, materials } from '../src/modules/learning/tables';
+import { type ImportFiles, importContent } from './admin';
+import type { ApiClient } from './api-client';
+import type { TestServer } from './test-server';
+
+const CATALOG_DEFAULTS = { audience: 'public', fieldTag: 'nursing' };
+
+/** An import row for a material whose key is also its title. */
+export function buildMaterial(key: string, values: object = {}): object {
+  const cards = [1, 2, 3].map((number) => ({
+    title: `${key} card ${number}`,
+    text: `${key} text ${number}`,
+  }));
+  return {
+    ...CATALOG_DEFAULTS,
+    key,
+    title: key,
+    ...('type' in values ? {} : { type: 'card', cards }),
+    ...values,
+  };
+}
+
+/** Option 0 of every question is the correct one. */
+export function buildExam(questionCount: number, values: object = {}): object {
+  const questions = Array.from({ length: questionCount }, (_, index) => ({
+    text: `Prompt ${index + 1}?`,
+    options: ['Right option', 'Wrong option'],
+    answerIndex: 0,
+    explanation: `Explanation ${index + 1}.`,
+  }));
+  return { title: 'Test exam', passScore: 70, questions, ...values };
+}
+
+export function buildCourse(key: string, lessons: string[], values: object = {}): object {
+  return { ...CATALOG_DEFAULTS, key, title: key, lessons, ...values };
+}
+
+/** Imports `content`, and returns the id of each material and course by key, and of an exam as `exam`. */
+export async function importCatalog(
+  server: TestServer,
+  content: object,
+  files?: ImportFiles,
+): Promise<Record<string, string>> {
+  await importContent(server, content, files);
+  const { db } = server.context;
+  const examRows = (await db.select().from(exams)).map(({ id }) => ({ id, key: 'exam' }));
+  const rows = [...(await db.select().from(materials)), ...(await db.select().from(courses)), ...examRows];
+  return Object.fromEntries(rows.map(({ key, id }) => [key, id]));
+}
+
+export async function completeLessons(client: ApiClient, materialIds: string[]): Promise<void> {
+  for (const id of materialIds)
+    await client.call(learningApi.saveProgress, { params: { id }, body: { completed: true } });
+}
+
+/** Imports the course "Basics" with one lesson and `exam`, and completes the lesson for `client`. */
+export async function importUnlockedExam(
+  server: TestServer,
+  client: ApiClient,
+  exam: object,
+): Promise<Record<string, string>> {
+  const ids = await importCatalog(server, {
+    materials: [buildMaterial('Intro')],
+    courses: [buildCourse('Basics', ['Intro'], { exam })],
+  });
+  await completeLessons(client, [String(ids.Intro)]);
+  return ids;
+}
