@@ -1,0 +1,145 @@
+import { Children, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ColorName, Tone } from '@/theme/palettes';
+import { createStylesHook, useTheme } from '@/theme/theme-provider';
+import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import { Icon, type IconComponent } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const MIN_BUTTON_WIDTH = 112;
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  surface: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.slight,
+  },
+  button: { minHeight: SIZE.button, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
+  content: { maxWidth: '100%' },
+  disabled: { backgroundColor: colors.surface, boxShadow: shadows.sunken },
+  hidden: { opacity: 0 },
+  plain: { alignItems: 'center', justifyContent: 'center' },
+}));
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: 'solid' | 'secondary';
+  tone?: Tone;
+  icon?: IconComponent;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'solid',
+  tone = 'primary',
+  icon,
+  isBusy,
+  isDisabled,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const enabledColor = variant === 'solid' ? 'onSolid' : tone;
+  const contentColor = isDisabled ? 'muted' : enabledColor;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={onPress}
+      style={[
+        styles.surface,
+        styles.button,
+        variant === 'solid' && { backgroundColor: colors[tone] },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Row gap="sm" style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon icon={icon} color={contentColor} size={18} />}
+        <Text variant="strong" color={contentColor} isCentered>
+          {label}
+        </Text>
+      </Row>
+      {isBusy && (
+        <ActivityIndicator aria-hidden color={colors[contentColor]} style={StyleSheet.absoluteFill} />
+      )}
+    </Touchable>
+  );
+}
+
+/** Gives its children equal widths, and stacks them when large text leaves too little room. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Row align="flex-start" isWrapping>
+      {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexBasis }}>{child}</View>)}
+    </Row>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconComponent;
+  /** The accessible name. */
+  label: string;
+  onPress(): void;
+  color?: ColorName;
+  /** Draws the icon alone, for use inside a field or a row. */
+  isPlain?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'ink',
+  isPlain,
+  isDisabled,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      feedback={isPlain ? 'fade' : 'sink'}
+      onPress={onPress}
+      style={isPlain ? styles.plain : [styles.surface, isDisabled && styles.disabled]}
+    >
+      <Icon icon={icon} color={isDisabled ? 'line' : color} />
+    </Touchable>
+  );
+}
+
+export function TextButton({
+  label,
+  onPress,
+  tone = 'primary',
+  icon,
+  isBusy,
+}: Omit<ButtonProps, 'variant' | 'isDisabled'>): ReactNode {
+  const styles = useStyles();
+  const color = isBusy ? 'muted' : tone;
+  return (
+    <Touchable
+      feedback="fade"
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      style={[styles.plain, { flexShrink: 1 }]}
+    >
+      <Row gap="xs" style={styles.content}>
+        {icon && <Icon icon={icon} color={color} size={15} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+}

@@ -1,0 +1,104 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useDisclosure } from '@/lib/use-disclosure';
+import { createStylesHook } from '@/theme/theme-provider';
+import { RADIUS, SPACING } from '@/theme/tokens';
+import { HorizontalScroll } from './horizontal-scroll';
+import { Icon, type IconComponent } from './icon';
+import { Row } from './layout';
+import { OptionSheet } from './option-sheet';
+import type { ChoiceProps } from './selection-rows';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.slight,
+  },
+  selected: { backgroundColor: colors.primary },
+}));
+
+interface ChipProps {
+  label: string;
+  /** Replaces `label` for screen readers. */
+  accessibleName?: string;
+  onPress(): void;
+  role?: 'button' | 'radio' | 'switch';
+  isSelected?: boolean;
+  icon?: IconComponent;
+  /** Shows that the chip opens a sheet. */
+  hasMenu?: boolean;
+}
+
+export function Chip({
+  label,
+  accessibleName,
+  onPress,
+  role = 'button',
+  isSelected = false,
+  icon,
+  hasMenu,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onSolid' : 'ink';
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibleName}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      feedback="fade"
+      onPress={onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} color={color} size={15} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+        {hasMenu && <Icon icon={ChevronDown} color={color} size={15} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** A scrolling row of chips of which one is selected. */
+export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  return (
+    <HorizontalScroll>
+      <Row role="radiogroup" aria-label={label} gap="sm">
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Row>
+    </HorizontalScroll>
+  );
+}
+
+/** A chip that opens a sheet of options. An `undefined` value means that the filter is off. */
+export function FilterChip<Value>(props: ChoiceProps<Value>): ReactNode {
+  const sheet = useDisclosure();
+  const selectedOption = props.options.find(({ value }) => value !== undefined && value === props.value);
+  return (
+    <>
+      <Chip
+        label={selectedOption?.label ?? props.label}
+        isSelected={Boolean(selectedOption)}
+        hasMenu
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && <OptionSheet {...props} onClose={sheet.close} />}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from './banner';
+import { Button, ButtonRow } from './button';
+import type { IconComponent } from './icon';
+import { Sheet } from './sheet';
+import { Text } from './text';
+
+interface ConfirmSheetProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  icon?: IconComponent;
+  tone?: 'danger' | 'primary';
+  isBusy?: boolean;
+  error?: Error | null;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  icon = TriangleAlert,
+  tone = 'danger',
+  isBusy,
+  error = null,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} icon={icon} tone={tone} onClose={onClose}>
+      <Text color="muted" isCentered>
+        {message}
+      </Text>
+      <ErrorBanner error={error} />
+      <ButtonRow>
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+        <Button tone={tone} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,105 @@
+import { router, useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isConnectionFailure } from '@/lib/api/request-error';
+import { navigateBack } from '@/lib/navigation';
+import { ErrorBanner } from './banner';
+import { Button } from './button';
+import { ConfirmSheet } from './confirm-sheet';
+import { DetailHeader } from './header';
+import { Column } from './layout';
+import { Screen } from './screen';
+
+export function DiscardChangesSheet(props: { onConfirm(): void; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      {...props}
+    />
+  );
+}
+
+export interface MutationState {
+  isPending: boolean;
+  isSuccess: boolean;
+  error: Error | null;
+}
+
+interface SubmitFooterProps {
+  label: string;
+  tone?: 'primary' | 'danger';
+  mutation: MutationState;
+  onPress(): void;
+}
+
+/** A submit button under the reason for its last failure. It stays busy after success, as the screen closes. */
+export function SubmitFooter({ mutation, ...buttonProps }: SubmitFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const retryAction = { label: t('common.retry'), onPress: buttonProps.onPress };
+  return (
+    <>
+      <ErrorBanner
+        error={mutation.error}
+        action={isConnectionFailure(mutation.error) ? retryAction : undefined}
+      />
+      <Button {...buttonProps} isBusy={mutation.isPending || mutation.isSuccess} />
+    </>
+  );
+}
+
+interface FormScreenProps {
+  title: string;
+  parentHref: string;
+  headerTrailing?: ReactNode;
+  submitLabel: string;
+  onSubmit(): void;
+  /** The state of the request. On success the screen closes, or is replaced by `successHref`. */
+  mutation: MutationState;
+  successHref?: string;
+  /** Leaving asks first while this is set. */
+  isDirty: boolean;
+  children: ReactNode;
+}
+
+/** A full-screen form. A failure shows above the pinned submit button, and the input stays. */
+export function FormScreen({
+  title,
+  parentHref,
+  headerTrailing,
+  submitLabel,
+  onSubmit,
+  mutation,
+  successHref,
+  isDirty,
+  children,
+}: FormScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (!mutation.isSuccess) return;
+    if (successHref) router.replace(successHref);
+    else navigateBack(parentHref);
+  }, [mutation.isSuccess, successHref, parentHref]);
+
+  return (
+    <Screen
+      header={<DetailHeader title={title} parentHref={parentHref} trailing={headerTrailing} isModal />}
+      footer={<SubmitFooter label={submitLabel} mutation={mutation} onPress={onSubmit} />}
+    >
+      <Column gap="lg">{children}</Column>
+      {blockedAction && (
+        <DiscardChangesSheet
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

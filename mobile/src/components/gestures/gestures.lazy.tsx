@@ -1,0 +1,2 @@
+export { SwipePager } from './swipe-pager';
+export { ZoomableImage } from './zoomable-image';

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '@/theme/palettes';
+import { useTheme } from '@/theme/theme-provider';
+import { RADIUS } from '@/theme/tokens';
+import { Icon, type IconComponent } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+
+const styles = StyleSheet.create({
+  pill: {
+    flexShrink: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.tile,
+  },
+});
+
+interface PillProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
+  const backgroundColor = useTheme().tints[tone];
+  return (
+    <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
+      {icon && <Icon icon={icon} color={tone} size={13} />}
+      <Text variant="pill" color={tone} numberOfLines={2}>
+        {label}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,123 @@
+import * as Dialog from '@rn-primitives/dialog';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Tone } from '@/theme/palettes';
+import { createStylesHook } from '@/theme/theme-provider';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
+import { useEntranceAnimation } from '@/theme/use-entrance-animation';
+import { IconButton } from './button';
+import { type IconComponent, IconTile } from './icon';
+import { Column, Row } from './layout';
+
+const DIALOG_WIDTH = 440;
+const ENTRANCE_OFFSET = 48;
+
+const useStyles = createStylesHook(({ colors }) => ({
+  root: { position: 'absolute' },
+  scrim: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.scrim },
+  atBottom: { flex: 1, justifyContent: 'flex-end' },
+  atCenter: { flex: 1, justifyContent: 'center', alignItems: 'center' },
+  shrinkable: { flexShrink: 1 },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { width: DIALOG_WIDTH, borderRadius: RADIUS.sheet },
+  heading: { paddingHorizontal: SIZE.gutter, paddingTop: SPACING.xl },
+  title: { ...TYPOGRAPHY.question, flexShrink: 1, color: colors.ink },
+  centeredTitle: { ...TYPOGRAPHY.question, textAlign: 'center', color: colors.ink },
+  body: { gap: SPACING.md, padding: SIZE.gutter, paddingTop: SPACING.md },
+}));
+
+interface SheetProps {
+  title: string;
+  /** Centers the title under this icon, for a question. Without it the sheet has a close button. */
+  icon?: IconComponent;
+  tone?: Tone;
+  onClose(): void;
+  children: ReactNode;
+}
+
+function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const progress = useEntranceAnimation();
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
+  const isWide = width >= SIZE.wideBreakpoint;
+  const paddingTop = insets.top + SPACING.xxxl;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[isWide ? styles.atCenter : styles.atBottom, { paddingTop }]}
+    >
+      <Dialog.Content
+        aria-describedby={undefined}
+        style={[styles.shrinkable, { maxHeight: height - paddingTop }]}
+      >
+        <Animated.View
+          style={[
+            styles.panel,
+            isWide ? styles.dialog : { paddingBottom: insets.bottom },
+            { transform: [{ translateY }] },
+          ]}
+        >
+          <View style={styles.heading}>
+            {icon ? (
+              <Column align="center">
+                <IconTile icon={icon} tone={tone} size={64} />
+                <Dialog.Title style={styles.centeredTitle}>{title}</Dialog.Title>
+              </Column>
+            ) : (
+              <Row justify="space-between">
+                <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+                <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+              </Row>
+            )}
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            {/* Dialog.Content claims unhandled touches, which would stop a drag from scrolling. */}
+            <View onStartShouldSetResponder={() => true} style={styles.body}>
+              {children}
+            </View>
+          </ScrollView>
+        </Animated.View>
+      </Dialog.Content>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * Open while it is mounted. Children render through a portal one commit late, so a text field in a sheet
+ * must keep its value in a component inside the sheet; a late value breaks Korean and Japanese composition.
+ */
+export function Sheet(props: SheetProps): ReactNode {
+  const styles = useStyles();
+  // A keyboard that is already open would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Dialog.Root open onOpenChange={props.onClose} style={styles.root}>
+      <Dialog.Portal>
+        <Dialog.Overlay tabIndex={-1} style={styles.scrim}>
+          <SheetPanel {...props} />
+        </Dialog.Overlay>
+      </Dialog.Portal>
+    </Dialog.Root>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import type { ColorName } from '@/theme/palettes';
+import { useTheme } from '@/theme/theme-provider';
+import { type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to `muted` for captions, labels and footnotes, and to `ink` otherwise. */
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export const MAX_FONT_SCALE = 2;
+const MUTED_VARIANTS: TextVariant[] = ['caption', 'label', 'footnote', 'axis'];
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  base: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
+
+export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'ink');
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.base,
+        styles[variant],
+        isCentered && styles.centered,
+        { color: colors[colorName] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,132 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '@/theme/theme-provider';
+import { SIZE, SPACING } from '@/theme/tokens';
+import { EmptyState, type EmptyStateProps } from './empty-state';
+import { ListCardSlice } from './list-card-slice';
+import { getVisibleData, QueryFallback, type QueryResult, RefreshErrorBanner } from './query-state';
+import type { SkeletonShape } from './skeleton';
+import { Text } from './text';
+import { useRefreshControl } from './use-refresh-control';
+
+const styles = StyleSheet.create({
+  padded: { gap: SPACING.sm, paddingHorizontal: SIZE.gutter, paddingTop: SPACING.md },
+  fallback: { flexGrow: 1, paddingBottom: SPACING.xl },
+  footer: { padding: SPACING.md },
+});
+
+// New rows arrive at the top and must be seen, so the scroll position is not anchored to old ones.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+interface ListQuery<Item> extends QueryResult<Item[]> {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?(): Promise<unknown>;
+}
+
+interface VirtualListProps<Item> {
+  query: ListQuery<Item>;
+  /** `rows` joins `ListRow` items into one card per group. `cards` spaces separate cards. */
+  variant: 'rows' | 'cards';
+  renderItem(item: Item): ReactNode;
+  /** Consecutive items with the same title form a group under that heading. */
+  getGroupTitle?(item: Item): string;
+  /** Controls that stay above the list, such as a search field and filters. */
+  toolbar?: ReactNode;
+  empty: EmptyStateProps;
+  skeleton?: SkeletonShape[];
+}
+
+/** The body of a `Screen` with the `list` layout. It mounts only the rows near the viewport. */
+export function VirtualList<Item extends { id: string }>({
+  query,
+  variant,
+  renderItem,
+  getGroupTitle,
+  toolbar,
+  empty,
+  skeleton,
+}: VirtualListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const refreshControl = useRefreshControl(query.refetch);
+  const items = getVisibleData(query);
+
+  function isInGroup(item: Item | undefined, groupTitle: string | undefined): boolean {
+    return item !== undefined && getGroupTitle?.(item) === groupTitle;
+  }
+
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    const groupTitle = getGroupTitle?.(item);
+    const isFirst = !isInGroup(items?.[index - 1], groupTitle);
+    const isLast = !isInGroup(items?.[index + 1], groupTitle);
+    return (
+      <>
+        {isFirst && groupTitle ? (
+          <Text role="heading" variant="label" style={styles.padded}>
+            {groupTitle}
+          </Text>
+        ) : null}
+        {variant === 'rows' ? (
+          <ListCardSlice isFirst={isFirst} isLast={isLast}>
+            {renderItem(item)}
+          </ListCardSlice>
+        ) : (
+          <View style={styles.padded}>{renderItem(item)}</View>
+        )}
+      </>
+    );
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+  }
+
+  return (
+    <>
+      {toolbar ? <View style={styles.padded}>{toolbar}</View> : null}
+      {items && query.error && (
+        <View style={styles.padded}>
+          <RefreshErrorBanner query={query} />
+        </View>
+      )}
+      {items?.length ? (
+        <FlashList
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={renderCell}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1}
+          refreshControl={refreshControl}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          ListFooterComponent={
+            <View style={styles.footer}>
+              {query.isFetchingNextPage && (
+                <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+              )}
+            </View>
+          }
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          contentContainerStyle={[styles.padded, styles.fallback]}
+        >
+          {items ? (
+            <EmptyState {...empty} />
+          ) : (
+            <QueryFallback
+              query={query}
+              skeleton={skeleton ?? (variant === 'rows' ? ['rows'] : ['card', 'card', 'card'])}
+            />
+          )}
+        </ScrollView>
+      )}
+    </>
+  );
+}

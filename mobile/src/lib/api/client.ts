@@ -1,0 +1,88 @@
+import { errorResponseSchema } from '@sonbit/contract/common';
+import {
+  buildPath,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type UntypedInput,
+} from '@sonbit/contract/endpoint';
+import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { RequestError } from './request-error';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  token?: string;
+  /** Aborts every request of this client, current and future. */
+  signal?: AbortSignal;
+  getHeaders(): Record<string, string>;
+  isOnline(): boolean;
+  onServerTime(serverTimeMs: number): void;
+  onUnauthorized?(): void;
+}
+
+/** Bound to one token for its lifetime, so a late response cannot affect another account. */
+export interface ApiClient {
+  baseUrl: string;
+  authHeaders: Record<string, string>;
+  call<E extends Endpoint>(
+    endpoint: E,
+    input: EndpointInput<E>,
+    overrides?: AxiosRequestConfig,
+  ): Promise<EndpointResponse<E>>;
+}
+
+function toResponseError({ status, data }: AxiosResponse): RequestError {
+  const body = errorResponseSchema.safeParse(data);
+  // Any other body comes from a proxy or a captive portal, not from the API.
+  return body.success ? new RequestError('rejected', { status, ...body.data }) : new RequestError('network');
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { baseUrl, token, signal } = options;
+  const authHeaders: ApiClient['authHeaders'] = token ? { Authorization: `Bearer ${token}` } : {};
+  const http = axios.create({
+    baseURL: baseUrl,
+    headers: authHeaders,
+    signal,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    validateStatus: null,
+  });
+
+  async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
+    if (!options.isOnline()) throw new RequestError('offline');
+    try {
+      return await http.request({ ...config, headers: { ...options.getHeaders(), ...config.headers } });
+    } catch (error) {
+      if (!axios.isAxiosError(error)) throw error;
+      throw new RequestError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+    }
+  }
+
+  return {
+    baseUrl,
+    authHeaders,
+    async call(endpoint, input, overrides) {
+      const { params, query, body } = input as UntypedInput;
+      const url = buildPath(endpoint, params);
+      const response = await sendRequest({
+        method: endpoint.method,
+        url,
+        params: query,
+        data: body,
+        ...overrides,
+      });
+
+      const serverTimeMs = Number(response.headers['server-time']);
+      if (serverTimeMs) options.onServerTime(serverTimeMs);
+      if (response.status === 401) options.onUnauthorized?.();
+      if (response.status >= 400) throw toResponseError(response);
+
+      const result = endpoint.response.safeParse(response.status === 204 ? undefined : response.data);
+      if (!result.success) throw new RequestError('invalid_response');
+      return result.data as EndpointResponse<typeof endpoint>;
+    },
+  };
+}

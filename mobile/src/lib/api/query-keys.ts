@@ -1,0 +1,25 @@
+import type { Endpoint, EndpointInput, EndpointResponse } from '@sonbit/contract/endpoint';
+import type { DataTag, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+
+/** The key of `useApiQuery`. It carries the response type into `getQueryData` and `setQueryData`. */
+export function getQueryKey<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+): DataTag<QueryKey, EndpointResponse<E>> {
+  const key: QueryKey = [endpoint.path, input];
+  return key as DataTag<QueryKey, EndpointResponse<E>>;
+}
+
+/** The key of `useApiList`. */
+export function getListKey<E extends Endpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+): DataTag<QueryKey, InfiniteData<EndpointResponse<E>>> {
+  const key: QueryKey = [endpoint.path, 'pages', input];
+  return key as DataTag<QueryKey, InfiniteData<EndpointResponse<E>>>;
+}
+
+/** Refetches the visible queries of `endpoints`. Other screens refetch when they regain focus. */
+export async function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): Promise<void> {
+  await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+}

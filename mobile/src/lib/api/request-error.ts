@@ -1,0 +1,39 @@
+type RequestErrorKind = 'rejected' | 'offline' | 'timeout' | 'network' | 'invalid_response';
+
+interface Rejection {
+  status: number;
+  code: string;
+  /** Localized by the server. */
+  reason: string;
+}
+
+const RETRYABLE_STATUSES = [401, 408, 429];
+
+export class RequestError extends Error {
+  readonly kind: RequestErrorKind;
+  /** Present when the API itself answered with an error. */
+  readonly rejection: Rejection | undefined;
+
+  constructor(kind: RequestErrorKind, rejection?: Rejection) {
+    super(
+      rejection ? `Request rejected with ${rejection.status} ${rejection.code}` : `Request failed: ${kind}`,
+    );
+    this.kind = kind;
+    this.rejection = rejection;
+  }
+}
+
+export function getRejection(error: unknown): Rejection | undefined {
+  return error instanceof RequestError ? error.rejection : undefined;
+}
+
+/** Whether the API was not reached, so that further requests would fail too. */
+export function isConnectionFailure(error: unknown): boolean {
+  return error instanceof RequestError && error.kind !== 'rejected';
+}
+
+/** Whether sending the same request again would fail in the same way. */
+export function isPermanentFailure(error: unknown): boolean {
+  const status = getRejection(error)?.status;
+  return status !== undefined && status < 500 && !RETRYABLE_STATUSES.includes(status);
+}

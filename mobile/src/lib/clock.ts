@@ -1,0 +1,32 @@
+import { getDateInTimeZone, getServiceDate, type IsoDate, SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
+import { getCalendars } from 'expo-localization';
+import { usePreferences } from './preferences';
+
+// Smaller changes are network jitter, and not worth a storage write.
+const OFFSET_TOLERANCE_MS = 500;
+
+export function recordServerTime(serverTimeMs: number): void {
+  const clockOffsetMs = serverTimeMs - Date.now();
+  if (Math.abs(clockOffsetMs - usePreferences.getState().clockOffsetMs) > OFFSET_TOLERANCE_MS) {
+    usePreferences.setState({ clockOffsetMs });
+  }
+}
+
+/** Device time corrected by the last known offset from the server's clock. */
+export function getCurrentTime(): Date {
+  return new Date(Date.now() + usePreferences.getState().clockOffsetMs);
+}
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0]?.timeZone ?? SERVICE_TIME_ZONE;
+}
+
+/** The learner's calendar date, which review and study time use. */
+export function getLocalToday(): IsoDate {
+  return getDateInTimeZone(getCurrentTime(), getDeviceTimeZone());
+}
+
+/** The date in Seoul, which training, jobs, leave and ID cards use. */
+export function getServiceToday(): IsoDate {
+  return getServiceDate(getCurrentTime());
+}

@@ -1,0 +1,7 @@
+import { type Href, router } from 'expo-router';
+
+/** Returns to the previous screen, or to `parentHref` when a link opened this one directly. */
+export function navigateBack(parentHref: Href): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(parentHref);
+}

@@ -1,0 +1,13 @@
+import { useMemo, useState } from 'react';
+
+export interface Disclosure {
+  isOpen: boolean;
+  open(): void;
+  close(): void;
+}
+
+/** The open state of a sheet or an expandable section. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return useMemo(() => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }), [isOpen]);
+}

@@ -1,0 +1,37 @@
+import alerts from './alerts.json';
+import auth from './auth.json';
+import career from './career.json';
+import common from './common.json';
+import documents from './documents.json';
+import exams from './exams.json';
+import files from './files.json';
+import jobs from './jobs.json';
+import learning from './learning.json';
+import leave from './leave.json';
+import notes from './notes.json';
+import records from './records.json';
+import review from './review.json';
+import settings from './settings.json';
+import staffCard from './staff-card.json';
+import training from './training.json';
+import work from './work.json';
+
+export const zhHant = {
+  alerts,
+  auth,
+  career,
+  common,
+  documents,
+  exams,
+  files,
+  jobs,
+  learning,
+  leave,
+  notes,
+  records,
+  review,
+  settings,
+  staffCard,
+  training,
+  work,
+};
