@@ -1,0 +1,3 @@
+const { createAppConfig } = require('./create-app-config');
+
+module.exports = createAppConfig('.');

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./create-metro-config');
+
+module.exports = createMetroConfig(__dirname);

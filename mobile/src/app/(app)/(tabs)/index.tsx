@@ -1,0 +1,1 @@
+export { FirstTabRedirect as default } from '@/features/shell/tabs-layout';

@@ -1,0 +1,2 @@
+export { AppLayout as default } from '@/features/shell/app-layout';
+export { CrashScreen as ErrorBoundary } from '@/features/shell/fallback-screens';

@@ -1,0 +1,4 @@
+import { withFeatureGate } from '@/components/feature-gate';
+import { MaterialsScreen } from '@/features/learning/catalog-screens';
+
+export default withFeatureGate('learning', MaterialsScreen);

@@ -1,0 +1,58 @@
+import { authApi } from '@sonbit/contract/auth';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { SubmitFooter } from '@/components/form-screen';
+import { DetailHeader } from '@/components/header';
+import { Column } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { PasswordField } from '@/components/text-field';
+import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { useSession } from '@/lib/session/session-provider';
+import { endSession } from '@/lib/session/session-store';
+import { showToast } from '@/lib/toast';
+import { useZodForm } from '@/lib/use-zod-form';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { control, handleSubmit } = useZodForm(authApi.deleteAccount.body, { password: '' });
+  const deleteAccount = useApiMutation(authApi.deleteAccount, {
+    hasInlineError: true,
+    onSuccess() {
+      showToast(t('auth.delete.done'));
+      return endSession(session, 'signed-out');
+    },
+  });
+  const submitForm = handleSubmit((body) => deleteAccount.mutate({ body }));
+
+  return (
+    <Screen
+      header={<DetailHeader title={t('auth.delete.title')} parentHref="/privacy" isModal />}
+      footer={
+        <SubmitFooter
+          label={t('auth.delete.submit')}
+          tone="danger"
+          mutation={deleteAccount}
+          onPress={submitForm}
+        />
+      }
+    >
+      <Column gap="lg">
+        <EmptyState
+          icon={UserX}
+          tone="danger"
+          title={t('auth.delete.heading')}
+          message={t('auth.delete.message')}
+        />
+        <PasswordField
+          control={control}
+          name="password"
+          label={t('auth.password')}
+          autoComplete="current-password"
+        />
+      </Column>
+    </Screen>
+  );
+}

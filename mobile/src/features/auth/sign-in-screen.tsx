@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/banner';
+import { TextButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { Logo } from '@/components/logo';
+import { Screen } from '@/components/screen';
+import { Segments } from '@/components/segments';
+import { Text } from '@/components/text';
+import { useSessionStore } from '@/lib/session/session-store';
+import { SPACING } from '@/theme/tokens';
+import { LanguageButton } from './language-button';
+import { MemberSignInForm, StaffSignInForm } from './sign-in-forms';
+
+const SIGN_IN_TYPES = ['member', 'staff'] as const;
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasExpired = useSessionStore((state) => state.hasExpired);
+  const [signInType, setSignInType] = useState<(typeof SIGN_IN_TYPES)[number]>('member');
+  const options = SIGN_IN_TYPES.map((value) => ({ value, label: t(`auth.accountTypes.${value}`) }));
+
+  return (
+    <Screen>
+      <LanguageButton />
+      <Column align="center" gap="lg" style={{ paddingVertical: SPACING.xl }}>
+        <Logo />
+        <Column align="center" gap="xs">
+          <Text role="heading" variant="number">
+            Sonbit
+          </Text>
+          <Text variant="caption" isCentered>
+            {t('auth.tagline')}
+          </Text>
+        </Column>
+      </Column>
+      {hasExpired && <Banner icon={Clock} tone="warning" message={t('auth.sessionExpired')} />}
+      <Card variant="feature">
+        <Segments
+          label={t('auth.accountType')}
+          options={options}
+          value={signInType}
+          onChange={setSignInType}
+        />
+        {signInType === 'member' ? <MemberSignInForm /> : <StaffSignInForm />}
+      </Card>
+      {signInType === 'member' ? (
+        <Row gap="sm" justify="center" isWrapping>
+          <Text variant="caption">{t('auth.newHere')}</Text>
+          <TextButton label={t('auth.createAccount')} onPress={() => router.push('/sign-up')} />
+        </Row>
+      ) : (
+        <Text variant="caption" isCentered style={{ padding: SPACING.md }}>
+          {t('auth.staffPasswordHint')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,140 @@
+import { type OpenAttempt, UNANSWERED } from '@sonbit/contract/exams';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button, ButtonRow, TextButton } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DetailHeader } from '@/components/header';
+import { IconCaption } from '@/components/icon-caption';
+import { Column, Row } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useStudyTimer } from '@/features/learning/use-study-timer';
+import { useIsOnline } from '@/lib/connectivity';
+import { SPACING } from '@/theme/tokens';
+import { AnswerOptions } from './answer-options';
+import { useAttemptAnswers } from './answer-outbox';
+import { Countdown } from './countdown';
+import { AnswerProgress, countAnswered, QuestionOverviewSheet } from './question-overview';
+import { useSubmitAttempt } from './use-submit-attempt';
+
+function SaveStatus({ isSaved }: { isSaved: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return isSaved ? (
+    <IconCaption icon={CloudCheck} text={t('exams.answerSaved')} />
+  ) : (
+    <IconCaption icon={CloudUpload} color="warning" text={t('exams.answerUnsaved')} />
+  );
+}
+
+export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
+  const { t } = useTranslation();
+  const { questions, deadline } = attempt;
+  const isOnline = useIsOnline();
+  const { answers, isAnswerSaved, chooseAnswer } = useAttemptAnswers(attempt);
+  const { mutate: submitAttempt, isPending: isSubmitting, error: submitError } = useSubmitAttempt(attempt.id);
+  const [index, setIndex] = useState(() => Math.max(answers.indexOf(UNANSWERED), 0));
+  const [openSheet, setOpenSheet] = useState<'overview' | 'blanks'>();
+  const [isTimeUp, setIsTimeUp] = useState(false);
+  const question = questions[index];
+  const blankCount = answers.length - countAnswered(answers);
+  const closeSheet = (): void => setOpenSheet(undefined);
+
+  useStudyTimer();
+  useEffect(() => {
+    if (isTimeUp && isOnline) submitAttempt('time-up');
+  }, [isTimeUp, isOnline, submitAttempt]);
+
+  function showQuestion(questionIndex: number): void {
+    closeSheet();
+    setIndex(questionIndex);
+  }
+
+  function submitNow(): void {
+    closeSheet();
+    submitAttempt('user');
+  }
+
+  const submitButton = (
+    <Button
+      label={t('exams.submit')}
+      isBusy={isSubmitting}
+      isDisabled={!isOnline}
+      onPress={blankCount > 0 && !isTimeUp ? () => setOpenSheet('blanks') : submitNow}
+    />
+  );
+  const header = (
+    <DetailHeader
+      title={t('exams.questionNumber', { number: index + 1, count: questions.length })}
+      parentHref={`/courses/${attempt.courseId}`}
+      trailing={deadline && <Countdown deadline={deadline} onTimeUpChange={setIsTimeUp} />}
+      isModal
+    />
+  );
+  const footer = (
+    <>
+      <ErrorBanner error={submitError} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('common.previous')}
+          isDisabled={index === 0}
+          onPress={() => setIndex(index - 1)}
+        />
+        {index === questions.length - 1 || isTimeUp ? (
+          submitButton
+        ) : (
+          <Button label={t('common.next')} onPress={() => setIndex(index + 1)} />
+        )}
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollResetKey={index}>
+      {isTimeUp && <Banner icon={TimerOff} tone="warning" message={t('exams.timeUp')} />}
+      <AnswerProgress answers={answers} />
+      <Text role="heading" variant="question" style={{ paddingVertical: SPACING.sm }}>
+        {question?.text}
+      </Text>
+      {question && (
+        <AnswerOptions
+          question={question}
+          selectedIndex={answers[index]}
+          isDisabled={isTimeUp || isSubmitting}
+          onSelect={(optionIndex) => chooseAnswer(index, optionIndex)}
+        />
+      )}
+      <Row>
+        <Column aria-live="polite" isFlexible>
+          {answers[index] !== UNANSWERED && <SaveStatus isSaved={isAnswerSaved(index)} />}
+        </Column>
+        <TextButton label={t('exams.allQuestions')} onPress={() => setOpenSheet('overview')} />
+      </Row>
+      {openSheet === 'overview' && (
+        <QuestionOverviewSheet
+          answers={answers}
+          currentIndex={index}
+          onSelect={showQuestion}
+          onClose={closeSheet}
+        >
+          {submitButton}
+        </QuestionOverviewSheet>
+      )}
+      {openSheet === 'blanks' && (
+        <ConfirmSheet
+          tone="primary"
+          title={t('exams.blanks.title', { count: blankCount })}
+          message={t('exams.blanks.message')}
+          confirmLabel={t('exams.blanks.confirm')}
+          cancelLabel={t('exams.blanks.cancel')}
+          onConfirm={submitNow}
+          onClose={() => showQuestion(Math.max(answers.indexOf(UNANSWERED), 0))}
+        />
+      )}
+    </Screen>
+  );
+}

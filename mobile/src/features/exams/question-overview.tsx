@@ -1,0 +1,97 @@
+import { UNANSWERED } from '@sonbit/contract/exams';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipGroup } from '@/components/chip';
+import { Column, Row } from '@/components/layout';
+import { ProgressBar } from '@/components/progress';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+
+const MAX_SEGMENTS = 30;
+const QUESTIONS_PER_RANGE = 100;
+
+function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {
+  return answers.map((answer, index) => ({ index, isAnswered: answer !== UNANSWERED }));
+}
+
+export function countAnswered(answers: number[]): number {
+  return answers.filter((answer) => answer !== UNANSWERED).length;
+}
+
+/** One segment per question, or one bar when there are too many to tell apart. */
+export function AnswerProgress({ answers }: { answers: number[] }): ReactNode {
+  const { t } = useTranslation();
+  const answered = countAnswered(answers);
+  const label = t('exams.answeredCount', { answered, count: answers.length });
+  if (answers.length > MAX_SEGMENTS)
+    return <ProgressBar label={label} fraction={answered / answers.length} />;
+  return (
+    <Row gap="xs" accessible role="img" aria-label={label}>
+      {toQuestionStates(answers).map(({ index, isAnswered }) => (
+        <Column key={index} isFlexible>
+          <ProgressBar label={String(index + 1)} fraction={isAnswered ? 1 : 0} />
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+interface QuestionOverviewSheetProps {
+  answers: number[];
+  currentIndex: number;
+  onSelect(questionIndex: number): void;
+  onClose(): void;
+  /** The submit button. */
+  children: ReactNode;
+}
+
+export function QuestionOverviewSheet({
+  answers,
+  currentIndex,
+  onSelect,
+  onClose,
+  children,
+}: QuestionOverviewSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [rangeStart, setRangeStart] = useState(currentIndex - (currentIndex % QUESTIONS_PER_RANGE));
+  const questions = toQuestionStates(answers);
+  const ranges = questions
+    .filter(({ index }) => index % QUESTIONS_PER_RANGE === 0)
+    .map(({ index }) => ({
+      value: index,
+      label: `${index + 1}–${Math.min(index + QUESTIONS_PER_RANGE, answers.length)}`,
+    }));
+
+  return (
+    <Sheet title={t('exams.allQuestions')} onClose={onClose}>
+      <Text color="muted">
+        {t('exams.answeredCount', { answered: countAnswered(answers), count: answers.length })}
+      </Text>
+      {ranges.length > 1 && (
+        <ChipGroup
+          label={t('exams.allQuestions')}
+          options={ranges}
+          value={rangeStart}
+          onChange={setRangeStart}
+        />
+      )}
+      <Row gap="sm" isWrapping>
+        {questions.slice(rangeStart, rangeStart + QUESTIONS_PER_RANGE).map(({ index, isAnswered }) => (
+          <Chip
+            key={index}
+            label={String(index + 1)}
+            accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
+              number: index + 1,
+            })}
+            icon={isAnswered ? Check : Minus}
+            isSelected={isAnswered}
+            onPress={() => onSelect(index)}
+          />
+        ))}
+      </Row>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { type Attempt, examsApi } from '@sonbit/contract/exams';
+import { onlineManager, type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { getQueryKey } from '@/lib/api/query-keys';
+import { RequestError } from '@/lib/api/request-error';
+import { useSession } from '@/lib/session/session-provider';
+import { getAnswerOutbox } from './answer-outbox';
+import { getSecondsLeft } from './countdown';
+
+export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 'user' | 'time-up'> {
+  const session = useSession();
+  return useMutation({
+    async mutationFn(cause) {
+      const outbox = getAnswerOutbox(session);
+      await outbox.flush();
+      // Submitting now would grade the attempt without the answers that are still on this device.
+      if (id in (await outbox.getEntries()))
+        throw new RequestError(onlineManager.isOnline() ? 'network' : 'offline');
+      if (cause === 'time-up') {
+        // This response corrects the clock offset, so a changed device clock cannot end the exam early.
+        const attempt = await session.api.call(examsApi.getAttempt, { params: { id } });
+        if (attempt.deadline && getSecondsLeft(attempt.deadline) > 1) return attempt;
+      }
+      return session.api.call(examsApi.submitAttempt, { params: { id } });
+    },
+    async onSuccess(attempt) {
+      const queryKey = getQueryKey(examsApi.getAttempt, { params: { id } });
+      await session.queryClient.cancelQueries({ queryKey });
+      session.queryClient.setQueryData(queryKey, attempt);
+    },
+  });
+}

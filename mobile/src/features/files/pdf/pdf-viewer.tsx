@@ -1,0 +1,91 @@
+import type { DOMProps } from 'expo/dom';
+import FileLock from 'lucide-react-native/icons/file-lock';
+import FileX from 'lucide-react-native/icons/file-x';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
+import { Text } from '@/components/text';
+import { getDevice } from '@/lib/device';
+import { MIN_ZOOM } from '@/lib/zoom';
+import { useTheme } from '@/theme/theme-provider';
+import type { FileReference } from '../file-cache';
+import { SEEK_TO_START, type SeekRequest } from '../seek-request';
+import { ViewerFrame } from '../viewer-frame';
+import type { PdfFailure } from './pdf-document.lazy';
+
+const PdfDocument = lazy(() => import('./pdf-document.lazy'));
+
+// Android's WebView cannot show a PDF, so pdf.js runs inside react-native-webview on both platforms.
+const WEB_VIEW_PROPS: DOMProps = {
+  useExpoDOMWebView: false,
+  bounces: false,
+  setBuiltInZoomControls: false,
+  textZoom: 100,
+};
+
+interface PdfViewerProps {
+  file: FileReference;
+  seekRequest?: SeekRequest;
+  /** Shown beside the page count, and also when the document cannot be opened. */
+  action?: ReactNode;
+  onPageChange?(pageIndex: number, pageCount: number): void;
+}
+
+export function PdfViewer({
+  file,
+  seekRequest = SEEK_TO_START,
+  action,
+  onPageChange,
+}: PdfViewerProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [zoom, setZoom] = useState(MIN_ZOOM);
+  const [pageStatus, setPageStatus] = useState<{ page: number; pageCount: number }>();
+  const [failure, setFailure] = useState<PdfFailure>();
+
+  if (failure) {
+    return (
+      <>
+        <EmptyState
+          icon={failure === 'passwordProtected' ? FileLock : FileX}
+          tone="warning"
+          title={t(`files.${failure}.title`)}
+          message={t(`files.${failure}.message`)}
+        />
+        {action}
+      </>
+    );
+  }
+  const status = (
+    <>
+      <Text variant="label" isCentered>
+        {pageStatus ? t('files.pageStatus', pageStatus) : t('common.loading')}
+      </Text>
+      {action}
+    </>
+  );
+  return (
+    <ViewerFrame file={file} zoom={zoom} onZoomChange={setZoom} status={status}>
+      {(storedFile) => (
+        <Suspense>
+          <PdfDocument
+            key={storedFile.id}
+            dom={WEB_VIEW_PROPS}
+            label={file.name}
+            backgroundColor={colors.surface}
+            sizeBytes={storedFile.sizeBytes}
+            zoom={zoom}
+            seekRequest={seekRequest}
+            readBase64={(offset, length) => getDevice().fileStore.readBase64(storedFile, { offset, length })}
+            onZoomChange={async (nextZoom) => setZoom(nextZoom)}
+            onFailure={async (cause) => setFailure(cause)}
+            onPageChange={async (pageIndex, pageCount) => {
+              setPageStatus({ page: pageIndex + 1, pageCount });
+              onPageChange?.(pageIndex, pageCount);
+            }}
+          />
+        </Suspense>
+      )}
+    </ViewerFrame>
+  );
+}

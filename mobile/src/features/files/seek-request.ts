@@ -1,0 +1,7 @@
+/** Asks a viewer to go to `position`. A new `sequence` repeats the request, even for the same position. */
+export interface SeekRequest {
+  position: number;
+  sequence: number;
+}
+
+export const SEEK_TO_START: SeekRequest = { position: 0, sequence: 0 };

@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard, ListRow } from '@/components/list-card';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { usePermissionPrompt } from '@/components/use-permission-prompt';
+import { useDisclosure } from '@/lib/use-disclosure';
+import { CAMERA_PERMISSION, type FileSource, pickFile } from './pick-file';
+import { type PreparedUpload, prepareUpload } from './prepare-upload';
+
+const SOURCE_ICONS = { camera: Camera, library: Images, files: FolderOpen };
+
+interface FilePickerOptions {
+  title: string;
+  allowsPdf: boolean;
+  onPick(upload: PreparedUpload): void;
+}
+
+interface FilePicker {
+  open(): void;
+  isPreparing: boolean;
+  /** Why the last picked file was refused. */
+  error: Error | null;
+  /** Render this in the screen. */
+  sheet: ReactNode;
+}
+
+export function useFilePicker({ title, allowsPdf, onPick }: FilePickerOptions): FilePicker {
+  const { t } = useTranslation();
+  const sourceSheet = useDisclosure();
+  const pick = useMutation({
+    async mutationFn(source: FileSource) {
+      const file = await pickFile(source);
+      if (file) onPick(await prepareUpload(file));
+    },
+  });
+  const cameraPrompt = usePermissionPrompt({
+    permission: CAMERA_PERMISSION,
+    rationale: { icon: Camera, title: t('files.camera.title'), message: t('files.camera.message') },
+    denied: {
+      icon: CameraOff,
+      title: t('files.camera.deniedTitle'),
+      message: t('files.camera.deniedMessage'),
+    },
+    onGranted: () => pick.mutate('camera'),
+  });
+
+  function selectSource(source: FileSource): void {
+    sourceSheet.close();
+    if (source === 'camera') cameraPrompt.ensurePermission();
+    else pick.mutate(source);
+  }
+
+  const sources: FileSource[] = allowsPdf ? ['camera', 'library', 'files'] : ['camera', 'library'];
+  const sheet = sourceSheet.isOpen ? (
+    <Sheet title={title} onClose={sourceSheet.close}>
+      <ListCard>
+        {sources.map((source) => (
+          <ListRow
+            key={source}
+            icon={SOURCE_ICONS[source]}
+            title={t(`files.sources.${source}`)}
+            onPress={() => selectSource(source)}
+          />
+        ))}
+      </ListCard>
+      {allowsPdf && (
+        <Text variant="caption" isCentered>
+          {t('files.limits')}
+        </Text>
+      )}
+    </Sheet>
+  ) : (
+    cameraPrompt.sheet
+  );
+  return { open: sourceSheet.open, isPreparing: pick.isPending, error: pick.error, sheet };
+}

@@ -1,0 +1,75 @@
+import type { VideoPlayer } from 'expo-video';
+
+const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
+
+export interface PlaybackHandlers {
+  /** Returns a new signed URL for the same video. */
+  renewUrl(): Promise<string>;
+  onPositionChange?(seconds: number): void;
+  onEnd?(): void;
+  onFailure(error: unknown, position: number): void;
+}
+
+export interface PlaybackController {
+  seekTo(seconds: number): void;
+  dispose(): void;
+}
+
+/** Applies seeks once the player is ready, reports only real positions, and renews an expired URL. */
+export function createPlaybackController(
+  player: VideoPlayer,
+  getHandlers: () => PlaybackHandlers,
+): PlaybackController {
+  let position = 0;
+  // Until the source has loaded, the player's own time is not the viewer's position and must not be reported.
+  let isLoaded = player.status === 'readyToPlay';
+  let isRenewing = false;
+  let wasPlaying = false;
+
+  function handleReady(): void {
+    if (isLoaded) return;
+    isLoaded = true;
+    player.currentTime = position;
+    if (!isRenewing) return;
+    isRenewing = false;
+    if (wasPlaying) player.play();
+    else player.pause();
+  }
+
+  /** The player does not say why it failed, so every failure gets one attempt with a new URL. */
+  async function handleError(): Promise<void> {
+    if (isRenewing) throw new Error('Video playback failed after its URL was renewed');
+    isRenewing = true;
+    isLoaded = false;
+    await player.replaceAsync(await getHandlers().renewUrl());
+  }
+
+  const subscriptions = [
+    player.addListener('statusChange', ({ status }) => {
+      if (status === 'readyToPlay') handleReady();
+      if (status === 'error')
+        handleError().catch((error: unknown) => getHandlers().onFailure(error, position));
+    }),
+    player.addListener('timeUpdate', ({ currentTime }) => {
+      if (!isLoaded || player.status !== 'readyToPlay') return;
+      wasPlaying = player.playing;
+      if (Math.floor(currentTime) !== Math.floor(position))
+        getHandlers().onPositionChange?.(Math.floor(currentTime));
+      position = currentTime;
+    }),
+    player.addListener('playToEnd', () => {
+      if (isLoaded) getHandlers().onEnd?.();
+    }),
+  ];
+  player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+
+  return {
+    seekTo(seconds) {
+      position = seconds;
+      if (isLoaded) player.currentTime = seconds;
+    },
+    dispose() {
+      for (const subscription of subscriptions) subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import { learningApi, type MaterialType, materialTypeSchema } from '@sonbit/contract/learning';
+import { router, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EmptyStateProps } from '@/components/empty-state';
+import { DetailHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { Segments } from '@/components/segments';
+import { SearchField } from '@/components/text-field';
+import { VirtualList } from '@/components/virtual-list';
+import { useApiList } from '@/lib/api/use-api-query';
+import { useDebouncedValue } from '@/lib/use-debounced-value';
+import { CourseCard } from './course-card';
+import { MaterialRow } from './material-row';
+import { MaterialTypeFilter } from './material-type-filter';
+
+const CATALOGS = ['materials', 'courses'] as const;
+type Catalog = (typeof CATALOGS)[number];
+
+/** Lists `fixedCatalog`, or lets the user search both catalogs. */
+function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ type?: string }>();
+  const [catalog, setCatalog] = useState(fixedCatalog ?? 'materials');
+  const [type, setType] = useState<MaterialType | undefined>(materialTypeSchema.safeParse(params.type).data);
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText.trim()) || undefined;
+  const isTransient = q !== undefined;
+  const materialsQuery = useApiList(
+    learningApi.listMaterials,
+    { query: { type, q } },
+    { isTransient, isEnabled: catalog === 'materials' },
+  );
+  const coursesQuery = useApiList(
+    learningApi.listCourses,
+    { query: { q } },
+    { isTransient, isEnabled: catalog === 'courses' },
+  );
+
+  function clearFilters(): void {
+    setSearchText('');
+    setType(undefined);
+  }
+
+  const empty: EmptyStateProps =
+    q || type
+      ? {
+          icon: SearchX,
+          title: t('common.noMatches'),
+          action: { label: t('common.showAll'), onPress: clearFilters },
+        }
+      : {
+          icon: BookOpen,
+          title: t('learning.empty'),
+          action: { label: t('common.goHome'), onPress: () => router.dismissTo('/learn') },
+        };
+  const toolbar = (
+    <>
+      <SearchField
+        label={t('learning.searchByTitle')}
+        value={searchText}
+        onChange={setSearchText}
+        autoFocus={!fixedCatalog}
+      />
+      {!fixedCatalog && (
+        <Segments
+          label={t('common.search')}
+          options={CATALOGS.map((value) => ({ value, label: t(`learning.${value}`) }))}
+          value={catalog}
+          onChange={setCatalog}
+        />
+      )}
+      {catalog === 'materials' && <MaterialTypeFilter value={type} onChange={setType} />}
+    </>
+  );
+
+  return (
+    <Screen
+      layout="list"
+      header={
+        <DetailHeader
+          title={fixedCatalog ? t(`learning.${fixedCatalog}`) : t('common.search')}
+          parentHref="/learn"
+        />
+      }
+    >
+      {catalog === 'materials' ? (
+        <VirtualList
+          query={materialsQuery}
+          variant="rows"
+          toolbar={toolbar}
+          empty={empty}
+          renderItem={(material) => <MaterialRow material={material} />}
+        />
+      ) : (
+        <VirtualList
+          query={coursesQuery}
+          variant="cards"
+          toolbar={toolbar}
+          empty={empty}
+          renderItem={(course) => <CourseCard course={course} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function MaterialsScreen(): ReactNode {
+  return <CatalogScreen fixedCatalog="materials" />;
+}
+
+export function CoursesScreen(): ReactNode {
+  return <CatalogScreen fixedCatalog="courses" />;
+}
+
+export function SearchScreen(): ReactNode {
+  return <CatalogScreen />;
+}

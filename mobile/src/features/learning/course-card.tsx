@@ -1,0 +1,71 @@
+import { type CourseSummary, learningApi } from '@sonbit/contract/learning';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/card';
+import { Cover } from '@/components/cover';
+import { Column, Row } from '@/components/layout';
+import { ProgressBar } from '@/components/progress';
+import { Text } from '@/components/text';
+import { useImageUri } from '@/features/files/queries';
+import { getQueryKey } from '@/lib/api/query-keys';
+import { useIsOnline } from '@/lib/connectivity';
+import { joinCaption } from '@/lib/format';
+import { SPACING } from '@/theme/tokens';
+import { AssignmentPill, getOpenAssignment } from './assignment-pill';
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  cover: { width: 84 },
+  body: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+});
+
+export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { id, title, completedLessonCount, completionPercent, examId, examPassed } = course;
+  const coverUri = useImageUri(course.coverUrl);
+  const isOnline = useIsOnline();
+  const isCached =
+    useQueryClient().getQueryData(getQueryKey(learningApi.getCourse, { params: { id } })) !== undefined;
+  const assignment = getOpenAssignment(course);
+  const count = course.lessonIds.length;
+  const isComplete = completionPercent === 100;
+  const caption = joinCaption(
+    completedLessonCount > 0 && !isComplete
+      ? t('learning.lessonProgress', { completed: completedLessonCount, count })
+      : t('learning.lessonCount', { count }),
+    examId && t(examPassed ? 'exams.passed' : 'exams.exam'),
+    !isOnline && t(isCached ? 'common.savedOffline' : 'common.needsConnection'),
+  );
+
+  return (
+    <Card variant="flush" style={styles.card} onPress={() => router.push(`/courses/${id}`)}>
+      <Cover fieldTag={course.fieldTag} uri={coverUri} style={styles.cover} />
+      <Column gap="xs" isFlexible style={styles.body}>
+        <Column gap="none">
+          <Text variant="strong" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="caption">{caption}</Text>
+        </Column>
+        {assignment && (
+          <Row>
+            <AssignmentPill assignment={assignment} />
+          </Row>
+        )}
+        <Row>
+          <Column isFlexible>
+            <ProgressBar
+              label={t('learning.progress.title')}
+              fraction={completionPercent / 100}
+              tone={isComplete ? 'success' : 'primary'}
+            />
+          </Column>
+          <Text variant="label">{completionPercent}%</Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { MaterialSummary } from '@sonbit/contract/learning';
+import { getResumePosition } from '@sonbit/contract/learning-rules';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/card';
+import { Cover } from '@/components/cover';
+import { HorizontalScroll } from '@/components/horizontal-scroll';
+import { Column, Row } from '@/components/layout';
+import { ProgressBar } from '@/components/progress';
+import { Text } from '@/components/text';
+import { RADIUS, SPACING } from '@/theme/tokens';
+import { describeProgress, MATERIAL_ICONS } from '../material-labels';
+import { openMaterial } from '../material-links';
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  narrowCard: { width: 272 },
+  cover: { width: 56, height: 56, borderRadius: RADIUS.tile },
+});
+
+function ContinueCard({ material, isNarrow }: { material: MaterialSummary; isNarrow: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const fraction = material.length > 0 ? (getResumePosition(material) + 1) / material.length : 0;
+  return (
+    <Card style={[styles.card, isNarrow && styles.narrowCard]} onPress={() => openMaterial(material.id)}>
+      <Row>
+        <Cover fieldTag={material.fieldTag} icon={MATERIAL_ICONS[material.type]} style={styles.cover} />
+        <Column gap="xs" isFlexible>
+          <Text variant="strong" numberOfLines={1}>
+            {material.title}
+          </Text>
+          <Text variant="caption">{describeProgress(t, material)}</Text>
+          <ProgressBar label={t('learning.progress.title')} fraction={fraction} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function ContinueStrip({ materials }: { materials: MaterialSummary[] }): ReactNode {
+  const hasSeveral = materials.length > 1;
+  const cards = materials.map((material) => (
+    <ContinueCard key={material.id} material={material} isNarrow={hasSeveral} />
+  ));
+  return hasSeveral ? <HorizontalScroll hasCards>{cards}</HorizontalScroll> : cards;
+}

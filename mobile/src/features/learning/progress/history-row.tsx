@@ -1,0 +1,35 @@
+import type { HistoryEntry } from '@sonbit/contract/learning';
+import { router } from 'expo-router';
+import Award from 'lucide-react-native/icons/award';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/list-card';
+import { ScorePill } from '@/features/exams/score-pill';
+import { joinCaption, useFormatter } from '@/lib/format';
+import { MATERIAL_ICONS } from '../material-labels';
+import { openMaterial } from '../material-links';
+
+export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
+  const { t } = useTranslation();
+  const day = useFormatter().formatRelativeDay(entry.occurredAt);
+  if (entry.type !== 'exam') {
+    return (
+      <ListRow
+        icon={MATERIAL_ICONS[entry.type]}
+        title={entry.title}
+        caption={joinCaption(t('learning.completed'), day)}
+        onPress={() => openMaterial(entry.id)}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon={Award}
+      tone={entry.passed ? 'success' : 'danger'}
+      title={entry.title}
+      caption={joinCaption(t('exams.exam'), day)}
+      trailing={<ScorePill result={entry} />}
+      onPress={() => router.push(`/attempts/${entry.id}`)}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { learningApi } from '@sonbit/contract/learning';
+import { router } from 'expo-router';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { VirtualList } from '@/components/virtual-list';
+import { useApiList } from '@/lib/api/use-api-query';
+import { HistoryRow } from './history-row';
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const historyQuery = useApiList(learningApi.listHistory, { query: {} });
+  const action = { label: t('learning.browseMaterials'), onPress: () => router.push('/materials') };
+  return (
+    <Screen
+      layout="list"
+      header={<DetailHeader title={t('learning.progress.history')} parentHref="/progress" />}
+    >
+      <VirtualList
+        query={historyQuery}
+        variant="rows"
+        renderItem={(entry) => <HistoryRow entry={entry} />}
+        empty={{ icon: RotateCcwClock, title: t('learning.progress.emptyHistory'), action }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { learningApi, type StudyReport } from '@sonbit/contract/learning';
+import { randomUUID } from 'expo-crypto';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { invalidateEndpoints } from '@/lib/api/query-keys';
+import { getLocalToday } from '@/lib/clock';
+import { useIsAppActive } from '@/lib/connectivity';
+import { logFailure } from '@/lib/log';
+import { defineSessionService } from '@/lib/session/session';
+import { useSession } from '@/lib/session/session-provider';
+import { createOutbox, type Outbox } from '@/lib/storage/outbox';
+
+// The most study time that is lost when the app is killed.
+const CHECKPOINT_INTERVAL_MS = 10_000;
+
+export const getStudyTimeOutbox = defineSessionService(({ api, storage, queryClient }) =>
+  createOutbox<StudyReport>({
+    storage: storage.state,
+    keyPrefix: 'study-time/',
+    async sendEntry(id, report) {
+      await api.call(learningApi.reportStudyTime, { body: { ...report, id } });
+      void invalidateEndpoints(queryClient, [learningApi.getHome, learningApi.getStudyProgress]);
+    },
+  }),
+);
+
+/** Records elapsed time as one growing report per calendar day. Returns a function that stops it. */
+function startTimer(outbox: Outbox<StudyReport>): () => void {
+  const createReport = (): { id: string; date: string; startMs: number } => ({
+    id: randomUUID(),
+    date: getLocalToday(),
+    startMs: performance.now(),
+  });
+  let report = createReport();
+
+  async function saveCheckpoint(): Promise<void> {
+    const { id, date, startMs } = report;
+    const seconds = Math.round((performance.now() - startMs) / 1000);
+    if (date !== getLocalToday()) report = createReport();
+    if (seconds > 0)
+      await outbox.updateEntry(id, () => ({ date, seconds })).catch(logFailure('Study time write'));
+  }
+
+  const timer = setInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
+  return () => {
+    clearInterval(timer);
+    void saveCheckpoint().then(outbox.flush);
+  };
+}
+
+/** Counts study time while the calling screen is focused and the app is in the foreground. */
+export function useStudyTimer(): void {
+  const outbox = getStudyTimeOutbox(useSession());
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  useEffect(
+    () => (isFocused && isAppActive ? startTimer(outbox) : undefined),
+    [isFocused, isAppActive, outbox],
+  );
+}

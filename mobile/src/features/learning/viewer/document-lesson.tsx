@@ -1,0 +1,50 @@
+import type { Material } from '@sonbit/contract/learning';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextButton } from '@/components/button';
+import { Pill } from '@/components/pill';
+import { PdfViewer } from '@/features/files/pdf/pdf-viewer';
+import { useStoredFile } from '@/features/files/queries';
+import { LessonFrame } from './lesson-frame';
+import { UpNext } from './up-next';
+import { useLessonPosition } from './use-lesson-position';
+
+export function DocumentLesson({ material }: { material: Material<'document'> }): ReactNode {
+  const { t } = useTranslation();
+  const { file } = material.body;
+  const lessonPosition = useLessonPosition(material);
+  const { seekRequest, reportPosition, markComplete } = lessonPosition;
+  const isSaved = useStoredFile(file.id) !== undefined;
+  const isCompleted = material.progress?.completed;
+
+  function handlePageChange(pageIndex: number, pageCount: number): void {
+    reportPosition(pageIndex);
+    // The server could not count this document's pages, so it cannot tell which one is last.
+    if (material.length === 0 && pageIndex === pageCount - 1) markComplete();
+  }
+
+  const status = (isCompleted || isSaved) && (
+    <Pill
+      tone="success"
+      icon={CircleCheck}
+      label={t(isCompleted ? 'learning.completed' : 'learning.saved')}
+    />
+  );
+  return (
+    <LessonFrame material={material} lessonPosition={lessonPosition} headerStatus={status}>
+      <PdfViewer
+        file={file}
+        seekRequest={seekRequest}
+        onPageChange={handlePageChange}
+        action={
+          !isCompleted && (
+            <TextButton icon={Check} label={t('learning.markComplete')} onPress={markComplete} />
+          )
+        }
+      />
+      {isCompleted && <UpNext material={material} />}
+    </LessonFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import type { Material } from '@sonbit/contract/learning';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/banner';
+import { Pill } from '@/components/pill';
+import { Section } from '@/components/section';
+import { VideoViewer } from '@/features/files/video/video-viewer';
+import { formatDuration } from '@/lib/format';
+import { LessonFrame } from './lesson-frame';
+import { LessonNotes, useLessonNotes } from './lesson-notes';
+import { UpNext } from './up-next';
+import { useLessonPosition } from './use-lesson-position';
+
+export function VideoLesson({ material }: { material: Material<'video'> }): ReactNode {
+  const { t } = useTranslation();
+  const { file, videoUrl, videoUrlExpiresAt } = material.body;
+  const lessonPosition = useLessonPosition(material);
+  const { seekRequest, seekTo, reportPosition } = lessonPosition;
+  const notes = useLessonNotes(material.id);
+  const status = material.progress?.completed && (
+    <Pill tone="success" icon={CircleCheck} label={t('learning.completed')} />
+  );
+
+  return (
+    <LessonFrame material={material} lessonPosition={lessonPosition} headerStatus={status}>
+      <VideoViewer
+        fileId={file.id}
+        signedUrl={{ url: videoUrl, expiresAt: videoUrlExpiresAt }}
+        seekRequest={seekRequest}
+        onPositionChange={reportPosition}
+        onEnd={() => reportPosition(material.length)}
+      >
+        {seekRequest.position > 0 && (
+          <Banner
+            icon={RotateCcwClock}
+            message={t('learning.resumedFrom', { time: formatDuration(seekRequest.position) })}
+          />
+        )}
+      </VideoViewer>
+      {notes.length > 0 && (
+        <Section title={t('notes.here')}>
+          <LessonNotes material={material} notes={notes} onSelect={seekTo} />
+        </Section>
+      )}
+      <UpNext material={material} />
+    </LessonFrame>
+  );
+}

@@ -1,0 +1,131 @@
+import { type Note, notesApi } from '@sonbit/contract/notes';
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '@/lib/api/client';
+import { getRejection } from '@/lib/api/request-error';
+import { logFailure } from '@/lib/log';
+import type { AccountStorage } from '@/lib/storage/account-storage';
+import { createOutbox } from '@/lib/storage/outbox';
+import { createPersistentMap, type Entries, type PersistentMap } from '@/lib/storage/persistent-map';
+import { applyNoteChanges, limitSnapshot, type NoteSnapshot } from './note-snapshot';
+
+// This module imports nothing from React Native, so that tests can run it against the real server.
+
+const SNAPSHOT_KEY = 'notes';
+
+/** A note's content and anchor. `updatedAt` is that of the version being edited, and is absent for a new note. */
+export type NoteInput = Omit<Note, 'updatedAt' | 'deleted'> & Partial<Pick<Note, 'updatedAt' | 'deleted'>>;
+
+type QueuedNote = Note & { rejectionReason?: string };
+
+export interface NoteStore {
+  snapshot: StoreApi<NoteSnapshot>;
+  queue: StoreApi<Entries<QueuedNote>>;
+  /** Offline edits that lost to a later version. They stay until the user keeps or discards them. */
+  conflicts: PersistentMap<Note>;
+  drafts: PersistentMap<NoteInput>;
+  /** Queues a create, an edit or a deletion. Resolves once it is stored on the device. */
+  queueEdit(input: NoteInput): Promise<void>;
+  /** Sends the queue. Never rejects. */
+  flush(): Promise<void>;
+  /** Sends the queue, then pulls the server's changes. */
+  sync(): Promise<void>;
+  /** Counts the notes that have text only on this device. */
+  countUnsent(): Promise<number>;
+}
+
+interface NoteStoreOptions {
+  api: ApiClient;
+  storage: AccountStorage;
+  getCurrentTime(): Date;
+}
+
+export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptions): NoteStore {
+  const snapshot = createStore<NoteSnapshot>(() => ({ notes: {}, revision: null }));
+  const conflicts = createPersistentMap<Note>(storage.unsent, 'note-conflict/');
+  const drafts = createPersistentMap<NoteInput>(storage.unsent, 'note-draft/');
+  const outbox = createOutbox<QueuedNote>({
+    storage: storage.unsent,
+    keyPrefix: 'note/',
+    sendEntry: sendEdit,
+    keepRejected: (edit, error) => ({ ...edit, rejectionReason: getRejection(error)?.reason }),
+  });
+  const enqueueTask = pLimit(1);
+  const loading = storage.cache
+    .readItem<NoteSnapshot>(SNAPSHOT_KEY)
+    .then((stored) => snapshot.setState(stored ?? {}), logFailure('Note cache read'));
+
+  async function sendEdit(id: string, edit: Note): Promise<void> {
+    const { superseded, ...storedNote } = edit.deleted
+      ? await api.call(notesApi.deleteNote, { params: { id }, query: { updatedAt: edit.updatedAt } })
+      : await api.call(notesApi.saveNote, { params: { id }, body: edit });
+    if (superseded && !edit.deleted && edit.text !== storedNote.text)
+      await conflicts.updateEntry(`${id}/${edit.updatedAt}`, () => edit);
+    snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, [storedNote]) }));
+  }
+
+  async function pullChanges(): Promise<void> {
+    const knownRevision = snapshot.getState().revision;
+    const { items, revision, hasMore } = await api.call(notesApi.listChanges, {
+      query: { afterRevision: knownRevision ?? 0 },
+    });
+    if (revision !== knownRevision)
+      snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, items), revision }));
+    if (hasMore) await pullChanges();
+  }
+
+  /** Runs one exchange with the server at a time, and stores the snapshot if it changed. */
+  function runExchange(exchange: () => Promise<void>): Promise<void> {
+    return enqueueTask(async () => {
+      await loading;
+      const snapshotBefore = snapshot.getState();
+      try {
+        await exchange();
+      } finally {
+        if (snapshot.getState() !== snapshotBefore) {
+          await storage.cache
+            .writeItem(SNAPSHOT_KEY, limitSnapshot(snapshot.getState()))
+            .catch(logFailure('Note cache write'));
+        }
+      }
+    });
+  }
+
+  /** An edit always postdates the version that it replaces, even when the clock is behind. */
+  function stampEdit(input: NoteInput, queued: Note | undefined): Note {
+    const { id, text, deleted = false, materialId, material, position, cardId } = input;
+    const replacedAt = (queued ?? snapshot.getState().notes[id] ?? input).updatedAt;
+    const updatedAtMs = Math.max(getCurrentTime().getTime(), replacedAt ? Date.parse(replacedAt) + 1 : 0);
+    return {
+      id,
+      text: deleted ? '' : text,
+      deleted,
+      materialId,
+      material,
+      position,
+      cardId,
+      updatedAt: new Date(updatedAtMs).toISOString(),
+    };
+  }
+
+  return {
+    snapshot,
+    queue: outbox.store,
+    conflicts,
+    drafts,
+    async queueEdit(input) {
+      await loading;
+      await outbox.updateEntry(input.id, (queued) => stampEdit(input, queued));
+    },
+    flush: () => runExchange(outbox.flush),
+    sync: () => runExchange(() => outbox.flush().then(pullChanges)),
+    async countUnsent() {
+      const entryGroups = await Promise.all([
+        outbox.getEntries(),
+        conflicts.getEntries(),
+        drafts.getEntries(),
+      ]);
+      return new Set(entryGroups.flatMap((entries) => Object.values(entries).map(({ id }) => id))).size;
+    },
+  };
+}

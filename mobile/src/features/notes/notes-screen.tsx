@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import type { EmptyStateProps } from '@/components/empty-state';
+import { DetailHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/text-field';
+import { VirtualList } from '@/components/virtual-list';
+import { NoteConflictBanner } from './conflict-banner';
+import { NoteCard } from './note-card';
+import type { NoteInput } from './note-store';
+import { useNoteSearch, useNoteStore, useNoteSync, useNotes } from './queries';
+import { useNoteEditor } from './use-note-editor';
+
+/** Offers a draft that belongs to no listed note. */
+function DraftBanner({
+  listedNotes,
+  onOpen,
+}: {
+  listedNotes: NoteInput[];
+  onOpen(note: NoteInput): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const drafts = Object.values(useStore(useNoteStore().drafts.store));
+  const draft = drafts.find(({ id }) => !listedNotes.some((note) => note.id === id));
+  if (!draft) return null;
+  return (
+    <Banner
+      icon={FilePen}
+      tone="violet"
+      message={t('notes.draftBanner')}
+      action={{ label: t('common.continue'), onPress: () => onOpen({ ...draft, text: '' }) }}
+    />
+  );
+}
+
+export function NotesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const { error, refetch } = useNoteSync();
+  const hasPulled = useStore(useNoteStore().snapshot, ({ revision }) => revision !== null);
+  const notes = useNotes();
+  const matchingNotes = useNoteSearch(notes, useDeferredValue(searchText));
+  const editor = useNoteEditor();
+
+  const empty: EmptyStateProps =
+    notes.length === 0
+      ? {
+          icon: NotebookPen,
+          title: t('notes.empty'),
+          action: { label: t('learning.browseMaterials'), onPress: () => router.push('/materials') },
+        }
+      : {
+          icon: SearchX,
+          title: t('common.noMatches'),
+          action: { label: t('common.showAll'), onPress: () => setSearchText('') },
+        };
+
+  return (
+    <Screen
+      layout="list"
+      header={<DetailHeader title={t('notes.title')} parentHref="/learn" />}
+      footer={<Button icon={Plus} label={t('notes.new')} onPress={editor.createNote} />}
+    >
+      <VirtualList
+        query={{ data: hasPulled || notes.length > 0 ? matchingNotes : undefined, error, refetch }}
+        variant="cards"
+        renderItem={(note) => <NoteCard note={note} onEdit={editor.editNote} />}
+        empty={empty}
+        toolbar={
+          <>
+            {notes.length > 0 && (
+              <SearchField label={t('notes.search')} value={searchText} onChange={setSearchText} />
+            )}
+            <NoteConflictBanner />
+            {!editor.sheet && <DraftBanner listedNotes={notes} onOpen={editor.editNote} />}
+          </>
+        }
+      />
+      {editor.sheet}
+    </Screen>
+  );
+}

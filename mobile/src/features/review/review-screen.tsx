@@ -1,0 +1,140 @@
+import { addDaysToDate } from '@sonbit/contract/dates';
+import { computeNextInterval, type ReviewItem, type ReviewResult, reviewApi } from '@sonbit/contract/review';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { EmptyState } from '@/components/empty-state';
+import { DetailHeader } from '@/components/header';
+import { Column } from '@/components/layout';
+import { Pill } from '@/components/pill';
+import { ProgressBar } from '@/components/progress';
+import { getVisibleData, QueryState } from '@/components/query-state';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { NotificationPermissionBanner } from '@/features/alerts/notification-settings';
+import { useStudyTimer } from '@/features/learning/use-study-timer';
+import { useApiQuery } from '@/lib/api/use-api-query';
+import { getLocalToday } from '@/lib/clock';
+import { useFormatter } from '@/lib/format';
+import { useDisclosure } from '@/lib/use-disclosure';
+import { ReviewCard } from './review-card';
+import { useReviewQueue } from './use-review-queue';
+
+const GRADE_BUTTONS = [
+  { result: 'again', icon: RotateCcw, variant: 'secondary', tone: 'warning' },
+  { result: 'got-it', icon: Check, variant: 'solid', tone: 'primary' },
+] as const;
+
+function GradeButtons({
+  item,
+  onGrade,
+}: {
+  item: ReviewItem;
+  onGrade(item: ReviewItem, result: ReviewResult): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  useStudyTimer();
+  return (
+    <ButtonRow>
+      {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
+        const count = computeNextInterval(item.intervalDays, result);
+        return (
+          <Column key={result} gap="sm">
+            <Button
+              {...buttonProps}
+              label={t(`review.results.${result}`)}
+              onPress={() => onGrade(item, result)}
+            />
+            <Text variant="caption" isCentered>
+              {count === 1 ? t('common.tomorrow') : t('review.inDays', { count })}
+            </Text>
+          </Column>
+        );
+      })}
+    </ButtonRow>
+  );
+}
+
+function FinishedState(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateWithWeekday } = useFormatter();
+  const nextDay = useApiQuery(reviewApi.getSchedule, {}).data?.upcoming[0];
+
+  function getMessage(): string {
+    if (!nextDay) return t('review.emptyHint');
+    const isTomorrow = nextDay.dueDate === addDaysToDate(getLocalToday(), 1);
+    return t(isTomorrow ? 'review.nextTomorrow' : 'review.nextOnDate', {
+      count: nextDay.itemCount,
+      date: formatDateWithWeekday(nextDay.dueDate),
+    });
+  }
+
+  return (
+    <>
+      <EmptyState
+        icon={CircleCheck}
+        tone="success"
+        title={t('review.finished')}
+        message={getMessage()}
+        action={{ label: t('learning.browseMaterials'), onPress: () => router.replace('/materials') }}
+      />
+      {nextDay && <NotificationPermissionBanner message={t('review.reminderOffer')} />}
+    </>
+  );
+}
+
+export function ReviewScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, remainingCount, finishedCount, gradeItem, removeItem } = useReviewQueue();
+  const removeSheet = useDisclosure();
+  const item = getVisibleData(query)?.[0];
+
+  function confirmRemoval(): void {
+    removeSheet.close();
+    if (item) removeItem(item);
+  }
+
+  return (
+    <Screen
+      layout={item ? 'fixed' : 'scroll'}
+      header={
+        <DetailHeader
+          title={t('review.title')}
+          parentHref="/learn"
+          trailing={item && <Pill tone="violet" label={t('review.leftToday', { count: remainingCount })} />}
+          isModal
+        />
+      }
+      footer={item && <GradeButtons item={item} onGrade={gradeItem} />}
+    >
+      {item && (
+        <ProgressBar
+          label={t('review.title')}
+          tone="violet"
+          fraction={finishedCount / (finishedCount + remainingCount)}
+        />
+      )}
+      <QueryState query={query} skeleton={['page']}>
+        {() =>
+          item ? <ReviewCard key={item.id} item={item} onRemove={removeSheet.open} /> : <FinishedState />
+        }
+      </QueryState>
+      {removeSheet.isOpen && (
+        <ConfirmSheet
+          icon={Trash}
+          title={t('review.removeTitle')}
+          message={t('review.removeMessage')}
+          confirmLabel={t('common.remove')}
+          onConfirm={confirmRemoval}
+          onClose={removeSheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/avatar';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { Column, Row } from '@/components/layout';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { joinCaption } from '@/lib/format';
+import { useAccount } from '@/lib/session/session-provider';
+
+export function AccountCard(): ReactNode {
+  const { t } = useTranslation();
+  const { displayName, email, organizationName, staffId, verified } = useAccount();
+  return (
+    <Card>
+      <Row>
+        <Avatar name={displayName} />
+        <Column gap="xs" isFlexible>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="strong">{displayName}</Text>
+            {verified && <Pill icon={CircleCheck} tone="success" label={t('settings.verified')} />}
+          </Row>
+          <Text variant="caption">{joinCaption(email, organizationName, staffId)}</Text>
+        </Column>
+      </Row>
+      {!verified && (
+        <Banner
+          icon={MailWarning}
+          tone="warning"
+          message={t('settings.unverified')}
+          action={{ label: t('auth.verify.submit'), onPress: () => router.push('/verify-email') }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Settings from 'lucide-react-native/icons/settings';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '@/components/header';
+import { ListCard, ListRow } from '@/components/list-card';
+import { Screen } from '@/components/screen';
+import { getDevice } from '@/lib/device';
+import { useCanUseFeature } from '@/lib/session/session-provider';
+import { showErrorToast } from '@/lib/toast';
+
+export function PrivacyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const isMember = useCanUseFeature('membership');
+  return (
+    <Screen header={<DetailHeader title={t('settings.privacy')} parentHref="/me" />}>
+      <ListCard>
+        <ListRow
+          icon={KeyRound}
+          title={t('auth.change.title')}
+          caption={t('settings.changePasswordCaption')}
+          onPress={() => router.push('/change-password')}
+        />
+        <ListRow
+          icon={Settings}
+          tone="teal"
+          title={t('settings.permissions')}
+          caption={t('settings.permissionsCaption')}
+          onPress={() => getDevice().openSettings().catch(showErrorToast)}
+        />
+        {isMember && (
+          <ListRow
+            icon={UserX}
+            tone="danger"
+            title={t('auth.delete.title')}
+            caption={t('settings.deleteAccountCaption')}
+            onPress={() => router.push('/delete-account')}
+          />
+        )}
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { getAnswerOutbox } from '@/features/exams/answer-outbox';
+import { getProgressOutbox } from '@/features/learning/progress-outbox';
+import { getStudyTimeOutbox } from '@/features/learning/use-study-timer';
+import { getNoteStore } from '@/features/notes/queries';
+import type { Session } from '@/lib/session/session';
+
+/** Sends everything that was recorded offline. Makes no request when nothing is pending, and never rejects. */
+export async function sendPendingWrites(session: Session): Promise<void> {
+  const outboxes = [
+    getAnswerOutbox(session),
+    getNoteStore(session),
+    getProgressOutbox(session),
+    getStudyTimeOutbox(session),
+  ];
+  await Promise.all(outboxes.map((outbox) => outbox.flush()));
+}

@@ -1,0 +1,27 @@
+import { getVisibleTabs } from '@sonbit/contract/access';
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '@/lib/session/session-provider';
+import { TabBar } from './tab-bar';
+
+export function TabsLayout(): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The tab bar covers the bottom inset, so the screens above it must not pad for it again.
+  const sceneInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return (
+    <SafeAreaInsetsContext value={sceneInsets}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} insets={insets} />}
+      />
+    </SafeAreaInsetsContext>
+  );
+}
+
+export function FirstTabRedirect(): ReactNode {
+  const [firstTab = 'me'] = getVisibleTabs(useAccount());
+  return <Redirect href={`/${firstTab}`} />;
+}

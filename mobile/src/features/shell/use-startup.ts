@@ -1,0 +1,28 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { initializeI18n } from '@/lib/i18n';
+import { logFailure } from '@/lib/log';
+import { usePreferences } from '@/lib/preferences';
+import { restoreSession } from '@/lib/session/session-store';
+import { captureInitialLink } from './pending-link';
+
+async function loadStoredState(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  await initializeI18n();
+  await restoreSession();
+  await captureInitialLink();
+}
+
+/** Loads everything from the device, with no request. Returns whether the first screen can render. */
+export function useStartup(): boolean {
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => {
+    void loadStoredState()
+      .catch(logFailure('Start-up'))
+      .then(() => setIsReady(true));
+  }, []);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  return isReady;
+}
