@@ -1,0 +1,3 @@
+const { createAppConfig } = require('@sonbit/mobile/create-app-config');
+
+module.exports = createAppConfig('../mobile');

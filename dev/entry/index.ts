@@ -1,0 +1,19 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { start } from '@/start';
+import { pollingPushChannel } from './polling-push-channel';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+// `require` keeps each platform's modules out of the other's bundle: several native ones throw in a browser.
+if (Platform.OS === 'web') {
+  const { browserDevice } = require('./browser-device') as typeof import('./browser-device');
+  const { setUpBrowserPreview } = require('./browser-preview') as typeof import('./browser-preview');
+  setUpBrowserPreview();
+  start({ ...browserDevice, pushChannel: pollingPushChannel }, apiUrl);
+} else {
+  const { nativeDevice } = require('@/native/device') as typeof import('@/native/device');
+  // On a phone, the API is on the computer that serves this bundle.
+  const serverHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  start({ ...nativeDevice, pushChannel: pollingPushChannel }, apiUrl?.replace('localhost', serverHost));
+}

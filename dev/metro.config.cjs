@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@sonbit/mobile/create-metro-config');
+
+module.exports = createMetroConfig(__dirname);

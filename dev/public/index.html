@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>Sonbit</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; }
+      #root { display: flex; }
+      /* As on a phone: scroll bars take no room, and Korean breaks between words. */
+      * { scrollbar-width: none; }
+      :lang(ko) { word-break: keep-all; }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,29 @@
+import { replacePassword } from '@sonbit/server/modules/auth/password-changes';
+import { createMember } from '@sonbit/server/modules/auth/sign-up';
+import { accounts } from '@sonbit/server/modules/auth/tables';
+import { eq, ne } from 'drizzle-orm';
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../logins';
+import type { SampleContext } from '../sample-context';
+
+export async function createSampleAccounts({ appContext, setDay, importFile }: SampleContext): Promise<void> {
+  const { db } = appContext;
+  setDay(-90);
+  await importFile(new URL('accounts.yaml', import.meta.url));
+  for (const { id } of await db.select().from(accounts).where(ne(accounts.type, 'member'))) {
+    await replacePassword(db, id, { password: SAMPLE_PASSWORD });
+  }
+
+  const defaults = { password: SAMPLE_PASSWORD, locale: 'en' as const };
+  const { account } = await createMember(appContext, {
+    ...defaults,
+    email: SAMPLE_LOGINS.member.authSubject,
+    displayName: 'Seoyeon Kim',
+  });
+  await db.update(accounts).set({ verified: true }).where(eq(accounts.id, account.id));
+  setDay(0);
+  await createMember(appContext, {
+    ...defaults,
+    email: SAMPLE_LOGINS.newMember.authSubject,
+    displayName: 'Jiwoo Choi',
+  });
+}

@@ -1,0 +1,99 @@
+import { createPdf, readTestVideo, TEST_VIDEO_DURATION_SEC } from '@sonbit/server/test/files';
+import { buildCourse, buildExam, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
+import { getLatestCode } from '@sonbit/server/test/smtp-server';
+import { expect, test } from '../support/fixtures';
+
+const content = {
+  materials: [
+    buildMaterial('Deck', { requiresVerified: true }),
+    buildMaterial('Handbook', { type: 'document', file: 'handbook.pdf' }),
+    buildMaterial('Clip', { type: 'video', file: 'clip.mp4', durationSec: TEST_VIDEO_DURATION_SEC }),
+  ],
+  courses: [buildCourse('Basics', ['Deck', 'Handbook', 'Clip'], { exam: buildExam(2, { passScore: 50 }) })],
+};
+
+test('a new member signs up, finishes a course, sits its exam, reviews and writes a note', async ({
+  app,
+  page,
+  server,
+}) => {
+  await importCatalog(server, content, {
+    'handbook.pdf': await createPdf(3),
+    'clip.mp4': await readTestVideo(),
+  });
+  await page.clock.install();
+
+  await test.step('sign up and verify', async () => {
+    await page.goto(app.baseUrl);
+    await app.pressButton('I understand');
+    await app.pressButton('Create an account');
+    await app.fillFields({
+      Name: 'New Member',
+      'E-mail': 'new@example.com',
+      Password: 'quiet harbor lantern',
+    });
+    await app.pressButton('Sign up');
+    await expect(app.getText('Check your inbox')).toBeVisible();
+    await app.fillFields({ '6-digit code': getLatestCode(server.mails, 'new@example.com') });
+    await app.pressButton('Verify');
+  });
+
+  await test.step('finish the cards, spending two minutes on them', async () => {
+    await app.pressButton(/^Basics/);
+    await app.pressButton('Start the course');
+    await app.pressButton('Next card');
+    await page.clock.fastForward('02:00');
+    await app.pressButton('Next card');
+    await app.pressButton(/^Handbook/);
+  });
+
+  await test.step('finish the document', async () => {
+    await expect(app.getText('Test page 1')).toBeVisible();
+    await app
+      .getByRole('document', 'handbook.pdf')
+      .evaluate((element) => element.scrollTo(0, element.scrollHeight));
+    await expect(app.getText('Page 3 of 3')).toBeVisible();
+    await app.pressButton(/^Clip/);
+  });
+
+  await test.step('finish the video', async () => {
+    await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
+    await page.locator('video').evaluate((video: HTMLVideoElement) => {
+      video.currentTime = video.duration - 1;
+      return video.play();
+    });
+    await app.pressButton(/^Take the exam/);
+  });
+
+  await test.step('sit the exam', async () => {
+    await app.pressButton('Start the exam');
+    await app.getByRole('radio', /Right option/).click();
+    await app.pressButton('Next');
+    await app.getByRole('radio', /Wrong option/).click();
+    await app.pressButton('Submit');
+    await expect(app.getByRole('heading', 'Passed')).toBeVisible();
+  });
+
+  await test.step('review the wrong answer', async () => {
+    await app.pressButton('Add wrong answers to review');
+    await app.pressButton('Review now');
+    await app.pressButton('Show answer');
+    await expect(app.getText('Explanation 2.')).toBeVisible();
+    await app.pressButton('Got it');
+    await expect(app.getText('1 item is due on Sun, Jan 10.')).toBeVisible();
+    await app.pressButton('Close');
+    await app.pressButton('Back');
+  });
+
+  await test.step('write a note', async () => {
+    await app.pressButton('Notes');
+    await app.pressButton('New note');
+    await app.fillFields({ Note: 'Clean before packing' });
+    await app.pressButton('Save');
+    await expect(app.getButton('Clean before packing Today')).toBeVisible();
+    await app.pressButton('Back');
+  });
+
+  await app.pressButton(/Min this week/);
+  await expect(app.getByRole('img', /Week of Jan 4: [23] min/)).toBeVisible();
+});

@@ -1,0 +1,79 @@
+import { createStaff } from '@sonbit/server/test/accounts';
+import type { ScreenSpec } from './catalog';
+
+export default [
+  {
+    name: 'welcome',
+    path: '/',
+    async prepare({ app, t }) {
+      await app.page.evaluate(() => localStorage.clear());
+      await app.page.reload();
+      await app.getButton(t('auth.welcome.accept')).waitFor();
+    },
+  },
+  { name: 'sign-in', path: '/' },
+  {
+    name: 'sign-in-staff-refused',
+    path: '/',
+    async prepare({ app, t }) {
+      await app.getByRole('radio', t('auth.accountTypes.staff')).click();
+      await app.fillFields({
+        [t('auth.organizationCode')]: 'unknown',
+        [t('auth.staffId')]: 'n-017',
+        [t('auth.password')]: 'wrong',
+      });
+      await app.pressButton(t('auth.signIn'));
+      await app.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'sign-up', path: '/sign-up', prepare: ({ app, t }) => app.pressButton(t('auth.signUp')) },
+  { name: 'forgot-password', path: '/forgot-password' },
+  {
+    name: 'reset-password',
+    path: '/forgot-password',
+    async prepare({ app, t }) {
+      await app.fillFields({ [t('auth.email')]: 'name@example.com' });
+      await app.pressButton(t('auth.reset.sendCode'));
+      await app.getField(t('auth.code')).waitFor();
+    },
+  },
+  { name: 'verify-email', login: 'newMember', path: '/verify-email' },
+  { name: 'operator-notice', login: 'operator', path: '/' },
+  {
+    name: 'required-password',
+    path: '/',
+    async prepare({ app, server, t }) {
+      await app.open('/', await createStaff(server, { mustChangePassword: true }));
+      await app.getField(t('auth.newPassword')).waitFor();
+    },
+  },
+  { name: 'me', login: 'member', path: '/me' },
+  { name: 'me-unverified', login: 'newMember', path: '/me' },
+  { name: 'me-staff', login: 'staff', path: '/me' },
+  {
+    name: 'me-language',
+    login: 'member',
+    path: '/me',
+    prepare: ({ app, t }) => app.getText(t('settings.language')).click(),
+  },
+  {
+    name: 'me-offline-data',
+    login: 'member',
+    path: '/me',
+    prepare: ({ app, t }) => app.getText(t('settings.offlineData.title')).click(),
+  },
+  {
+    name: 'me-notification-permission',
+    login: 'member',
+    path: '/me',
+    prepare: ({ app, t }) => app.pressButton(t('alerts.permission.turnOn')),
+  },
+  { name: 'privacy', login: 'member', path: '/privacy' },
+  { name: 'change-password', login: 'member', path: '/change-password' },
+  { name: 'delete-account', login: 'member', path: '/delete-account' },
+  { name: 'alerts', login: 'member', path: '/alerts' },
+  { name: 'alerts-staff', login: 'staff', path: '/alerts' },
+  { name: 'alerts-empty', login: 'newMember', path: '/alerts' },
+  { name: 'gated', login: 'staff', path: '/delete-account' },
+  { name: 'not-found', login: 'member', path: '/no-such-page' },
+] satisfies ScreenSpec[];

@@ -1,0 +1,82 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+import type { Locale } from '@sonbit/contract/locale';
+import { type ApiClient, createApiClient } from '@sonbit/server/test/api-client';
+import { startTestServer, type TestServer } from '@sonbit/server/test/test-server';
+import { loadSamples } from '../../dev/samples/load-samples';
+import type { SampleLogin } from '../../dev/samples/logins';
+import { createSampleSession } from '../../dev/samples/sample-context';
+import { startPreviewServer } from '../../dev/scripts/preview-server';
+import { AppDriver } from '../support/app-driver';
+
+export interface ScreenContext {
+  app: AppDriver;
+  /** Signed in as the screen's `login`. */
+  api: ApiClient;
+  server: TestServer;
+  /** Looks up a translation key, such as `notes.new`, in the language under test. */
+  t(key: string): string;
+}
+
+/** One screen, sheet or state. Screens share a database, so `prepare` must not change what another one shows. */
+export interface ScreenSpec {
+  name: string;
+  login?: SampleLogin;
+  path: string | ((context: ScreenContext) => Promise<string>);
+  prepare?(context: ScreenContext): Promise<unknown>;
+}
+
+type SampleServer = TestServer & { url: string };
+
+const specFileNames = readdirSync(new URL('.', import.meta.url)).filter((name) =>
+  name.endsWith('.screens.ts'),
+);
+const specModules = await Promise.all(specFileNames.map((name) => import(`./${name}`)));
+export const SCREENS: ScreenSpec[] = specModules.flatMap((module) => module.default);
+
+export const test = baseTest.extend<object, { sampleServer: SampleServer }>({
+  sampleServer: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
+    async ({}, use) => {
+      const server = await startTestServer();
+      await loadSamples(server.context);
+      const previewServer = await startPreviewServer(server.app.routing);
+      await use({ ...server, url: previewServer.url });
+      await previewServer.stop();
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 180_000 },
+  ],
+});
+
+function translate(locale: Locale, key: string): string {
+  const [namespace, ...path] = key.split('.');
+  const fileName = namespace.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+  const texts = JSON.parse(
+    readFileSync(new URL(`../../mobile/src/locales/${locale}/${fileName}.json`, import.meta.url), 'utf8'),
+  );
+  return path.reduce((node, name) => node[name], texts);
+}
+
+export async function openScreen(
+  page: Page,
+  server: SampleServer,
+  screen: ScreenSpec,
+  locale: Locale,
+): Promise<AppDriver> {
+  const app = new AppDriver(page, server.url);
+  const user = screen.login && (await createSampleSession(server.context, screen.login));
+  const context = {
+    app,
+    server,
+    api: createApiClient(server.app, user?.token),
+    t: (key: string) => translate(locale, key),
+  };
+  await app.open(typeof screen.path === 'string' ? screen.path : await screen.path(context), user);
+  await expect(page.locator('[role=heading]').first()).toBeAttached();
+  await screen.prepare?.(context);
+  await expect(page.getByRole('progressbar', { name: context.t('common.loading'), exact: true })).toHaveCount(
+    0,
+  );
+  return app;
+}

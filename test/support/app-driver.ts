@@ -1,0 +1,116 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Credentials } from '@sonbit/contract/auth';
+
+type Name = string | RegExp;
+
+// Chromium logs every 4xx response and every offline request as an error of its own.
+const BROWSER_NETWORK_LOG = /^Failed to load resource/;
+
+/** Drives the web build in one browser page. String names match exactly, and only visible elements match. */
+export class AppDriver {
+  /** Console errors, uncaught exceptions, and requests to any other host. */
+  readonly problems: string[] = [];
+  /** API requests as `METHOD /path`, in order. */
+  readonly apiRequests: string[] = [];
+
+  constructor(
+    readonly page: Page,
+    readonly baseUrl: string,
+  ) {
+    page.on('pageerror', (error) => this.problems.push(`Uncaught: ${error.message}`));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !BROWSER_NETWORK_LOG.test(message.text()))
+        this.problems.push(message.text());
+    });
+    page.on('request', (request) => {
+      const { protocol, origin, pathname } = new URL(request.url());
+      if (protocol.startsWith('http') && origin !== baseUrl) this.problems.push(`Request to ${origin}`);
+      if (pathname.startsWith('/api/'))
+        this.apiRequests.push(`${request.method()} ${pathname.slice('/api'.length)}`);
+    });
+  }
+
+  /** Starts the app past the first-launch disclaimer, signed in as `user` if one is given. */
+  async open(path: string, user?: Credentials): Promise<void> {
+    const entries = {
+      preferences: JSON.stringify({ state: { hasAcceptedDisclaimer: true }, version: 0 }),
+      ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),
+    };
+    await this.page.goto(`${this.baseUrl}/metadata.json`);
+    await this.page.evaluate((values) => void Object.assign(localStorage, values), entries);
+    await this.page.goto(this.baseUrl + path);
+  }
+
+  getByRole(role: Parameters<Page['getByRole']>[0], name?: Name): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getButton(name: Name): Locator {
+    return this.getByRole('button', name);
+  }
+
+  getText(text: Name): Locator {
+    return this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .and(this.page.locator(':not([aria-hidden=true] *)'));
+  }
+
+  getField(label: string): Locator {
+    return this.getByRole('textbox', label);
+  }
+
+  pressButton(name: Name): Promise<void> {
+    return this.getButton(name).click();
+  }
+
+  selectTab(name: string): Promise<void> {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  async fillFields(valuesByLabel: Record<string, string>): Promise<void> {
+    for (const [label, value] of Object.entries(valuesByLabel)) await this.getField(label).fill(value);
+  }
+
+  /** Signs in through the form. */
+  async signIn({ account, password }: { account: { authSubject: string }; password: string }): Promise<void> {
+    const [organizationCode, staffId] = account.authSubject.split('/');
+    await this.getByRole('radio', staffId ? 'Staff' : 'Member').click();
+    await this.fillFields(
+      staffId
+        ? { 'Organization code': organizationCode, 'Staff ID': staffId }
+        : { 'E-mail': account.authSubject },
+    );
+    await this.fillFields({ Password: password });
+    await this.pressButton('Sign in');
+  }
+
+  async goOffline(): Promise<void> {
+    await this.page.evaluate('sonbitPreview.preloadLazyModules()');
+    await this.page.context().setOffline(true);
+    await expect(this.page.locator('[role=status]').first()).toBeAttached();
+  }
+
+  goOnline(): Promise<void> {
+    return this.page.context().setOffline(false);
+  }
+
+  /** Sends the app to the background and brings it back. */
+  async returnToForeground(): Promise<void> {
+    for (const state of ['hidden', 'visible']) {
+      await this.page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+      }, state);
+    }
+  }
+
+  /** Presses the button that opens a system picker, and picks `file`. */
+  async pickFile(buttonName: Name, file: { name: string; mimeType: string; buffer: Buffer }): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles(file);
+  }
+}
