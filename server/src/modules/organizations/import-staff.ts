@@ -3,11 +3,13 @@ import * as z from 'zod';
 import { resolveOrganizations, staffReferenceShape } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { buildStaffSubject } from '../auth/accounts';
+import { cardFieldsSchema, importStaffCards } from '../staff-card/import-cards';
 import { importAccounts } from './import-accounts';
 
 const rowSchema = z.strictObject({
   ...staffReferenceShape,
   displayName: displayNameSchema,
+  ...cardFieldsSchema.shape,
   archived: z.boolean().optional(),
 });
 
@@ -31,6 +33,6 @@ export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
         },
       };
     });
-    await importAccounts(run, 'staff', records);
+    await importStaffCards(run, await importAccounts(run, 'staff', records));
   },
 };

@@ -1,0 +1,82 @@
+import { staffCardApi } from '@sonbit/contract/staff-card';
+import { expect, it } from 'vitest';
+import { createStaff } from '../../../test/accounts';
+import { importContent, tryImport } from '../../../test/admin';
+import { createImage, createPdf } from '../../../test/files';
+import { setUpTestServer } from '../../../test/set-up-test-server';
+
+const server = setUpTestServer();
+const cardFields = { role: 'Nurse', staffNumber: '0173', validUntil: '2027-12-31' };
+
+async function importCard(staff, fields) {
+  const row = { ...staff.reference, displayName: 'Sample Nurse', ...fields };
+  return importContent(server, { staff: [row] }, { 'photo.png': await createImage() });
+}
+
+async function createStaffWithCard() {
+  const staff = await createStaff(server);
+  await importCard(staff, { ...cardFields, photo: 'photo.png' });
+  return { staff, card: await staff.call(staffCardApi.getCard) };
+}
+
+async function getDownloadStatus({ headers }, url) {
+  return (await server.app.inject({ url, headers })).statusCode;
+}
+
+it('returns the imported card', async () => {
+  const { staff, card } = await createStaffWithCard();
+  expect(card).toMatchObject({
+    ...cardFields,
+    displayName: 'Sample Nurse',
+    organizationCode: staff.organization.code,
+    organizationName: 'Test Clinic',
+  });
+});
+
+it('returns a card without a number for staff whose import has no card field', async () => {
+  const staff = await createStaff(server);
+  expect(await staff.call(staffCardApi.getCard)).toMatchObject({ staffNumber: null, photoUrl: null });
+});
+
+it('changes nothing on a second import', async () => {
+  const { staff } = await createStaffWithCard();
+  const output = await importCard(staff, { ...cardFields, photo: 'photo.png' });
+  expect(output).toContain('staff cards: 0 added, 0 changed, 1 unchanged');
+});
+
+it('keeps the fields that a later import omits', async () => {
+  const { staff, card } = await createStaffWithCard();
+  await importCard(staff, { role: 'Head nurse' });
+  expect(await staff.call(staffCardApi.getCard)).toEqual({ ...card, role: 'Head nurse' });
+});
+
+it('clears the fields that a later import sets to null', async () => {
+  const { staff, card } = await createStaffWithCard();
+  await importCard(staff, { photo: null, validUntil: null });
+  expect(await staff.call(staffCardApi.getCard)).toEqual({ ...card, photoUrl: null, validUntil: null });
+});
+
+it('refuses a photo that is not an image', async () => {
+  const staff = await createStaff(server);
+  const row = { ...staff.reference, displayName: 'Sample Nurse', photo: 'photo.pdf' };
+  const { stderr } = await tryImport(server, { staff: [row] }, { 'photo.pdf': await createPdf() });
+  expect(stderr).toContain('photo.pdf: The format must be JPG or PNG');
+});
+
+it('serves the photo to its owner', async () => {
+  const { staff, card } = await createStaffWithCard();
+  expect(await getDownloadStatus(staff, card.photoUrl)).toBe(200);
+});
+
+it('hides the photo from a colleague', async () => {
+  const { staff, card } = await createStaffWithCard();
+  const colleague = await createStaff(server, { organization: staff.organization });
+  expect(await getDownloadStatus(colleague, card.photoUrl)).toBe(404);
+});
+
+it('hides the photo while the idCard flag is off', async () => {
+  const { staff, card } = await createStaffWithCard();
+  const { code, name } = staff.organization;
+  await importContent(server, { organizations: [{ code, name, featureFlags: { idCard: false } }] });
+  expect(await getDownloadStatus(staff, card.photoUrl)).toBe(404);
+});
