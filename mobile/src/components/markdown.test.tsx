@@ -1,0 +1,44 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { Markdown } from './markdown';
+
+test.each([
+  ['inline HTML', 'Give <b>5 mg</b> slowly'],
+  ['an HTML block', '<script>alert(1)</script>'],
+  ['an HTML entity', 'SpO2 &lt; 90 & falling'],
+  ['an image', '![chart](https://example.com/chart.png)'],
+  ['a link that is not https', '[tap](javascript:alert(1))'],
+])('shows %s as it was typed', (_, text) => {
+  render(<Markdown text={text} />);
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.queryByRole('link')).toBeNull();
+});
+
+test('renders bold and italic text', () => {
+  render(<Markdown text="**Never** shake, *always* roll" />);
+
+  expect(screen.getByText('Never')).toHaveStyle({ fontWeight: '700' });
+  expect(screen.getByText('always')).toHaveStyle({ fontStyle: 'italic' });
+});
+
+test('renders bold text that a Korean particle follows', () => {
+  render(<Markdown text="**손 위생(WHO)**은 중요합니다" />);
+
+  expect(screen.getByText('손 위생(WHO)')).toHaveStyle({ fontWeight: '700' });
+});
+
+test('numbers an ordered list from its first number', () => {
+  render(<Markdown text={'3. Rinse\n4. Dry'} />);
+
+  expect(screen.root).toHaveTextContent('3.Rinse4.Dry');
+});
+
+test('opens an https link outside the app', () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  render(<Markdown text="See [the guide](https://example.com/guide)" />);
+
+  fireEvent.press(screen.getByRole('link', { name: 'the guide' }));
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/guide');
+});
