@@ -1,10 +1,9 @@
-import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, type Logger, pino } from 'pino';
+import { unwrapQueryError } from './database/errors';
 
 function serializeError(error: unknown): object {
   // The message and stack of a Drizzle error contain the bound values, so only its cause is logged.
-  const source = error instanceof DrizzleQueryError ? error.cause : error;
+  const source = unwrapQueryError(error);
   if (!(source instanceof Error)) return { message: String(source) };
   return {
     type: source.name,
@@ -14,11 +13,6 @@ function serializeError(error: unknown): object {
   };
 }
 
-/** Omits the query string, which can hold a file signature or search text. */
-function serializeRequest(request: FastifyRequest): object {
-  return { method: request.method, path: request.url.split('?')[0], ip: request.ip };
-}
-
 export function createLogger(destination: DestinationStream): Logger {
-  return pino({ serializers: { err: serializeError, req: serializeRequest } }, destination);
+  return pino({ serializers: { err: serializeError } }, destination);
 }

@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
+/** A socket URL may have credentials but no host, which `URL` alone would reject. */
+function isDatabaseUrl(url: string): boolean {
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@socket/'));
+}
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: z.string().refine(isDatabaseUrl, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
   MEDIA_DIR: z.string().min(1),
@@ -11,6 +16,13 @@ const settingsSchema = z.object({
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
   HOST: z.string().min(1).default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
+  TRUST_PROXY: z
+    .string()
+    .default('')
+    .transform((addresses) => addresses.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')),
+    ),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -77,6 +77,14 @@ export const commonErrors = defineErrors({
     'zh-Hans': '请求不能超过 {maximumKb} KB',
     'zh-Hant': '請求不可超過 {maximumKb} KB',
   },
+  service_unavailable: {
+    status: 503,
+    en: 'The service is briefly unavailable. Try again.',
+    ko: '서비스를 잠시 이용할 수 없어요. 다시 시도해 주세요.',
+    ja: 'サービスを一時的にご利用いただけません。もう一度お試しください。',
+    'zh-Hans': '服务暂时不可用，请重试。',
+    'zh-Hant': '服務暫時無法使用，請再試一次。',
+  },
   internal_error: {
     status: 500,
     en: 'Something went wrong on the server. Try again.',

@@ -3,6 +3,7 @@ import type { Locale } from '@sonbit/contract/locale';
 import { describeIssue } from '@sonbit/contract/validation';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
+import { isDeletedAccountError, isTransientDatabaseError } from '../database/errors';
 import { ApiError } from './api-error';
 import { commonErrors } from './common-errors';
 import { getLocale } from './request-headers';
@@ -23,8 +24,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   if (error.statusCode !== undefined && error.statusCode < 500)
     return commonErrors.create('malformed_request');
+  if (isDeletedAccountError(error)) return commonErrors.create('unauthenticated');
   request.log.error({ err: error }, 'request failed');
-  return commonErrors.create('internal_error');
+  return commonErrors.create(isTransientDatabaseError(error) ? 'service_unavailable' : 'internal_error');
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
