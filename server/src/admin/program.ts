@@ -1,9 +1,11 @@
 import { Command, CommanderError } from 'commander';
 import { ApiError } from '../http/api-error';
 import { SettingsError } from '../settings';
+import { addAccountCommands } from './account-commands';
 import { type CommandContext, CommandError } from './command-context';
 import { addDecisionCommands } from './decision-commands';
 import { addImportCommand } from './import-command';
+import { addPruneCommand } from './prune-command';
 
 /** Returns the process exit code. */
 export async function runAdminCommand(args: string[], commandContext: CommandContext): Promise<number> {
@@ -17,6 +19,8 @@ export async function runAdminCommand(args: string[], commandContext: CommandCon
     });
   addImportCommand(program, commandContext);
   addDecisionCommands(program, commandContext);
+  addAccountCommands(program, commandContext);
+  addPruneCommand(program, commandContext);
 
   try {
     await program.parseAsync(args, { from: 'user' });
