@@ -67,6 +67,7 @@ export function Screen({
         )}
         {layout === 'scroll' ? (
           <ScrollView
+            ref={scrollViewRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
