@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { isDeviceOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import { useSessionStore } from '@/lib/session/session-store';
 import { getScheduledReminders } from './browser-notifications';
@@ -22,5 +23,7 @@ export function setUpBrowserPreview(): void {
   });
 
   // For tests and the browser console.
-  Object.assign(globalThis, { sonbitPreview: { injectAlert, getScheduledReminders, preloadLazyModules } });
+  Object.assign(globalThis, {
+    sonbitPreview: { injectAlert, getScheduledReminders, preloadLazyModules, isDeviceOnline },
+  });
 }

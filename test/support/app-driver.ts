@@ -1,10 +1,18 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { join } from 'node:path';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import type { Credentials } from '@sonbit/contract/auth';
+import { WEB_BUILD_DIRECTORY } from '../../dev/scripts/preview-server';
 
 type Name = string | RegExp;
 
 // Chromium logs every 4xx response and every offline request as an error of its own.
 const BROWSER_NETWORK_LOG = /^Failed to load resource/;
+
+function serveBuildFile(route: Route): Promise<void> {
+  const request = route.request();
+  const filePath = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;
+  return route.fulfill({ path: join(WEB_BUILD_DIRECTORY, filePath) });
+}
 
 /** Drives the web build in one browser page. String names match exactly, and only visible elements match. */
 export class AppDriver {
@@ -87,12 +95,27 @@ export class AppDriver {
 
   async goOffline(): Promise<void> {
     await this.page.evaluate('sonbitPreview.preloadLazyModules()');
-    await this.page.context().setOffline(true);
-    await expect(this.page.locator('[role=status]').first()).toBeAttached();
+    await this.setOnline(false);
   }
 
   goOnline(): Promise<void> {
-    return this.page.context().setOffline(false);
+    return this.setOnline(true);
+  }
+
+  /** Resolves once the app has detected the change. */
+  private async setOnline(isOnline: boolean): Promise<void> {
+    await this.page.context().setOffline(!isOnline);
+    await expect.poll(() => this.page.evaluate('sonbitPreview.isDeviceOnline()')).toBe(isOnline);
+  }
+
+  /** Kills the app and starts it at `path` with the data that it stored. The connection stays as it is. */
+  async relaunch(path = '/'): Promise<void> {
+    // A phone holds the app's code, so the build is read from disk, which also works offline.
+    await this.page.route(
+      ({ origin, pathname }) => origin === this.baseUrl && !pathname.startsWith('/api/'),
+      serveBuildFile,
+    );
+    await this.page.goto(this.baseUrl + path);
   }
 
   /** Sends the app to the background and brings it back. */

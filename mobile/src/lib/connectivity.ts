@@ -13,8 +13,12 @@ export function trackAppFocus(): void {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 
+export function isDeviceOnline(): boolean {
+  return onlineManager.isOnline();
+}
+
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(onlineManager.subscribe, isDeviceOnline);
 }
 
 export function useIsAppActive(): boolean {
