@@ -58,6 +58,14 @@ CREATE TABLE "verification_codes" (
 	CONSTRAINT "verification_codes_account_id_purpose_pk" PRIMARY KEY("account_id","purpose")
 );
 --> statement-breakpoint
+CREATE TABLE "staff_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"file_id" uuid NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "exam_attempts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -183,6 +191,40 @@ CREATE TABLE "study_sessions" (
 	CONSTRAINT "study_sessions_account_id_id_pk" PRIMARY KEY("account_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"org_id" uuid,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "holidays_key_unique" UNIQUE NULLS NOT DISTINCT("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_balances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"granted_days" double precision NOT NULL,
+	"imported_used_days" double precision DEFAULT 0 NOT NULL,
+	CONSTRAINT "leave_balances_year_unique" UNIQUE("account_id","year")
+);
+--> statement-breakpoint
+CREATE TABLE "leave_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"half_day" boolean NOT NULL,
+	"days" double precision NOT NULL,
+	"days_by_year" jsonb NOT NULL,
+	"reason" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"decision_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "applied_note_edits" (
 	"account_id" uuid NOT NULL,
 	"fingerprint" text NOT NULL,
@@ -201,6 +243,55 @@ CREATE TABLE "notes" (
 	"position" integer,
 	"card_id" uuid,
 	CONSTRAINT "notes_account_id_id_pk" PRIMARY KEY("account_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "conduct_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"org_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"kind" text NOT NULL,
+	"note" text NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "conduct_records_key_unique" UNIQUE("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"org_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"rating" integer NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "feedback_key_unique" UNIQUE("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "missions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"org_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"due" date NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"priority" integer GENERATED ALWAYS AS (case status when 'open' then date '3000-01-01' - due else due - date '3000-01-01' end) STORED NOT NULL,
+	CONSTRAINT "missions_key_unique" UNIQUE("key","org_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"org_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"file_id" uuid NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reports_key_unique" UNIQUE("key","org_id")
 );
 --> statement-breakpoint
 CREATE TABLE "review_items" (
@@ -231,6 +322,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_account_id_accounts_id_fk" FOREIGN K
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_documents" ADD CONSTRAINT "staff_documents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_documents" ADD CONSTRAINT "staff_documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,9 +343,21 @@ ALTER TABLE "lesson_progress" ADD CONSTRAINT "lesson_progress_material_id_materi
 ALTER TABLE "materials" ADD CONSTRAINT "materials_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_sessions" ADD CONSTRAINT "study_sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_balances" ADD CONSTRAINT "leave_balances_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_requests" ADD CONSTRAINT "leave_requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applied_note_edits" ADD CONSTRAINT "applied_note_edits_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conduct_records" ADD CONSTRAINT "conduct_records_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conduct_records" ADD CONSTRAINT "conduct_records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missions" ADD CONSTRAINT "missions_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "missions" ADD CONSTRAINT "missions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_items" ADD CONSTRAINT "review_items_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_items" ADD CONSTRAINT "review_items_material_id_materials_id_fk" FOREIGN KEY ("material_id") REFERENCES "public"."materials"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_items" ADD CONSTRAINT "review_items_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -263,6 +368,8 @@ CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("account_id") WHERE 
 CREATE INDEX "accounts_org_id_index" ON "accounts" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "throttled_attempts_subject_hash_action_attempted_at_index" ON "throttled_attempts" USING btree ("subject_hash","action","attempted_at");--> statement-breakpoint
+CREATE INDEX "staff_documents_account_id_uploaded_at_id_index" ON "staff_documents" USING btree ("account_id","uploaded_at","id");--> statement-breakpoint
+CREATE INDEX "staff_documents_file_id_index" ON "staff_documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "exam_attempts_account_id_exam_id_started_at_index" ON "exam_attempts" USING btree ("account_id","exam_id","started_at");--> statement-breakpoint
 CREATE INDEX "files_source_hash_index" ON "files" USING btree ("source_hash");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
@@ -276,6 +383,13 @@ CREATE INDEX "lesson_progress_completed_index" ON "lesson_progress" USING btree 
 CREATE INDEX "materials_sort_index_index" ON "materials" USING btree ("sort_index");--> statement-breakpoint
 CREATE INDEX "materials_file_id_index" ON "materials" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "study_sessions_account_id_date_index" ON "study_sessions" USING btree ("account_id","date");--> statement-breakpoint
+CREATE INDEX "holidays_org_id_date_index" ON "holidays" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "leave_requests_account_id_start_id_index" ON "leave_requests" USING btree ("account_id","start","id");--> statement-breakpoint
+CREATE INDEX "leave_requests_pending_index" ON "leave_requests" USING btree ("start") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "notes_account_id_revision_index" ON "notes" USING btree ("account_id","revision");--> statement-breakpoint
 CREATE INDEX "notes_account_id_updated_at_id_index" ON "notes" USING btree ("account_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "conduct_records_account_id_date_id_index" ON "conduct_records" USING btree ("account_id","date","id");--> statement-breakpoint
+CREATE INDEX "feedback_account_id_date_id_index" ON "feedback" USING btree ("account_id","date","id");--> statement-breakpoint
+CREATE INDEX "missions_account_id_priority_id_index" ON "missions" USING btree ("account_id","priority","id");--> statement-breakpoint
+CREATE INDEX "reports_account_id_published_at_id_index" ON "reports" USING btree ("account_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "review_items_account_id_due_date_id_index" ON "review_items" USING btree ("account_id","due_date","id");

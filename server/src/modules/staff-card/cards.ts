@@ -1,7 +1,5 @@
-import { canUseFeature } from '@sonbit/contract/access';
-import type { Account } from '@sonbit/contract/auth';
 import type { StaffCard } from '@sonbit/contract/staff-card';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { accounts, organizations } from '../auth/tables';
@@ -26,14 +24,4 @@ export async function getStaffCard({ db, settings }: AppContext, accountId: stri
     .where(eq(accounts.id, accountId));
   const { photoFileId, ...card } = requireFound(row);
   return { ...card, accountId, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
-}
-
-export async function canReadCardPhoto(
-  { db }: AppContext,
-  account: Account,
-  fileId: string,
-): Promise<boolean> {
-  if (!canUseFeature(account, 'idCard')) return false;
-  const isOwnPhoto = and(eq(staffCards.accountId, account.id), eq(staffCards.photoFileId, fileId));
-  return (await db.$count(staffCards, isOwnPhoto)) > 0;
 }

@@ -1,0 +1,53 @@
+import * as holidayPresets from '@hyunbinseo/holidays-kr/all';
+import type { LeaveCalendar } from '@sonbit/contract/leave';
+import { getYearOfDate } from '@sonbit/contract/leave-rules';
+import type { Locale } from '@sonbit/contract/locale';
+import { and, between, eq, isNull, not, or } from 'drizzle-orm';
+import type { Executor } from '../../database/connection';
+import { getOnlyRow } from '../../database/queries';
+import { accounts, organizations } from '../auth/tables';
+import { translateHolidayName } from './holiday-names';
+import { holidays } from './tables';
+
+const BUILT_IN_HOLIDAYS = Object.values(holidayPresets).flatMap((namesByDate) =>
+  Object.entries(namesByDate).map(([date, [name]]) => ({ date, name })),
+);
+
+/** Covers `startYear` and the next year, which is every date of a request that starts in `startYear`. */
+export async function getLeaveCalendar(
+  db: Executor,
+  accountId: string,
+  startYear: number,
+  locale: Locale,
+): Promise<LeaveCalendar> {
+  const years = [startYear, startYear + 1];
+  const organization = getOnlyRow(
+    await db
+      .select({ id: organizations.id, workWeek: organizations.workWeek })
+      .from(accounts)
+      .innerJoin(organizations, eq(organizations.id, accounts.orgId))
+      .where(eq(accounts.id, accountId)),
+  );
+  const importedHolidays = await db
+    .select({ orgId: holidays.orgId, date: holidays.date, name: holidays.name })
+    .from(holidays)
+    .where(
+      and(
+        or(isNull(holidays.orgId), eq(holidays.orgId, organization.id)),
+        between(holidays.date, `${startYear}-01-01`, `${startYear + 1}-12-31`),
+        not(holidays.archived),
+      ),
+    );
+
+  const closedDays = importedHolidays.filter(({ orgId }) => orgId !== null);
+  const publicHolidays = [
+    ...BUILT_IN_HOLIDAYS.filter(({ date }) => years.includes(getYearOfDate(date))),
+    ...importedHolidays.filter(({ orgId }) => orgId === null),
+  ].map(({ date, name }) => ({ date, name: translateHolidayName(name, locale) }));
+
+  return {
+    workWeek: organization.workWeek,
+    holidays: [...closedDays, ...publicHolidays],
+    loadedYears: years.filter((year) => publicHolidays.some(({ date }) => getYearOfDate(date) === year)),
+  };
+}
