@@ -58,6 +58,51 @@ CREATE TABLE "verification_codes" (
 	CONSTRAINT "verification_codes_account_id_purpose_pk" PRIMARY KEY("account_id","purpose")
 );
 --> statement-breakpoint
+CREATE TABLE "profiles" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"photo_file_id" uuid,
+	"headline" text NOT NULL,
+	"visibility" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "qualifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"issuer" text NOT NULL,
+	"issued_on" date NOT NULL,
+	"proof_file_id" uuid,
+	"verify_status" text NOT NULL,
+	"decision_reason" text,
+	"edited_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "resumes" (
+	"account_id" uuid PRIMARY KEY NOT NULL,
+	"summary" text NOT NULL,
+	"pref_region" text,
+	"pref_employment" text,
+	"pref_min_salary_krw" integer,
+	"pref_shift" text NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "skills" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "work_positions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"employer" text NOT NULL,
+	"role" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date
+);
+--> statement-breakpoint
 CREATE TABLE "staff_documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -115,6 +160,35 @@ CREATE TABLE "files" (
 	"uploader_id" uuid,
 	"is_attached" boolean NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"decision_reason" text,
+	"resume" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "applications_job_unique" UNIQUE("account_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"owner_id" uuid,
+	"title" text NOT NULL,
+	"employer_name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"field_tag" text,
+	"region" text NOT NULL,
+	"employment" text NOT NULL,
+	"shift" text,
+	"salary_krw" integer,
+	"closes_on" date NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "jobs_key_unique" UNIQUE("key")
 );
 --> statement-breakpoint
 CREATE TABLE "assignments" (
@@ -322,6 +396,13 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_account_id_accounts_id_fk" FOREIGN K
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profiles" ADD CONSTRAINT "profiles_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qualifications" ADD CONSTRAINT "qualifications_proof_file_id_files_id_fk" FOREIGN KEY ("proof_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "resumes" ADD CONSTRAINT "resumes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skills" ADD CONSTRAINT "skills_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_positions" ADD CONSTRAINT "work_positions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_documents" ADD CONSTRAINT "staff_documents_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_documents" ADD CONSTRAINT "staff_documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -330,6 +411,9 @@ ALTER TABLE "exam_attempts" ADD CONSTRAINT "exam_attempts_course_id_courses_id_f
 ALTER TABLE "exam_questions" ADD CONSTRAINT "exam_questions_exam_id_exams_id_fk" FOREIGN KEY ("exam_id") REFERENCES "public"."exams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exams" ADD CONSTRAINT "exams_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_accounts_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_owner_id_accounts_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assignments" ADD CONSTRAINT "assignments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -368,11 +452,22 @@ CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("account_id") WHERE 
 CREATE INDEX "accounts_org_id_index" ON "accounts" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "throttled_attempts_subject_hash_action_attempted_at_index" ON "throttled_attempts" USING btree ("subject_hash","action","attempted_at");--> statement-breakpoint
+CREATE INDEX "profiles_photo_file_id_index" ON "profiles" USING btree ("photo_file_id");--> statement-breakpoint
+CREATE INDEX "qualifications_account_id_issued_on_id_index" ON "qualifications" USING btree ("account_id","issued_on","id");--> statement-breakpoint
+CREATE INDEX "qualifications_proof_file_id_index" ON "qualifications" USING btree ("proof_file_id");--> statement-breakpoint
+CREATE INDEX "qualifications_pending_index" ON "qualifications" USING btree ("edited_at") WHERE verify_status = 'pending';--> statement-breakpoint
+CREATE INDEX "skills_account_id_created_at_id_index" ON "skills" USING btree ("account_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "work_positions_account_id_start_date_id_index" ON "work_positions" USING btree ("account_id","start_date","id");--> statement-breakpoint
 CREATE INDEX "staff_documents_account_id_uploaded_at_id_index" ON "staff_documents" USING btree ("account_id","uploaded_at","id");--> statement-breakpoint
 CREATE INDEX "staff_documents_file_id_index" ON "staff_documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "exam_attempts_account_id_exam_id_started_at_index" ON "exam_attempts" USING btree ("account_id","exam_id","started_at");--> statement-breakpoint
 CREATE INDEX "files_source_hash_index" ON "files" USING btree ("source_hash");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "applications_account_id_created_at_id_index" ON "applications" USING btree ("account_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_status_created_at_index" ON "applications" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "jobs_closes_on_id_index" ON "jobs" USING btree ("closes_on","id") WHERE not archived;--> statement-breakpoint
+CREATE INDEX "jobs_region_closes_on_id_index" ON "jobs" USING btree ("region","closes_on","id") WHERE not archived;--> statement-breakpoint
+CREATE INDEX "jobs_owner_id_index" ON "jobs" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "assignments_account_id_index" ON "assignments" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "cards_image_file_id_index" ON "cards" USING btree ("image_file_id");--> statement-breakpoint
 CREATE INDEX "courses_sort_index_index" ON "courses" USING btree ("sort_index");--> statement-breakpoint

@@ -1,0 +1,65 @@
+import type { Account } from '@sonbit/contract/auth';
+import { type Resume, type ResumeFields, resumeSchema } from '@sonbit/contract/career';
+import { eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { requireFound } from '../../http/common-errors';
+import { runCareerTransaction } from './career-transaction';
+import { positionKind, qualificationKind, skillKind } from './entry-kinds';
+import { selectEntryRows } from './entry-routes';
+import { findProfileRow } from './profiles';
+import { resumes } from './tables';
+
+export const EMPTY_RESUME_FIELDS: ResumeFields = {
+  summary: '',
+  prefRegion: null,
+  prefEmployment: null,
+  prefMinSalaryKrw: null,
+  prefShift: 'any',
+};
+
+export async function getResumeEntries(
+  db: Executor,
+  accountId: string,
+): Promise<Pick<Resume, 'workHistory' | 'skills' | 'qualifications'>> {
+  return {
+    workHistory: await selectEntryRows(db, positionKind, accountId),
+    skills: await selectEntryRows(db, skillKind, accountId),
+    qualifications: await selectEntryRows(db, qualificationKind, accountId),
+  };
+}
+
+export async function findResumeRow(
+  db: Executor,
+  accountId: string,
+): Promise<typeof resumes.$inferSelect | undefined> {
+  const [row] = await db.select().from(resumes).where(eq(resumes.accountId, accountId));
+  return row;
+}
+
+export async function getResume(db: Executor, account: Account): Promise<Resume> {
+  const row = await findResumeRow(db, account.id);
+  // Parsing drops the other columns, such as proof ids, which an application must not store.
+  return resumeSchema.parse({
+    ...requireFound(await findProfileRow(db, account.id)),
+    ...(await getResumeEntries(db, account.id)),
+    ...(row ?? EMPTY_RESUME_FIELDS),
+    email: account.email,
+    savedAt: row?.savedAt.toISOString() ?? null,
+  } satisfies Resume);
+}
+
+export function saveResume(
+  context: AppContext,
+  account: Account,
+  changes: Partial<ResumeFields>,
+): Promise<Resume> {
+  return runCareerTransaction(context, account.id, async ({ tx, now }) => {
+    const values = { ...changes, savedAt: now };
+    await tx
+      .insert(resumes)
+      .values({ ...EMPTY_RESUME_FIELDS, ...values, accountId: account.id })
+      .onConflictDoUpdate({ target: resumes.accountId, set: values });
+    return getResume(tx, account);
+  });
+}

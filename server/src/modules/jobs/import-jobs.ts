@@ -1,0 +1,69 @@
+import { emailSchema } from '@sonbit/contract/auth';
+import {
+  employmentSchema,
+  regionSchema,
+  salarySchema,
+  shiftSchema,
+} from '@sonbit/contract/career-conditions';
+import { fieldTagSchema } from '@sonbit/contract/common';
+import { dateSchema } from '@sonbit/contract/dates';
+import { createTextSchema, titleSchema } from '@sonbit/contract/text';
+import { and, eq } from 'drizzle-orm';
+import * as z from 'zod';
+import { equalsAny } from '../../database/queries';
+import { keySchema, staffReferenceShape } from '../../import/references';
+import type { ImportSection } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { buildStaffSubject } from '../auth/accounts';
+import { accounts } from '../auth/tables';
+import { buildJobSearchText } from './search';
+import { jobs } from './tables';
+
+/** Parses to the operator's `authSubject`. */
+const ownerSchema = z
+  .union(
+    [z.strictObject(staffReferenceShape), z.strictObject({ email: emailSchema })],
+    'Give either email, or organization and staffId',
+  )
+  .transform((owner) =>
+    'email' in owner ? owner.email : buildStaffSubject(owner.organization, owner.staffId),
+  );
+
+const rowSchema = z.strictObject({
+  key: keySchema,
+  title: titleSchema,
+  employerName: titleSchema,
+  region: regionSchema,
+  employment: employmentSchema,
+  closesOn: dateSchema,
+  salaryKrw: salarySchema.nullish(),
+  shift: shiftSchema.nullish(),
+  fieldTag: fieldTagSchema.nullish(),
+  description: createTextSchema({ max: 10_000 }).optional(),
+  owner: ownerSchema.nullish(),
+  archived: z.boolean().optional(),
+});
+
+export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
+  name: 'jobs',
+  rowSchema,
+  async importRows(run, rows) {
+    const ownerSubjects = rows.flatMap((row) => row.value.owner ?? []);
+    const operators = await run.tx
+      .select({ id: accounts.id, authSubject: accounts.authSubject })
+      .from(accounts)
+      .where(and(equalsAny(accounts.authSubject, ownerSubjects), eq(accounts.type, 'operator')));
+    const operatorIds = new Map(operators.map(({ authSubject, id }) => [authSubject, id]));
+
+    const records = rows.flatMap((row) => {
+      const { owner, ...fields } = row.value;
+      if (owner && !operatorIds.has(owner)) {
+        run.reportError(row, ['owner'], `Unknown operator "${owner}"`);
+        return [];
+      }
+      const ownerId = owner && operatorIds.get(owner);
+      return [{ source: row, values: { ...fields, ownerId, searchText: buildJobSearchText(fields) } }];
+    });
+    await upsertRecords(run, jobs, { label: 'jobs', keyColumns: ['key'], records });
+  },
+};
