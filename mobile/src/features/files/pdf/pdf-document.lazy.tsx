@@ -14,7 +14,8 @@ export type PdfFailure = 'passwordProtected' | 'unreadable';
 /** Function props cross the WebView bridge, so they are asynchronous and take only JSON values. */
 interface PdfDocumentProps {
   dom?: DOMProps;
-  label: string;
+  /** URI-encoded, because react-native-webview pastes the initial props into a template literal unescaped. */
+  encodedLabel: string;
   backgroundColor: string;
   sizeBytes: number;
   zoom: number;
@@ -34,7 +35,7 @@ async function readBytes({ sizeBytes, readBase64 }: PdfDocumentProps): Promise<U
 }
 
 export default function PdfDocument(props: PdfDocumentProps): ReactNode {
-  const { label, backgroundColor, zoom, seekRequest } = props;
+  const { encodedLabel, backgroundColor, zoom, seekRequest } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [controller, setController] = useState<PdfController>();
   const getProps = useEffectEvent(() => props);
@@ -77,7 +78,7 @@ export default function PdfDocument(props: PdfDocumentProps): ReactNode {
       <div
         ref={containerRef}
         role="document"
-        aria-label={label}
+        aria-label={decodeURIComponent(encodedLabel)}
         // biome-ignore lint/a11y/noNoninteractiveTabindex: a keyboard must be able to scroll the pages
         tabIndex={0}
         style={{

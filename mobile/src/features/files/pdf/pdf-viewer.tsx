@@ -3,6 +3,7 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import FileX from 'lucide-react-native/icons/file-x';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { Text } from '@/components/text';
 import { getDevice } from '@/lib/device';
@@ -15,12 +16,11 @@ import type { PdfFailure } from './pdf-document.lazy';
 
 const PdfDocument = lazy(() => import('./pdf-document.lazy'));
 
-// Android's WebView cannot show a PDF, so pdf.js runs inside react-native-webview on both platforms.
+// Android's WebView cannot show a PDF, so pdf.js runs inside a WebView on both platforms.
 const WEB_VIEW_PROPS: DOMProps = {
-  useExpoDOMWebView: false,
+  // On Android, react-native-webview injects the initial props after the page has read them, leaving it blank.
+  useExpoDOMWebView: Platform.OS === 'android',
   bounces: false,
-  setBuiltInZoomControls: false,
-  textZoom: 100,
 };
 
 interface PdfViewerProps {
@@ -71,7 +71,7 @@ export function PdfViewer({
           <PdfDocument
             key={storedFile.id}
             dom={WEB_VIEW_PROPS}
-            label={file.name}
+            encodedLabel={encodeURIComponent(file.name)}
             backgroundColor={colors.surface}
             sizeBytes={storedFile.sizeBytes}
             zoom={zoom}
