@@ -74,7 +74,7 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
         <Animated.View
           style={[
             styles.panel,
-            isWide ? styles.dialog : { paddingBottom: insets.bottom },
+            isWide ? [styles.dialog, { marginBottom: insets.bottom }] : { paddingBottom: insets.bottom },
             { transform: [{ translateY }] },
           ]}
         >
@@ -114,7 +114,8 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     <Dialog.Root open onOpenChange={props.onClose} style={styles.root}>
       <Dialog.Portal>
-        <Dialog.Overlay tabIndex={-1} style={styles.scrim}>
+        {/* VoiceOver skips only the siblings of a modal view, and the navigator is the overlay's sibling. */}
+        <Dialog.Overlay accessibilityViewIsModal tabIndex={-1} style={styles.scrim}>
           <SheetPanel {...props} />
         </Dialog.Overlay>
       </Dialog.Portal>

@@ -49,9 +49,10 @@ export function SwipePager({ pageIndex, pageCount, onPageChange, children }: Swi
     .onUpdate(({ translationX }) =>
       offset.set(translationX * (findTargetIndex(translationX) === undefined ? EDGE_RESISTANCE : 1)),
     )
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
-      const targetIndex = Math.abs(distance) >= SWIPE_DISTANCE ? findTargetIndex(distance) : undefined;
+      const isSwipe = isReleased && Math.abs(distance) >= SWIPE_DISTANCE;
+      const targetIndex = isSwipe ? findTargetIndex(distance) : undefined;
       if (targetIndex === undefined) offset.set(withTiming(0, TIMING));
       else scheduleOnRN(onPageChange, targetIndex);
     });
