@@ -41,6 +41,8 @@ function createAppConfig(mobileDirectory) {
         'WRITE_SETTINGS',
         'SYSTEM_ALERT_WINDOW',
         'READ_EXTERNAL_STORAGE',
+        'ACCESS_FINE_LOCATION',
+        'ACCESS_WIFI_STATE',
       ].map((name) => `android.permission.${name}`),
     },
     web: { favicon: `${assets}/favicon.png`, output: 'single' },

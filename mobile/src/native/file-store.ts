@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileStore, StoredFile } from '@/lib/device';
 
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
@@ -12,9 +13,11 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'ImageManipulator',
 ];
 
-/** The layout is `files/<accountId>/<fileId>/<name>`, outside the cache that the system may purge. */
+/** The layout is `files/<accountId>/<fileId>/<name>`. */
 function getDirectory(...segments: string[]): Directory {
-  return new Directory(Paths.document, 'files', ...segments);
+  // iOS copies its document directory to iCloud backups. Android has backups off, and purges a running app's cache.
+  const root = Platform.OS === 'ios' ? Paths.cache : Paths.document;
+  return new Directory(root, 'files', ...segments);
 }
 
 function createDirectory(directory: Directory): Directory {
@@ -32,7 +35,7 @@ function toStoredFile(id: string, file: File): StoredFile {
 
 /** Keeps the extension, and stays within the 255-byte file name limit in any script. */
 function toSafeFileName(name: string): string {
-  return Array.from(name.replace(/[/\\:*?"<>|%#[\]{}^`]/g, '_'))
+  return Array.from(name.replace(/^\.|[/\\:*?"<>|%#[\]{}^`]/g, '_'))
     .slice(-60)
     .join('');
 }
