@@ -10,3 +10,19 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+
+// The presets leave Node's globals in place, but axios must see the ones that a phone has.
+globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
+// Hermes has only Collator, DateTimeFormat and NumberFormat.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
