@@ -1,0 +1,50 @@
+import type { AppContext } from '@sonbit/server/context';
+import { getOnlyRow } from '@sonbit/server/database/queries';
+import { examQuestions, exams } from '@sonbit/server/modules/exams/tables';
+import { cards, courses, materials } from '@sonbit/server/modules/learning/tables';
+import { and, eq } from 'drizzle-orm';
+import type { MaterialPosition } from './histories';
+
+// The API exposes neither import keys nor answer keys, so these functions read the tables.
+
+export async function getMaterialId({ db }: AppContext, materialKey: string): Promise<string> {
+  return getOnlyRow(await db.select().from(materials).where(eq(materials.key, materialKey))).id;
+}
+
+export async function getCourseId({ db }: AppContext, courseKey: string): Promise<string> {
+  return getOnlyRow(await db.select().from(courses).where(eq(courses.key, courseKey))).id;
+}
+
+export async function getExamId(context: AppContext, courseKey: string): Promise<string> {
+  const courseId = await getCourseId(context, courseKey);
+  return getOnlyRow(await context.db.select().from(exams).where(eq(exams.courseId, courseId))).id;
+}
+
+/** `cardId` is undefined for a document or a video. */
+export async function resolveAnchor(
+  context: AppContext,
+  { materialKey, position }: MaterialPosition,
+): Promise<{ materialId: string; cardId?: string; position: number }> {
+  const materialId = await getMaterialId(context, materialKey);
+  const [card] = await context.db
+    .select()
+    .from(cards)
+    .where(and(eq(cards.materialId, materialId), eq(cards.position, position)));
+  return { materialId, cardId: card?.id, position };
+}
+
+/** Returns an option index for each question, which is correct except at `wrongQuestionIndexes`. */
+export async function buildAnswers(
+  { db }: AppContext,
+  examId: string,
+  wrongQuestionIndexes: number[],
+): Promise<number[]> {
+  const questions = await db
+    .select()
+    .from(examQuestions)
+    .where(eq(examQuestions.examId, examId))
+    .orderBy(examQuestions.position);
+  return questions.map(({ answerIndex, options }, index) =>
+    wrongQuestionIndexes.includes(index) ? (answerIndex + 1) % options.length : answerIndex,
+  );
+}
