@@ -35,6 +35,8 @@ interface VirtualListProps<Item> {
   getGroupTitle?(item: Item): string;
   /** Controls that stay above the list, such as a search field and filters. */
   toolbar?: ReactNode;
+  /** Content above the first item that scrolls with the list. */
+  header?: ReactNode;
   empty: EmptyStateProps;
   skeleton?: SkeletonShape[];
 }
@@ -46,6 +48,7 @@ export function VirtualList<Item extends { id: string }>({
   renderItem,
   getGroupTitle,
   toolbar,
+  header,
   empty,
   skeleton,
 }: VirtualListProps<Item>): ReactNode {
@@ -103,6 +106,7 @@ export function VirtualList<Item extends { id: string }>({
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
+          ListHeaderComponent={header ? <View style={styles.padded}>{header}</View> : undefined}
           ListFooterComponent={
             <View style={styles.footer}>
               {query.isFetchingNextPage && (
@@ -117,6 +121,7 @@ export function VirtualList<Item extends { id: string }>({
           refreshControl={refreshControl}
           contentContainerStyle={[styles.padded, styles.fallback]}
         >
+          {header}
           {items ? (
             <EmptyState {...empty} />
           ) : (
