@@ -392,6 +392,81 @@ CREATE TABLE "staff_cards" (
 	CONSTRAINT "staff_cards_account_id_unique" UNIQUE("account_id")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"program_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"answers" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"decision_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notice_reads" (
+	"account_id" uuid NOT NULL,
+	"notice_id" uuid NOT NULL,
+	CONSTRAINT "notice_reads_account_id_notice_id_pk" PRIMARY KEY("account_id","notice_id")
+);
+--> statement-breakpoint
+CREATE TABLE "program_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"program_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"session_id" uuid,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"attachment_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"confirmed_only" boolean DEFAULT false NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "program_notices_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	CONSTRAINT "program_notices_key_unique" UNIQUE("program_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "program_questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"program_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"position" integer NOT NULL,
+	"text" text NOT NULL,
+	"options" text[],
+	"required" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "program_questions_key_unique" UNIQUE("program_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "program_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"program_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "program_sessions_key_unique" UNIQUE("program_id","key"),
+	CONSTRAINT "program_sessions_booked_check" CHECK (booked between 0 and capacity)
+);
+--> statement-breakpoint
+CREATE TABLE "programs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"field_tag" text NOT NULL,
+	"conditions" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"cost_krw" integer NOT NULL,
+	"venue_name" text NOT NULL,
+	"venue_address" text DEFAULT '' NOT NULL,
+	"contact" text DEFAULT '' NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "programs_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -447,6 +522,15 @@ ALTER TABLE "review_items" ADD CONSTRAINT "review_items_material_id_materials_id
 ALTER TABLE "review_items" ADD CONSTRAINT "review_items_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_cards" ADD CONSTRAINT "staff_cards_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_cards" ADD CONSTRAINT "staff_cards_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_session_id_program_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."program_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reads" ADD CONSTRAINT "notice_reads_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notice_reads" ADD CONSTRAINT "notice_reads_notice_id_program_notices_id_fk" FOREIGN KEY ("notice_id") REFERENCES "public"."program_notices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_notices" ADD CONSTRAINT "program_notices_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_notices" ADD CONSTRAINT "program_notices_session_id_program_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."program_sessions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_questions" ADD CONSTRAINT "program_questions_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_sessions" ADD CONSTRAINT "program_sessions_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_account_id_created_at_id_index" ON "alerts" USING btree ("account_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unread_index" ON "alerts" USING btree ("account_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "accounts_org_id_index" ON "accounts" USING btree ("org_id");--> statement-breakpoint
@@ -487,4 +571,9 @@ CREATE INDEX "conduct_records_account_id_date_id_index" ON "conduct_records" USI
 CREATE INDEX "feedback_account_id_date_id_index" ON "feedback" USING btree ("account_id","date","id");--> statement-breakpoint
 CREATE INDEX "missions_account_id_priority_id_index" ON "missions" USING btree ("account_id","priority","id");--> statement-breakpoint
 CREATE INDEX "reports_account_id_published_at_id_index" ON "reports" USING btree ("account_id","published_at","id");--> statement-breakpoint
-CREATE INDEX "review_items_account_id_due_date_id_index" ON "review_items" USING btree ("account_id","due_date","id");
+CREATE INDEX "review_items_account_id_due_date_id_index" ON "review_items" USING btree ("account_id","due_date","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_session_unique" ON "bookings" USING btree ("session_id","account_id") WHERE status <> 'cancelled';--> statement-breakpoint
+CREATE INDEX "bookings_account_id_index" ON "bookings" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "bookings_program_id_index" ON "bookings" USING btree ("program_id");--> statement-breakpoint
+CREATE INDEX "bookings_undecided_index" ON "bookings" USING btree ("created_at") WHERE status in ('applied', 'confirmed');--> statement-breakpoint
+CREATE INDEX "program_sessions_ends_at_index" ON "program_sessions" USING btree ("ends_at");

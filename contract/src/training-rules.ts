@@ -1,0 +1,71 @@
+import * as z from 'zod';
+import { createTextSchema } from './text';
+import type { ProgramQuestion, SessionTime } from './training';
+
+export const BOOKING_STATUSES = ['applied', 'confirmed', 'rejected', 'cancelled', 'attended'] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+/** These statuses also give access to the program's notices. */
+export const SEAT_HOLDING_STATUSES: BookingStatus[] = ['applied', 'confirmed', 'attended'];
+
+const NEXT_STATUSES: Record<BookingStatus, BookingStatus[]> = {
+  applied: ['confirmed', 'rejected', 'cancelled'],
+  confirmed: ['attended', 'rejected', 'cancelled'],
+  rejected: [],
+  cancelled: [],
+  attended: [],
+};
+
+const MAX_ANSWER_LENGTH = 1000;
+const EARTH_RADIUS_KM = 6371;
+
+export const answerTextSchema = createTextSchema({ max: MAX_ANSWER_LENGTH });
+const requiredAnswerTextSchema = createTextSchema({ min: 1, max: MAX_ANSWER_LENGTH });
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export function holdsSeat(status: BookingStatus): boolean {
+  return SEAT_HOLDING_STATUSES.includes(status);
+}
+
+export function canChangeStatus(current: BookingStatus, next: BookingStatus): boolean {
+  return NEXT_STATUSES[current].includes(next);
+}
+
+export function hasSessionStarted({ start }: SessionTime, now: Date): boolean {
+  return new Date(start) <= now;
+}
+
+export function hasSessionEnded({ end }: SessionTime, now: Date): boolean {
+  return new Date(end) <= now;
+}
+
+export function canCancelBooking(
+  booking: { status: BookingStatus; session: SessionTime },
+  now: Date,
+): boolean {
+  return canChangeStatus(booking.status, 'cancelled') && !hasSessionStarted(booking.session, now);
+}
+
+/** An empty string is an unanswered question. */
+export function createAnswerSchema({
+  options,
+  required,
+}: ProgramQuestion): z.ZodType<string, string | undefined> {
+  if (options) return z.enum(required ? options : [...options, '']).prefault('');
+  return (required ? requiredAnswerTextSchema : answerTextSchema).prefault('');
+}
+
+/** The great-circle distance, by the haversine formula. */
+export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
+  const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
+  const computeHaversine = (degrees: number): number => Math.sin(toRadians(degrees) / 2) ** 2;
+  const haversine =
+    computeHaversine(to.lat - from.lat) +
+    Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * computeHaversine(to.lng - from.lng);
+  // Rounding can put the value of antipodal points just above 1.
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}

@@ -1,0 +1,205 @@
+import * as z from 'zod';
+import { fieldTagSchema, idParamsSchema, idSchema, noContentSchema } from './common';
+import { dateSchema, timestampSchema } from './dates';
+import { defineEndpoint } from './endpoint';
+import { fileDetailsSchema } from './files';
+import { createPageSchema, DEFAULT_PAGE_SIZE, pageQuerySchema } from './pagination';
+import { answerTextSchema, BOOKING_STATUSES } from './training-rules';
+
+/** Larger than other pages, so that a client can sort every program by distance. */
+export const MAX_PROGRAM_PAGE_SIZE = 1000;
+
+export const PROGRAM_KINDS = ['program', 'tour'] as const;
+
+const bookingStatusSchema = z.enum(BOOKING_STATUSES);
+
+const sessionTimeSchema = z.object({ start: timestampSchema, end: timestampSchema });
+export type SessionTime = z.infer<typeof sessionTimeSchema>;
+
+const programSessionSchema = sessionTimeSchema.extend({ id: idSchema, capacity: z.int(), booked: z.int() });
+export type ProgramSession = z.infer<typeof programSessionSchema>;
+
+const programSummarySchema = z.object({
+  id: idSchema,
+  kind: z.enum(PROGRAM_KINDS),
+  title: z.string(),
+  fieldTag: fieldTagSchema,
+  costKrw: z.int(),
+  venueName: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  /** Up to three sessions that match the filter: upcoming ones in order, then any in progress. */
+  sessions: z.array(programSessionSchema),
+});
+export type ProgramSummary = z.infer<typeof programSummarySchema>;
+
+const programQuestionSchema = z.object({
+  id: idSchema,
+  text: z.string(),
+  /** The choices, of which one is the answer. Null for a free-text question. */
+  options: z.array(z.string()).nullable(),
+  required: z.boolean(),
+});
+export type ProgramQuestion = z.infer<typeof programQuestionSchema>;
+
+const programSchema = programSummarySchema.extend({
+  conditions: z.string(),
+  /** Markdown. */
+  description: z.string(),
+  venueAddress: z.string(),
+  contact: z.string(),
+  questions: z.array(programQuestionSchema),
+  /** Every session by start time, each with the account's own booking unless that is cancelled. */
+  sessions: z.array(
+    programSessionSchema.extend({
+      booking: z.object({ id: idSchema, status: bookingStatusSchema }).nullable(),
+    }),
+  ),
+});
+export type Program = z.infer<typeof programSchema>;
+
+const programFilterSchema = z.object({
+  kind: z.enum(PROGRAM_KINDS).optional(),
+  fieldTag: fieldTagSchema.optional(),
+  /** `from` and `to` are inclusive dates in Seoul. A program matches when any session overlaps them. */
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+export type ProgramFilter = z.infer<typeof programFilterSchema>;
+
+const programNoticeSchema = z.object({
+  id: idSchema,
+  programId: idSchema,
+  title: z.string(),
+  /** Markdown. */
+  body: z.string(),
+  attachmentUrls: z.array(z.string()),
+  attachments: z.array(fileDetailsSchema),
+  publishedAt: timestampSchema,
+  read: z.boolean(),
+  /** The body and attachments are withheld until the booking is confirmed. */
+  locked: z.boolean(),
+});
+export type ProgramNotice = z.infer<typeof programNoticeSchema>;
+
+const bookingAnswerSchema = z.object({ questionId: idSchema, question: z.string(), answer: z.string() });
+export type BookingAnswer = z.infer<typeof bookingAnswerSchema>;
+
+const bookingSummarySchema = z.object({
+  id: idSchema,
+  programId: idSchema,
+  sessionId: idSchema,
+  accountId: idSchema,
+  /** Each question as it was worded when the member applied. */
+  answers: z.array(bookingAnswerSchema),
+  status: bookingStatusSchema,
+  /** The reason given with the latest decision. */
+  decisionReason: z.string().nullable(),
+  createdAt: timestampSchema,
+  program: programSchema.pick({
+    title: true,
+    fieldTag: true,
+    costKrw: true,
+    venueName: true,
+    venueAddress: true,
+    contact: true,
+  }),
+  session: sessionTimeSchema,
+  unreadNoticeCount: z.int(),
+});
+export type BookingSummary = z.infer<typeof bookingSummarySchema>;
+
+const bookingSchema = bookingSummarySchema.extend({
+  /** Newest first. Empty for a rejected or cancelled booking. */
+  notices: z.array(programNoticeSchema),
+});
+export type Booking = z.infer<typeof bookingSchema>;
+
+/** An upcoming booking holds a seat in a session that has not ended. Every other booking is past. */
+export const BOOKING_PERIODS = ['upcoming', 'past'] as const;
+export type BookingPeriod = (typeof BOOKING_PERIODS)[number];
+
+export const newBookingSchema = z.object({
+  id: idSchema.optional(),
+  programId: idSchema,
+  sessionId: idSchema,
+  /** By question id. The answer to a choice question is the text of one option. */
+  answers: z.record(idSchema, answerTextSchema).default({}),
+});
+export type NewBooking = z.infer<typeof newBookingSchema>;
+
+const bookingOverviewSchema = z.object({
+  nextSessionStart: timestampSchema.nullable(),
+  unreadNoticeCount: z.int(),
+});
+export type BookingOverview = z.infer<typeof bookingOverviewSchema>;
+
+export const trainingApi = {
+  listPrograms: defineEndpoint({
+    method: 'GET',
+    path: '/programs',
+    summary: 'List the programs and tours that have not ended, by next session',
+    access: 'training',
+    query: pageQuerySchema.extend({
+      ...programFilterSchema.shape,
+      limit: z.coerce.number<number>().int().min(1).max(MAX_PROGRAM_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    }),
+    response: createPageSchema(programSummarySchema),
+  }),
+  getProgram: defineEndpoint({
+    method: 'GET',
+    path: '/programs/:id',
+    summary: 'Read a program with its sessions and questions',
+    access: 'training',
+    params: idParamsSchema,
+    response: programSchema,
+  }),
+  listBookings: defineEndpoint({
+    method: 'GET',
+    path: '/bookings',
+    summary: 'List bookings by session start: soonest first when upcoming, otherwise latest first',
+    access: 'training',
+    query: pageQuerySchema.extend({ period: z.enum(BOOKING_PERIODS).optional() }),
+    response: createPageSchema(bookingSummarySchema),
+  }),
+  getOverview: defineEndpoint({
+    method: 'GET',
+    path: '/bookings/overview',
+    summary: 'Read the start of the next booked session, and count unread notices',
+    access: 'training',
+    response: bookingOverviewSchema,
+  }),
+  getBooking: defineEndpoint({
+    method: 'GET',
+    path: '/bookings/:id',
+    summary: 'Read a booking with its notices and their attachments',
+    access: 'training',
+    params: idParamsSchema,
+    response: bookingSchema,
+  }),
+  createBooking: defineEndpoint({
+    method: 'POST',
+    path: '/bookings',
+    summary: 'Apply for a session and take one of its seats',
+    access: 'training',
+    body: newBookingSchema,
+    response: bookingSchema,
+    status: 201,
+  }),
+  cancelBooking: defineEndpoint({
+    method: 'POST',
+    path: '/bookings/:id/cancel',
+    summary: 'Cancel a booking before its session starts. Cancelling again changes nothing.',
+    access: 'training',
+    params: idParamsSchema,
+    response: bookingSchema,
+  }),
+  markNoticeRead: defineEndpoint({
+    method: 'POST',
+    path: '/notices/:id/read',
+    summary: 'Mark a notice read',
+    access: 'training',
+    params: idParamsSchema,
+    response: noContentSchema,
+  }),
+};

@@ -1,0 +1,126 @@
+import type {
+  Booking,
+  BookingAnswer,
+  NewBooking,
+  ProgramQuestion,
+  SessionTime,
+} from '@sonbit/contract/training';
+import {
+  type BookingStatus,
+  canCancelBooking,
+  createAnswerSchema,
+  hasSessionStarted,
+  holdsSeat,
+} from '@sonbit/contract/training-rules';
+import { and, eq, not, type SQL } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { findPreviousCreate } from '../../database/idempotency';
+import { requireFound } from '../../http/common-errors';
+import { getBooking } from './booking-reads';
+import { trainingErrors } from './errors';
+import { listQuestions, toSessionTime } from './programs';
+import { releaseSeat, takeSeat } from './seats';
+import { bookings, programSessions, programs } from './tables';
+
+type LockedBooking = typeof bookings.$inferSelect & { session: SessionTime; programTitle: string };
+
+function parseAnswers(questions: ProgramQuestion[], answersById: NewBooking['answers']): BookingAnswer[] {
+  const questionIds = new Set(questions.map(({ id }) => id));
+  if (Object.keys(answersById).some((id) => !questionIds.has(id)))
+    throw trainingErrors.create('unknown_question');
+  return questions.flatMap((question) => {
+    const { success, data: answer } = createAnswerSchema(question).safeParse(answersById[question.id]);
+    if (!success) throw trainingErrors.create('invalid_answer', { question: question.text });
+    return answer ? [{ questionId: question.id, question: question.text, answer }] : [];
+  });
+}
+
+async function assertSessionOpen(
+  tx: Executor,
+  { programId, sessionId }: NewBooking,
+  now: Date,
+): Promise<void> {
+  const [row] = await tx
+    .select({ session: programSessions })
+    .from(programSessions)
+    .innerJoin(programs, and(eq(programs.id, programSessions.programId), not(programs.archived)))
+    .where(and(eq(programSessions.id, sessionId), eq(programs.id, programId), not(programSessions.archived)));
+  if (hasSessionStarted(toSessionTime(requireFound(row).session), now))
+    throw trainingErrors.create('session_started');
+}
+
+/** Returns the new booking's id. */
+async function insertBooking(tx: Executor, values: typeof bookings.$inferInsert): Promise<string> {
+  const [booking] = await tx
+    .insert(bookings)
+    .values(values)
+    .onConflictDoNothing()
+    .returning({ id: bookings.id });
+  if (booking) return booking.id;
+  const rejectionCount = await tx.$count(
+    bookings,
+    and(
+      eq(bookings.accountId, values.accountId),
+      eq(bookings.sessionId, values.sessionId),
+      eq(bookings.status, 'rejected'),
+    ),
+  );
+  throw trainingErrors.create(rejectionCount > 0 ? 'booking_rejected' : 'duplicate_booking');
+}
+
+export async function createBooking(
+  context: AppContext,
+  accountId: string,
+  input: NewBooking,
+): Promise<Booking> {
+  const now = context.clock.now();
+  const bookingId = await context.db.transaction(async (tx) => {
+    const previous = await findPreviousCreate(tx, bookings, { id: input.id, accountId });
+    if (previous) return previous.id;
+    await assertSessionOpen(tx, input, now);
+    const answers = parseAnswers(await listQuestions(tx, input.programId), input.answers);
+    // The insert comes first, so that a duplicate is reported as one even when the session is full.
+    const id = await insertBooking(tx, { ...input, accountId, answers, status: 'applied', createdAt: now });
+    await takeSeat(tx, input.sessionId);
+    return id;
+  });
+  return getBooking(context, accountId, bookingId);
+}
+
+/** Serializes the status changes of the booking that `condition` selects. */
+export async function lockBooking(tx: Executor, condition: SQL | undefined): Promise<LockedBooking> {
+  const [row] = await tx
+    .select({ booking: bookings, session: programSessions, programTitle: programs.title })
+    .from(bookings)
+    .innerJoin(programSessions, eq(programSessions.id, bookings.sessionId))
+    .innerJoin(programs, eq(programs.id, bookings.programId))
+    .where(condition)
+    .for('update', { of: bookings });
+  const { booking, session, programTitle } = requireFound(row);
+  return { ...booking, session: toSessionTime(session), programTitle };
+}
+
+export async function changeBookingStatus(
+  tx: Executor,
+  booking: LockedBooking,
+  change: { status: BookingStatus; decisionReason: string | null },
+): Promise<void> {
+  await tx.update(bookings).set(change).where(eq(bookings.id, booking.id));
+  if (holdsSeat(booking.status) && !holdsSeat(change.status)) await releaseSeat(tx, booking.sessionId);
+}
+
+export async function cancelBooking(
+  context: AppContext,
+  accountId: string,
+  bookingId: string,
+): Promise<Booking> {
+  await context.db.transaction(async (tx) => {
+    const booking = await lockBooking(tx, and(eq(bookings.id, bookingId), eq(bookings.accountId, accountId)));
+    if (booking.status === 'cancelled') return;
+    if (!canCancelBooking(booking, context.clock.now()))
+      throw trainingErrors.create('booking_not_cancellable');
+    await changeBookingStatus(tx, booking, { status: 'cancelled', decisionReason: null });
+  });
+  return getBooking(context, accountId, bookingId);
+}

@@ -1,0 +1,60 @@
+import { defineErrors } from '../../http/api-error';
+
+export const trainingErrors = defineErrors({
+  session_full: {
+    status: 409,
+    en: 'Session full',
+    ko: '정원이 마감된 회차예요',
+    ja: 'この回は満席です',
+    'zh-Hans': '该场次已满',
+    'zh-Hant': '此場次已額滿',
+  },
+  session_started: {
+    status: 409,
+    en: 'This session has already started',
+    ko: '이미 시작된 회차예요',
+    ja: 'この回はすでに始まっています',
+    'zh-Hans': '该场次已经开始',
+    'zh-Hant': '此場次已經開始',
+  },
+  duplicate_booking: {
+    status: 409,
+    en: 'You already have a booking for this session',
+    ko: '이미 신청한 회차예요',
+    ja: 'この回はすでに申し込み済みです',
+    'zh-Hans': '您已预约该场次',
+    'zh-Hant': '您已預約此場次',
+  },
+  booking_rejected: {
+    status: 409,
+    en: 'Your booking for this session was not accepted. Choose another session.',
+    ko: '예약이 반려된 회차예요. 다른 회차를 선택해 주세요.',
+    ja: 'この回の予約は承認されませんでした。別の回を選んでください。',
+    'zh-Hans': '您对该场次的预约未通过，请选择其他场次。',
+    'zh-Hant': '您對此場次的預約未通過，請選擇其他場次。',
+  },
+  booking_not_cancellable: {
+    status: 409,
+    en: 'This booking can no longer be cancelled',
+    ko: '더 이상 취소할 수 없는 예약이에요',
+    ja: 'この予約はキャンセルできません',
+    'zh-Hans': '该预约已无法取消',
+    'zh-Hant': '此預約已無法取消',
+  },
+  invalid_answer: {
+    status: 400,
+    en: 'The answer to “{question}” is missing or is not one of its choices',
+    ko: '“{question}” 질문의 답변이 없거나 보기와 달라요',
+    ja: '「{question}」の回答がないか、選択肢にありません',
+    'zh-Hans': '“{question}”尚未回答，或答案不在选项中',
+    'zh-Hant': '「{question}」尚未回答，或答案不在選項中',
+  },
+  unknown_question: {
+    status: 400,
+    en: 'The questions have changed. Check your answers and apply again.',
+    ko: '질문이 변경되었어요. 답변을 확인하고 다시 신청해 주세요.',
+    ja: '質問が変更されました。回答を確認してもう一度お申し込みください。',
+    'zh-Hans': '问题已更改，请检查回答后重新报名。',
+    'zh-Hant': '問題已變更，請確認回答後重新報名。',
+  },
+});

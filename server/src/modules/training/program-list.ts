@@ -1,0 +1,75 @@
+import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
+import type { Page, PageQuery } from '@sonbit/contract/pagination';
+import type { ProgramFilter, ProgramSession, ProgramSummary } from '@sonbit/contract/training';
+import { and, type Column, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { buildCursorCondition, buildPage } from '../../http/pagination';
+import { programSessions, programs } from './tables';
+
+const SESSIONS_PER_SUMMARY = 3;
+
+const { startsAt, endsAt } = programSessions;
+
+/** Joins a program to its sessions that have not ended and that overlap the filter's dates. */
+function buildSessionCondition({ from, to }: ProgramFilter, now: Date): SQL | undefined {
+  return and(
+    eq(programSessions.programId, programs.id),
+    not(programSessions.archived),
+    gt(endsAt, now),
+    from ? sql`${endsAt} at time zone ${SERVICE_TIME_ZONE} > ${from}::date` : undefined,
+    to ? sql`${startsAt} at time zone ${SERVICE_TIME_ZONE} < ${to}::date + 1` : undefined,
+  );
+}
+
+function buildProgramCondition({ kind, fieldTag }: ProgramFilter): SQL | undefined {
+  return and(
+    not(programs.archived),
+    kind && eq(programs.kind, kind),
+    fieldTag && eq(programs.fieldTag, fieldTag),
+  );
+}
+
+/** PostgreSQL's own JSON format would depend on the connection's time zone. */
+function formatTimestamp(column: Column): SQL {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Built as JSON in PostgreSQL, because a page of 1,000 programs would otherwise map 3,000 rows. */
+function selectNextSessions(sessionCondition: SQL | undefined, now: Date): SQL<ProgramSession[]> {
+  return sql`to_json(array(
+    select json_build_object(
+      'id', ${programSessions.id},
+      'start', ${formatTimestamp(startsAt)},
+      'end', ${formatTimestamp(endsAt)},
+      'capacity', ${programSessions.capacity},
+      'booked', ${programSessions.booked}
+    )
+    from ${programSessions}
+    where ${sessionCondition}
+    order by ${lte(startsAt, now)}, ${startsAt}, ${programSessions.id}
+    limit ${SESSIONS_PER_SUMMARY}
+  ))`;
+}
+
+export async function listPrograms(
+  { db, clock }: AppContext,
+  { cursor, limit, ...filter }: PageQuery & ProgramFilter,
+): Promise<Page<ProgramSummary>> {
+  const now = clock.now();
+  const sessionCondition = buildSessionCondition(filter, now);
+  const sessions = selectNextSessions(sessionCondition, now);
+  // A session in progress decides the order only when the program has no upcoming one.
+  const upcomingStart = sql`min(${startsAt}) filter (where ${gt(startsAt, now)})`;
+  const nextStart = sql`coalesce(${upcomingStart}, min(${startsAt}))`.mapWith(startsAt);
+  const { id, kind, title, fieldTag, costKrw, venueName, lat, lng } = programs;
+  const rows = await db
+    .select({ id, kind, title, fieldTag, costKrw, venueName, lat, lng, sessions, nextStart })
+    .from(programs)
+    .innerJoin(programSessions, sessionCondition)
+    .where(buildProgramCondition(filter))
+    .groupBy(id)
+    .having(buildCursorCondition(cursor, { columns: [nextStart, id], direction: 'asc' }))
+    .orderBy(nextStart, id)
+    .limit(limit + 1);
+  return buildPage(rows, { limit, getSortKey: (row) => [row.nextStart, row.id], toItem: (row) => row });
+}
