@@ -8,7 +8,7 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DatePicker from 'react-native-ui-datepicker';
+import DatePicker, { type DateType } from 'react-native-ui-datepicker';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
 import { useLocale } from '@/lib/i18n';
@@ -18,7 +18,6 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
-const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const DAYJS_LOCALES: Record<Locale, string> = {
   ko: 'ko',
   en: 'en',
@@ -34,24 +33,38 @@ export interface CalendarProps {
   onChange(date: IsoDate): void;
 }
 
-export default function Calendar({ value, minDate, maxDate, onChange }: CalendarProps): ReactNode {
+function clampDate(date: IsoDate, { minDate, maxDate }: Pick<CalendarProps, 'minDate' | 'maxDate'>): IsoDate {
+  if (minDate && date < minDate) return minDate;
+  return maxDate && date > maxDate ? maxDate : date;
+}
+
+function toIsoDate(date: DateType): IsoDate {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+export default function Calendar({ value, onChange, ...limits }: CalendarProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDateWith } = useFormatter();
   const locale = useLocale();
-  const [month, setMonth] = useState(() => dayjs(value ?? getServiceToday()).startOf('month'));
-  const monthStart = month.format(ISO_DATE_FORMAT);
+  const [month, setMonth] = useState(() =>
+    dayjs(value ?? clampDate(getServiceToday(), limits)).startOf('month'),
+  );
+  const monthStart = toIsoDate(month);
+  const isValueInMonth = value !== undefined && month.isSame(value, 'month');
   const styles = useMemo(
     () => ({
       weekday_label: { ...TYPOGRAPHY.label, color: colors.muted },
       day: { borderRadius: RADIUS.tile },
       day_label: { ...TYPOGRAPHY.body, color: colors.ink },
       today: { borderWidth: 1, borderColor: colors.primary },
-      selected: { backgroundColor: colors.primary },
-      selected_label: { ...TYPOGRAPHY.strong, color: colors.onSolid },
       disabled_label: { color: colors.muted, opacity: 0.45 },
+      ...(isValueInMonth && {
+        selected: { backgroundColor: colors.primary },
+        selected_label: { ...TYPOGRAPHY.strong, color: colors.onSolid },
+      }),
     }),
-    [colors],
+    [colors, isValueInMonth],
   );
 
   return (
@@ -88,20 +101,21 @@ export default function Calendar({ value, minDate, maxDate, onChange }: Calendar
           onPress={() => setMonth(month.add(1, 'year'))}
         />
       </Row>
+      {/*
+        The picker ignores `month={0}`, January, and its `minDate` and `maxDate` move the shown month.
+        So `date` alone selects the month, and it is drawn as selected only when it is the value.
+      */}
       <DatePicker
         key={monthStart}
         mode="single"
         hideHeader
         firstDayOfWeek={1}
         locale={DAYJS_LOCALES[locale]}
-        month={month.month()}
-        year={month.year()}
-        date={value}
-        minDate={minDate}
-        maxDate={maxDate}
+        date={isValueInMonth ? value : monthStart}
+        disabledDates={(date) => clampDate(toIsoDate(date), limits) !== toIsoDate(date)}
         containerHeight={SIZE.touchTarget * 7}
         styles={styles}
-        onChange={({ date }) => onChange(dayjs(date).format(ISO_DATE_FORMAT))}
+        onChange={({ date }) => onChange(toIsoDate(date))}
       />
     </Column>
   );
