@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { createStylesHook } from '@/theme/theme-provider';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { HorizontalScroll } from './horizontal-scroll';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
@@ -34,6 +35,7 @@ interface ChipProps {
   icon?: IconComponent;
   /** Shows that the chip opens a sheet. */
   hasMenu?: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export function Chip({
@@ -44,6 +46,7 @@ export function Chip({
   isSelected = false,
   icon,
   hasMenu,
+  onLayout,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onSolid' : 'ink';
@@ -54,6 +57,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       feedback="fade"
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.target}
     >
       <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
@@ -67,10 +71,18 @@ export function Chip({
   );
 }
 
-/** A scrolling row of chips of which one is selected. */
+/** A scrolling row of chips of which one is selected, and scrolled into view. */
 export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByValue[String(value)] ?? 0;
+  useEffect(() => {
+    // Part of the previous chip stays visible, to show that the row scrolls.
+    scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SIZE.touchTarget, 0), animated: false });
+  }, [selectedOffset]);
+
   return (
-    <HorizontalScroll>
+    <HorizontalScroll ref={scrollViewRef}>
       <Row role="radiogroup" aria-label={label} gap="sm">
         {options.map((option) => (
           <Chip
@@ -79,6 +91,9 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsetsByValue((offsets) => ({ ...offsets, [String(option.value)]: layout.x }))
+            }
           />
         ))}
       </Row>

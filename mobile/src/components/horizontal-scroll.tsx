@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SIZE, SPACING } from '@/theme/tokens';
 
@@ -7,17 +7,18 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SIZE.gutter },
 });
 
-/** Scrolls from edge to edge of the screen, with vertical room for its children's shadows. */
-export function HorizontalScroll({
-  children,
-  hasCards,
-}: {
+interface HorizontalScrollProps {
   children: ReactNode;
   hasCards?: boolean;
-}): ReactNode {
+  ref?: Ref<ScrollView>;
+}
+
+/** Scrolls from edge to edge of the screen, with vertical room for its children's shadows. */
+export function HorizontalScroll({ children, hasCards, ref }: HorizontalScrollProps): ReactNode {
   const shadowMargin = hasCards ? SPACING.lg : SPACING.xs;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
