@@ -4,7 +4,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
 import type { ImportRun } from './section';
 
-/** The key of a card or question that has none. Its text identifies it, so reordering keeps its id. */
+/** The key of a row that has none and whose text is unique, so that reordering keeps its id. */
 export function deriveKey(text: string): string {
   return `text:${createHash('sha256').update(text.normalize('NFC')).digest('base64url')}`;
 }

@@ -1,55 +1,100 @@
-import { describeIssue } from '@sonbit/contract/validation';
 import * as z from 'zod';
-import { getNestedSource, type ImportRow, type ImportSection } from './section';
+import { coerceValue } from './coerce';
+import { catchFileError, createFileSource, locateFile } from './input-files';
+import { parseRow } from './parse-row';
+import { RejectedRows } from './rejected-rows';
+import { getNestedSource, type ImportDiagnostics, type ImportRow, type ImportSection } from './section';
+import { readSpreadsheet } from './spreadsheets/read-spreadsheet';
+import { normalizeName } from './text-values';
+import { validateRow } from './validate-row';
 import { readYamlFile } from './yaml-file';
 
 interface ParsedFiles {
   rowsBySection: Map<ImportSection, ImportRow<unknown>[]>;
-  errors: string[];
+  rejectedRows: RejectedRows;
 }
 
-/** Zod's own message is kept where it is the more specific one, such as for an unknown field. */
-function describeImportIssue(issue: z.core.$ZodRawIssue): string | undefined {
-  const hasOwnMessage = ['custom', 'too_small', 'too_big', 'invalid_value'].includes(issue.code);
-  return hasOwnMessage || issue.input === undefined ? describeIssue(issue, 'en') : undefined;
+const fileSchema = z.record(
+  z.string(),
+  z.unknown(),
+  'Expected YAML sections. To import a spreadsheet, name it in a YAML file, as in "staff: roster.csv"',
+);
+
+/** Returns the rows of an inline list or a spreadsheet, or `undefined` after reporting why there are none. */
+async function readSectionRows(
+  diagnostics: ImportDiagnostics,
+  list: ImportRow<unknown>,
+  section: ImportSection,
+): Promise<ImportRow<unknown>[] | undefined> {
+  const content = list.value ?? [];
+  if (Array.isArray(content))
+    return content.map((value, index) => ({ ...getNestedSource(list, [index]), value }));
+  if (typeof content !== 'string') {
+    diagnostics.reportError(
+      list,
+      [],
+      'Expected a list with "- " before each row, or the name of a spreadsheet',
+    );
+    return undefined;
+  }
+  const rows = await readSpreadsheet(diagnostics, { ...list, value: content }, section.rowSchema);
+  // A spreadsheet row cannot omit a column, so an empty cell is how it keeps a stored value.
+  return rows?.map((row) => ({
+    ...row,
+    value: Object.fromEntries(Object.entries(row.value).filter(([, text]) => text !== null)),
+  }));
 }
 
-function validateRow<Value>(
-  row: ImportRow<unknown>,
-  schema: z.ZodType<Value>,
-  errors: string[],
-): ImportRow<Value> | undefined {
-  const result = schema.safeParse(row.value, { error: describeImportIssue });
-  if (result.success) return { ...row, value: result.data };
-  for (const issue of result.error.issues)
-    errors.push(`${row.describeLocation(issue.path)}: ${issue.message}`);
-  return undefined;
-}
-
-/** Reads every file and validates every row, collecting all errors. */
-export async function parseImportFiles(filePaths: string[], sections: ImportSection[]): Promise<ParsedFiles> {
-  const fileSchema = z.strictObject(
-    Object.fromEntries(sections.map(({ name }) => [name, z.array(z.unknown()).nullish()])),
+async function readImportFile(
+  diagnostics: ImportDiagnostics,
+  filePath: string,
+): Promise<ImportRow<Record<string, unknown>> | undefined> {
+  const source = createFileSource(filePath);
+  const file = await catchFileError(
+    () => readYamlFile(diagnostics, locateFile(source.directory, filePath)),
+    (message) => diagnostics.reportError(source, [], message),
   );
-  const rowsBySection: ParsedFiles['rowsBySection'] = new Map(sections.map((section) => [section, []]));
-  const errors: string[] = [];
+  return file && validateRow(diagnostics, file, fileSchema);
+}
 
-  for (const filePath of filePaths) {
-    const content = await readYamlFile(filePath).catch((error: Error) => {
-      errors.push(`${filePath}: ${error.message}`);
-    });
-    const file = content && validateRow(content, fileSchema, errors);
-    if (!file) continue;
-    for (const [section, rows] of rowsBySection) {
-      for (const [index, value] of (file.value[section.name] ?? []).entries()) {
-        const row = validateRow(
-          { ...getNestedSource(file, [section.name, index]), value },
-          section.rowSchema,
-          errors,
-        );
-        if (row) rows.push(row);
-      }
+/** Reads every file and validates every row, reporting all errors. `filePaths` are absolute. */
+export async function parseImportFiles(
+  diagnostics: ImportDiagnostics,
+  filePaths: string[],
+  sections: ImportSection[],
+): Promise<ParsedFiles> {
+  const sectionNames = sections.map(({ name }) => name);
+  const rowsBySection: ParsedFiles['rowsBySection'] = new Map(sections.map((section) => [section, []]));
+  const rejectedRows = new RejectedRows();
+
+  function rejectAllSections(): void {
+    for (const name of sectionNames) rejectedRows.addSection(name);
+  }
+
+  async function parseSection(list: ImportRow<unknown>, writtenName: string): Promise<void> {
+    const section = sections.find(({ name }) => normalizeName(name) === normalizeName(writtenName));
+    if (!section) {
+      diagnostics.reportError(list, [], `Unknown section. Use one of: ${sectionNames.join(', ')}`);
+      return rejectAllSections();
+    }
+    const rows = await readSectionRows(diagnostics, list, section);
+    if (!rows) return rejectedRows.addSection(section.name);
+    for (const [index, row] of rows.entries()) {
+      const validRow = await parseRow(diagnostics, row, section);
+      if (validRow) rowsBySection.get(section)?.push(validRow);
+      else rejectedRows.addRow(section.name, coerceValue(section.rowSchema, row.value));
+      diagnostics.reportProgress(`Checking ${section.name}: ${index + 1} of ${rows.length}`);
     }
   }
-  return { rowsBySection, errors };
+
+  for (const filePath of filePaths) {
+    const file = await readImportFile(diagnostics, filePath);
+    if (!file) {
+      rejectAllSections();
+      continue;
+    }
+    for (const [name, value] of Object.entries(file.value))
+      await parseSection({ ...getNestedSource(file, [name]), value }, name);
+  }
+  return { rowsBySection, rejectedRows };
 }

@@ -25,7 +25,8 @@ export async function resolveOrganizations<
   return rows.flatMap((row) => {
     const orgId = idsByCode.get(row.value[field]);
     if (orgId) return [{ ...row, orgId }];
-    run.reportError(row, [field], `Unknown organization "${row.value[field]}"`);
+    const target = { sectionName: 'organizations', name: row.value[field] };
+    run.reportMissingReference(row, [field], `Unknown organization "${target.name}"`, target);
     return [];
   });
 }
@@ -58,7 +59,8 @@ export async function resolveStaff<Row extends ImportRow<{ organization: string;
   return organizationRows.flatMap((row) => {
     const accountId = idsBySubject.get(getSubject(row));
     if (accountId) return [{ ...row, accountId }];
-    run.reportError(row, ['staffId'], `Unknown staff "${getSubject(row)}"`);
+    const target = { sectionName: 'staff', name: row.value.staffId };
+    run.reportMissingReference(row, ['staffId'], `Unknown staff "${getSubject(row)}"`, target);
     return [];
   });
 }

@@ -1,5 +1,5 @@
 import { authApi } from '@sonbit/contract/auth';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createMember, createStaff } from '../../test/accounts';
 import { importContent, tryImport } from '../../test/admin';
 import { getOutcome } from '../../test/api-client';
@@ -71,4 +71,25 @@ it('revokes the sessions of archived staff', async () => {
   const staff = await createStaff(server);
   await importContent(server, { staff: [{ ...staff.reference, displayName: 'Nurse', archived: true }] });
   expect(getOutcome(await staff.send(authApi.getAccount))).toBe('401 unauthenticated');
+});
+
+it('resolves references between files in any order', async () => {
+  const otherFile = { 'other.yaml': JSON.stringify({ organizations: [organization] }) };
+  expect(await tryImport(server, { staff: content.staff }, otherFile, ['other.yaml'])).toMatchObject({
+    exitCode: 0,
+  });
+});
+
+it('prints no progress for a short import', async () => {
+  expect((await tryImport(server, content)).stderr).toBe('');
+});
+
+it('prints the progress of a long import on stderr', async () => {
+  let timeMs = server.clock.now().getTime();
+  const clockSpy = vi.spyOn(server.clock, 'now').mockImplementation(() => {
+    timeMs += 1000;
+    return new Date(timeMs);
+  });
+  onTestFinished(() => clockSpy.mockRestore());
+  expect((await tryImport(server, content)).stderr).toContain('Creating passwords: 1 of 1');
 });

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
+import type { RowReference } from './rejected-rows';
 
 export type FieldPath = readonly PropertyKey[];
 
@@ -14,29 +15,56 @@ export interface ImportSource {
 
 export interface ImportRow<Value> extends ImportSource {
   value: Value;
+  /** The source of each item in the section's `spreadsheetField`, if that field named a spreadsheet. */
+  spreadsheetSources?: ImportSource[];
+  /** Set once the row's structure has been reported as wrong, so that its fields are not validated. */
+  isMalformed?: boolean;
 }
 
 export type ImportOutcome = 'added' | 'changed' | 'unchanged';
 
+export interface ImportDiagnostics {
+  /** Records an error. Skip the row and continue, so that all errors are reported at once. */
+  reportError(source: ImportSource, fieldPath: FieldPath, message: string): void;
+  /** Records something to check that does not stop the import. */
+  reportWarning(source: ImportSource, fieldPath: FieldPath, message: string): void;
+  /** Cheap enough to call for every row. */
+  reportProgress(message: string): void;
+}
+
 /** One execution of the import. The transaction commits only if no error was reported. */
-export interface ImportRun {
+export interface ImportRun extends ImportDiagnostics {
   tx: Executor;
   settings: AppContext['settings'];
   now: Date;
   isDryRun: boolean;
-  /** Records an error. Skip the row and continue, so that all errors are reported at once. */
-  reportError(source: ImportSource, fieldPath: FieldPath, message: string): void;
+  /** Like `reportError`, but records nothing if `target` is missing only because of its own error. */
+  reportMissingReference(
+    row: ImportRow<unknown>,
+    fieldPath: FieldPath,
+    message: string,
+    target: RowReference,
+  ): void;
   countOutcome(label: string, outcome: ImportOutcome): void;
   reportPassword(authSubject: string, password: string): void;
-  /** Registers file-system cleanup to run after the transaction has ended that way. */
+  /** Registers file-system cleanup to run if the transaction rolls back. */
   onRollback(callback: () => Promise<void>): void;
-  onCommit(callback: () => Promise<void>): void;
+}
+
+/** A list inside a row that may be given as the name of a spreadsheet. */
+interface SpreadsheetField {
+  /** The field that holds the list, if it is not directly in the row. */
+  parentName?: string;
+  name: string;
+  /** Its fields are the columns, and its output is one item of the list. */
+  rowSchema: z.ZodType;
 }
 
 /** One top-level key of an import file. Sections run in module order, each over the rows of all files. */
 export interface ImportSection<Value = unknown> {
   name: string;
   rowSchema: z.ZodType<Value>;
+  spreadsheetField?: SpreadsheetField;
   importRows(run: ImportRun, rows: ImportRow<Value>[]): Promise<void>;
 }
 
@@ -46,4 +74,16 @@ export function getNestedSource(parent: ImportSource, basePath: FieldPath): Impo
     directory: parent.directory,
     describeLocation: (fieldPath) => parent.describeLocation([...basePath, ...fieldPath]),
   };
+}
+
+/** Pairs each item of the `spreadsheetField` at `listPath` with its YAML or spreadsheet source. */
+export function getItemRows<Item>(
+  parent: ImportRow<unknown>,
+  listPath: FieldPath,
+  items: Item[],
+): ImportRow<Item>[] {
+  return items.map((value, index) => ({
+    ...(parent.spreadsheetSources?.[index] ?? getNestedSource(parent, [...listPath, index])),
+    value,
+  }));
 }

@@ -1,15 +1,76 @@
-import { readFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { isNode, LineCounter, parseDocument } from 'yaml';
+import { type Document, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod';
-import type { FieldPath, ImportRow } from './section';
+import { createFileSource, readInputText } from './input-files';
+import type { FieldPath, ImportDiagnostics, ImportRow } from './section';
 
-/** Throws if the file cannot be read or is not valid YAML. */
-export async function readYamlFile(filePath: string): Promise<ImportRow<unknown>> {
-  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(filePath));
+interface SyntaxIssue {
+  offset: number;
+  message: string;
+}
+
+/** Replaces parser messages that do not say what to change. By the parser's error code. */
+const SYNTAX_MESSAGES: Record<string, string> = {
+  BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put quotes around text that has ": "',
+  MULTIPLE_DOCS: 'A file holds one document. Remove this "---", or split the file',
+};
+
+const UNQUOTED_TEXT_MESSAGES = {
+  alias: 'Unknown alias. Put quotes around text that starts with "*"',
+  comment: '" #" starts a comment. Put quotes around the text, or a space after "#"',
+  comma: 'A comma splits a number in this list. Put quotes around the item, or a space after the comma',
+};
+
+/** Finds text that parses, but not as its writer expects: `**Bold**`, `Blade #11` and `[1,000 mL]`. */
+function findUnquotedText(document: Document, text: string): SyntaxIssue[] {
+  const issues: SyntaxIssue[] = [];
+  const anchors = new Set<string>();
+  visit(document, {
+    Alias(_, { source, range }) {
+      if (range && !anchors.has(source))
+        issues.push({ offset: range[0], message: UNQUOTED_TEXT_MESSAGES.alias });
+    },
+    Value(key, node) {
+      if (node.anchor) anchors.add(node.anchor);
+      if (!isScalar(node) || node.type !== 'PLAIN' || !node.range) return;
+      const [offset, end] = node.range;
+      const isListItem = typeof key === 'number';
+      if (/^ #\d/.test(text.slice(end))) issues.push({ offset, message: UNQUOTED_TEXT_MESSAGES.comment });
+      if (isListItem && /^\d,\d{3}/.test(text.slice(end - 1)))
+        issues.push({ offset, message: UNQUOTED_TEXT_MESSAGES.comma });
+    },
+  });
+  return issues;
+}
+
+/** Every scalar but null is read as text. Reports syntax errors, and then returns `undefined`. */
+export async function readYamlFile(
+  diagnostics: ImportDiagnostics,
+  filePath: string,
+): Promise<ImportRow<unknown> | undefined> {
+  const text = await readInputText(filePath, 'UTF-8');
   const lineCounter = new LineCounter();
-  const document = parseDocument(text, { lineCounter });
-  if (document.errors.length > 0) throw new Error(document.errors.map((error) => error.message).join('\n'));
+  const document = parseDocument(text, {
+    lineCounter,
+    schema: 'failsafe',
+    customTags: ['null'],
+    merge: true,
+    prettyErrors: false,
+  });
+  const syntaxIssues = [
+    ...document.errors.map(({ pos, code, message }) => ({
+      offset: pos[0],
+      message: SYNTAX_MESSAGES[code] ?? message,
+    })),
+    ...findUnquotedText(document, text),
+  ];
+  for (const { offset, message } of syntaxIssues)
+    diagnostics.reportError(
+      createFileSource(filePath, `${filePath}:${lineCounter.linePos(offset).line}`),
+      [],
+      message,
+    );
+  if (syntaxIssues.length > 0) return undefined;
 
   /** A missing field is located at its nearest existing ancestor. */
   function findLineNumber(fieldPath: FieldPath): number {
@@ -19,7 +80,8 @@ export async function readYamlFile(filePath: string): Promise<ImportRow<unknown>
   }
 
   return {
-    value: document.toJS() ?? {},
+    // The default limit of 100 aliases is too low for defaults that every row merges.
+    value: document.toJS({ maxAliasCount: -1 }) ?? {},
     directory: dirname(filePath),
     describeLocation: (fieldPath) =>
       `${filePath}:${findLineNumber(fieldPath)} ${z.core.toDotPath(fieldPath)}`.trimEnd(),

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { FILE_FORMAT_NAMES, type FileMimeType } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
+import { catchFileError, InputFileError, locateFile } from '../../import/input-files';
 import type { FieldPath, ImportRun, ImportSource } from '../../import/section';
 import { removeMediaFiles } from './media-directory';
+import { findUnsupportedVideoCodec } from './mp4-codecs';
 import { countPdfPages } from './pdf-pages';
 import { detectMimeType, normalizeFileName, storeFile } from './store-file';
 import { type FileRow, files } from './tables';
@@ -19,7 +21,7 @@ const MAX_MEGABYTES: Record<FileMimeType, number> = {
   'video/mp4': 1024,
 };
 
-/** A path relative to the import file. */
+/** A path relative to the YAML file or spreadsheet that has it. */
 export const filePathSchema = createTextSchema({ min: 1, max: 1000 });
 
 interface FileReference {
@@ -36,30 +38,33 @@ async function hashFile(path: string): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Stores a file that an import row names. Reports an error and returns `undefined` if it is unusable. */
-export async function importFile(
-  run: ImportRun,
-  { source, fieldPath, path, allowedTypes }: FileReference,
-): Promise<FileRow | undefined> {
-  function reportError(message: string): undefined {
-    run.reportError(source, fieldPath, `${path}: ${message}`);
-  }
-
-  // A name typed in NFC also matches a file copied from macOS, whose name is NFD.
-  const absolutePath = [path, path.normalize('NFC'), path.normalize('NFD')]
-    .map((variant) => resolve(source.directory, variant))
-    .find(existsSync);
-  const stats = absolutePath ? await stat(absolutePath) : undefined;
-  if (!absolutePath || !stats?.isFile()) return reportError('File not found');
-  const mime = await detectMimeType(absolutePath, allowedTypes);
+/** Returns the file's type, or throws if its format or size is not allowed. */
+async function validateFile(path: string, allowedTypes: readonly FileMimeType[]): Promise<FileMimeType> {
+  const mime = await detectMimeType(path, allowedTypes);
   if (!mime)
-    return reportError(
+    throw new InputFileError(
       `The format must be ${allowedTypes.map((type) => FILE_FORMAT_NAMES[type]).join(' or ')}`,
     );
-  if (stats.size > MAX_MEGABYTES[mime] * 1024 ** 2)
-    return reportError(`A ${FILE_FORMAT_NAMES[mime]} file may be at most ${MAX_MEGABYTES[mime]} MB`);
+  if ((await stat(path)).size > MAX_MEGABYTES[mime] * 1024 ** 2)
+    throw new InputFileError(`${FILE_FORMAT_NAMES[mime]} files may be at most ${MAX_MEGABYTES[mime]} MB`);
+  const codec = mime === 'video/mp4' && (await findUnsupportedVideoCodec(path));
+  if (codec)
+    throw new InputFileError(`The video is ${codec}, which not every phone plays. Export it as H.264`);
+  return mime;
+}
 
-  const name = normalizeFileName(basename(path), mime);
+function rethrowAsFileError(error: unknown): never {
+  throw error instanceof ApiError ? new InputFileError(error.message, { cause: error }) : error;
+}
+
+/** Reuses the row of an earlier import of the same bytes under the same name. */
+async function findOrStoreFile(
+  run: ImportRun,
+  { source, path, allowedTypes }: FileReference,
+): Promise<FileRow> {
+  const absolutePath = locateFile(source.directory, path);
+  const mime = await validateFile(absolutePath, allowedTypes);
+  const name = normalizeFileName(basename(absolutePath), mime);
   const sourceHash = await hashFile(absolutePath);
   const [storedFile] = await run.tx
     .select()
@@ -68,21 +73,27 @@ export async function importFile(
   if (storedFile) return storedFile;
 
   const pageCount = mime === 'application/pdf' ? await countPdfPages(absolutePath) : null;
-  try {
-    const file = await storeFile(run.tx, run.settings, absolutePath, {
-      name,
-      mime,
-      sourceHash,
-      pageCount,
-      isAttached: true,
-      createdAt: run.now,
-    });
-    run.onRollback(() => removeMediaFiles(run.settings, [file.id]));
-    return file;
-  } catch (error) {
-    if (error instanceof ApiError) return reportError(error.message);
-    throw error;
-  }
+  const values = { name, mime, sourceHash, pageCount, isAttached: true, createdAt: run.now };
+  const file = await storeFile(run.tx, run.settings, absolutePath, values).catch(rethrowAsFileError);
+  run.onRollback(() => removeMediaFiles(run.settings, [file.id]));
+  return file;
+}
+
+/** Stores a file that an import row names. Reports an error and returns `undefined` if it is unusable. */
+export async function importFile(run: ImportRun, reference: FileReference): Promise<FileRow | undefined> {
+  const { source, fieldPath, path } = reference;
+  run.reportProgress(`Reading ${path}`);
+  const file = await catchFileError(
+    () => findOrStoreFile(run, reference),
+    (message) => run.reportError(source, fieldPath, `${path}: ${message}`),
+  );
+  if (file?.mime === 'application/pdf' && file.pageCount === null)
+    run.reportWarning(
+      source,
+      fieldPath,
+      `${path}: The PDF has a password or is damaged, so the app cannot show it`,
+    );
+  return file;
 }
 
 /** Returns a file id for `upsertRecords`: an omitted `path` keeps the stored file, and null removes it. */

@@ -38,13 +38,11 @@ export const assignmentsSection: ImportSection<z.infer<typeof rowSchema>> = {
       const { orgId, accountId } = row;
       const { key, dueDate, archived } = row.value;
       const field = row.value.course ? 'course' : 'material';
-      const target = resolvers[field](row.value[field] ?? '', orgId);
+      const targetKey = row.value[field] ?? '';
+      const target = resolvers[field](targetKey, orgId);
       if (!target) {
-        run.reportError(
-          row,
-          [field],
-          `No ${field} "${row.value[field]}" is visible to "${row.value.organization}"`,
-        );
+        const message = `No ${field} "${targetKey}" is visible to "${row.value.organization}"`;
+        run.reportMissingReference(row, [field], message, { sectionName: `${field}s`, name: targetKey });
         return [];
       }
       const targetIds = {

@@ -1,68 +1,65 @@
 import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { archiveUnlistedChildren, deriveKey } from '../../import/child-rows';
+import { equalsAny } from '../../database/queries';
+import { archiveUnlistedChildren } from '../../import/child-rows';
+import { createKeyMatcher } from '../../import/generated-keys';
 import { keySchema } from '../../import/references';
-import { getNestedSource, type ImportRun, type ImportSource } from '../../import/section';
+import type { ImportRow, ImportRun } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
 import { cards } from './tables';
 
 const MAX_CARDS = 10_000;
 
-export const cardListSchema = z
-  .array(
-    z.strictObject({
-      key: keySchema.optional(),
-      title: titleSchema,
-      text: createTextSchema({ min: 1, max: 4000 }),
-      picture: filePathSchema.nullish(),
-    }),
-  )
-  .min(1)
-  .max(MAX_CARDS);
+export const cardRowSchema = z.strictObject({
+  key: keySchema.optional(),
+  title: titleSchema,
+  text: createTextSchema({ min: 1, max: 4000 }),
+  picture: filePathSchema.nullish(),
+});
+export const cardListSchema = z.array(cardRowSchema).min(1).max(MAX_CARDS);
 
 interface Deck {
-  source: ImportSource;
   materialId: string;
-  cardList: z.infer<typeof cardListSchema>;
+  cardRows: ImportRow<z.infer<typeof cardRowSchema>>[];
 }
 
+type CardContent = Pick<typeof cards.$inferSelect, 'materialId' | 'title' | 'text'>;
+
 export async function importCards(run: ImportRun, decks: Deck[]): Promise<void> {
+  const materialIds = decks.map(({ materialId }) => materialId);
+  const listedRows = decks.flatMap(({ materialId, cardRows }) =>
+    cardRows.map((source, position) => ({ ...source.value, source, materialId, position })),
+  );
+  const storedRows = await run.tx.select().from(cards).where(equalsAny(cards.materialId, materialIds));
+  const getKey = createKeyMatcher<CardContent>({
+    listedRows,
+    storedRows,
+    getIdentity: ({ materialId, text, title }) => ({ parentId: materialId, text, variant: title }),
+  });
+
   const records: UpsertRecord<typeof cards>[] = [];
-  for (const { materialId, cardList, source: deckSource } of decks) {
-    for (const [position, { key, title, text, picture }] of cardList.entries()) {
-      const source = getNestedSource(deckSource, ['cards', position]);
-      const imageFileId = await importOptionalFile(run, {
-        source,
-        fieldPath: ['picture'],
-        path: picture,
-        allowedTypes: IMAGE_MIME_TYPES,
-      });
-      records.push({
-        source,
-        values: {
-          materialId,
-          key: key ?? deriveKey(text),
-          position,
-          title,
-          text,
-          imageFileId,
-          archived: false,
-        },
-      });
-    }
+  for (const { source, picture, ...card } of listedRows) {
+    const imageFileId = await importOptionalFile(run, {
+      source,
+      fieldPath: ['picture'],
+      path: picture,
+      allowedTypes: IMAGE_MIME_TYPES,
+    });
+    records.push({ source, values: { ...card, key: getKey(card), imageFileId, archived: false } });
   }
   const results = await upsertRecords(run, cards, {
     label: 'cards',
     keyColumns: ['materialId', 'key'],
     records,
+    storedRows,
   });
   await archiveUnlistedChildren(run, {
     label: 'cards',
     table: cards,
     parentColumn: cards.materialId,
-    parentIds: decks.map(({ materialId }) => materialId),
+    parentIds: materialIds,
     listedIds: results.map(({ id }) => id),
   });
 }

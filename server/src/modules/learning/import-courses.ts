@@ -2,9 +2,10 @@ import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { keySchema, resolveAudiences } from '../../import/references';
-import { getNestedSource, type ImportSection } from '../../import/section';
+import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { examRowSchema, importExams } from '../exams/import-exams';
+import { spreadsheetQuestionSchema } from '../exams/import-questions';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
 import {
   catalogRowSchema,
@@ -32,6 +33,7 @@ const rowSchema = catalogRowSchema.extend({
 export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'courses',
   rowSchema,
+  spreadsheetField: { parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema },
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, courses, rows.length);
     const resolveMaterial = await createKeyResolver(
@@ -45,10 +47,11 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
       const lessonIds = lessons?.flatMap((key, lessonIndex) => {
         const material = resolveMaterial(key, row.orgId);
         if (!material)
-          run.reportError(
+          run.reportMissingReference(
             row,
             ['lessons', lessonIndex],
             `No material "${key}" is visible to audience "${audience}"`,
+            { sectionName: 'materials', name: key },
           );
         return material?.id ?? [];
       });
@@ -72,13 +75,6 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
         run.reportError(source, ['lessons'], 'Required for a new course');
     }
     await refreshActiveLessons(run);
-    await importExams(
-      run,
-      results.flatMap(({ id, source }) =>
-        source.value.exam
-          ? [{ ...getNestedSource(source, ['exam']), value: source.value.exam, courseId: id }]
-          : [],
-      ),
-    );
+    await importExams(run, results);
   },
 };

@@ -1,10 +1,10 @@
 import { positionSchema } from '@sonbit/contract/learning';
 import * as z from 'zod';
 import { resolveAudiences } from '../../import/references';
-import type { ImportRow, ImportRun, ImportSection } from '../../import/section';
+import { getItemRows, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { filePathSchema, importFile } from '../files/import-file';
-import { cardListSchema, importCards } from './import-cards';
+import { cardListSchema, cardRowSchema, importCards } from './import-cards';
 import {
   catalogRowSchema,
   refreshActiveLessons,
@@ -47,6 +47,7 @@ async function importBody(
 export const materialsSection: ImportSection<MaterialRow> = {
   name: 'materials',
   rowSchema,
+  spreadsheetField: { name: 'cards', rowSchema: cardRowSchema },
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, materials, rows.length);
     const records = [];
@@ -74,7 +75,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
     }
     const decks = results.flatMap(({ id, source }) =>
       source.value.type === 'card' && source.value.cards
-        ? [{ source, materialId: id, cardList: source.value.cards }]
+        ? [{ materialId: id, cardRows: getItemRows(source, ['cards'], source.value.cards) }]
         : [],
     );
     await importCards(run, decks);

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
 import { equalsAny } from '../../database/queries';
+import { updateInBatches } from '../../import/bulk-update';
 import type { ImportRun } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { generateTemporaryPassword, hashPassword } from '../auth/passwords';
@@ -11,16 +11,18 @@ async function issueTemporaryPasswords(
   run: ImportRun,
   newAccounts: (AccountRecord & { id: string })[],
 ): Promise<void> {
-  const hashedAccounts = await Promise.all(
+  let hashedCount = 0;
+  const updates = await Promise.all(
     newAccounts.map(async ({ id, values }) => {
       const password = generateTemporaryPassword();
       run.reportPassword(values.authSubject, password);
-      return { id, passwordHash: await hashPassword(password) };
+      const passwordHash = await hashPassword(password);
+      hashedCount += 1;
+      run.reportProgress(`Creating passwords: ${hashedCount} of ${newAccounts.length}`);
+      return { id, passwordHash };
     }),
   );
-  for (const { id, passwordHash } of hashedAccounts) {
-    await run.tx.update(accounts).set({ passwordHash }).where(eq(accounts.id, id));
-  }
+  await updateInBatches(run.tx, accounts, updates);
 }
 
 /** Upserts accounts by login name. New accounts get a temporary password; disabled ones lose their sessions. */

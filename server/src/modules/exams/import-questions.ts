@@ -1,0 +1,114 @@
+import { MAX_QUESTIONS, OPTION_LETTERS } from '@sonbit/contract/exams';
+import { createTextSchema } from '@sonbit/contract/text';
+import * as z from 'zod';
+import { equalsAny } from '../../database/queries';
+import { archiveUnlistedChildren } from '../../import/child-rows';
+import { createKeyMatcher } from '../../import/generated-keys';
+import { keySchema } from '../../import/references';
+import type { ImportRow, ImportRun } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { examQuestions } from './tables';
+
+const MIN_OPTIONS = 2;
+const LETTERS = [...OPTION_LETTERS];
+
+const optionSchema = createTextSchema({ min: 1, max: 500 });
+const questionBaseSchema = z.strictObject({
+  key: keySchema.optional(),
+  text: createTextSchema({ min: 1, max: 2000 }),
+  explanation: createTextSchema({ max: 2000 })
+    .nullable()
+    .transform((text) => text ?? '')
+    .optional(),
+});
+
+const questionSchema = questionBaseSchema
+  .extend({
+    options: z.array(optionSchema).min(MIN_OPTIONS).max(LETTERS.length),
+    answerIndex: z.int().min(0),
+  })
+  .refine(({ options, answerIndex }) => answerIndex < options.length, {
+    path: ['answerIndex'],
+    error: 'The answer is not one of the options. The first option is 0',
+  });
+type Question = z.infer<typeof questionSchema>;
+
+export const questionListSchema = z.array(questionSchema).min(1).max(MAX_QUESTIONS);
+
+const optionColumns = Object.fromEntries(
+  LETTERS.map((letter, index) => [letter, index < MIN_OPTIONS ? optionSchema : optionSchema.optional()]),
+);
+
+/** Returns the option cells up to the last one that is filled. */
+function listOptionCells(row: Record<string, string | undefined>): (string | undefined)[] {
+  const cells = LETTERS.map((letter) => row[letter]);
+  return cells.slice(0, cells.findLastIndex(Boolean) + 1);
+}
+
+/** A question in a spreadsheet has one column per option, and a letter as its answer. */
+export const spreadsheetQuestionSchema = questionBaseSchema
+  .extend({ ...optionColumns, answer: z.enum(LETTERS) })
+  .transform((row, context): Question => {
+    const { key, text, explanation, answer } = row;
+    const optionCells = listOptionCells(row);
+    const answerIndex = LETTERS.indexOf(answer);
+    const skippedLetter = LETTERS[optionCells.indexOf(undefined)];
+    if (skippedLetter)
+      context.addIssue({
+        code: 'custom',
+        path: [skippedLetter],
+        message: 'This option is empty, but a later one is not',
+      });
+    if (answerIndex >= optionCells.length)
+      context.addIssue({
+        code: 'custom',
+        path: ['answer'],
+        message: `The answer is ${answer}, but that option is empty`,
+      });
+    return { key, text, explanation, answerIndex, options: optionCells.filter((cell) => cell !== undefined) };
+  });
+
+interface QuestionBank {
+  examId: string;
+  questionRows: ImportRow<Question>[];
+}
+
+type QuestionContent = Pick<typeof examQuestions.$inferSelect, 'examId' | 'text' | 'options'>;
+
+export async function importQuestions(run: ImportRun, banks: QuestionBank[]): Promise<void> {
+  const examIds = banks.map(({ examId }) => examId);
+  const listedRows = banks.flatMap(({ examId, questionRows }) =>
+    questionRows.map((source, position) => ({ ...source.value, source, examId, position })),
+  );
+  const storedRows = await run.tx
+    .select()
+    .from(examQuestions)
+    .where(equalsAny(examQuestions.examId, examIds));
+  const getKey = createKeyMatcher<QuestionContent>({
+    listedRows,
+    storedRows,
+    getIdentity: ({ examId, text, options }) => ({
+      parentId: examId,
+      text,
+      variant: JSON.stringify(options.toSorted()),
+    }),
+  });
+
+  const records = listedRows.map(({ source, ...question }) => ({
+    source,
+    values: { ...question, key: getKey(question), archived: false },
+  }));
+  const results = await upsertRecords(run, examQuestions, {
+    label: 'questions',
+    keyColumns: ['examId', 'key'],
+    records,
+    storedRows,
+  });
+  await archiveUnlistedChildren(run, {
+    label: 'questions',
+    table: examQuestions,
+    parentColumn: examQuestions.examId,
+    parentIds: examIds,
+    listedIds: results.map(({ id }) => id),
+  });
+}

@@ -1,0 +1,79 @@
+import { alertsApi } from '@sonbit/contract/alerts';
+import { learningApi } from '@sonbit/contract/learning';
+import { beforeEach, expect, it } from 'vitest';
+import { createStaff } from '../../../test/accounts';
+import { importContent } from '../../../test/admin';
+import { buildCourse, buildMaterial } from '../../../test/learning';
+import { setUpTestServer } from '../../../test/set-up-test-server';
+
+const server = setUpTestServer();
+beforeEach(() =>
+  importContent(server, { materials: [buildMaterial('intro')], courses: [buildCourse('basics', ['intro'])] }),
+);
+
+const importAssignment = (staff, values = {}) =>
+  importContent(server, { assignments: [{ key: 'first', ...staff.reference, course: 'basics', ...values }] });
+const listAlerts = async (staff) => (await staff.call(alertsApi.listAlerts)).items;
+const getCourse = async (staff) => (await staff.call(learningApi.listCourses)).items[0];
+
+it('alerts the staff member with a link to the course', async () => {
+  const staff = await createStaff(server);
+  await importAssignment(staff);
+  const { id } = await getCourse(staff);
+  expect(await listAlerts(staff)).toMatchObject([
+    { kind: 'course_assigned', body: 'basics', targetRoute: `/courses/${id}` },
+  ]);
+});
+
+it.each([
+  ['nothing', {}],
+  ['the due date', { dueDate: '2027-03-01' }],
+])('does not alert again when %s changes', async (_, values) => {
+  const staff = await createStaff(server);
+  await importAssignment(staff);
+  await importAssignment(staff, values);
+  expect(await listAlerts(staff)).toHaveLength(1);
+});
+
+it('alerts a colleague to whom the key is reassigned', async () => {
+  const staff = await createStaff(server);
+  const colleague = await createStaff(server, { organization: staff.organization });
+  await importAssignment(staff);
+  await importAssignment(colleague);
+  expect(await listAlerts(colleague)).toHaveLength(1);
+});
+
+it('does not alert for an assignment that is imported as archived', async () => {
+  const staff = await createStaff(server);
+  await importAssignment(staff, { archived: true });
+  expect(await listAlerts(staff)).toEqual([]);
+});
+
+it.each([
+  ['keeps an omitted due date', {}, { dueDate: '2027-02-01' }],
+  ['removes a null due date', { dueDate: null }, { dueDate: null }],
+  ['withdraws an archived assignment', { archived: true }, null],
+])('%s', async (_, values, expected) => {
+  const staff = await createStaff(server);
+  await importAssignment(staff, { dueDate: '2027-02-01' });
+  await importAssignment(staff, values);
+  expect((await getCourse(staff)).assignment).toEqual(expected);
+});
+
+it.each([
+  ['both a course and a material', { material: 'intro' }, 'Give either course or material'],
+  ['neither a course nor a material', { course: undefined }, 'Give either course or material'],
+  ['unknown staff', { staffId: 'nobody' }, 'staffId: Unknown staff'],
+])('refuses %s', async (_, values, expected) => {
+  await expect(importAssignment(await createStaff(server), values)).rejects.toThrow(expected);
+});
+
+it('refuses another organization’s course', async () => {
+  const { organization } = await createStaff(server);
+  await importContent(server, {
+    courses: [buildCourse('private', ['intro'], { audience: organization.code })],
+  });
+  await expect(importAssignment(await createStaff(server), { course: 'private' })).rejects.toThrow(
+    'No course "private" is visible',
+  );
+});
