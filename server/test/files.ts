@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { filesApi } from '@sonbit/contract/files';
 import type { LightMyRequestResponse } from 'fastify';
@@ -43,8 +44,17 @@ export function sendUpload(
   return client.send(filesApi.uploadFile, { body });
 }
 
-export async function countMediaFiles({ context }: TestServer): Promise<number> {
-  if (!existsSync(context.settings.MEDIA_DIR)) return 0;
+async function listMediaPaths({ context }: TestServer): Promise<string[]> {
+  if (!existsSync(context.settings.MEDIA_DIR)) return [];
   const entries = await readdir(context.settings.MEDIA_DIR, { recursive: true, withFileTypes: true });
-  return entries.filter((entry) => entry.isFile()).length;
+  return entries.filter((entry) => entry.isFile()).map((entry) => join(entry.parentPath, entry.name));
+}
+
+export async function countMediaFiles(server: TestServer): Promise<number> {
+  return (await listMediaPaths(server)).length;
+}
+
+export async function listMediaFileSizes(server: TestServer): Promise<number[]> {
+  const paths = await listMediaPaths(server);
+  return Promise.all(paths.map(async (path) => (await stat(path)).size));
 }

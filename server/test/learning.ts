@@ -1,8 +1,10 @@
+import { type Attempt, examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
 import { exams } from '../src/modules/exams/tables';
 import { courses, materials } from '../src/modules/learning/tables';
 import { type ImportFiles, importContent } from './admin';
 import type { ApiClient } from './api-client';
+import { TEST_VIDEO_DURATION_SEC } from './files';
 import type { TestServer } from './test-server';
 
 const CATALOG_DEFAULTS = { audience: 'public', fieldTag: 'nursing' };
@@ -20,6 +22,16 @@ export function buildMaterial(key: string, values: object = {}): object {
     ...('type' in values ? {} : { type: 'card', cards }),
     ...values,
   };
+}
+
+/** An import row for a video. The import needs the file `video.mp4`. */
+export function buildVideo(key: string, values: object = {}): object {
+  return buildMaterial(key, {
+    type: 'video',
+    file: 'video.mp4',
+    durationSec: TEST_VIDEO_DURATION_SEC,
+    ...values,
+  });
 }
 
 /** Option 0 of every question is the correct one. */
@@ -67,4 +79,11 @@ export async function importUnlockedExam(
   });
   await completeLessons(client, [String(ids.Intro)]);
   return ids;
+}
+
+/** Starts an attempt, saves `answers` and submits it. */
+export async function completeExam(client: ApiClient, examId: string, answers: number[]): Promise<Attempt> {
+  const { id } = await client.call(examsApi.startAttempt, { params: { id: examId } });
+  await client.call(examsApi.saveAnswers, { params: { id }, body: { answers } });
+  return client.call(examsApi.submitAttempt, { params: { id } });
 }

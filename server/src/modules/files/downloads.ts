@@ -9,6 +9,7 @@ import { commonErrors } from '../../http/common-errors';
 import { getBearerToken } from '../../http/request-headers';
 import { findSessionById, findSessionByToken, type Session } from '../auth/sessions';
 import type { ServerModule } from '../server-module';
+import { fileErrors } from './errors';
 import { getRelativeMediaPath } from './media-directory';
 import { type FileRow, files } from './tables';
 import { verifySignedQuery } from './urls';
@@ -52,6 +53,11 @@ export async function authenticateDownload(
   return session.account;
 }
 
+/** The default fallback name keeps Latin-1 letters, which Node corrupts in this header. */
+function buildContentDisposition(fileName: string): string {
+  return contentDisposition(fileName, { type: 'inline', fallback: fileName.replace(/\P{ASCII}/gu, '_') });
+}
+
 export async function sendFile(
   { settings }: AppContext,
   file: FileRow,
@@ -63,8 +69,12 @@ export async function sendFile(
     contentType: false,
   });
   if (statusCode === 404 || statusCode >= 500) throw new Error(`File ${file.id} is unreadable in MEDIA_DIR`);
+  if (statusCode === 416) {
+    reply.header('Content-Range', headers['Content-Range']);
+    throw fileErrors.create('range_not_satisfiable', { sizeBytes: file.sizeBytes });
+  }
   reply.code(statusCode).headers(headers).header('Cache-Control', 'private, no-store');
   if (type === 'file')
-    reply.type(file.mime).header('Content-Disposition', contentDisposition(file.name, { type: 'inline' }));
+    reply.type(file.mime).header('Content-Disposition', buildContentDisposition(file.name));
   return reply.send(stream);
 }

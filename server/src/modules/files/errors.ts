@@ -44,6 +44,14 @@ export const fileErrors = defineErrors({
     'zh-Hans': '找不到已上传的文件，请重新上传。',
     'zh-Hant': '找不到已上傳的檔案，請重新上傳。',
   },
+  range_not_satisfiable: {
+    status: 416,
+    en: 'The requested range is outside the file’s {sizeBytes} bytes',
+    ko: '요청한 범위가 파일 크기({sizeBytes}바이트)를 벗어났어요',
+    ja: '指定された範囲がファイルサイズ（{sizeBytes}バイト）を超えています',
+    'zh-Hans': '请求的范围超出文件大小（{sizeBytes} 字节）',
+    'zh-Hant': '請求的範圍超出檔案大小（{sizeBytes} 位元組）',
+  },
   too_many_uploads: {
     status: 429,
     en: 'At most {maximum} unused uploads are allowed in a day',

@@ -20,12 +20,13 @@ export async function detectMimeType(
   return allowedTypes.find((mime) => mime === detected?.mime);
 }
 
-/** Composes the decomposed names that macOS produces, and drops control characters. */
+/** Composes the decomposed names that macOS produces, and drops directories and control characters. */
 export function normalizeFileName(name: string, mime: FileMimeType): string {
   const characters = Array.from(
     name
       .normalize('NFC')
       .replace(/[\p{Cc}\p{Cs}]/gu, '')
+      .replace(/^.*[/\\]/s, '')
       .trim(),
   );
   return characters.slice(-MAX_NAME_LENGTH).join('') || `file.${FILE_FORMAT_NAMES[mime].toLowerCase()}`;

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { unescape as decodePercentEscapes } from 'node:querystring';
-import { pipeline } from 'node:stream/promises';
 import { UPLOAD_MIME_TYPES } from '@sonbit/contract/files';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, not, type SQL } from 'drizzle-orm';
@@ -11,6 +8,7 @@ import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { fileErrors } from './errors';
 import { prepareMediaPath, removeMediaFiles } from './media-directory';
+import { writeFilePart } from './multipart-body';
 import { detectMimeType, normalizeFileName, storeFile } from './store-file';
 import { type FileRow, files } from './tables';
 
@@ -18,11 +16,6 @@ const MAX_UNATTACHED_UPLOADS_PER_DAY = 200;
 
 export function isUnattachedUploadOf(accountId: string): SQL | undefined {
   return and(eq(files.uploaderId, accountId), not(files.isAttached));
-}
-
-/** A file-system error has `syscall` and is the server's fault. Any other comes from a malformed body. */
-function rejectMalformedBody(error: NodeJS.ErrnoException): never {
-  throw error.syscall ? error : fileErrors.create('file_missing');
 }
 
 export async function receiveUpload(
@@ -39,18 +32,12 @@ export async function receiveUpload(
     throw fileErrors.create('too_many_uploads', { maximum: MAX_UNATTACHED_UPLOADS_PER_DAY });
 
   const temporaryPath = await prepareMediaPath(settings, randomUUID());
-  const part = await request.file().catch(rejectMalformedBody);
-  if (part?.fieldname !== 'file') throw fileErrors.create('file_missing');
   try {
-    await pipeline(part.file, createWriteStream(temporaryPath)).catch(rejectMalformedBody);
-    // The parser cuts an oversized file at the limit without raising an error.
-    if (part.file.truncated) throw fileErrors.create('file_too_large');
+    const fileName = await writeFilePart(request, temporaryPath);
     const mime = await detectMimeType(temporaryPath, UPLOAD_MIME_TYPES);
     if (!mime) throw fileErrors.create('unsupported_format');
-    // React Native's FormData percent-encodes the file name.
-    const name = normalizeFileName(decodePercentEscapes(part.filename ?? ''), mime);
     return await storeFile(db, settings, temporaryPath, {
-      name,
+      name: normalizeFileName(fileName, mime),
       mime,
       uploaderId: accountId,
       isAttached: false,
