@@ -36,6 +36,12 @@ export async function issueCode(context: AppContext, scope: CodeScope): Promise<
   return code;
 }
 
+export async function revokeCode(tx: Executor, { accountId, purpose }: CodeScope): Promise<void> {
+  await tx
+    .delete(verificationCodes)
+    .where(and(eq(verificationCodes.accountId, accountId), eq(verificationCodes.purpose, purpose)));
+}
+
 /** Consumes `code` and runs `applyChange` in the same transaction, or counts a failed attempt and throws. */
 export async function redeemCode(
   context: AppContext,

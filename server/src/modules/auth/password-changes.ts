@@ -3,10 +3,10 @@ import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { sendCodeMail } from './code-mail';
-import { redeemCode } from './codes';
+import { redeemCode, revokeCode } from './codes';
 import { authErrors } from './errors';
 import { runWithPassword } from './password-check';
-import { assertUncommonPassword, hashPassword } from './passwords';
+import { assertUncommonPassword, hashPassword, normalizePassword } from './passwords';
 import { revokeAccountSessions } from './sessions';
 import { accounts } from './tables';
 import { clearAttempts, countCodeRequest } from './throttle';
@@ -17,7 +17,7 @@ interface PasswordUpdate {
   keptSessionId?: string;
 }
 
-/** Stores the password and revokes every session except `keptSessionId`. */
+/** Stores the password and revokes any reset code and every session except `keptSessionId`. */
 export async function replacePassword(
   tx: Executor,
   accountId: string,
@@ -28,6 +28,7 @@ export async function replacePassword(
     .update(accounts)
     .set({ passwordHash, mustChangePassword: isTemporary })
     .where(eq(accounts.id, accountId));
+  await revokeCode(tx, { accountId, purpose: 'reset-password' });
   await revokeAccountSessions(tx, accountId, keptSessionId);
 }
 
@@ -41,7 +42,8 @@ export async function changePassword(
   }: { currentPassword: string; newPassword: string; sessionId: string },
 ): Promise<void> {
   assertUncommonPassword(newPassword);
-  if (newPassword === currentPassword) throw authErrors.create('password_unchanged');
+  if (normalizePassword(newPassword) === normalizePassword(currentPassword))
+    throw authErrors.create('password_unchanged');
   const isChanged = await runWithPassword(
     context,
     { authSubject, password: currentPassword },

@@ -12,13 +12,18 @@ const COMMON_PASSWORDS = new Set(
 const TEMPORARY_PASSWORD_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 const TEMPORARY_PASSWORD_LENGTH = 14;
 
-/** Uses the library's default algorithm, Argon2id. NFKC makes the hash independent of the keyboard. */
+/** NFKC makes a password independent of the keyboard that it was typed on. */
+export function normalizePassword(password: string): string {
+  return password.normalize('NFKC');
+}
+
+/** Uses the library's default algorithm, Argon2id. */
 export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
+  return hash(normalizePassword(password));
 }
 
 export function assertUncommonPassword(password: string): void {
-  if (COMMON_PASSWORDS.has(password.normalize('NFKC').toLowerCase()))
+  if (COMMON_PASSWORDS.has(normalizePassword(password).toLowerCase()))
     throw authErrors.create('common_password');
 }
 
@@ -26,7 +31,7 @@ export async function verifyPassword(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  if (passwordHash) return verify(passwordHash, normalizePassword(password));
   // Hash anyway, so that response time does not reveal whether the account exists.
   await hashPassword(password);
   return false;
