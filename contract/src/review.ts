@@ -40,6 +40,7 @@ const reviewItemSchema = z.object({
 export type ReviewItem = z.infer<typeof reviewItemSchema>;
 
 const reviewMarkSchema = z.object({
+  id: idSchema.optional(),
   sourceType: z.enum(REVIEW_SOURCE_TYPES),
   sourceId: idSchema,
   position: positionSchema.optional(),

@@ -1,10 +1,11 @@
 import type { Attempt, AttemptSummary } from '@sonbit/contract/exams';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
-import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { getGradedAt } from './attempt-status';
+import { buildGradedCondition, getGradedAt } from './attempt-status';
 import { type AttemptRow, examAttempts } from './tables';
 
 function toAttemptSummary(row: Omit<AttemptRow, 'questions' | 'answers'>, now: Date): AttemptSummary {
@@ -37,13 +38,24 @@ export function isOwnAttempt(accountId: string, attemptId: string): SQL | undefi
   return and(eq(examAttempts.id, attemptId), eq(examAttempts.accountId, accountId));
 }
 
+/**
+ * Stores the end of an expired attempt before revealing its answer keys. Otherwise a concurrent request, or a
+ * server process whose clock is behind, could still save an answer.
+ */
 export async function getAttempt(
-  { db, clock }: AppContext,
+  db: Executor,
   accountId: string,
   attemptId: string,
+  now: Date,
 ): Promise<Attempt> {
+  await db
+    .update(examAttempts)
+    .set({ submittedAt: examAttempts.deadline })
+    .where(
+      and(isOwnAttempt(accountId, attemptId), isNull(examAttempts.submittedAt), buildGradedCondition(now)),
+    );
   const [row] = await db.select().from(examAttempts).where(isOwnAttempt(accountId, attemptId));
-  return toAttempt(requireFound(row), clock.now());
+  return toAttempt(requireFound(row), now);
 }
 
 export async function listAttempts(

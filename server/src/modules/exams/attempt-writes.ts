@@ -112,5 +112,5 @@ export async function submitAttempt(
     .update(examAttempts)
     .set({ submittedAt: sql`least(${now}, ${examAttempts.deadline})` })
     .where(and(isOwnAttempt(accountId, attemptId), not(buildGradedCondition(now))));
-  return getAttempt(context, accountId, attemptId);
+  return getAttempt(context.db, accountId, attemptId, now);
 }

@@ -10,7 +10,9 @@ export function registerExamRoutes(app: FastifyInstance, context: AppContext): v
   addRoute(app, examsApi.listAttempts, ({ account, params, query }) =>
     listAttempts(context, account.id, params.id, query),
   );
-  addRoute(app, examsApi.getAttempt, ({ account, params }) => getAttempt(context, account.id, params.id));
+  addRoute(app, examsApi.getAttempt, ({ account, params }) =>
+    getAttempt(context.db, account.id, params.id, context.clock.now()),
+  );
   addRoute(app, examsApi.saveAnswers, ({ account, params, body }) =>
     saveAnswers(context, account.id, params.id, body.answers),
   );

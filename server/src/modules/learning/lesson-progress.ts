@@ -2,11 +2,16 @@ import type { Account } from '@sonbit/contract/auth';
 import type { LessonProgress, ProgressUpdate } from '@sonbit/contract/learning';
 import { getPositionField, isCompletingPosition } from '@sonbit/contract/learning-rules';
 import { min as getEarliestDate } from 'date-fns/min';
-import { sql } from 'drizzle-orm';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { getOnlyRow } from '../../database/queries';
 import { getReadableMaterial } from './access';
 import { lessonProgress } from './tables';
+
+function selectLatestValue(column: Column, reportedValue: number | undefined): SQL {
+  return sql`case when excluded.updated_at >= ${lessonProgress.updatedAt}
+    then ${reportedValue ?? column} else ${column} end`;
+}
 
 /** Completion is never undone, and a late offline report does not replace a newer position. */
 export async function saveLessonProgress(
@@ -18,28 +23,28 @@ export async function saveLessonProgress(
   const material = await getReadableMaterial(db, account, materialId);
   const now = clock.now();
   const updatedAt = getEarliestDate([now, update.updatedAt ?? now]);
-  const positionField = getPositionField(material.type);
-  const reportedPosition = update[positionField];
-  const position = reportedPosition === undefined ? undefined : Math.floor(reportedPosition);
+  const positions = {
+    positionSec: update.positionSec === undefined ? undefined : Math.floor(update.positionSec),
+    pageIndex: update.pageIndex,
+  };
+  const position = positions[getPositionField(material.type)];
   const isCompleted =
     update.completed || (position !== undefined && isCompletingPosition(material, position));
 
-  const storedPosition = lessonProgress[positionField];
-  const latestPosition = sql`case when excluded.updated_at >= ${lessonProgress.updatedAt}
-    then ${position ?? storedPosition} else ${storedPosition} end`;
   const rows = await db
     .insert(lessonProgress)
     .values({
       accountId: account.id,
       materialId,
-      [positionField]: position,
+      ...positions,
       completedAt: isCompleted ? updatedAt : null,
       updatedAt,
     })
     .onConflictDoUpdate({
       target: [lessonProgress.accountId, lessonProgress.materialId],
       set: {
-        [positionField]: latestPosition,
+        positionSec: selectLatestValue(lessonProgress.positionSec, positions.positionSec),
+        pageIndex: selectLatestValue(lessonProgress.pageIndex, positions.pageIndex),
         completedAt: sql`coalesce(${lessonProgress.completedAt}, excluded.completed_at)`,
         updatedAt: sql`greatest(${lessonProgress.updatedAt}, excluded.updated_at)`,
       },

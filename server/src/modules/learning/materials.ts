@@ -20,7 +20,7 @@ export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
   'progress', (
     select json_build_object(
       'completed', completed_at is not null, 'positionSec', position_sec, 'pageIndex', page_index,
-      'updatedAt', updated_at
+      'updatedAt', to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     )
     from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
   )

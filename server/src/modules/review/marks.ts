@@ -1,11 +1,12 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { IsoDate } from '@sonbit/contract/dates';
-import type { GradedQuestion } from '@sonbit/contract/exams';
+import type { GradedAttempt, GradedQuestion } from '@sonbit/contract/exams';
 import { FIRST_INTERVAL_DAYS, type ReviewItem, type ReviewMark } from '@sonbit/contract/review';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { splitIntoBatches } from '../../database/batches';
 import type { Executor } from '../../database/connection';
+import { findPreviousCreate } from '../../database/idempotency';
 import { getOnlyRow } from '../../database/queries';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
@@ -25,6 +26,17 @@ function toQuestionSource(question: GradedQuestion, courseId: string): ReviewSou
   return { sourceType: 'question', sourceId: question.id, question, courseId };
 }
 
+async function getGradedAttempt(
+  db: Executor,
+  accountId: string,
+  attemptId: string,
+  now: Date,
+): Promise<GradedAttempt> {
+  const attempt = await getAttempt(db, accountId, attemptId, now);
+  if (attempt.status === 'open') throw examErrors.create('attempt_open');
+  return attempt;
+}
+
 async function resolveQuestion(
   tx: Executor,
   accountId: string,
@@ -32,7 +44,7 @@ async function resolveQuestion(
   now: Date,
 ): Promise<ReviewSource> {
   const [row] = await tx
-    .select()
+    .select({ id: examAttempts.id })
     .from(examAttempts)
     .where(
       and(
@@ -43,7 +55,7 @@ async function resolveQuestion(
     )
     .orderBy(desc(examAttempts.startedAt))
     .limit(1);
-  const { questions, courseId } = requireFound(row);
+  const { questions, courseId } = await getGradedAttempt(tx, accountId, requireFound(row).id, now);
   return toQuestionSource(requireFound(questions.find(({ id }) => id === questionId)), courseId);
 }
 
@@ -95,6 +107,8 @@ export async function markForReview(
   today: IsoDate,
 ): Promise<ReviewItem> {
   const { id } = await context.db.transaction(async (tx) => {
+    const previous = await findPreviousCreate(tx, reviewItems, { id: mark.id, accountId: account.id });
+    if (previous) return previous;
     // Serialized with note writes, so that an item cannot outlive a note that is being deleted.
     await lockAccount(tx, account.id);
     const source = await resolveSource(tx, account, mark, context.clock.now());
@@ -109,8 +123,7 @@ export async function addWrongAnswers(
   attemptId: string,
   today: IsoDate,
 ): Promise<{ itemCount: number }> {
-  const attempt = await getAttempt(context, accountId, attemptId);
-  if (attempt.status === 'open') throw examErrors.create('attempt_open');
+  const attempt = await getGradedAttempt(context.db, accountId, attemptId, context.clock.now());
   const sources = attempt.questions
     .filter(({ answerIndex }, index) => attempt.answers[index] !== answerIndex)
     .map((question) => toQuestionSource(question, attempt.courseId));
