@@ -22,5 +22,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testMatch: ['journeys/**/*.spec.ts', 'screens/accessibility.spec.ts'] },
     { name: 'screenshots', testMatch: 'screens/screenshots.spec.ts' },
+    { name: 'bundle-export', testMatch: 'bundles/export.setup.ts' },
+    { name: 'bundles', testMatch: 'bundles/*.spec.ts', dependencies: ['bundle-export'] },
   ],
 });

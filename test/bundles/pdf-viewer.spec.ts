@@ -1,0 +1,123 @@
+import { readFile } from 'node:fs/promises';
+import { expect, type Page, test } from '@playwright/test';
+import { createPdf } from './create-pdf';
+import { openPdfViewer } from './webview-host';
+
+const BYTES_PER_MB = 1024 ** 2;
+// pdf.js keeps at most this many pages drawn.
+const PAGE_BUFFER_SIZE = 10;
+const LONG_PDF = createPdf(Array.from({ length: 300 }, (_, index) => `제${index + 1}장`));
+
+test.use({ offline: true, isMobile: true, hasTouch: true });
+
+const getPdfPage = (page: Page, pageNumber: number) =>
+  page.locator(`.page[data-page-number="${pageNumber}"]`);
+const getPageWidth = (page: Page) => getPdfPage(page, 1).evaluate(({ clientWidth }) => clientWidth);
+
+function countDarkPixels(page: Page) {
+  return page.locator('.page canvas').evaluate((canvas: HTMLCanvasElement) => {
+    const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+    return data.filter((value, index) => index % 4 === 0 && value < 128).length;
+  });
+}
+
+/** Moves two fingers apart horizontally, from `startDistance` to `endDistance` pixels. */
+async function spreadFingers(page: Page, startDistance: number, endDistance: number) {
+  const session = await page.context().newCDPSession(page);
+  const createTouchPoints = (distance) =>
+    [-1, 1].map((side, id) => ({ id, x: 195 + (side * distance) / 2, y: 300 }));
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: createTouchPoints(startDistance),
+  });
+  for (let distance = startDistance; distance <= endDistance; distance += 20) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: createTouchPoints(distance),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+for (const [language, text] of [
+  ['Korean', '감염관리지침'],
+  ['Japanese', '感染対策の手引き'],
+] as const) {
+  test(`draws ${language} text whose font is not embedded, with no network request`, async ({ page }) => {
+    const requestedUrls: string[] = [];
+    page.on('request', (request) => requestedUrls.push(request.url()));
+
+    await openPdfViewer(page, createPdf([text], { language }));
+
+    await expect(page.getByText(text)).toBeVisible();
+    await expect.poll(() => countDarkPixels(page)).toBeGreaterThan(500);
+    expect(requestedUrls.filter((url) => !/^(file|blob):/.test(url))).toEqual([]);
+  });
+}
+
+test('reads a large file across the bridge in chunks under 1 MB', async ({ page }) => {
+  const pdf = createPdf(['감염관리지침'], { paddingBytes: 3 * BYTES_PER_MB });
+
+  const { calls } = await openPdfViewer(page, pdf);
+
+  await expect(page.getByText('감염관리지침')).toBeVisible();
+  const chunkLengths = calls.readBase64.map(([, length]) => Number(length));
+  expect(Math.max(...chunkLengths)).toBeLessThan(BYTES_PER_MB);
+  expect(chunkLengths.reduce((total, length) => total + length)).toBe(pdf.length);
+});
+
+test('opens a file whose name holds quotes and template syntax', async ({ page }) => {
+  const name = `"손 위생" \`\${1}\` \\.pdf`;
+
+  await openPdfViewer(page, createPdf(['손위생']), { encodedLabel: encodeURIComponent(name) });
+
+  await expect(page.getByRole('document', { name, exact: true })).toContainText('손위생');
+});
+
+test('a pinch enlarges the page and reports the zoom', async ({ page }) => {
+  const { calls } = await openPdfViewer(page, LONG_PDF);
+  await expect(page.getByText('제1장')).toBeVisible();
+  const fittedWidth = await getPageWidth(page);
+
+  await spreadFingers(page, 80, 280);
+
+  await expect.poll(() => calls.onZoomChange).toHaveLength(1);
+  const [[zoom]] = calls.onZoomChange;
+  expect(zoom).toBeGreaterThan(1.5);
+  expect((await getPageWidth(page)) / fittedWidth).toBeCloseTo(Number(zoom), 1);
+});
+
+test('opens at the saved page, and reports no earlier one', async ({ page }) => {
+  const { calls } = await openPdfViewer(page, LONG_PDF, { seekRequest: { position: 149, sequence: 0 } });
+
+  await expect(page.getByText('제150장')).toBeInViewport();
+  expect(calls.onPageChange).toEqual([[149, 300]]);
+});
+
+test('keeps only nearby pages of 300 drawn', async ({ page }) => {
+  const { updateProps } = await openPdfViewer(page, LONG_PDF);
+  await expect(getPdfPage(page, 1).locator('canvas')).toBeVisible();
+
+  for (let pageNumber = 30; pageNumber <= 300; pageNumber += 30) {
+    await updateProps({ seekRequest: { position: pageNumber - 1, sequence: pageNumber } });
+    await expect(getPdfPage(page, pageNumber).locator('canvas')).toBeInViewport();
+  }
+
+  await expect(getPdfPage(page, 1).locator('canvas')).toHaveCount(0);
+  expect(await page.locator('.page canvas').count()).toBeLessThanOrEqual(PAGE_BUFFER_SIZE);
+});
+
+test('reports a password-protected PDF', async ({ page }) => {
+  const { calls } = await openPdfViewer(
+    page,
+    await readFile(new URL('password-protected.pdf', import.meta.url)),
+  );
+
+  await expect.poll(() => calls.onFailure).toEqual([['passwordProtected']]);
+});
+
+test('reports a truncated PDF as unreadable', async ({ page }) => {
+  const { calls } = await openPdfViewer(page, LONG_PDF.subarray(0, 40));
+
+  await expect.poll(() => calls.onFailure).toEqual([['unreadable']]);
+});
