@@ -17,10 +17,16 @@ function hasSupportedYear(isoText: string): boolean {
   return year >= YEAR_RANGE.minimum && year <= YEAR_RANGE.maximum;
 }
 
+/** ISO 8601 allows offsets up to 23:59. No zone exceeds 14 hours, and PostgreSQL rejects 16. */
+function hasRealOffset(timestamp: string): boolean {
+  return !/[+-](1[5-9]|2\d):\d\d$/.test(timestamp);
+}
+
 export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, yearRangeMessage);
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, yearRangeMessage);
+  .refine(hasSupportedYear, yearRangeMessage)
+  .refine(hasRealOffset);
 
 // Constructing a formatter costs far more than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();

@@ -1,0 +1,84 @@
+import {
+  ALL_FEATURE_FLAGS,
+  createMember,
+  createOperator,
+  createOrganization,
+  createStaff,
+} from '@sonbit/server/test/accounts';
+import { getOutcome } from '@sonbit/server/test/api-client';
+import { dumpRows } from '@sonbit/server/test/database-dump';
+
+import { describe, expect, it } from 'vitest';
+import { PRIVATE_TEXT, setUpOwners } from './owners';
+import { buildRequest, listRegisteredRoutes, ROUTE_TABLE } from './route-table';
+
+const OTHER_ACCOUNTS = [
+  { type: 'member', description: 'another member', createAccount: createMember },
+  { type: 'staff', description: 'staff of another organization', createAccount: createStaff },
+  { type: 'operator', description: 'an operator', createAccount: createOperator },
+];
+
+const { server, owners } = setUpOwners();
+
+async function dumpOwnerRows() {
+  const accountIds = [owners.member.account.id, owners.staff.account.id];
+  return (await dumpRows(server.context.db)).filter((line) => accountIds.some((id) => line.includes(id)));
+}
+
+it('has a table entry for exactly the routes that the server registers', async () => {
+  expect((await listRegisteredRoutes(server.context)).sort()).toEqual(Object.keys(ROUTE_TABLE).sort());
+});
+
+describe.each(Object.entries(ROUTE_TABLE))('%s', (route, rule) => {
+  const sendAs = (client) => client.send(...buildRequest(route, owners.rows));
+
+  it(`${rule.isPublic ? 'does not require' : 'requires'} sign-in`, async () => {
+    expect((await sendAs(server.anonymous)).statusCode === 401).toBe(!rule.isPublic);
+  });
+
+  for (const { type, description, createAccount } of OTHER_ACCOUNTS) {
+    if (!rule[type]) {
+      it(`rejects ${description}`, async () => {
+        expect(getOutcome(await sendAs(await createAccount(server)))).toBe('403 account_type');
+      });
+    } else if (rule.row && !rule.isShared) {
+      it(`hides the owner’s row from ${description}`, async () => {
+        expect(getOutcome(await sendAs(await createAccount(server)))).toBe('404 not_found');
+      });
+    } else {
+      it(`serves ${description} without the owners’ data`, async () => {
+        const response = await sendAs(await createAccount(server));
+        expect([401, 403, 500]).not.toContain(response.statusCode);
+        expect(response.body).not.toContain(PRIVATE_TEXT);
+      });
+    }
+  }
+
+  if (typeof rule.staff === 'string') {
+    it(`rejects staff whose ${rule.staff} flag is off`, async () => {
+      const organization = await createOrganization(server, {
+        featureFlags: { ...ALL_FEATURE_FLAGS, [rule.staff]: false },
+      });
+      expect(getOutcome(await sendAs(await createStaff(server, { organization })))).toBe('403 feature_flag');
+    });
+  }
+
+  if (!route.startsWith('GET')) {
+    it('changes none of the owners’ rows when others call it', async () => {
+      const rowsBefore = await dumpOwnerRows();
+      for (const { createAccount } of OTHER_ACCOUNTS) await sendAs(await createAccount(server));
+      expect(await dumpOwnerRows()).toEqual(rowsBefore);
+    });
+  }
+});
+
+// The control for the 404s above. It runs last, because these requests change and delete the rows.
+it.each(Object.keys(ROUTE_TABLE).filter((route) => ROUTE_TABLE[route].row))(
+  '%s succeeds for an owner',
+  async (route) => {
+    const responses = await Promise.all(
+      [owners.member, owners.staff].map((owner) => owner.send(...buildRequest(route, owners.rows))),
+    );
+    expect(Math.min(...responses.map(({ statusCode }) => statusCode))).toBeLessThan(300);
+  },
+);
