@@ -57,7 +57,9 @@ export function Cover({ fieldTag, uri, icon, iconSize = 28, style }: CoverProps)
         </Svg>
       </View>
       <Icon icon={icon ?? fieldIcon} color={tone} size={iconSize} />
-      {uri && <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+      {uri && (
+        <Image source={{ uri }} accessibilityLabel="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }

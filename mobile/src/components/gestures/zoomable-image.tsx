@@ -58,7 +58,7 @@ export function ZoomableImage({ uri, label, zoom, onZoomChange }: ZoomableImageP
           <Animated.View style={[StyleSheet.absoluteFill, transformStyle]}>
             <Image
               source={{ uri }}
-              alt={label}
+              accessibilityLabel={label}
               accessible
               draggable={false}
               contentFit="contain"

@@ -20,7 +20,8 @@ export function CardPicture({ url, label }: { url: string; label: string }): Rea
       {uri && (
         <Image
           source={{ uri }}
-          alt={label}
+          accessibilityLabel={label}
+          accessible
           contentFit="contain"
           cachePolicy="memory"
           draggable={false}
