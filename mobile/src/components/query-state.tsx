@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { getRejection, isPermanentFailure } from '@/lib/api/request-error';
 import { useIsOnline } from '@/lib/connectivity';
 import { getErrorMessage } from '@/lib/error-message';
+import { navigateHome } from '@/lib/navigation';
 import { ErrorBanner } from './banner';
 import { EmptyState } from './empty-state';
 import { Skeleton, type SkeletonShape } from './skeleton';
@@ -28,7 +29,7 @@ export function GatedState({ needsVerification }: { needsVerification?: boolean 
   const { t } = useTranslation();
   const action = needsVerification
     ? { label: t('auth.verify.title'), onPress: () => router.push('/verify-email') }
-    : { label: t('common.goHome'), onPress: () => router.dismissTo('/') };
+    : { label: t('common.goHome'), onPress: navigateHome };
   return (
     <EmptyState
       icon={Lock}
@@ -48,7 +49,7 @@ export function NotFoundState(): ReactNode {
       tone="muted"
       title={t('common.notFound')}
       message={t('common.notFoundHint')}
-      action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+      action={{ label: t('common.goHome'), onPress: navigateHome }}
     />
   );
 }
