@@ -10,19 +10,21 @@ import { getFileCache } from '@/features/files/file-cache';
 import { useFormatter } from '@/lib/format';
 import type { Session } from '@/lib/session/session';
 import { useSession } from '@/lib/session/session-provider';
+import { QUERY_KEY_PREFIX } from '@/lib/storage/query-persistence';
 import { useDisclosure } from '@/lib/use-disclosure';
 
 async function measureOfflineData(session: Session): Promise<number> {
   const items = [
-    ...(await session.storage.cache.readEntries('')),
+    ...(await session.storage.cache.readEntries(QUERY_KEY_PREFIX)),
     ...(await getFileCache(session).listFiles()),
   ];
   return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }
 
+/** Removes cached responses and saved files. Notes are stored apart from both, and stay readable offline. */
 async function clearOfflineData(session: Session): Promise<void> {
   session.queryClient.removeQueries({ type: 'inactive' });
-  await Promise.all([session.storage.cache.clear(), getFileCache(session).removeAllFiles()]);
+  await Promise.all([session.storage.cache.clear(QUERY_KEY_PREFIX), getFileCache(session).removeAllFiles()]);
 }
 
 export function OfflineDataRow(): ReactNode {

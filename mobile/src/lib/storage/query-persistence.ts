@@ -7,7 +7,7 @@ import { countUtf8Bytes, type StorageArea } from './storage-area';
 const BUDGET_BYTES = 2 * 1024 ** 2;
 const MAX_ENTRY_BYTES = 768 * 1024;
 const MAX_STORED_PAGES = 3;
-const KEY_PREFIX = 'query/';
+export const QUERY_KEY_PREFIX = 'query/';
 
 interface StoredQuery {
   appVersion: string;
@@ -66,12 +66,15 @@ export async function persistQueries(
     storage.writeItem(key, entry).catch(logFailure('Query cache write'));
   }
 
-  const entries = await storage.readEntries<StoredQuery>(KEY_PREFIX);
+  const entries = await storage.readEntries<StoredQuery>(QUERY_KEY_PREFIX);
   entries.sort((a, b) => a.value.updatedAt - b.value.updatedAt);
   for (const { key, value, sizeBytes } of entries) {
     if (value.appVersion === appVersion) {
       recordSize(key, sizeBytes);
-      queryClient.setQueryData(value.queryKey, value.data, { updatedAt: value.updatedAt });
+      // After the device clock is set back, a future `updatedAt` would count as fresh and block refetching.
+      queryClient.setQueryData(value.queryKey, value.data, {
+        updatedAt: Math.min(value.updatedAt, Date.now()),
+      });
     } else {
       removeEntry(key);
     }
@@ -79,7 +82,7 @@ export async function persistQueries(
 
   queryClient.getQueryCache().subscribe((event) => {
     if (event.query.meta?.isTransient) return;
-    const key = KEY_PREFIX + event.query.queryHash;
+    const key = QUERY_KEY_PREFIX + event.query.queryHash;
     if (event.type === 'removed') removeEntry(key);
     if (event.type !== 'updated') return;
     if (event.action.type === 'success') writeEntry(key, event.query);

@@ -19,7 +19,8 @@ export interface StorageArea {
   readEntries<Value>(keyPrefix: string): Promise<StorageEntry<Value>[]>;
   writeItem(key: string, value: unknown): Promise<void>;
   removeItem(key: string): Promise<void>;
-  clear(): Promise<void>;
+  /** Removes the keys that start with `keyPrefix`, or all of them. */
+  clear(keyPrefix?: string): Promise<void>;
 }
 
 export function countUtf8Bytes(text: string): number {
@@ -55,8 +56,8 @@ export function createStorageArea(
     async removeItem(key) {
       if (!signal.aborted) await store.multiRemove([areaPrefix + key]);
     },
-    async clear() {
-      await store.multiRemove(await listKeys(''));
+    async clear(keyPrefix = '') {
+      await store.multiRemove(await listKeys(keyPrefix));
     },
   };
 }
