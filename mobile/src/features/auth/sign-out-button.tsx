@@ -13,6 +13,8 @@ import { useSession } from '@/lib/session/session-provider';
 import { endSession } from '@/lib/session/session-store';
 import { showErrorToast } from '@/lib/toast';
 
+// A stalled connection must not keep an account signed in on a shared device.
+const SYNC_TIMEOUT_MS = 8000;
 const REVOCATION_TIMEOUT_MS = 3000;
 
 /** Works offline too: the token is deleted from the device, and expires on the server by itself. */
@@ -25,7 +27,10 @@ async function signOut(session: Session): Promise<void> {
 
 /** Signs out unless that would discard notes. Returns the number of such notes. */
 async function signOutIfSynced(session: Session): Promise<number> {
-  await sendPendingWrites(session);
+  await Promise.race([
+    sendPendingWrites(session),
+    new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS)),
+  ]);
   const unsentCount = await getNoteStore(session).countUnsent();
   if (unsentCount === 0) await signOut(session);
   return unsentCount;

@@ -76,6 +76,8 @@ export function restoreSession(): Promise<void> {
 
 export function beginSession(credentials: Credentials): Promise<void> {
   return enqueueTask(async () => {
+    // The keyboard's submit key can send a sign-in form twice.
+    if (useSessionStore.getState().signedIn) return;
     await getDevice().secretStore.writeSecret(TOKEN_KEY, credentials.token);
     // A store filled by queued notes must not block the sign-in that would send them.
     await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(credentials.account)).catch(
@@ -85,9 +87,9 @@ export function beginSession(credentials: Credentials): Promise<void> {
   });
 }
 
-/** Does nothing if `session` has already ended. An expired session keeps its unsent notes and drafts. */
+/** An expired session keeps its unsent notes and drafts. A sign-out removes them, even if it met a 401. */
 export async function endSession(session: Session, cause: 'signed-out' | 'expired'): Promise<void> {
-  if (session.signal.aborted) return;
+  if (session.signal.aborted && cause === 'expired') return;
   abortControllers.get(session)?.abort();
   useSessionStore.setState({ signedIn: null, hasExpired: cause === 'expired' });
   await enqueueTask(async () => {

@@ -26,6 +26,7 @@ export function createOutbox<Value>({
 }: OutboxOptions<Value>): Outbox<Value> {
   const entries = createPersistentMap<Value>(storage, keyPrefix);
   const enqueueFlush = pLimit(1);
+  let nextFlush: Promise<void> | undefined;
 
   async function flushEntry(key: string, value: Value): Promise<void> {
     let remainder: Value | undefined;
@@ -40,6 +41,7 @@ export function createOutbox<Value>({
   }
 
   async function flushEntries(): Promise<void> {
+    nextFlush = undefined;
     for (const [key, value] of Object.entries(await entries.getEntries())) {
       try {
         await flushEntry(key, value);
@@ -50,5 +52,11 @@ export function createOutbox<Value>({
     }
   }
 
-  return { ...entries, flush: () => enqueueFlush(flushEntries).catch(logFailure(`Reading ${keyPrefix}`)) };
+  /** Callers share the flush that has not started yet, so that a stalled connection builds no backlog. */
+  function flush(): Promise<void> {
+    nextFlush ??= enqueueFlush(flushEntries).catch(logFailure(`Reading ${keyPrefix}`));
+    return nextFlush;
+  }
+
+  return { ...entries, flush };
 }
