@@ -2,10 +2,7 @@ import { authApi, PASSWORD_LIMITS } from '@sonbit/contract/auth';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubmitFooter } from '@/components/form-screen';
-import { DetailHeader } from '@/components/header';
-import { Column } from '@/components/layout';
-import { Screen } from '@/components/screen';
+import { FormScreen } from '@/components/form-screen';
 import { Text } from '@/components/text';
 import { PasswordField, TextField } from '@/components/text-field';
 import { setPendingLink } from '@/features/shell/pending-link';
@@ -16,7 +13,7 @@ import { EMAIL_FIELD } from './field-presets';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(authApi.signUp.body, {
+  const { control, handleSubmit, formState } = useZodForm(authApi.signUp.body, {
     displayName: '',
     email: '',
     password: '',
@@ -31,29 +28,31 @@ export function SignUpScreen(): ReactNode {
   const submitForm = handleSubmit((body) => signUp.mutate({ body }));
 
   return (
-    <Screen
-      header={<DetailHeader title={t('auth.createAccount')} parentHref="/sign-in" />}
-      footer={<SubmitFooter label={t('auth.signUp')} mutation={signUp} onPress={submitForm} />}
+    <FormScreen
+      title={t('auth.createAccount')}
+      parentHref="/sign-in"
+      submitLabel={t('auth.signUp')}
+      onSubmit={submitForm}
+      mutation={signUp}
+      isDirty={formState.isDirty}
     >
-      <Column gap="lg">
-        <Text color="muted">{t('auth.signUpIntro')}</Text>
-        <TextField
-          control={control}
-          name="displayName"
-          label={t('auth.name')}
-          icon={User}
-          autoComplete="name"
-        />
-        <TextField {...EMAIL_FIELD} control={control} name="email" label={t('auth.email')} />
-        <PasswordField
-          control={control}
-          name="password"
-          label={t('auth.password')}
-          hint={t('auth.passwordHint', PASSWORD_LIMITS)}
-          autoComplete="new-password"
-          onSubmitEditing={submitForm}
-        />
-      </Column>
-    </Screen>
+      <Text color="muted">{t('auth.signUpIntro')}</Text>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('auth.name')}
+        icon={User}
+        autoComplete="name"
+      />
+      <TextField {...EMAIL_FIELD} control={control} name="email" label={t('auth.email')} />
+      <PasswordField
+        control={control}
+        name="password"
+        label={t('auth.password')}
+        hint={t('auth.passwordHint', PASSWORD_LIMITS)}
+        autoComplete="new-password"
+        onSubmitEditing={submitForm}
+      />
+    </FormScreen>
   );
 }
