@@ -1,4 +1,4 @@
-import { learningApi, type MaterialType, materialTypeSchema } from '@sonbit/contract/learning';
+import { type MaterialType, materialTypeSchema } from '@sonbit/contract/learning';
 import { router, useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,11 +10,11 @@ import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
-import { useApiList } from '@/lib/api/use-api-query';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { CourseCard } from './course-card';
 import { MaterialRow } from './material-row';
 import { MaterialTypeFilter } from './material-type-filter';
+import { useCourseCatalog, useMaterialCatalog } from './use-catalog';
 
 const CATALOGS = ['materials', 'courses'] as const;
 type Catalog = (typeof CATALOGS)[number];
@@ -27,17 +27,8 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
   const [type, setType] = useState<MaterialType | undefined>(materialTypeSchema.safeParse(params.type).data);
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
-  const isTransient = q !== undefined;
-  const materialsQuery = useApiList(
-    learningApi.listMaterials,
-    { query: { type, q } },
-    { isTransient, isEnabled: catalog === 'materials' },
-  );
-  const coursesQuery = useApiList(
-    learningApi.listCourses,
-    { query: { q } },
-    { isTransient, isEnabled: catalog === 'courses' },
-  );
+  const materialsQuery = useMaterialCatalog({ q, type }, catalog === 'materials');
+  const coursesQuery = useCourseCatalog(q, catalog === 'courses');
 
   function clearFilters(): void {
     setSearchText('');

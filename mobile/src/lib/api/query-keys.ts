@@ -19,6 +19,26 @@ export function getListKey<E extends Endpoint>(
   return key as DataTag<QueryKey, InfiniteData<EndpointResponse<E>>>;
 }
 
+/** Returns what `useApiQuery` has cached for `endpoint`, for any input. */
+export function listCachedResponses<E extends Endpoint>(
+  queryClient: QueryClient,
+  endpoint: E,
+): EndpointResponse<E>[] {
+  return queryClient
+    .getQueriesData<EndpointResponse<E>>({ queryKey: [endpoint.path] })
+    .flatMap(([, response]) => (response === undefined ? [] : [response]));
+}
+
+/** Returns the pages that `useApiList` has cached for `endpoint`, for any input. */
+export function listCachedPages<E extends Endpoint>(
+  queryClient: QueryClient,
+  endpoint: E,
+): EndpointResponse<E>[] {
+  return queryClient
+    .getQueriesData<InfiniteData<EndpointResponse<E>>>({ queryKey: [endpoint.path, 'pages'] })
+    .flatMap(([, list]) => list?.pages ?? []);
+}
+
 /** Refetches the visible queries of `endpoints`. Other screens refetch when they regain focus. */
 export async function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): Promise<void> {
   await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));

@@ -3,7 +3,7 @@ import type { Page } from '@sonbit/contract/pagination';
 import {
   type FetchQueryOptions,
   type InfiniteData,
-  keepPreviousData,
+  onlineManager,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -17,7 +17,13 @@ import { getListKey, getQueryKey } from './query-keys';
 
 // A refetch requests every loaded page in turn, so a list scrolled this far is refetched less often.
 const LONG_LIST = { pageCount: 5, staleTimeMs: 300_000 };
-const TRANSIENT_QUERY = { meta: { isTransient: true }, gcTime: 60_000, placeholderData: keepPreviousData };
+const TRANSIENT_QUERY = {
+  meta: { isTransient: true },
+  gcTime: 60_000,
+  // Offline, no response would replace the previous result, which would then pass for this input's.
+  placeholderData: <Data>(previousData: Data | undefined): Data | undefined =>
+    onlineManager.isOnline() ? previousData : undefined,
+};
 
 interface QueryOptions {
   isEnabled?: boolean;

@@ -15,6 +15,7 @@ import { NumberCard, NumberCardRow } from '@/components/number-card';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { OpenAttemptBanner } from '@/features/exams/open-attempt-banner';
 import { NoteConflictBanner } from '@/features/notes/conflict-banner';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
@@ -34,6 +35,7 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { summary, courses, materials } = home;
   return (
     <>
+      <OpenAttemptBanner />
       <NoteConflictBanner />
       <NumberCardRow>
         <NumberCard

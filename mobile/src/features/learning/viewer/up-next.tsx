@@ -9,7 +9,7 @@ import { joinCaption } from '@/lib/format';
 import { describeLength, MATERIAL_ICONS } from '../material-labels';
 import { getMaterialHref } from '../material-links';
 
-/** Links to the next lesson of the material's course, or to its exam after the last lesson. */
+/** Links to the course's next lesson. After the last one, links to a skipped lesson, or else to the exam. */
 export function UpNext({ material }: { material: Material }): ReactNode {
   const { t } = useTranslation();
   const courseId = useLocalSearchParams<{ courseId?: string }>().courseId ?? material.courseId ?? '';
@@ -18,7 +18,9 @@ export function UpNext({ material }: { material: Material }): ReactNode {
     { params: { id: courseId } },
     { isEnabled: courseId !== '' },
   ).data;
-  const nextLesson = course?.lessons[course.lessonIds.indexOf(material.id) + 1];
+  const nextLesson =
+    course?.lessons[course.lessonIds.indexOf(material.id) + 1] ??
+    course?.lessons.find(({ id, progress }) => id !== material.id && !progress?.completed);
 
   if (nextLesson) {
     return (
