@@ -27,7 +27,9 @@ export function ExamButton({ course }: { course: Course }): ReactNode {
         icon={isAvailable ? Award : Lock}
         label={t(exam.openAttemptId ? 'exams.resume' : 'exams.take')}
         isDisabled={!isAvailable}
-        onPress={() => router.push(`/courses/${course.id}/exam`)}
+        onPress={() =>
+          router.push(exam.openAttemptId ? `/attempts/${exam.openAttemptId}` : `/courses/${course.id}/exam`)
+        }
       />
       <Text variant="caption" isCentered>
         {caption}

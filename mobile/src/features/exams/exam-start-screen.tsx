@@ -15,10 +15,10 @@ import { getVisibleData, NotFoundState, QueryState } from '@/components/query-st
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiList, useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption, useFormatter } from '@/lib/format';
+import { cacheAttempt } from './attempt-cache';
 import { ScorePill } from './score-pill';
 
 function PastAttempts({ examId }: { examId: string }): ReactNode {
@@ -96,7 +96,7 @@ export function ExamStartScreen(): ReactNode {
   const startAttempt = useApiMutation(examsApi.startAttempt, {
     hasInlineError: true,
     onSuccess(attempt) {
-      queryClient.setQueryData(getQueryKey(examsApi.getAttempt, { params: { id: attempt.id } }), attempt);
+      cacheAttempt(queryClient, attempt);
       router.replace(`/attempts/${attempt.id}`);
     },
   });

@@ -4,6 +4,7 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { RequestError } from '@/lib/api/request-error';
 import { useSession } from '@/lib/session/session-provider';
 import { getAnswerOutbox } from './answer-outbox';
+import { cacheAttempt } from './attempt-cache';
 import { getSecondsLeft } from './countdown';
 
 export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 'user' | 'time-up'> {
@@ -25,7 +26,7 @@ export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 
     async onSuccess(attempt) {
       const queryKey = getQueryKey(examsApi.getAttempt, { params: { id } });
       await session.queryClient.cancelQueries({ queryKey });
-      session.queryClient.setQueryData(queryKey, attempt);
+      cacheAttempt(session.queryClient, attempt);
     },
   });
 }

@@ -1,0 +1,19 @@
+import { type Attempt, examsApi } from '@sonbit/contract/exams';
+import { learningApi } from '@sonbit/contract/learning';
+import type { QueryClient } from '@tanstack/react-query';
+import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
+
+/** Also updates the attempt's course, so that it offers Resume after a relaunch without a connection. */
+export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
+  const openAttemptId = attempt.status === 'open' ? attempt.id : null;
+  queryClient.setQueryData(getQueryKey(examsApi.getAttempt, { params: { id: attempt.id } }), attempt);
+  queryClient.setQueryData(
+    getQueryKey(learningApi.getCourse, { params: { id: attempt.courseId } }),
+    (course) => (course?.exam ? { ...course, exam: { ...course.exam, openAttemptId } } : undefined),
+  );
+}
+
+/** Returns an attempt that was open when this device last read it. */
+export function findCachedOpenAttempt(queryClient: QueryClient): Attempt | undefined {
+  return listCachedResponses(queryClient, examsApi.getAttempt).findLast(({ status }) => status === 'open');
+}
