@@ -25,6 +25,7 @@ export function createPlaybackController(
   let isLoaded = player.status === 'readyToPlay';
   let isRenewing = false;
   let wasPlaying = false;
+  let playbackRate = 1;
 
   function handleReady(): void {
     if (isLoaded) return;
@@ -32,6 +33,7 @@ export function createPlaybackController(
     player.currentTime = position;
     if (!isRenewing) return;
     isRenewing = false;
+    player.playbackRate = playbackRate;
     if (wasPlaying) player.play();
     else player.pause();
   }
@@ -41,7 +43,9 @@ export function createPlaybackController(
     if (isRenewing) throw new Error('Video playback failed after its URL was renewed');
     isRenewing = true;
     isLoaded = false;
-    await player.replaceAsync(await getHandlers().renewUrl());
+    const url = await getHandlers().renewUrl();
+    playbackRate = player.playbackRate;
+    await player.replaceAsync(url);
   }
 
   const subscriptions = [

@@ -1,7 +1,7 @@
 import { filesApi, getFilePath, type SignedUrl } from '@sonbit/contract/files';
 import { useQuery } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useId, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { FailedState, QueryFallback } from '@/components/query-state';
@@ -40,6 +40,10 @@ export function VideoViewer({
   const api = useApi();
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<Failure>();
+  // Playback that stopped with the connection returns with it.
+  useEffect(() => {
+    if (isOnline) setFailure((current) => current && { ...current, isRetried: true });
+  }, [isOnline]);
 
   // Only the query string is taken, so that the video always loads from the API's own origin.
   const toPlaybackUrl = ({ url }: SignedUrl): string =>
