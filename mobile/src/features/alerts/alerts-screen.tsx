@@ -18,7 +18,7 @@ import { useApiList } from '@/lib/api/use-api-query';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { useSession } from '@/lib/session/session-provider';
 import { CATEGORY_STYLES } from './category-styles';
-import { ALERT_READS, markAlertRead, useUnreadAlertCount } from './queries';
+import { ALERT_READS, markAlertRead, refreshUnreadAlertCount, useUnreadAlertCount } from './queries';
 
 const KIND_ICONS: Record<string, IconComponent> = { notice_published: Megaphone, booking_confirmed: Ticket };
 
@@ -51,6 +51,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatter();
+  const session = useSession();
   const alertsQuery = useApiList(alertsApi.listAlerts, { query: {} });
   const unreadCount = useUnreadAlertCount();
   const markAllRead = useApiMutation(alertsApi.markAllRead, { invalidates: ALERT_READS });
@@ -73,7 +74,10 @@ export function AlertsScreen(): ReactNode {
   return (
     <Screen layout="list" header={header}>
       <VirtualList
-        query={alertsQuery}
+        query={{
+          ...alertsQuery,
+          refetch: () => Promise.all([alertsQuery.refetch(), refreshUnreadAlertCount(session)]),
+        }}
         variant="rows"
         getGroupTitle={(alert) => formatRelativeDay(alert.createdAt)}
         renderItem={(alert) => <AlertRow alert={alert} />}

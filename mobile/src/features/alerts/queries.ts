@@ -12,6 +12,10 @@ export function useUnreadAlertCount(): number {
   return useApiQuery(alertsApi.getUnreadCount, {}).data?.unreadCount ?? 0;
 }
 
+export function refreshUnreadAlertCount({ queryClient }: Session): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: [alertsApi.getUnreadCount.path] }, { cancelRefetch: false });
+}
+
 /** Runs in the background: the alert's target opens even when this fails. */
 export function markAlertRead({ api, queryClient }: Session, id: string): void {
   api

@@ -3,10 +3,12 @@ import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAccount } from '@/lib/session/session-provider';
+import { refreshUnreadAlertCount } from '@/features/alerts/queries';
+import { useAccount, useSession } from '@/lib/session/session-provider';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
+  const session = useSession();
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset, so the screens above it must not pad for it again.
   const sceneInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
@@ -15,6 +17,7 @@ export function TabsLayout(): ReactNode {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: () => refreshUnreadAlertCount(session) }}
         tabBar={(props) => <TabBar {...props} insets={insets} />}
       />
     </SafeAreaInsetsContext>
