@@ -1,26 +1,13 @@
-import { createPdf, readTestVideo, TEST_VIDEO_DURATION_SEC } from '@sonbit/server/test/files';
-import { buildCourse, buildExam, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
 import { getLatestCode } from '@sonbit/server/test/smtp-server';
 import { expect, test } from '../support/fixtures';
-
-const content = {
-  materials: [
-    buildMaterial('Deck', { requiresVerified: true }),
-    buildMaterial('Handbook', { type: 'document', file: 'handbook.pdf' }),
-    buildMaterial('Clip', { type: 'video', file: 'clip.mp4', durationSec: TEST_VIDEO_DURATION_SEC }),
-  ],
-  courses: [buildCourse('Basics', ['Deck', 'Handbook', 'Clip'], { exam: buildExam(2, { passScore: 50 }) })],
-};
+import { importBasicsCourse } from '../support/lessons';
 
 test('a new member signs up, finishes a course, sits its exam, reviews and writes a note', async ({
   app,
   page,
   server,
 }) => {
-  await importCatalog(server, content, {
-    'handbook.pdf': await createPdf(3),
-    'clip.mp4': await readTestVideo(),
-  });
+  await importBasicsCourse(server);
   await page.clock.install();
 
   await test.step('sign up and verify', async () => {

@@ -62,6 +62,7 @@ test('signing in after a 401 returns to the screen that was open', async ({ app,
   await app.open('/change-password', member);
   await app.fillFields({ 'Current password': 'unsaved input' });
 
+  await app.waitForIdleNetwork();
   await member.call(authApi.signOut);
   await app.returnToForeground();
   await expect(app.getText('You were signed out. Sign in again to continue.')).toBeVisible();

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
 import type { Credentials } from '@sonbit/contract/auth';
 import { WEB_BUILD_DIRECTORY } from '../../dev/scripts/preview-server';
 
@@ -20,6 +20,7 @@ export class AppDriver {
   readonly problems: string[] = [];
   /** API requests as `METHOD /path`, in order. */
   readonly apiRequests: string[] = [];
+  private readonly pendingRequests = new Set<Request>();
 
   constructor(
     readonly page: Page,
@@ -35,7 +36,11 @@ export class AppDriver {
       if (protocol.startsWith('http') && origin !== baseUrl) this.problems.push(`Request to ${origin}`);
       if (pathname.startsWith('/api/'))
         this.apiRequests.push(`${request.method()} ${pathname.slice('/api'.length)}`);
+      if (request.isNavigationRequest()) this.pendingRequests.clear();
+      if (request.resourceType() === 'xhr') this.pendingRequests.add(request);
     });
+    page.on('requestfinished', (request) => this.pendingRequests.delete(request));
+    page.on('requestfailed', (request) => this.pendingRequests.delete(request));
   }
 
   /** Starts the app past the first-launch disclaimer, signed in as `user` if one is given. */
@@ -116,6 +121,19 @@ export class AppDriver {
       serveBuildFile,
     );
     await this.page.goto(this.baseUrl + path);
+  }
+
+  /** A refresh joins a request that is still running, so wait for this before changing data on the server. */
+  async waitForIdleNetwork(): Promise<void> {
+    await expect.poll(() => [...this.pendingRequests].map((request) => request.url())).toEqual([]);
+  }
+
+  /** Returns every stored key and value, and the path of every saved file, as one text. */
+  readStoredData(): Promise<string> {
+    return this.page.evaluate(async () => {
+      const fileRequests = await (await caches.open('files')).keys();
+      return JSON.stringify([localStorage, fileRequests.map(({ url }) => url)]);
+    });
   }
 
   /** Sends the app to the background and brings it back. */

@@ -1,0 +1,71 @@
+import { createMember, createStaff } from '@sonbit/server/test/accounts';
+import {
+  buildCourse,
+  buildExam,
+  buildMaterial,
+  completeLessons,
+  importCatalog,
+} from '@sonbit/server/test/learning';
+import { expect, test } from '../support/fixtures';
+
+const LESSONS = ['First', 'Second', 'Third'];
+const materials = LESSONS.map((key) => buildMaterial(key));
+
+test('acceptance check 3: finishing the last lesson shows 100% and enables the exam', async ({
+  app,
+  server,
+}) => {
+  const ids = await importCatalog(server, {
+    materials,
+    courses: [buildCourse('Basics', LESSONS, { exam: buildExam(1) })],
+  });
+  const member = await createMember(server);
+  await completeLessons(member, [ids.First, ids.Second]);
+  await app.open(`/courses/${ids.Basics}`, member);
+  await expect(app.getText('66%')).toBeVisible();
+  await expect(app.getButton('Take the exam')).toBeDisabled();
+
+  await app.pressButton('Continue lesson 3');
+  await app.pressButton('Next card');
+  await app.pressButton('Next card');
+  await app.pressButton('Back');
+
+  await expect(app.getText('100%')).toBeVisible();
+  await expect(app.getButton('Take the exam')).toBeEnabled();
+});
+
+test('the last lesson of a course offers an earlier lesson that is still unfinished', async ({
+  app,
+  server,
+}) => {
+  const ids = await importCatalog(server, { materials, courses: [buildCourse('Basics', LESSONS)] });
+  const member = await createMember(server);
+  await completeLessons(member, [ids.First]);
+
+  await app.open(`/materials/${ids.Third}?position=2`, member);
+  await app.pressButton(/^Second Up next/);
+
+  await expect(app.getText('Second card 1')).toBeVisible();
+});
+
+test('staff see assignments first, by due date, with overdue ones marked', async ({ app, server }) => {
+  const staff = await createStaff(server);
+  await importCatalog(server, {
+    materials,
+    courses: ['Course-A', 'Course-B', 'Course-C'].map((key) => buildCourse(key, LESSONS)),
+    assignments: [
+      { ...staff.reference, key: 'upcoming', course: 'Course-B', dueDate: '2027-01-20' },
+      { ...staff.reference, key: 'overdue', course: 'Course-C', dueDate: '2027-01-07' },
+      { ...staff.reference, key: 'due-today', material: 'Third', dueDate: '2027-01-08' },
+    ],
+  });
+
+  await app.open('/', staff);
+
+  await expect(app.getButton(/^Course-/)).toHaveText([
+    /Course-C.*Overdue · Jan 7/,
+    /Course-B.*Due Jan 20/,
+    /Course-A/,
+  ]);
+  await expect(app.getButton(/3 cards/).first()).toHaveText(/Third.*Due Jan 8/);
+});

@@ -1,0 +1,143 @@
+import { examsApi } from '@sonbit/contract/exams';
+import { createMember } from '@sonbit/server/test/accounts';
+import { buildExam, importUnlockedExam } from '@sonbit/server/test/learning';
+import type { TestServer } from '@sonbit/server/test/test-server';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+
+const HOUR_MS = 3_600_000;
+
+async function startExam(app: AppDriver, server: TestServer, exam: object) {
+  const member = await createMember(server);
+  const ids = await importUnlockedExam(server, member, exam);
+  await app.open('/', member);
+  await app.pressButton(/^Basics/);
+  await app.pressButton('Take the exam');
+  await app.pressButton('Start the exam');
+  await expect(app.getText(/^Question 1 of/)).toBeVisible();
+  return { member, examId: ids.exam };
+}
+
+function chooseOption(app: AppDriver, option: 'Right' | 'Wrong') {
+  return app.getByRole('radio', new RegExp(`${option} option`)).click();
+}
+
+/** Answers `questionCount` questions, and moves past each. */
+async function answerQuestions(app: AppDriver, option: 'Right' | 'Wrong', questionCount: number) {
+  for (let index = 0; index < questionCount; index++) {
+    await chooseOption(app, option);
+    await app.pressButton('Next');
+  }
+}
+
+test('acceptance check 4: 7 correct answers of 10 score 70 and pass', async ({ app, server }) => {
+  await startExam(app, server, buildExam(10, { passScore: 70 }));
+
+  await answerQuestions(app, 'Right', 7);
+  await answerQuestions(app, 'Wrong', 2);
+  await chooseOption(app, 'Wrong');
+  await app.pressButton('Submit');
+
+  await expect(app.getText('70')).toBeVisible();
+  await expect(app.getByRole('heading', 'Passed')).toBeVisible();
+  await expect(app.getText(/^Explanation/)).toHaveText([
+    'Explanation 8.',
+    'Explanation 9.',
+    'Explanation 10.',
+  ]);
+});
+
+for (const [direction, clockErrorMs] of [
+  ['ahead', HOUR_MS],
+  ['behind', -HOUR_MS],
+] as const) {
+  test(`a killed exam resumes with its answers and 6:00 left on a phone an hour ${direction}`, async ({
+    app,
+    page,
+    server,
+  }) => {
+    await page.clock.setFixedTime(server.clock.now());
+    const { member, examId } = await startExam(app, server, buildExam(10, { timeLimitMin: 10 }));
+    await answerQuestions(app, 'Right', 4);
+
+    await page.goto('about:blank');
+    server.clock.advanceTime({ minutes: 4 });
+    await page.clock.setFixedTime(server.clock.now().getTime() + clockErrorMs);
+    await app.relaunch();
+    await expect(app.getText('Unfinished exam: Test exam')).toBeVisible();
+    await app.pressButton('Continue');
+
+    await expect(app.getByRole('timer')).toHaveText('6:00');
+    await expect(app.getByRole('img', '4 of 10 answered')).toBeVisible();
+    const { items } = await member.call(examsApi.listAttempts, { params: { id: examId } });
+    expect(items).toMatchObject([{ submittedAt: null }]);
+  });
+}
+
+test('answers chosen without a connection block Submit, survive a kill and are sent on reconnect', async ({
+  app,
+  server,
+}) => {
+  await startExam(app, server, buildExam(1));
+  await app.goOffline();
+  await chooseOption(app, 'Right');
+  await expect(app.getText('Not sent yet')).toBeVisible();
+
+  await app.relaunch();
+  await app.pressButton(/^Basics/);
+  await app.pressButton('Resume the exam');
+  await expect(app.getByRole('radio', /Right option/)).toBeChecked();
+  await expect(app.getButton('Submit')).toBeDisabled();
+
+  await app.goOnline();
+  await expect(app.getText('Answer saved')).toBeVisible();
+  await app.pressButton('Submit');
+  await expect(app.getText('100')).toBeVisible();
+});
+
+test('an exam submits itself when its time runs out', async ({ app, page, server }) => {
+  await page.clock.setFixedTime(server.clock.now());
+  await startExam(app, server, buildExam(2, { timeLimitMin: 10 }));
+  await chooseOption(app, 'Right');
+  await expect(app.getText('Answer saved')).toBeVisible();
+
+  server.clock.advanceTime({ minutes: 10 });
+  await page.clock.setFixedTime(server.clock.now());
+
+  await expect(app.getByRole('heading', 'Not passed')).toBeVisible();
+  await expect(app.getText('50')).toBeVisible();
+});
+
+test('moving the phone clock past the deadline does not end an exam', async ({ app, page, server }) => {
+  await page.clock.setFixedTime(server.clock.now());
+  await startExam(app, server, buildExam(2, { timeLimitMin: 10 }));
+
+  await Promise.all([
+    page.waitForResponse('**/api/**'),
+    page.clock.setFixedTime(server.clock.now().getTime() + HOUR_MS),
+  ]);
+  await chooseOption(app, 'Right');
+
+  await expect(app.getText('Answer saved')).toBeVisible();
+  await expect(app.getByRole('timer')).toHaveText('10:00');
+});
+
+test('submitting with blanks asks first, and declining shows the first blank question', async ({
+  app,
+  server,
+}) => {
+  await startExam(app, server, buildExam(3));
+  await chooseOption(app, 'Right');
+  await app.pressButton('All questions');
+  await app.pressButton('Question 3, not answered');
+
+  await app.pressButton('Submit');
+  await expect(app.getText('2 questions are unanswered')).toBeVisible();
+  await app.pressButton('Keep answering');
+  await expect(app.getText('Prompt 2?')).toBeVisible();
+
+  await app.pressButton('Next');
+  await app.pressButton('Submit');
+  await app.pressButton('Submit anyway');
+  await expect(app.getText('33')).toBeVisible();
+});

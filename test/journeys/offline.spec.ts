@@ -1,0 +1,106 @@
+import { learningApi } from '@sonbit/contract/learning';
+import { reviewApi } from '@sonbit/contract/review';
+import { createMember } from '@sonbit/server/test/accounts';
+import type { TestServer } from '@sonbit/server/test/test-server';
+import type { AppDriver } from '../support/app-driver';
+import { expect, test } from '../support/fixtures';
+import { getServerProgress, importBasicsCourse } from '../support/lessons';
+import { markNewNoteForReview } from '../support/notes';
+
+/** Opens "Basics" from Learn home, and waits until its card lesson is stored. */
+async function openCourse(app: AppDriver, server: TestServer) {
+  const ids = await importBasicsCourse(server);
+  const member = await createMember(server);
+  await app.open('/', member);
+  await app.pressButton(/^Basics/);
+  await expect.poll(() => app.readStoredData()).toContain('Deck text 3');
+  return { ids, member };
+}
+
+test('a relaunch offline shows which lessons are saved, and opens them', async ({ app, server }) => {
+  await openCourse(app, server);
+  await app.pressButton(/^2\. Handbook/);
+  await expect(app.getText('Test page 1')).toBeVisible();
+
+  await app.goOffline();
+  await app.relaunch();
+  await app.pressButton(/^Basics.*Saved offline/);
+
+  await expect(app.getButton(/^3\. Clip/)).toContainText('Needs a connection');
+  await app.pressButton(/^1\. Deck.*Saved offline/);
+  await expect(app.getText('Deck text 1')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton(/^2\. Handbook.*Saved offline/);
+  await expect(app.getText('Test page 1')).toBeVisible();
+});
+
+test('a lesson and its minutes read offline count on reconnect, after a kill too', async ({
+  app,
+  page,
+  server,
+}) => {
+  await page.clock.install();
+  const { ids, member } = await openCourse(app, server);
+  await app.goOffline();
+  await app.pressButton('Start the course');
+  await app.pressButton('Next card');
+  await page.clock.fastForward('05:00');
+  await app.pressButton('Next card');
+  await expect(app.getText('Lesson complete')).toBeVisible();
+
+  await app.relaunch();
+  await app.goOnline();
+
+  await expect
+    .poll(() => getServerProgress(member, ids.Deck))
+    .toMatchObject({ completed: true, pageIndex: 2 });
+  await expect
+    .poll(async () => (await member.call(learningApi.getHome)).summary.minutesThisWeek)
+    .toBeGreaterThanOrEqual(5);
+});
+
+test('Learn home follows what is read offline', async ({ app, server }) => {
+  await openCourse(app, server);
+  await app.goOffline();
+  await app.pressButton('Start the course');
+  await app.pressButton('Next card');
+  await expect(app.getText('Deck card 2')).toBeVisible();
+
+  await app.relaunch();
+  await app.pressButton(/^Deck Cards · 2 \/ 3/);
+  await app.pressButton('Next card');
+  await app.pressButton('Back');
+
+  await expect(app.getButton(/^Basics/)).toContainText('33%');
+  await expect(app.getButton(/^Deck/)).toHaveAccessibleName(/Completed$/);
+});
+
+test('search works offline on the materials that the device knows', async ({ app, server }) => {
+  await importBasicsCourse(server);
+  await app.open('/', await createMember(server));
+  await expect(app.getButton(/^Basics/)).toBeVisible();
+  await app.goOffline();
+
+  await app.pressButton('Search');
+  await app.getByRole('searchbox').fill('HAND');
+
+  await expect(app.getButton(/Needs a connection/)).toHaveText([/^Handbook/]);
+});
+
+test('grading a review item offline is refused, and is not sent later', async ({ app, server }) => {
+  const member = await createMember(server);
+  await markNewNoteForReview(member, 'Marked note');
+  await app.open('/review', member);
+  await expect(app.getText('Marked note')).toBeVisible();
+  await app.goOffline();
+
+  await Promise.all([
+    expect(app.getText("You're offline. Connect and try again.")).toBeVisible(),
+    app.pressButton('Got it'),
+  ]);
+  await app.goOnline();
+  await app.waitForIdleNetwork();
+
+  await expect(app.getText('Marked note')).toBeVisible();
+  expect(await member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 1 });
+});

@@ -1,0 +1,56 @@
+import { learningApi } from '@sonbit/contract/learning';
+import { reviewItems } from '@sonbit/server/modules/review/tables';
+import { createMember } from '@sonbit/server/test/accounts';
+import { expect, test } from '../support/fixtures';
+import { importBasicsCourse } from '../support/lessons';
+import { markNewNoteForReview } from '../support/notes';
+
+test('acceptance check 5: Got it at interval 4 gives interval 8, due in 8 days', async ({ app, server }) => {
+  const { db } = server.context;
+  server.clock.setTime('2027-03-02T00:30:00+09:00');
+  const member = await createMember(server);
+  await markNewNoteForReview(member, 'Marked note');
+  await db.update(reviewItems).set({ intervalDays: 4 });
+  await app.open('/review', member);
+  await expect(app.getText('In 8 days')).toBeVisible();
+
+  await app.pressButton('Got it');
+
+  await expect(app.getText('1 item is due on Wed, Mar 10.')).toBeVisible();
+  expect(await db.select().from(reviewItems)).toMatchObject([{ intervalDays: 8, dueDate: '2027-03-10' }]);
+});
+
+test('a marked card shows its answer on a tap, and links to its position in the deck', async ({
+  app,
+  server,
+}) => {
+  const ids = await importBasicsCourse(server);
+  const member = await createMember(server);
+  await app.open(`/materials/${ids.Deck}?position=1`, member);
+  await app.pressButton('Mark for review');
+  await expect.poll(() => member.call(learningApi.getHome)).toMatchObject({ summary: { reviewDueCount: 1 } });
+  await app.pressButton('Back');
+  await app.pressButton(/To review/);
+
+  await expect(app.getText('Deck card 2')).toBeVisible();
+  await expect(app.getText('Deck text 2')).toBeHidden();
+  await app.pressButton('Show answer');
+  await expect(app.getText('Deck text 2')).toBeVisible();
+
+  await app.pressButton('Deck · card 2');
+  await expect(app.getText('2 / 3')).toBeVisible();
+});
+
+test('a queue longer than one page is reviewed to its end', async ({ app, server }) => {
+  const itemCount = 32;
+  const member = await createMember(server);
+  for (let number = 1; number <= itemCount; number++) await markNewNoteForReview(member, `Note ${number}`);
+  await app.open('/review', member);
+
+  for (let remainingCount = itemCount; remainingCount > 0; remainingCount--) {
+    await expect(app.getText(`${remainingCount} left today`)).toBeVisible();
+    await app.pressButton('Again');
+  }
+
+  await expect(app.getText(`${itemCount} items are due tomorrow.`)).toBeVisible();
+});
