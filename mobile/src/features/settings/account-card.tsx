@@ -1,3 +1,4 @@
+import { careerApi } from '@sonbit/contract/career';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -9,16 +10,20 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useImageUri } from '@/features/files/queries';
+import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption } from '@/lib/format';
-import { useAccount } from '@/lib/session/session-provider';
+import { useAccount, useCanUseFeature } from '@/lib/session/session-provider';
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, organizationName, staffId, verified } = useAccount();
+  const profileQuery = useApiQuery(careerApi.getProfile, {}, { isEnabled: useCanUseFeature('career') });
+  const photoUri = useImageUri(profileQuery.data?.photoUrl);
   return (
     <Card>
       <Row>
-        <Avatar name={displayName} />
+        <Avatar name={displayName} uri={photoUri} />
         <Column gap="xs" isFlexible>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="strong">{displayName}</Text>

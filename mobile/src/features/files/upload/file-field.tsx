@@ -49,6 +49,7 @@ export function FileField({
                 label={t('files.remove')}
                 color="muted"
                 isPlain
+                isDisabled={uploadProgress !== undefined}
                 onPress={() => onChange(null)}
               />
             }

@@ -24,6 +24,7 @@ async function resizeImage({ uri, name, mime }: LocalFile): Promise<UploadableFi
   if (Math.max(image.width, image.height) > MAX_IMAGE_DIMENSION) {
     const size =
       image.width >= image.height ? { width: MAX_IMAGE_DIMENSION } : { height: MAX_IMAGE_DIMENSION };
+    image.release();
     image = await context.resize(size).renderAsync();
   }
   const isPng = mime === 'image/png';
@@ -31,6 +32,9 @@ async function resizeImage({ uri, name, mime }: LocalFile): Promise<UploadableFi
     format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
     compress: JPEG_QUALITY,
   });
+  // A decoded camera photo holds tens of megabytes of native memory until it is released.
+  image.release();
+  context.release();
   return {
     uri: saved.uri,
     name: `${removeExtension(name)}.${isPng ? 'png' : 'jpg'}`,

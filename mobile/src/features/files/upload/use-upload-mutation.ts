@@ -41,11 +41,12 @@ interface UploadMutationOptions<Values, Result> {
   onSuccess?(result: Result): void;
 }
 
-type UploadMutation<Values, Result> = UseMutationResult<
-  Result,
-  Error,
-  { values: Values; upload: PreparedUpload | undefined }
-> & {
+interface UploadInput<Values> {
+  values: Values;
+  upload?: PreparedUpload | null;
+}
+
+export type UploadMutation<Values, Result> = UseMutationResult<Result, Error, UploadInput<Values>> & {
   /** The sent fraction while a file is being uploaded. */
   uploadProgress: number | undefined;
 };
@@ -62,8 +63,9 @@ export function useUploadMutation<Values, Result>({
   const [sentFiles] = useState(() => new WeakMap<PreparedUpload, FileDetails>());
 
   const mutation = useMutation({
-    async mutationFn({ values, upload }: { values: Values; upload: PreparedUpload | undefined }) {
+    async mutationFn({ values, upload }: UploadInput<Values>) {
       if (!upload) return save(values, undefined);
+      setProgress(sentFiles.has(upload) ? 1 : 0);
       const file = sentFiles.get(upload) ?? (await sendUpload(session, upload, setProgress));
       sentFiles.set(upload, file);
       try {

@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { FormScreen, type MutationState } from '@/components/form-screen';
+import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { useApiQuery } from '@/lib/api/use-api-query';
+import { useDisclosure } from '@/lib/use-disclosure';
+import { FormLoader } from '../form-loader';
+import type { EntryKind } from './entry-kinds';
+
+interface EntryFormScreenProps<Entry, Fields> {
+  kind: EntryKind<Entry, Fields>;
+  /** Absent for a new entry. */
+  entryId: string | undefined;
+  saveMutation: MutationState;
+  isDirty: boolean;
+  onSubmit(): void;
+  children: ReactNode;
+}
+
+/** The frame of an entry's form. A saved entry also gets a delete button. */
+export function EntryFormScreen<Entry, Fields>({
+  kind,
+  entryId,
+  saveMutation,
+  children,
+  ...formProps
+}: EntryFormScreenProps<Entry, Fields>): ReactNode {
+  const { t } = useTranslation();
+  const deleteSheet = useDisclosure();
+  const deleteMutation = useApiMutation(kind.api.deleteEntry, {
+    invalidates: [kind.api.listEntries],
+    hasInlineError: true,
+    onSuccess: deleteSheet.close,
+  });
+  return (
+    <FormScreen
+      {...formProps}
+      title={t(`career.${kind.name}.${entryId ? 'edit' : 'add'}`)}
+      parentHref={kind.href}
+      headerTrailing={
+        entryId && (
+          <IconButton icon={Trash} color="danger" label={t('common.delete')} onPress={deleteSheet.open} />
+        )
+      }
+      submitLabel={t('common.save')}
+      mutation={deleteMutation.isSuccess ? deleteMutation : saveMutation}
+    >
+      {children}
+      {entryId && deleteSheet.isOpen ? (
+        <ConfirmSheet
+          icon={Trash}
+          title={t(`career.${kind.name}.deleteTitle`)}
+          message={t('career.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          isBusy={deleteMutation.isPending}
+          error={deleteMutation.error}
+          onConfirm={() => deleteMutation.mutate({ params: { id: entryId } })}
+          onClose={deleteSheet.close}
+        />
+      ) : null}
+    </FormScreen>
+  );
+}
+
+interface EditEntryScreenProps<Entry, Fields> {
+  kind: EntryKind<Entry, Fields>;
+  form: ComponentType<{ entry?: NoInfer<Entry> }>;
+}
+
+/** Loads the entry that the route names, and renders its form. */
+export function EditEntryScreen<Entry, Fields>({
+  kind,
+  form: Form,
+}: EditEntryScreenProps<Entry, Fields>): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const entryQuery = useApiQuery(kind.api.getEntry, { params: { id } });
+  return (
+    <FormLoader title={t(`career.${kind.name}.edit`)} parentHref={kind.href} query={entryQuery}>
+      {(entry) => <Form key={id} entry={entry} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  type Qualification,
+  type QualificationFields,
+  qualificationsApi,
+} from '@sonbit/contract/career-entries';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/date-field';
+import { TextField } from '@/components/text-field';
+import { FileField } from '@/features/files/upload/file-field';
+import type { PreparedUpload } from '@/features/files/upload/prepare-upload';
+import { getServiceToday } from '@/lib/clock';
+import { useFormatter } from '@/lib/format';
+import { useEditForm } from '../use-edit-form';
+import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
+import { QUALIFICATIONS } from './entry-kinds';
+import { EntryListScreen } from './entry-list-screen';
+import { formatMonth } from './format-period';
+import { useSaveEntry } from './use-save-entry';
+import { VERIFY_STATUS_STYLES, VerifyStatusCard, VerifyStatusPill } from './verify-status';
+
+const EMPTY_FIELDS: QualificationFields = { name: '', issuer: '', issuedOn: '', proofUrl: null };
+
+export function QualificationsScreen(): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <EntryListScreen
+      kind={QUALIFICATIONS}
+      getRowProps={({ name, issuer, issuedOn, verifyStatus }) => ({
+        ...VERIFY_STATUS_STYLES[verifyStatus],
+        title: name,
+        caption: `${issuer}\n${formatMonth(formatter, issuedOn)}`,
+        trailing: <VerifyStatusPill status={verifyStatus} />,
+      })}
+    />
+  );
+}
+
+export function QualificationFormScreen({ entry }: { entry?: Qualification }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(
+    qualificationsApi.createEntry.body,
+    entry ?? EMPTY_FIELDS,
+  );
+  const saveMutation = useSaveEntry(qualificationsApi, entry?.id);
+  const [upload, setUpload] = useState<PreparedUpload | null>(null);
+  const savedProof = entry && watch('proofUrl') ? entry.proof : null;
+
+  function changeProof(pickedUpload: PreparedUpload | null): void {
+    setUpload(pickedUpload);
+    setValue('proofUrl', null, { shouldDirty: true });
+    // The last error may be about the file that was just replaced.
+    saveMutation.reset();
+  }
+
+  return (
+    <EntryFormScreen
+      kind={QUALIFICATIONS}
+      entryId={entry?.id}
+      saveMutation={saveMutation}
+      isDirty={isDirty || upload !== null}
+      onSubmit={handleSubmit((values) => saveMutation.mutate({ values, upload }))}
+    >
+      {entry && <VerifyStatusCard qualification={entry} />}
+      <TextField
+        control={control}
+        name="name"
+        label={t('career.qualifications.name')}
+        icon={QUALIFICATIONS.icon}
+      />
+      <TextField control={control} name="issuer" label={t('career.qualifications.issuer')} icon={Landmark} />
+      <DateField
+        control={control}
+        name="issuedOn"
+        label={t('career.qualifications.issuedOn')}
+        maxDate={getServiceToday()}
+      />
+      <FileField
+        label={t('career.qualifications.proof')}
+        hint={`${t('files.limits')}\n${t('career.qualifications.proofHint')}`}
+        value={upload ?? savedProof}
+        uploadProgress={saveMutation.uploadProgress}
+        onChange={changeProof}
+      />
+    </EntryFormScreen>
+  );
+}
+
+export function EditQualificationScreen(): ReactNode {
+  return <EditEntryScreen kind={QUALIFICATIONS} form={QualificationFormScreen} />;
+}

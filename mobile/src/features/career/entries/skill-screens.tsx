@@ -1,0 +1,46 @@
+import { type Skill, type SkillFields, skillsApi } from '@sonbit/contract/career-entries';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '@/components/text-field';
+import { useEditForm } from '../use-edit-form';
+import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
+import { SKILLS } from './entry-kinds';
+import { EntryListScreen } from './entry-list-screen';
+import { useSaveEntry } from './use-save-entry';
+
+const EMPTY_FIELDS: SkillFields = { name: '' };
+
+export function SkillsScreen(): ReactNode {
+  return <EntryListScreen kind={SKILLS} getRowProps={({ name }) => ({ title: name })} />;
+}
+
+export function SkillFormScreen({ entry }: { entry?: Skill }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, isDirty } = useEditForm(skillsApi.createEntry.body, entry ?? EMPTY_FIELDS);
+  const saveMutation = useSaveEntry(skillsApi, entry?.id);
+  const submitForm = handleSubmit((values) => saveMutation.mutate({ values }));
+  return (
+    <EntryFormScreen
+      kind={SKILLS}
+      entryId={entry?.id}
+      saveMutation={saveMutation}
+      isDirty={isDirty}
+      onSubmit={submitForm}
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('career.skills.name')}
+        hint={t('career.skills.nameHint')}
+        icon={SKILLS.icon}
+        autoFocus={!entry}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+    </EntryFormScreen>
+  );
+}
+
+export function EditSkillScreen(): ReactNode {
+  return <EditEntryScreen kind={SKILLS} form={SkillFormScreen} />;
+}

@@ -1,0 +1,86 @@
+import { type PositionFields, type WorkPosition, workHistoryApi } from '@sonbit/contract/career-entries';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DateField } from '@/components/date-field';
+import { ListCard } from '@/components/list-card';
+import { SwitchRow } from '@/components/selection-rows';
+import { TextField } from '@/components/text-field';
+import { useFormatter } from '@/lib/format';
+import { useEditForm } from '../use-edit-form';
+import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
+import { WORK_HISTORY } from './entry-kinds';
+import { EntryListScreen } from './entry-list-screen';
+import { formatPeriod } from './format-period';
+import { useSaveEntry } from './use-save-entry';
+
+const EMPTY_FIELDS: PositionFields = { employer: '', role: '', startDate: '', endDate: null };
+
+export function WorkHistoryScreen(): ReactNode {
+  const formatter = useFormatter();
+  return (
+    <EntryListScreen
+      kind={WORK_HISTORY}
+      getRowProps={(position) => ({
+        title: position.role,
+        caption: `${position.employer}\n${formatPeriod(formatter, position)}`,
+      })}
+    />
+  );
+}
+
+export function PositionFormScreen({ entry }: { entry?: WorkPosition }): ReactNode {
+  const { t } = useTranslation();
+  const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(
+    workHistoryApi.createEntry.body,
+    entry ?? EMPTY_FIELDS,
+  );
+  const saveMutation = useSaveEntry(workHistoryApi, entry?.id);
+  const [startDate, endDate] = watch(['startDate', 'endDate']);
+  return (
+    <EntryFormScreen
+      kind={WORK_HISTORY}
+      entryId={entry?.id}
+      saveMutation={saveMutation}
+      isDirty={isDirty}
+      onSubmit={handleSubmit((values) => saveMutation.mutate({ values }))}
+    >
+      <TextField
+        control={control}
+        name="employer"
+        label={t('career.workHistory.employer')}
+        icon={WORK_HISTORY.icon}
+        autoComplete="organization"
+      />
+      <TextField
+        control={control}
+        name="role"
+        label={t('career.workHistory.role')}
+        icon={Briefcase}
+        autoComplete="organization-title"
+      />
+      <DateField control={control} name="startDate" label={t('career.workHistory.startDate')} />
+      <ListCard>
+        <SwitchRow
+          title={t('career.workHistory.isCurrent')}
+          value={endDate === null}
+          onChange={(isCurrent) =>
+            setValue('endDate', isCurrent ? null : (entry?.endDate ?? ''), { shouldDirty: true })
+          }
+        />
+      </ListCard>
+      {endDate !== null && (
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('career.workHistory.endDate')}
+          minDate={startDate || undefined}
+        />
+      )}
+    </EntryFormScreen>
+  );
+}
+
+export function EditPositionScreen(): ReactNode {
+  return <EditEntryScreen kind={WORK_HISTORY} form={PositionFormScreen} />;
+}

@@ -1,0 +1,42 @@
+import { getServiceDate } from '@sonbit/contract/dates';
+import { jobsApi } from '@sonbit/contract/jobs';
+import { router } from 'expo-router';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { VirtualList } from '@/components/virtual-list';
+import { useApiList } from '@/lib/api/use-api-query';
+import { useFormatter } from '@/lib/format';
+import { ApplicationStatusPill } from './application-status';
+import { JobRow } from './job-row';
+
+export function ApplicationsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const applicationsQuery = useApiList(jobsApi.listApplications, { query: {} });
+  return (
+    <Screen layout="list" header={<DetailHeader title={t('jobs.applications.title')} parentHref="/career" />}>
+      <VirtualList
+        query={applicationsQuery}
+        variant="rows"
+        empty={{
+          icon: Send,
+          tone: 'violet',
+          title: t('jobs.applications.empty'),
+          message: t('jobs.applications.emptyHint'),
+          action: { label: t('jobs.browse'), onPress: () => router.push('/jobs') },
+        }}
+        renderItem={({ id, job, status, createdAt }) => (
+          <JobRow
+            job={job}
+            caption={`${job.employerName}\n${formatDate(getServiceDate(new Date(createdAt)))}`}
+            trailing={<ApplicationStatusPill status={status} />}
+            onPress={() => router.push(`/applications/${id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { careerApi, type Resume } from '@sonbit/contract/career';
+import { type Job, jobsApi } from '@sonbit/contract/jobs';
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileUser from 'lucide-react-native/icons/file-user';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/banner';
+import { EmptyState } from '@/components/empty-state';
+import { FormScreen } from '@/components/form-screen';
+import { DetailHeader } from '@/components/header';
+import { ListCard } from '@/components/list-card';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { FormLoader } from '@/features/career/form-loader';
+import { ResumeDocument } from '@/features/career/resume/resume-document';
+import { getQueryKey } from '@/lib/api/query-keys';
+import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { useApiQuery } from '@/lib/api/use-api-query';
+import { showToast } from '@/lib/toast';
+import { useClientId } from '@/lib/use-client-id';
+import { JobRow } from './job-row';
+
+function ApplyForm({ job, resume }: { job: Job; resume: Resume }): ReactNode {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const id = useClientId();
+  const applyMutation = useApiMutation(jobsApi.createApplication, {
+    invalidates: [jobsApi.getJob, jobsApi.listJobs, jobsApi.listApplications],
+    hasInlineError: true,
+    onSuccess(application) {
+      queryClient.setQueryData(getQueryKey(jobsApi.getApplication, { params: { id } }), application);
+      showToast(t('jobs.apply.sent'));
+    },
+  });
+  const headerProps = { title: t('jobs.apply.title'), parentHref: `/jobs/${job.id}` };
+  const editAction = { label: t('career.resume.edit'), onPress: () => router.push('/resume/edit') };
+
+  if (!resume.savedAt) {
+    return (
+      <Screen header={<DetailHeader {...headerProps} isModal />}>
+        <EmptyState
+          icon={FileUser}
+          title={t('jobs.apply.resumeRequired')}
+          message={t('career.resume.unsavedHint')}
+          action={editAction}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      {...headerProps}
+      submitLabel={t('jobs.apply.submit')}
+      mutation={applyMutation}
+      successHref={`/applications/${id}`}
+      isDirty={false}
+      onSubmit={() => applyMutation.mutate({ body: { id, jobId: job.id } })}
+    >
+      <ListCard>
+        <JobRow job={job} />
+      </ListCard>
+      <Banner icon={Info} message={t('jobs.apply.disclosure', { employerName: job.employerName })} />
+      <Section title={t('career.resume.title')} action={editAction}>
+        <ResumeDocument resume={resume} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function ApplyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const jobQuery = useApiQuery(jobsApi.getJob, { params: { id } });
+  const resumeQuery = useApiQuery(careerApi.getResume, {});
+  const headerProps = { title: t('jobs.apply.title'), parentHref: `/jobs/${id}` };
+  return (
+    <FormLoader {...headerProps} query={jobQuery}>
+      {(job) => (
+        <FormLoader {...headerProps} query={resumeQuery}>
+          {(resume) => <ApplyForm job={job} resume={resume} />}
+        </FormLoader>
+      )}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,27 @@
+import type { JobSummary } from '@sonbit/contract/jobs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/avatar';
+import { ListRow, type ListRowProps } from '@/components/list-card';
+import { joinCaption } from '@/lib/format';
+
+export function EmployerAvatar({ employerName }: { employerName: string }): ReactNode {
+  const [initial = ''] = employerName;
+  return <Avatar name={initial} size={44} />;
+}
+
+interface JobRowProps extends Pick<ListRowProps, 'caption' | 'trailing' | 'onPress'> {
+  job: Pick<JobSummary, 'title' | 'employerName' | 'region'>;
+}
+
+export function JobRow({ job: { title, employerName, region }, ...rowProps }: JobRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<EmployerAvatar employerName={employerName} />}
+      title={title}
+      caption={joinCaption(employerName, t(`jobs.regions.${region}`))}
+      {...rowProps}
+    />
+  );
+}

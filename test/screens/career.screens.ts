@@ -1,0 +1,87 @@
+import { qualificationsApi, workHistoryApi } from '@sonbit/contract/career-entries';
+import { jobsApi } from '@sonbit/contract/jobs';
+import type { ScreenContext, ScreenSpec } from './catalog';
+
+async function getJobPath({ api }: ScreenContext, title = 'Laser room nurse') {
+  const { items } = await api.call(jobsApi.listJobs, { query: { q: title } });
+  return `/jobs/${items[0].id}`;
+}
+
+async function getApplyPath(context: ScreenContext) {
+  return `${await getJobPath(context)}/apply`;
+}
+
+/** The app's route for an item has the same path as its API resource. */
+async function getItemPath({ api }: ScreenContext, listEndpoint, index: number) {
+  const { items } = await api.call(listEndpoint);
+  return `${listEndpoint.path}/${items[index].id}`;
+}
+
+export default [
+  { name: 'career', login: 'member', path: '/career' },
+  { name: 'career-empty', login: 'newMember', path: '/career' },
+  { name: 'career-profile', login: 'member', path: '/profile' },
+  {
+    name: 'career-profile-preview',
+    login: 'member',
+    path: '/profile',
+    prepare: ({ app, t }) => app.pressButton(t('career.profile.preview')),
+  },
+  { name: 'career-work-history', login: 'member', path: '/work-history' },
+  {
+    name: 'career-position',
+    login: 'member',
+    path: (context) => getItemPath(context, workHistoryApi.listEntries, 1),
+  },
+  { name: 'career-skills', login: 'member', path: '/skills' },
+  { name: 'career-skill-new', login: 'member', path: '/skills/new' },
+  { name: 'career-qualifications', login: 'member', path: '/qualifications' },
+  { name: 'career-qualifications-empty', login: 'newMember', path: '/qualifications' },
+  {
+    name: 'career-qualification',
+    login: 'member',
+    path: (context) => getItemPath(context, qualificationsApi.listEntries, 1),
+  },
+  {
+    name: 'career-qualification-delete',
+    login: 'member',
+    path: (context) => getItemPath(context, qualificationsApi.listEntries, 0),
+    prepare: ({ app, t }) => app.pressButton(t('common.delete')),
+  },
+  {
+    name: 'career-proof-sources',
+    login: 'member',
+    path: '/qualifications/new',
+    prepare: ({ app, t }) => app.pressButton(t('files.choose')),
+  },
+  { name: 'career-resume', login: 'member', path: '/resume' },
+  { name: 'career-resume-empty', login: 'newMember', path: '/resume' },
+  { name: 'career-resume-edit', login: 'member', path: '/resume/edit' },
+  { name: 'career-jobs', login: 'member', path: '/jobs' },
+  {
+    name: 'career-jobs-region',
+    login: 'member',
+    path: '/jobs',
+    prepare: ({ app, t }) => app.pressButton(t('jobs.region')),
+  },
+  { name: 'career-job', login: 'member', path: getJobPath },
+  {
+    name: 'career-job-closed',
+    login: 'member',
+    path: (context) => getJobPath(context, 'Seasonal vaccination nurse'),
+  },
+  { name: 'career-apply', login: 'member', path: getApplyPath },
+  { name: 'career-apply-without-resume', login: 'newMember', path: getApplyPath },
+  { name: 'career-applications', login: 'member', path: '/applications' },
+  {
+    name: 'career-application',
+    login: 'member',
+    path: (context) => getItemPath(context, jobsApi.listApplications, 1),
+  },
+  {
+    name: 'career-application-withdraw',
+    login: 'member',
+    path: (context) => getItemPath(context, jobsApi.listApplications, 0),
+    prepare: ({ app, t }) => app.pressButton(t('jobs.withdraw.action')),
+  },
+] satisfies ScreenSpec[];
