@@ -25,12 +25,21 @@ export function applyNoteChanges(notes: NoteSnapshot['notes'], changes: Note[]):
   return updatedNotes;
 }
 
+// The snapshot is stored after every acknowledged edit, so each version of a note is measured only once.
+const sizesByNote = new WeakMap<Note, number>();
+
+function getStoredSize(note: Note): number {
+  const sizeBytes = sizesByNote.get(note) ?? countUtf8Bytes(JSON.stringify([note.id, note]));
+  sizesByNote.set(note, sizeBytes);
+  return sizeBytes;
+}
+
 /** Keeps the newest notes that fit. A cut snapshot has revision 0, so that the next pull restores the rest. */
 export function limitSnapshot(snapshot: NoteSnapshot): NoteSnapshot {
   const notes: NoteSnapshot['notes'] = {};
   let totalBytes = 0;
   for (const note of Object.values(snapshot.notes).sort(compareNewestFirst)) {
-    totalBytes += countUtf8Bytes(JSON.stringify([note.id, note]));
+    totalBytes += getStoredSize(note);
     if (totalBytes > MAX_SNAPSHOT_BYTES) return { notes, revision: 0 };
     notes[note.id] = note;
   }

@@ -47,7 +47,7 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
   const outbox = createOutbox<QueuedNote>({
     storage: storage.unsent,
     keyPrefix: 'note/',
-    sendEntry: sendEdit,
+    sendEntry: (id, edit) => runExchange(() => sendEdit(id, edit)),
     keepRejected: (edit, error) => ({ ...edit, rejectionReason: getRejection(error)?.reason }),
   });
   const enqueueTask = pLimit(1);
@@ -55,13 +55,21 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
     .readItem<NoteSnapshot>(SNAPSHOT_KEY)
     .then((stored) => snapshot.setState(stored ?? {}), logFailure('Note cache read'));
 
+  async function storeChanges(changes: Note[], revision = snapshot.getState().revision): Promise<void> {
+    snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, changes), revision }));
+    await storage.cache
+      .writeItem(SNAPSHOT_KEY, limitSnapshot(snapshot.getState()))
+      .catch(logFailure('Note cache write'));
+  }
+
   async function sendEdit(id: string, edit: Note): Promise<void> {
     const { superseded, ...storedNote } = edit.deleted
       ? await api.call(notesApi.deleteNote, { params: { id }, query: { updatedAt: edit.updatedAt } })
       : await api.call(notesApi.saveNote, { params: { id }, body: edit });
     if (superseded && !edit.deleted && edit.text !== storedNote.text)
       await conflicts.updateEntry(`${id}/${edit.updatedAt}`, () => edit);
-    snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, [storedNote]) }));
+    // Stored before the edit leaves the queue, so that a kill in between cannot hide the note.
+    await storeChanges([storedNote]);
   }
 
   async function pullChanges(): Promise<void> {
@@ -69,25 +77,15 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
     const { items, revision, hasMore } = await api.call(notesApi.listChanges, {
       query: { afterRevision: knownRevision ?? 0 },
     });
-    if (revision !== knownRevision)
-      snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, items), revision }));
+    if (revision !== knownRevision) await storeChanges(items, revision);
     if (hasMore) await pullChanges();
   }
 
-  /** Runs one exchange with the server at a time, and stores the snapshot if it changed. */
+  /** Runs one exchange with the server at a time, so that an older response cannot replace a newer one. */
   function runExchange(exchange: () => Promise<void>): Promise<void> {
     return enqueueTask(async () => {
       await loading;
-      const snapshotBefore = snapshot.getState();
-      try {
-        await exchange();
-      } finally {
-        if (snapshot.getState() !== snapshotBefore) {
-          await storage.cache
-            .writeItem(SNAPSHOT_KEY, limitSnapshot(snapshot.getState()))
-            .catch(logFailure('Note cache write'));
-        }
-      }
+      await exchange();
     });
   }
 
@@ -117,8 +115,8 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
       await loading;
       await outbox.updateEntry(input.id, (queued) => stampEdit(input, queued));
     },
-    flush: () => runExchange(outbox.flush),
-    sync: () => runExchange(() => outbox.flush().then(pullChanges)),
+    flush: outbox.flush,
+    sync: () => outbox.flush().then(() => runExchange(pullChanges)),
     async countUnsent() {
       const entryGroups = await Promise.all([
         outbox.getEntries(),
