@@ -1,0 +1,93 @@
+import { documentsApi, type StaffDocument } from '@sonbit/contract/documents';
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DetailHeader } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { VirtualList } from '@/components/virtual-list';
+import { getFileCache } from '@/features/files/file-cache';
+import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { useApiList } from '@/lib/api/use-api-query';
+import { logFailure } from '@/lib/log';
+import { useSession } from '@/lib/session/session-provider';
+import { showToast } from '@/lib/toast';
+import { DocumentRow } from './document-row';
+
+function DeleteDocumentSheet({ document, onClose }: { document: StaffDocument; onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const fileCache = getFileCache(useSession());
+  const deleteDocument = useApiMutation(documentsApi.deleteDocument, {
+    invalidates: [documentsApi.listDocuments],
+    hasInlineError: true,
+    onSuccess() {
+      fileCache.removeFile(document.file.id).catch(logFailure('Cached file removal'));
+      onClose();
+      showToast(t('documents.delete.done'));
+    },
+  });
+  return (
+    <ConfirmSheet
+      icon={Trash}
+      title={t('documents.delete.title')}
+      message={t('documents.delete.message', { title: document.title })}
+      confirmLabel={t('common.delete')}
+      isBusy={deleteDocument.isPending}
+      error={deleteDocument.error}
+      onConfirm={() => deleteDocument.mutate({ params: { id: document.id } })}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DocumentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const documentsQuery = useApiList(documentsApi.listDocuments, { query: {} });
+  const [documentToDelete, setDocumentToDelete] = useState<StaffDocument | null>(null);
+  const uploadAction = { label: t('documents.upload'), onPress: () => router.push('/documents/new') };
+
+  function renderDocument(document: StaffDocument): ReactNode {
+    const deleteButton = (
+      <IconButton
+        icon={Trash}
+        label={t('documents.delete.action', { title: document.title })}
+        color="muted"
+        isPlain
+        onPress={() => setDocumentToDelete(document)}
+      />
+    );
+    return <DocumentRow document={document} action={deleteButton} />;
+  }
+
+  return (
+    <Screen
+      layout="list"
+      header={
+        <DetailHeader
+          title={t('documents.title')}
+          parentHref="/work"
+          trailing={<IconButton icon={Plus} {...uploadAction} />}
+        />
+      }
+    >
+      <VirtualList
+        query={documentsQuery}
+        variant="rows"
+        renderItem={renderDocument}
+        empty={{
+          icon: FileUp,
+          title: t('documents.empty'),
+          message: t('documents.emptyHint'),
+          action: uploadAction,
+        }}
+      />
+      {documentToDelete && (
+        <DeleteDocumentSheet document={documentToDelete} onClose={() => setDocumentToDelete(null)} />
+      )}
+    </Screen>
+  );
+}

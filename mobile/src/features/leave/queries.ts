@@ -1,0 +1,19 @@
+import { type LeaveBalance, leaveApi } from '@sonbit/contract/leave';
+import { getYearOfDate } from '@sonbit/contract/leave-rules';
+import type { QueryResult } from '@/components/query-state';
+import { useApiList } from '@/lib/api/use-api-query';
+import { getServiceToday } from '@/lib/clock';
+
+/** The reads that a new or cancelled request changes. */
+export const LEAVE_READS = [leaveApi.listBalances, leaveApi.listRequests, leaveApi.getRequest];
+
+export function getCurrentLeaveYear(): number {
+  return getYearOfDate(getServiceToday());
+}
+
+/** `data` is null for a year without a grant. */
+export function useLeaveBalance(year: number): QueryResult<LeaveBalance | null> {
+  const { data: balances, error, refetch } = useApiList(leaveApi.listBalances, { query: {} });
+  const balance = balances?.find((candidate) => candidate.year === year) ?? null;
+  return { data: balances && balance, error, refetch };
+}

@@ -1,0 +1,12 @@
+import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/text';
+import { getDeviceTimeZone } from '@/lib/clock';
+
+/** Says that dates are Seoul's, on a device in another time zone. */
+export function TimeZoneNote(): ReactNode {
+  const { t } = useTranslation();
+  if (getDeviceTimeZone() === SERVICE_TIME_ZONE) return null;
+  return <Text variant="caption">{t('work.timeZoneNote')}</Text>;
+}
