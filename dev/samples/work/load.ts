@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+import { alertsApi } from '@sonbit/contract/alerts';
+import { documentsApi } from '@sonbit/contract/documents';
+import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
+import { recordsApi } from '@sonbit/contract/records';
+import { sendUpload } from '@sonbit/server/test/files';
+import type { SampleContext } from '../sample-context';
+import { ensureHolidaysLoaded, loadLeaveHistory } from './leave-history';
+
+const DOCUMENTS = [
+  { dayOffset: -27, title: 'Nursing licence', fileName: 'nursing-licence.jpg' },
+  { dayOffset: -6, title: 'Health certificate', fileName: 'health-certificate.pdf' },
+];
+
+async function uploadDocuments({ setDay, signIn }: SampleContext): Promise<void> {
+  for (const { dayOffset, title, fileName } of DOCUMENTS) {
+    setDay(dayOffset);
+    const staff = await signIn('staff');
+    const upload = await sendUpload(staff, await readFile(new URL(fileName, import.meta.url)), fileName);
+    await staff.call(documentsApi.createDocument, { body: { title, fileUrl: upload.json().url } });
+  }
+}
+
+/** Completes the missions that were due some days ago, and reads the work alerts so far. */
+async function closeOldItems({ getDate, setDay, signIn }: SampleContext): Promise<void> {
+  setDay(-4);
+  const staff = await signIn('staff');
+  for (const { id, due } of (await staff.call(recordsApi.listMissions)).items) {
+    if (due < getDate(-4)) await staff.call(recordsApi.markMissionDone, { params: { id } });
+  }
+  for (const { id, category } of (await staff.call(alertsApi.listAlerts, { query: { limit: MAX_PAGE_SIZE } }))
+    .items) {
+    if (category === 'work') await staff.call(alertsApi.markRead, { params: { id } });
+  }
+}
+
+export default async function loadWorkSamples(samples: SampleContext): Promise<void> {
+  samples.setDay(-10);
+  await samples.importFile(new URL('history.yaml', import.meta.url));
+  await ensureHolidaysLoaded(samples);
+  await loadLeaveHistory(samples);
+  await uploadDocuments(samples);
+  await closeOldItems(samples);
+  samples.setDay(-1, '17:30');
+  await samples.importFile(new URL('recent.yaml', import.meta.url));
+}
