@@ -47,11 +47,3 @@ export async function uploadFile(client: ApiClient, bytes: Uint8Array, name?: st
     throw new Error(`POST /uploads returned ${response.statusCode}: ${response.body}`);
   return response.json().url;
 }
-
-export async function getDownloadStatus(
-  { app }: TestServer,
-  { headers }: ApiClient,
-  url: string,
-): Promise<number> {
-  return (await app.inject({ url, headers })).statusCode;
-}

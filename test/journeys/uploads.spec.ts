@@ -11,6 +11,7 @@ import {
 } from '@sonbit/server/test/files';
 import { createSidewaysPhoto, createUncompressedPng, readImageMetadata } from '@sonbit/server/test/photos';
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/network';
 
 const FORMAT_MESSAGE = 'Only JPG, PNG and PDF files are accepted';
 const SIZE_MESSAGE = 'A file may be at most 10 MB';
@@ -131,8 +132,7 @@ test('a retry after a lost response does not upload the file again', async ({ ap
 
 test('an upload in progress shows a progress bar and cannot be removed', async ({ app, page, server }) => {
   await openQualificationForm(app, server);
-  // The handler never answers, which holds the request open.
-  await page.route('**/api/uploads', () => undefined);
+  await pauseRequests(page, (path) => path === '/uploads');
   await saveWithProof(app, pdfFile);
   await expect(app.getByRole('progressbar', 'Uploading')).toBeVisible();
   await expect(app.getButton('Remove file')).toBeDisabled();

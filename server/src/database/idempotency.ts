@@ -4,7 +4,7 @@ import { commonErrors } from '../http/common-errors';
 import type { Executor } from './connection';
 import { lockKey } from './queries';
 
-type OwnedTable = PgTable & { id: PgColumn; accountId: PgColumn };
+export type OwnedTable = PgTable & { id: PgColumn; accountId: PgColumn };
 
 /**
  * Call first in the transaction of a create that accepts a client-generated `id`.

@@ -1,13 +1,11 @@
 import { parseFileId } from '@sonbit/contract/files';
 import { eq } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import type { OwnedTable } from '../../database/idempotency';
 import { requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
 import { attachUpload, runFileTransaction } from '../files/attachments';
-
-export type OwnedTable = PgTable & { id: PgColumn; accountId: PgColumn };
 
 export interface CareerTransaction {
   tx: Executor;

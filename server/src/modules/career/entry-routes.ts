@@ -5,12 +5,12 @@ import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { findPreviousCreate } from '../../database/idempotency';
+import { findPreviousCreate, type OwnedTable } from '../../database/idempotency';
 import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { addRoute } from '../../http/route';
-import { type CareerTransaction, type OwnedTable, runCareerTransaction } from './career-transaction';
+import { type CareerTransaction, runCareerTransaction } from './career-transaction';
 import { careerErrors } from './errors';
 
 type Row<Table extends OwnedTable> = Table['$inferSelect'];

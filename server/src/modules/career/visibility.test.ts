@@ -5,7 +5,6 @@ import { createMember, createOperator, createStaff } from '../../../test/account
 import {
   buildJob,
   createApplicant,
-  getDownloadStatus,
   importJobs,
   POSITION_FIELDS,
   QUALIFICATION_FIELDS,
@@ -13,6 +12,7 @@ import {
 } from '../../../test/career';
 import { createImage } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
+import { getDownloadStatus } from '../../../test/work';
 
 const server = setUpTestServer();
 

@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
 import { buildJob, createApplicant, importJobs } from '../../../test/career';
+import { listAllPages } from '../../../test/pages';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { insertInBatches } from '../../database/batches';
 import { buildJobSearchText } from './search';
@@ -12,13 +13,7 @@ import { jobs } from './tables';
 const server = setUpTestServer();
 
 async function listAllTitles(query = {}) {
-  const member = await createMember(server);
-  let page = await member.call(jobsApi.listJobs, { query });
-  const items = [...page.items];
-  while (page.nextCursor) {
-    page = await member.call(jobsApi.listJobs, { query: { ...query, cursor: page.nextCursor } });
-    items.push(...page.items);
-  }
+  const items = await listAllPages(await createMember(server), jobsApi.listJobs, { query });
   return items.map(({ title }) => title);
 }
 
