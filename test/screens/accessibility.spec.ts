@@ -12,7 +12,10 @@ for (const screen of SCREENS) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('body')).toHaveCSS('background-color', SURFACE_COLORS[colorScheme]);
       // Legacy mode analyzes in the page itself, which has no frames, instead of opening a second page.
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS).analyze();
+      const axe = new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_TAGS);
+      // The screen behind a sheet is inactive, and its dimmed text would count as low contrast.
+      if (await page.getByRole('dialog').count()) axe.include('[role=dialog]');
+      const { violations } = await axe.analyze();
       expect(violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
     }
     expect(app.problems).toEqual([]);

@@ -1,4 +1,3 @@
-import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import { isJobOpen, type Job, jobsApi } from '@sonbit/contract/jobs';
 import { router, useLocalSearchParams } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -18,8 +17,9 @@ import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { TimeZoneNote } from '@/features/work/time-zone-note';
 import { useApiQuery } from '@/lib/api/use-api-query';
-import { getDeviceTimeZone, getServiceToday } from '@/lib/clock';
+import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
 import { ConditionRow, ConditionRows } from './condition-rows';
 import { JobStatus } from './job-status';
@@ -35,7 +35,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
   const { fieldTag, description, region, employment, shift, salaryKrw } = job;
   const closingDate = useFormatter().formatDateWithWeekday(job.closesOn);
-  const isInServiceTimeZone = getDeviceTimeZone() === SERVICE_TIME_ZONE;
+
   return (
     <>
       <Column gap="none">
@@ -56,10 +56,8 @@ function JobContent({ job }: { job: Job }): ReactNode {
           salaryKrw={salaryKrw}
           salaryLabel={t('jobs.salary')}
         />
-        <ConditionRow
-          label={t('jobs.closingDate')}
-          value={isInServiceTimeZone ? closingDate : `${closingDate} KST`}
-        />
+        <ConditionRow label={t('jobs.closingDate')} value={closingDate} />
+        <TimeZoneNote />
       </Card>
       {description ? (
         <Section title={t('jobs.description')}>
