@@ -40,7 +40,7 @@ export const STUDY_HISTORIES: StudyHistory[] = [
     ],
     startedLessons: [
       { day: -1, materialKey: 'nail-anatomy', position: 2 },
-      { day: 0, materialKey: 'laser-safety-basics', position: 72 },
+      { day: 0, materialKey: 'laser-safety-basics', position: 84 },
     ],
     attempts: [
       { day: -30, courseKey: 'patient-safety-ko', wrongQuestionIndexes: [7] },
