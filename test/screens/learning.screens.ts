@@ -1,0 +1,223 @@
+import { expect } from '@playwright/test';
+import { examsApi } from '@sonbit/contract/exams';
+import { learningApi } from '@sonbit/contract/learning';
+import { reviewApi } from '@sonbit/contract/review';
+import { createMember, type TestUser } from '@sonbit/server/test/accounts';
+import { completeLessons } from '@sonbit/server/test/learning';
+import {
+  buildAnswers,
+  getCourseId,
+  getExamId,
+  getMaterialId,
+  resolveAnchor,
+} from '../../dev/samples/learning/catalog-lookup';
+import type { ScreenContext, ScreenSpec } from './catalog';
+
+const EXAM_COURSE_KEY = 'infection-control';
+const VIDEO_HAVE_ENOUGH_DATA = 4;
+
+function buildCoursePath(courseKey: string, suffix = ''): ScreenSpec['path'] {
+  return async ({ server }) => `/courses/${await getCourseId(server.context, courseKey)}${suffix}`;
+}
+
+function buildMaterialPath(materialKey: string, query = ''): ScreenSpec['path'] {
+  return async ({ server }) => `/materials/${await getMaterialId(server.context, materialKey)}${query}`;
+}
+
+function buildResultPath({ passed }: { passed: boolean }): ScreenSpec['path'] {
+  return async ({ api }) => {
+    const { items } = await api.call(learningApi.listHistory);
+    return `/attempts/${items.find((entry) => entry.passed === passed)?.id}`;
+  };
+}
+
+/** Uses a new member, because an attempt of a sample login would show on other screens. */
+async function startAttempt({
+  server,
+}: ScreenContext): Promise<{ member: TestUser; attemptId: string; examId: string }> {
+  const member = await createMember(server);
+  const courseId = await getCourseId(server.context, EXAM_COURSE_KEY);
+  const examId = await getExamId(server.context, EXAM_COURSE_KEY);
+  const { lessonIds } = await member.call(learningApi.getCourse, { params: { id: courseId } });
+  await completeLessons(member, lessonIds);
+  const attempt = await member.call(examsApi.startAttempt, { params: { id: examId } });
+  return { member, attemptId: attempt.id, examId };
+}
+
+async function answerFourthQuestion(context: ScreenContext): Promise<void> {
+  const { app, t } = context;
+  const { member, attemptId } = await startAttempt(context);
+  await member.call(examsApi.saveAnswers, {
+    params: { id: attemptId },
+    body: { answers: [2, 3, 0, ...Array(7).fill(null)] },
+  });
+  await app.open(`/attempts/${attemptId}`, member);
+  await app.getByRole('radio', /Wash with soap and water/).click();
+  await app.getText(t('exams.answerSaved')).waitFor();
+}
+
+async function openQuestionOverview(context: ScreenContext): Promise<void> {
+  await answerFourthQuestion(context);
+  await context.app.pressButton(context.t('exams.allQuestions'));
+}
+
+export default [
+  { name: 'learn-home', login: 'member', path: '/learn' },
+  { name: 'learn-home-new-member', login: 'newMember', path: '/learn' },
+  { name: 'learn-home-staff', login: 'staff', path: '/learn' },
+  {
+    name: 'learn-home-offline',
+    login: 'staffWithoutLeave',
+    path: '/learn',
+    async prepare({ app }) {
+      await app.getButton(/^Infection control/).waitFor();
+      await app.goOffline();
+    },
+  },
+  { name: 'learn-courses', login: 'member', path: '/courses' },
+  {
+    name: 'learn-courses-failed',
+    login: 'member',
+    async path({ app }) {
+      await app.page.route('**/api/courses*', (route) => route.abort());
+      return '/courses';
+    },
+    prepare: ({ app, t }) => app.getButton(t('common.retry')).waitFor(),
+  },
+  { name: 'learn-materials', login: 'staff', path: '/materials' },
+  {
+    name: 'learn-search',
+    login: 'member',
+    path: '/search',
+    async prepare({ app, t }) {
+      await app.getButton(/^Hand hygiene/).waitFor();
+      await app.page.getByLabel(t('learning.searchByTitle')).fill('skin');
+      await app.getButton(/^Hand hygiene/).waitFor({ state: 'detached' });
+    },
+  },
+  { name: 'learn-course', login: 'member', path: buildCoursePath('infection-control') },
+  { name: 'learn-course-complete', login: 'member', path: buildCoursePath('salon-hygiene') },
+  { name: 'learn-course-locked-lesson', login: 'newMember', path: buildCoursePath('laser-safety') },
+  { name: 'learn-material-locked', login: 'newMember', path: buildMaterialPath('treatment-room-checklist') },
+  {
+    name: 'learn-cards',
+    login: 'member',
+    path: buildMaterialPath('skin-anatomy', '?position=1'),
+    prepare: ({ app }) => app.getByRole('img', 'Three layers, three jobs').waitFor(),
+  },
+  {
+    name: 'learn-cards-last',
+    login: 'member',
+    path: buildMaterialPath('patient-identification', '?position=5'),
+    prepare: ({ app }) => app.getButton(/^환자 개인정보 지키기/).waitFor(),
+  },
+  {
+    name: 'learn-document',
+    login: 'staff',
+    path: buildMaterialPath('cleaning-instruments', '?position=1'),
+    prepare: ({ app }) => app.getText(/From used to sterile/).waitFor(),
+  },
+  {
+    name: 'learn-document-offline',
+    login: 'member',
+    path: buildMaterialPath('patient-privacy'),
+    async prepare({ app }) {
+      await app.getText(/민감정보입니다/).waitFor();
+      await app.goOffline();
+    },
+  },
+  {
+    name: 'learn-video',
+    login: 'member',
+    path: buildMaterialPath('laser-safety-basics'),
+    prepare: ({ app }) =>
+      expect(app.page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAVE_ENOUGH_DATA),
+  },
+  {
+    name: 'learn-video-offline',
+    login: 'member',
+    async path({ app, server }) {
+      // A buffered video would keep playing offline.
+      await app.page.route('**/api/files/**', (route) => route.abort());
+      return `/materials/${await getMaterialId(server.context, 'laser-safety-basics')}`;
+    },
+    async prepare({ app, t }) {
+      await app.getButton(t('common.retry')).waitFor();
+      await app.goOffline();
+      await app.getText(t('files.videoOffline')).waitFor();
+    },
+  },
+  {
+    name: 'learn-progress',
+    login: 'member',
+    path: '/progress',
+    prepare: ({ app }) => app.getByRole('img', /128/).waitFor(),
+  },
+  { name: 'learn-progress-empty', login: 'newMember', path: '/progress' },
+  { name: 'learn-history', login: 'member', path: '/history' },
+  { name: 'exam-start', login: 'member', path: buildCoursePath('skin-care-foundations', '/exam') },
+  { name: 'exam-question', path: '/', prepare: answerFourthQuestion },
+  { name: 'exam-overview', path: '/', prepare: openQuestionOverview },
+  {
+    name: 'exam-unanswered-confirmation',
+    path: '/',
+    async prepare(context) {
+      await openQuestionOverview(context);
+      await context.app.pressButton(context.t('exams.submit'));
+    },
+  },
+  { name: 'exam-passed', login: 'member', path: buildResultPath({ passed: true }) },
+  { name: 'exam-not-passed', login: 'member', path: buildResultPath({ passed: false }) },
+  { name: 'notes-list', login: 'member', path: '/notes' },
+  { name: 'notes-empty', login: 'newMember', path: '/notes' },
+  {
+    name: 'notes-edit',
+    login: 'member',
+    path: '/notes',
+    prepare: ({ app, t }) => app.getButton(t('notes.edit')).first().click(),
+  },
+  {
+    name: 'notes-offline',
+    login: 'member',
+    path: '/notes',
+    async prepare({ app, t }) {
+      await app.getButton(t('notes.edit')).first().click();
+      await app.goOffline();
+      await app.fillFields({
+        [t('notes.text')]: 'Eyewear must match the wavelength and the optical density.',
+      });
+      await app.pressButton(t('common.save'));
+      await app.getText(t('notes.waitingToSync')).waitFor();
+    },
+  },
+  { name: 'review-queue', login: 'member', path: '/review' },
+  {
+    name: 'review-question',
+    path: '/',
+    async prepare(context) {
+      const { app, server, t } = context;
+      const { member, attemptId, examId } = await startAttempt(context);
+      const params = { id: attemptId };
+      await member.call(examsApi.saveAnswers, {
+        params,
+        body: { answers: await buildAnswers(server.context, examId, [5]) },
+      });
+      await member.call(examsApi.submitAttempt, { params });
+      await member.call(reviewApi.addWrongAnswers, { params });
+      await app.open('/review', member);
+      await app.pressButton(t('review.showAnswer'));
+    },
+  },
+  {
+    name: 'review-card',
+    path: '/',
+    async prepare({ app, server, t }) {
+      const member = await createMember(server);
+      const { cardId } = await resolveAnchor(server.context, { materialKey: 'hand-hygiene', position: 1 });
+      await member.call(reviewApi.markForReview, { body: { sourceType: 'card', sourceId: String(cardId) } });
+      await app.open('/review', member);
+      await app.pressButton(t('review.showAnswer'));
+    },
+  },
+  { name: 'review-empty', login: 'newMember', path: '/review' },
+] satisfies ScreenSpec[];
