@@ -21,6 +21,13 @@ describe('dates', () => {
     expect(parseValue(dateSchema.nullish(), text)).toBe('2027-03-05');
   });
 
+  it.each(['31/12/2027', '12/31/2027', '31.12.2027', '31-Dec-2027', 'December 31, 2027'])(
+    'reads %s, which has only one meaning',
+    (text) => {
+      expect(parseValue(dateSchema, text)).toBe('2027-12-31');
+    },
+  );
+
   it.each(['03/05/2027', '27.03.05', '2027.02.30', '2027.3', '46451'])('refuses %s', (text) => {
     expect(parseValue(dateSchema, text)).toBeUndefined();
   });

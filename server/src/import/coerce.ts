@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { findName, parseBoolean, parseDate, parseDecimal, parseInteger, parseTimestamp } from './text-values';
+import { parseDate, parseTimestamp } from './text-dates';
+import { findName, parseBoolean, parseDecimal, parseInteger } from './text-values';
 
 type Schema = z.core.$ZodType;
 

@@ -2,10 +2,6 @@ import * as z from 'zod';
 
 // Each parser returns `undefined` for text that it cannot read in exactly one way.
 
-const YEAR_FIRST_DATE = /^(\d{4})\s*[-./년年]\s*(\d{1,2})\s*[-./월月]\s*(\d{1,2})\s*[.일日]?$/;
-const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
-const MIDNIGHT_SUFFIX = /[ T]0?0:00(:00)?$/;
-const TIMESTAMP_WITH_OFFSET = /^(.+?)[ T]+(\d{1,2}:\d{2})(:[\d.]+)?\s*(Z|[+-]\d{2}:\d{2})$/;
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const COMMA_GROUPED_INTEGER = /^\d{1,3}(,\d{3})+$/;
 const DOT_GROUPED_INTEGER = /^\d{1,3}\.\d{3}$/;
@@ -24,18 +20,6 @@ export function findName(names: readonly string[], text: string): string | undef
   if (names.includes(text)) return text;
   const normalizedText = normalizeName(text);
   return names.find((name) => normalizeName(name) === normalizedText);
-}
-
-export function parseDate(text: string): string | undefined {
-  const dateText = text.replace(MIDNIGHT_SUFFIX, '');
-  const [, year, month, day] = dateText.match(YEAR_FIRST_DATE) ?? dateText.match(COMPACT_DATE) ?? [];
-  return month && day ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : undefined;
-}
-
-export function parseTimestamp(text: string): string | undefined {
-  const [, dateText = '', time = '', seconds = ':00', offset] = text.match(TIMESTAMP_WITH_OFFSET) ?? [];
-  const date = parseDate(dateText);
-  return date && `${date}T${time.padStart(5, '0')}${seconds}${offset}`;
 }
 
 export function parseDecimal(text: string): number | undefined {

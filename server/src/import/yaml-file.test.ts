@@ -87,6 +87,11 @@ describe('errors', () => {
     expect(stderr).toContain(`other.yaml${expected}`);
   });
 
+  it('reports a tab without the syntax errors that follow from it', async () => {
+    const { stderr } = await tryImport(server, buildOrganizationYaml('Clinic').replace('  -', '\t-'));
+    expect(stderr).toMatch(/^.*import\.yaml:2: Tabs are not allowed as indentation\nErrors: 1\./);
+  });
+
   it('reports a missing file', async () => {
     expect((await runAdmin(server, ['import', 'missing.yaml'])).stderr).toContain(
       'missing.yaml: File not found',

@@ -12,6 +12,7 @@ interface SyntaxIssue {
 /** Replaces parser messages that do not say what to change. By the parser's error code. */
 const SYNTAX_MESSAGES: Record<string, string> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation, and put quotes around text that has ": "',
+  MULTILINE_IMPLICIT_KEY: 'Expected "name: value", with an ordinary space after the colon',
   MULTIPLE_DOCS: 'A file holds one document. Remove this "---", or split the file',
 };
 
@@ -20,6 +21,13 @@ const UNQUOTED_TEXT_MESSAGES = {
   comment: '" #" starts a comment. Put quotes around the text, or a space after "#"',
   comma: 'A comma splits a number in this list. Put quotes around the item, or a space after the comma',
 };
+
+/** Errors of another code than the first usually follow from it, so they are omitted. */
+function listParserErrors({ errors }: Document): SyntaxIssue[] {
+  return errors
+    .filter(({ code }) => code === errors[0]?.code)
+    .map(({ pos, code, message }) => ({ offset: pos[0], message: SYNTAX_MESSAGES[code] ?? message }));
+}
 
 /** Finds text that parses, but not as its writer expects: `**Bold**`, `Blade #11` and `[1,000 mL]`. */
 function findUnquotedText(document: Document, text: string): SyntaxIssue[] {
@@ -57,13 +65,7 @@ export async function readYamlFile(
     merge: true,
     prettyErrors: false,
   });
-  const syntaxIssues = [
-    ...document.errors.map(({ pos, code, message }) => ({
-      offset: pos[0],
-      message: SYNTAX_MESSAGES[code] ?? message,
-    })),
-    ...findUnquotedText(document, text),
-  ];
+  const syntaxIssues = [...listParserErrors(document), ...findUnquotedText(document, text)];
   for (const { offset, message } of syntaxIssues)
     diagnostics.reportError(
       createFileSource(filePath, `${filePath}:${lineCounter.linePos(offset).line}`),

@@ -85,7 +85,7 @@ describe('errors', () => {
     ['an unquoted comma', ROSTER.replaceAll('"', ''), 'row 2: "2027-12-31" is in a column with no heading'],
     ['an unclosed quote', ROSTER.replace('외래"', '외래'), 'A quoted cell in row 2 does not end'],
     [
-      'a date with the year last',
+      'an ambiguous date',
       ROSTER.replace('2027-12-31', '01/02/2027'),
       'row 2, column validUntil: Found "01/02/2027", expected a calendar date with the year first',
     ],
