@@ -83,6 +83,16 @@ describe('errors', () => {
       'row 1: The header has the column "role" 2 times',
     ],
     ['an unquoted comma', ROSTER.replaceAll('"', ''), 'row 2: "2027-12-31" is in a column with no heading'],
+    [
+      'a number that Excel shortened',
+      ROSTER.replace('0173', '2.02712E+11'),
+      'row 2, column staffNumber: The number has lost its last digits',
+    ],
+    [
+      'a failed formula',
+      ROSTER.replace('김하나', '#N/A'),
+      'row 2, column displayName: The cell holds the formula error #N/A',
+    ],
     ['an unclosed quote', ROSTER.replace('외래"', '외래'), 'A quoted cell in row 2 does not end'],
     [
       'an ambiguous date',

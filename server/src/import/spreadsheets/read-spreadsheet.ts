@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { catchFileError, createFileSource, InputFileError, locateFile } from '../input-files';
 import type { ImportDiagnostics, ImportRow, ImportSource } from '../section';
-import { findConversionError, formatCell, TEXT_FORMAT_ADVICE } from './cells';
+import { findConversionError, formatCell } from './cells';
 import { type Column, listFields, listHeaderErrors, matchColumns } from './columns';
 import { readCsvFile } from './csv-file';
 import { type Cell, findHeader, getCellText, type Table } from './table';
@@ -34,7 +34,7 @@ function reportColumnWarnings(
       diagnostics.reportWarning(header, [heading || index + 1], 'Not a known field, so it was ignored');
     const numericRow = rows.find(({ value }) => typeof value[index] === 'number');
     if (numericRow && field?.baseSchema instanceof z.ZodString) {
-      const message = `Number cells are read without their display format: this one as ${formatCell(numericRow.value[index])}. If the sheet shows it with leading zeros or a unit: ${TEXT_FORMAT_ADVICE}`;
+      const message = `Number cells are read without their display format: this one as ${formatCell(numericRow.value[index])}. If the sheet shows leading zeros or a unit, save it as CSV UTF-8`;
       diagnostics.reportWarning(numericRow, [field.name], message);
     }
   }
