@@ -6,14 +6,15 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DatePicker, { type DateType } from 'react-native-ui-datepicker';
+import { View } from 'react-native';
+import DatePicker, { type CalendarDay, type DateType } from 'react-native-ui-datepicker';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
 import { useLocale } from '@/lib/i18n';
-import { useTheme } from '@/theme/theme-provider';
-import { RADIUS, SIZE, TYPOGRAPHY } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/theme-provider';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -25,6 +26,22 @@ const DAYJS_LOCALES: Record<Locale, string> = {
   'zh-Hans': 'zh',
   'zh-Hant': 'zh-tw',
 };
+
+const useStyles = createStylesHook(({ colors }) => ({
+  // Seven touch targets need part of the gutter on the narrowest phone.
+  picker: { marginHorizontal: -SPACING.lg },
+  weekday: { ...TYPOGRAPHY.label, color: colors.muted },
+  day: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.tile,
+  },
+  today: { borderWidth: 1, borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
+  disabled: { opacity: 0.3 },
+}));
 
 export interface CalendarProps {
   value: IsoDate | undefined;
@@ -42,30 +59,38 @@ function toIsoDate(date: DateType): IsoDate {
   return dayjs(date).format('YYYY-MM-DD');
 }
 
+/** The picker's own cell would mark today by the device's clock and time zone. */
+function DayCell({ day, value }: { day: CalendarDay; value: IsoDate | undefined }): ReactNode {
+  const styles = useStyles();
+  const date = toIsoDate(day.date);
+  const isSelected = date === value;
+  const isToday = date === getServiceToday();
+  return (
+    <View
+      style={[
+        styles.day,
+        isToday && styles.today,
+        isSelected && styles.selected,
+        day.isDisabled && styles.disabled,
+      ]}
+    >
+      <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'onSolid' : 'ink'}>
+        {day.text}
+      </Text>
+    </View>
+  );
+}
+
 export default function Calendar({ value, onChange, ...limits }: CalendarProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { formatDateWith } = useFormatter();
   const locale = useLocale();
   const [month, setMonth] = useState(() =>
     dayjs(value ?? clampDate(getServiceToday(), limits)).startOf('month'),
   );
   const monthStart = toIsoDate(month);
-  const isValueInMonth = value !== undefined && month.isSame(value, 'month');
-  const styles = useMemo(
-    () => ({
-      weekday_label: { ...TYPOGRAPHY.label, color: colors.muted },
-      day: { borderRadius: RADIUS.tile },
-      day_label: { ...TYPOGRAPHY.body, color: colors.ink },
-      today: { borderWidth: 1, borderColor: colors.primary },
-      disabled_label: { color: colors.muted, opacity: 0.45 },
-      ...(isValueInMonth && {
-        selected: { backgroundColor: colors.primary },
-        selected_label: { ...TYPOGRAPHY.strong, color: colors.onSolid },
-      }),
-    }),
-    [colors, isValueInMonth],
-  );
+  const renderDay = (day: CalendarDay): ReactNode => <DayCell day={day} value={value} />;
 
   return (
     <Column gap="xs">
@@ -103,7 +128,7 @@ export default function Calendar({ value, onChange, ...limits }: CalendarProps):
       </Row>
       {/*
         The picker ignores `month={0}`, January, and its `minDate` and `maxDate` move the shown month.
-        So `date` alone selects the month, and it is drawn as selected only when it is the value.
+        So `date` only chooses the month, and `DayCell` draws the selection.
       */}
       <DatePicker
         key={monthStart}
@@ -111,10 +136,12 @@ export default function Calendar({ value, onChange, ...limits }: CalendarProps):
         hideHeader
         firstDayOfWeek={1}
         locale={DAYJS_LOCALES[locale]}
-        date={isValueInMonth ? value : monthStart}
+        date={monthStart}
         disabledDates={(date) => clampDate(toIsoDate(date), limits) !== toIsoDate(date)}
         containerHeight={SIZE.touchTarget * 7}
-        styles={styles}
+        style={styles.picker}
+        styles={{ weekday_label: styles.weekday }}
+        components={{ Day: renderDay }}
         onChange={({ date }) => onChange(toIsoDate(date))}
       />
     </Column>
