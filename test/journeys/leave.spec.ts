@@ -53,6 +53,19 @@ test('shows the count and the skipped days before sending', async ({ app, server
   ).toBeVisible();
 });
 
+test('a refusal clears when the dates change, and the corrected request is sent', async ({ app, server }) => {
+  await app.open('/leave-requests/new', await createStaffWithLeave(server));
+  await pickDate(app, 'Start', '2027-01-10');
+  await app.pressButton('Send request');
+  await expect(app.getByRole('alert')).toHaveText('There is no working day in these dates');
+  await pickDate(app, 'Start', '2027-01-11');
+  await expect(app.getButton('End: Mon, Jan 11')).toBeVisible();
+  await expect(app.getByRole('alert')).toBeHidden();
+  await app.pressButton('Send request');
+
+  await expect(app.getButton('Jan 11 Annual · 1 day Pending')).toBeVisible();
+});
+
 test('moves the end to the start when Half day is turned on', async ({ app, server }) => {
   await app.open('/leave-requests/new', await createStaffWithLeave(server));
   await pickDate(app, 'Start', '2027-01-11');

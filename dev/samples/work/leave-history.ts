@@ -29,6 +29,7 @@ const SAMPLE_REQUESTS: SampleRequest[] = [
   { dayOffset: -3, days: HALF_DAY, type: 'annual', reason: 'Bank appointment', status: 'approved' },
   { dayOffset: 28, days: 2, type: 'annual', reason: 'Visiting family', status: 'pending' },
 ];
+const LAST_LEAVE_DAY_OFFSET = 45;
 
 function findPeriod(calendar: LeaveCalendar, earliestDate: IsoDate, days: number): LeavePeriod {
   function findDateReaching(dayCount: number): IsoDate {
@@ -64,8 +65,6 @@ export async function loadLeaveHistory(samples: SampleContext): Promise<void> {
     }
   }
 }
-
-const LAST_LEAVE_DAY_OFFSET = 45;
 
 /** Imports a few fixed-date public holidays if the sample leave reaches a year that has none loaded. */
 export async function ensureHolidaysLoaded(samples: SampleContext): Promise<void> {

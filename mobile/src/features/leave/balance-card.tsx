@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Column, Divider, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
-import { getVisibleData, type QueryResult, RefreshErrorBanner } from '@/components/query-state';
-import { Skeleton } from '@/components/skeleton';
+import { getVisibleData, QueryFallback, type QueryResult } from '@/components/query-state';
 import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
 import type { Tone } from '@/theme/palettes';
@@ -54,9 +53,7 @@ export function BalanceCard({
 }): ReactNode {
   const { t } = useTranslation();
   const balance = getVisibleData(query);
-  if (balance === undefined) {
-    return query.error ? <RefreshErrorBanner query={query} /> : <Skeleton shapes={['card']} />;
-  }
+  if (balance === undefined) return <QueryFallback query={query} skeleton={['card']} />;
   return (
     <Card>
       {balance ? (

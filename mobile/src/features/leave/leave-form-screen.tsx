@@ -1,7 +1,7 @@
 import type { IsoDate } from '@sonbit/contract/dates';
 import { LEAVE_TYPES, leaveApi, leavePeriodSchema, newLeaveRequestSchema } from '@sonbit/contract/leave';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/button';
@@ -22,7 +22,7 @@ import { WorkingDaysCard } from './working-days-card';
 export function LeaveFormScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useClientId();
-  const { control, formState, handleSubmit, setValue, trigger } = useZodForm(newLeaveRequestSchema, {
+  const { control, formState, handleSubmit, setValue, trigger, watch } = useZodForm(newLeaveRequestSchema, {
     id,
     type: 'annual',
     start: '',
@@ -40,6 +40,12 @@ export function LeaveFormScreen(): ReactNode {
     hasInlineError: true,
     onSuccess: () => showToast(t('leave.form.sent')),
   });
+
+  // A refusal names the days that were sent, so it is cleared when the input changes.
+  const { isError, reset: clearError } = createRequest;
+  useEffect(() => {
+    if (isError) return watch(clearError).unsubscribe;
+  }, [isError, clearError, watch]);
 
   function setEnd(date: IsoDate): void {
     setValue('end', date, { shouldDirty: true, shouldValidate: true });

@@ -52,10 +52,7 @@ export function LeaveHistoryScreen(): ReactNode {
     label: t('leave.newRequest'),
     onPress: () => router.push('/leave-requests/new'),
   };
-  // While neither query has data, the list's own state speaks for the whole screen.
-  const hasData = [getVisibleData(balanceQuery), getVisibleData(requestsQuery)].some(
-    (data) => data !== undefined,
-  );
+  const refetch = (): Promise<unknown> => Promise.all([balanceQuery.refetch(), requestsQuery.refetch()]);
 
   return (
     <Screen
@@ -69,14 +66,11 @@ export function LeaveHistoryScreen(): ReactNode {
       }
     >
       <VirtualList
-        query={requestsQuery}
+        query={{ ...requestsQuery, refetch }}
         variant="rows"
-        toolbar={
-          <>
-            <YearStepper year={year} onChange={setYear} />
-            {hasData && <BalanceCard year={year} query={balanceQuery} />}
-          </>
-        }
+        toolbar={<YearStepper year={year} onChange={setYear} />}
+        header={getVisibleData(requestsQuery) && <BalanceCard year={year} query={balanceQuery} />}
+        skeleton={['card', 'rows']}
         renderItem={(request) => <LeaveRequestRow request={request} />}
         empty={{ icon: CalendarPlus, title: t('leave.emptyYear', { year }), action: newRequestAction }}
       />

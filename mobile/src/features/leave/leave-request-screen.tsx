@@ -55,7 +55,7 @@ function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
       <Row>
         <IconTile icon={CalendarDays} tone={STATUS_TONES[status]} size={48} />
         <Column gap="none" isFlexible>
-          <Text variant="question">{title}</Text>
+          <Text variant="section">{title}</Text>
           <Text color="muted">{caption}</Text>
         </Column>
       </Row>
@@ -65,7 +65,9 @@ function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
         value={decisionReason}
         tone={STATUS_TONES[status]}
       />
-      <LabeledValue label={t('leave.workingDays')} value={joinCaption(...yearShares)} />
+      {yearShares.length > 1 && (
+        <LabeledValue label={t('leave.workingDays')} value={joinCaption(...yearShares)} />
+      )}
       <LabeledValue label={t('leave.reason')} value={reason} />
       <LabeledValue
         label={t('leave.detail.requestedAt')}

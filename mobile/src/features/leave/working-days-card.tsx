@@ -23,7 +23,7 @@ function BalanceCaption({ year, requestedDays }: { year: number; requestedDays: 
   const remainingDays = balance?.remainingDays ?? 0;
   return (
     <Text variant="caption" color={requestedDays > remainingDays ? 'danger' : 'muted'}>
-      {t('leave.form.balanceUse', { year, requestedDays, count: remainingDays })}
+      {t('leave.form.balanceUse', { year, requestedDays, remainingDays })}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { recordsApi } from '@sonbit/contract/records';
 import { describe, expect, it } from 'vitest';
 import { createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
+import { listAllPages } from '../../../test/pages';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { getDownloadStatus, importRecords, RECORD_FIELDS } from '../../../test/work';
@@ -10,9 +11,8 @@ import { getDownloadStatus, importRecords, RECORD_FIELDS } from '../../../test/w
 const server = setUpTestServer();
 
 /** Reads one item per request, so that every cursor is used. */
-async function listAllItems(staff, endpoint, cursor) {
-  const { items, nextCursor } = await staff.call(endpoint, { query: { limit: 1, cursor } });
-  return nextCursor ? [...items, ...(await listAllItems(staff, endpoint, nextCursor))] : items;
+function listAllItems(staff, endpoint) {
+  return listAllPages(staff, endpoint, { query: { limit: 1 } });
 }
 
 async function createStaffWithRecords(section, rows) {
