@@ -7,6 +7,7 @@ import { useIsOnline } from '@/lib/connectivity';
 import { createStylesHook } from '@/theme/theme-provider';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { Banner } from './banner';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 import { useRefreshControl } from './use-refresh-control';
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -45,6 +46,7 @@ export function Screen({
   const isOnline = useIsOnline();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   useEffect(() => {
     if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
@@ -68,6 +70,7 @@ export function Screen({
         {layout === 'scroll' ? (
           <ScrollView
             ref={scrollViewRef}
+            {...inputScrollProps}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

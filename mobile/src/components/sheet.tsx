@@ -1,6 +1,6 @@
 import * as Dialog from '@rn-primitives/dialog';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -19,6 +19,7 @@ import { useEntranceAnimation } from '@/theme/use-entrance-animation';
 import { IconButton } from './button';
 import { type IconComponent, IconTile } from './icon';
 import { Column, Row } from './layout';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 const DIALOG_WIDTH = 440;
 const ENTRANCE_OFFSET = 48;
@@ -56,6 +57,8 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
   const progress = useEntranceAnimation();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
   const isWide = width >= SIZE.wideBreakpoint;
@@ -91,7 +94,12 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
               </Row>
             )}
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <ScrollView
+            ref={scrollViewRef}
+            {...inputScrollProps}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
             {/* Dialog.Content claims unhandled touches, which would stop a drag from scrolling. */}
             <View onStartShouldSetResponder={() => true} style={styles.body}>
               {children}
