@@ -63,9 +63,11 @@ export async function launchApp({ account, initialUrl, responses }: LaunchOption
   setDevice(nativeDevice);
   setApiUrl(API_URL);
 
+  useSessionStore.setState(useSessionStore.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
   if (account) await beginSession({ token: 'stored-token', account });
+  // The app must restore the session from storage.
   useSessionStore.setState(useSessionStore.getInitialState());
 
   renderRouter(ROUTES_DIRECTORY, { initialUrl });

@@ -26,3 +26,6 @@ for (const name of [
 ]) {
   Reflect.deleteProperty(Intl, name);
 }
+
+// Every pending request listens to its session's AbortSignal. Only Node warns above ten listeners.
+require('node:events').setMaxListeners(0);
