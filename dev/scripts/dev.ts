@@ -30,6 +30,7 @@ Sonbit is running. Ctrl-C stops it.
   Mailbox  http://localhost:${PORTS.MAILBOX_PORT}
   API      http://localhost:${PORTS.PORT}
   Phone    Join this computer's network, and scan the QR code below with Expo Go.
+           An iPhone also needs an Expo account: see docs/phone-build.md.
 
   Sample logins, all with the password ${SAMPLE_PASSWORD}
   (an e-mail address on the Member form; organization code / staff ID on the Staff form)
