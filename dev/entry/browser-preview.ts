@@ -6,6 +6,8 @@ import { getScheduledReminders } from './browser-notifications';
 import { injectAlert } from './polling-push-channel';
 
 const PRELOAD_DELAY_MS = 2000;
+// Tests set this key, so that only those that go offline spend time loading every chunk.
+const MANUAL_PRELOAD_KEY = 'preview/manual-preload';
 
 /** A phone holds all of its code. A browser must fetch the lazy chunks before it goes offline. */
 async function preloadLazyModules(): Promise<void> {
@@ -17,7 +19,7 @@ export function setUpBrowserPreview(): void {
   i18next.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));
 
   const unsubscribe = useSessionStore.subscribe(({ signedIn }) => {
-    if (!signedIn) return;
+    if (!signedIn || localStorage.getItem(MANUAL_PRELOAD_KEY)) return;
     unsubscribe();
     setTimeout(() => preloadLazyModules().catch(logFailure('Chunk preload')), PRELOAD_DELAY_MS);
   });

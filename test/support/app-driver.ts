@@ -47,6 +47,7 @@ export class AppDriver {
   async open(path: string, user?: Credentials): Promise<void> {
     const entries = {
       preferences: JSON.stringify({ state: { hasAcceptedDisclaimer: true }, version: 0 }),
+      'preview/manual-preload': 'true',
       ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),
     };
     await this.page.goto(`${this.baseUrl}/metadata.json`);
@@ -115,11 +116,13 @@ export class AppDriver {
 
   /** Kills the app and starts it at `path` with the data that it stored. The connection stays as it is. */
   async relaunch(path = '/'): Promise<void> {
-    // A phone holds the app's code, so the build is read from disk, which also works offline.
-    await this.page.route(
-      ({ origin, pathname }) => origin === this.baseUrl && !pathname.startsWith('/api/'),
-      serveBuildFile,
-    );
+    // A phone holds the app's code, so an offline page reads the build from disk.
+    if (await this.page.evaluate(() => !navigator.onLine)) {
+      await this.page.route(
+        ({ origin, pathname }) => origin === this.baseUrl && !pathname.startsWith('/api/'),
+        serveBuildFile,
+      );
+    }
     await this.page.goto(this.baseUrl + path);
   }
 
