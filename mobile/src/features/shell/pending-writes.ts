@@ -6,12 +6,9 @@ import type { Session } from '@/lib/session/session';
 
 /** Sends everything that was recorded offline. Makes no request when nothing is pending, and never rejects. */
 export async function sendPendingWrites(session: Session): Promise<void> {
-  const noteStore = getNoteStore(session);
-  // The note store flushes only after a running pull, which is not worth waiting for with an empty queue.
-  const hasQueuedNotes = Object.keys(noteStore.queue.getState()).length > 0;
   const outboxes = [
     getAnswerOutbox(session),
-    ...(hasQueuedNotes ? [noteStore] : []),
+    getNoteStore(session),
     getProgressOutbox(session),
     getStudyTimeOutbox(session),
   ];
