@@ -56,6 +56,7 @@ test('clearing offline data removes lessons and files, and keeps notes readable 
   await expect(app.getText('Test page 1')).toBeVisible();
   await app.pressButton('Back');
   await app.selectTab('Me');
+  await app.waitForIdleNetwork();
   await app.goOffline();
 
   await app.pressButton(/^Offline data [1-9]/);
