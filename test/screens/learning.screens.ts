@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
@@ -14,7 +13,6 @@ import {
 import type { ScreenContext, ScreenSpec } from './catalog';
 
 const EXAM_COURSE_KEY = 'infection-control';
-const VIDEO_HAVE_ENOUGH_DATA = 4;
 
 function buildCoursePath(courseKey: string, suffix = ''): ScreenSpec['path'] {
   return async ({ server }) => `/courses/${await getCourseId(server.context, courseKey)}${suffix}`;
@@ -59,6 +57,14 @@ async function answerFourthQuestion(context: ScreenContext): Promise<void> {
 async function openQuestionOverview(context: ScreenContext): Promise<void> {
   await answerFourthQuestion(context);
   await context.app.pressButton(context.t('exams.allQuestions'));
+}
+
+/** Runs in the page. */
+function hasVideoResumed(): boolean {
+  const video = document.querySelector('video');
+  return (
+    video !== null && video.currentTime > 0 && !video.seeking && video.readyState === video.HAVE_ENOUGH_DATA
+  );
 }
 
 export default [
@@ -130,8 +136,7 @@ export default [
     name: 'learn-video',
     login: 'member',
     path: buildMaterialPath('laser-safety-basics'),
-    prepare: ({ app }) =>
-      expect(app.page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAVE_ENOUGH_DATA),
+    prepare: ({ app }) => app.page.waitForFunction(hasVideoResumed),
   },
   {
     name: 'learn-video-offline',
