@@ -35,7 +35,12 @@ export function Avatar({ name, uri, size = 56 }: AvatarProps): ReactNode {
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       {uri ? (
-        <Image source={{ uri }} alt={name} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel={name}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Text
           variant="section"

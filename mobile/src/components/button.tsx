@@ -21,6 +21,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   button: { minHeight: SIZE.button, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   content: { maxWidth: '100%' },
   disabled: { backgroundColor: colors.surface, boxShadow: shadows.sunken },
+  dimmed: { opacity: 0.3 },
   hidden: { opacity: 0 },
   plain: { alignItems: 'center', justifyContent: 'center' },
 }));
@@ -112,7 +113,9 @@ export function IconButton({
       onPress={onPress}
       style={isPlain ? styles.plain : [styles.surface, isDisabled && styles.disabled]}
     >
-      <Icon icon={icon} color={isDisabled ? 'line' : color} />
+      <View style={isDisabled && styles.dimmed}>
+        <Icon icon={icon} color={color} />
+      </View>
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -24,6 +25,9 @@ export function DiscardChangesSheet(props: { onConfirm(): void; onClose(): void 
   );
 }
 
+/** Marks a mutation that is still producing a form's input. No form submits while one runs. */
+export const FORM_INPUT_MUTATION_KEY = ['form-input'];
+
 export interface MutationState {
   isPending: boolean;
   isSuccess: boolean;
@@ -40,6 +44,7 @@ interface SubmitFooterProps {
 /** A submit button under the reason for its last failure. It stays busy after success, as the screen closes. */
 export function SubmitFooter({ mutation, ...buttonProps }: SubmitFooterProps): ReactNode {
   const { t } = useTranslation();
+  const isInputPending = useIsMutating({ mutationKey: FORM_INPUT_MUTATION_KEY }) > 0;
   const retryAction = { label: t('common.retry'), onPress: buttonProps.onPress };
   return (
     <>
@@ -47,7 +52,7 @@ export function SubmitFooter({ mutation, ...buttonProps }: SubmitFooterProps): R
         error={mutation.error}
         action={isConnectionFailure(mutation.error) ? retryAction : undefined}
       />
-      <Button {...buttonProps} isBusy={mutation.isPending || mutation.isSuccess} />
+      <Button {...buttonProps} isBusy={isInputPending || mutation.isPending || mutation.isSuccess} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useLocale } from './i18n';
 
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 ** 2;
+const MONTH_AND_DAY = { month: 'short', day: 'numeric' } as const;
 
 /** Date formats add the year when it is not the current one. */
 export interface Formatter {
@@ -47,7 +48,17 @@ function createFormatter(locale: Locale): Formatter {
 
   function formatShortDate(date: IsoDate, weekday?: 'short'): string {
     const year = date.startsWith(String(getCurrentTime().getFullYear())) ? undefined : 'numeric';
-    return formatDateWith(date, { year, month: 'short', day: 'numeric', weekday });
+    return formatDateWith(date, { ...MONTH_AND_DAY, year, weekday });
+  }
+
+  /** A shared year is written once: last in English, and first in the other languages. */
+  function formatDateRange(start: IsoDate, end: IsoDate): string {
+    if (start === end) return formatShortDate(start);
+    const isSameYear = start.slice(0, 4) === end.slice(0, 4);
+    const dateWithoutYear = isSameYear && (locale === 'en' ? start : end);
+    return [start, end]
+      .map((date) => (date === dateWithoutYear ? formatDateWith(date, MONTH_AND_DAY) : formatShortDate(date)))
+      .join(' – ');
   }
 
   return {
@@ -55,8 +66,7 @@ function createFormatter(locale: Locale): Formatter {
     formatNumber,
     formatDate: (date) => formatShortDate(date),
     formatDateWithWeekday: (date) => formatShortDate(date, 'short'),
-    formatDateRange: (start, end) =>
-      start === end ? formatShortDate(start) : `${formatShortDate(start)} – ${formatShortDate(end)}`,
+    formatDateRange,
     formatTime: (timestamp, timeZone = getDeviceTimeZone()) =>
       formatInstant(locale, timestamp, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }),
     formatRelativeDay(timestamp) {

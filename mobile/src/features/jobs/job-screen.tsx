@@ -17,7 +17,7 @@ import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { TimeZoneNote } from '@/features/work/time-zone-note';
+import { TimeZoneNote } from '@/components/time-zone-note';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';

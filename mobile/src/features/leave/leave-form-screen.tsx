@@ -11,7 +11,7 @@ import { ListCard } from '@/components/list-card';
 import { SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/selection-rows';
 import { TextField } from '@/components/text-field';
-import { TimeZoneNote } from '@/features/work/time-zone-note';
+import { TimeZoneNote } from '@/components/time-zone-note';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { showToast } from '@/lib/toast';
 import { useClientId } from '@/lib/use-client-id';

@@ -12,7 +12,7 @@ import { Column, Divider, Row } from '@/components/layout';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { TimeZoneNote } from '@/features/work/time-zone-note';
+import { TimeZoneNote } from '@/components/time-zone-note';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption, useFormatter } from '@/lib/format';

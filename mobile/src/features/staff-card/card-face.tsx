@@ -10,7 +10,7 @@ import { IconTile } from '@/components/icon';
 import { Column } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { TimeZoneNote } from '@/features/work/time-zone-note';
+import { TimeZoneNote } from '@/components/time-zone-note';
 import { useFormatter } from '@/lib/format';
 import { FIXED_COLORS } from '@/theme/palettes';
 import { createStylesHook } from '@/theme/theme-provider';

@@ -73,3 +73,12 @@ test('drops the responses of another app version', async () => {
 
   expect(await listRestoredKeys('1.1.0')).toEqual([]);
 });
+
+test('never evicts the ID card', async () => {
+  const queryClient = await restoreClient();
+  queryClient.setQueryData(['/staff-card', {}], 'card');
+
+  for (const key of ['a', 'b', 'c', 'd']) queryClient.setQueryData([key], TEXT_OF_600_KB);
+
+  expect(await listRestoredKeys()).toContain('/staff-card');
+});

@@ -1,3 +1,4 @@
+import { staffCardApi } from '@sonbit/contract/staff-card';
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { isPermanentFailure } from '../api/request-error';
 import { logFailure } from '../log';
@@ -8,6 +9,8 @@ const BUDGET_BYTES = 2 * 1024 ** 2;
 const MAX_ENTRY_BYTES = 768 * 1024;
 const MAX_STORED_PAGES = 3;
 export const QUERY_KEY_PREFIX = 'query/';
+// The ID card must show offline however much else has been read, so it is never evicted.
+const ID_CARD_KEY_PREFIX = `${QUERY_KEY_PREFIX}["${staffCardApi.getCard.path}"`;
 
 interface StoredQuery {
   appVersion: string;
@@ -61,7 +64,7 @@ export async function persistQueries(
     recordSize(key, sizeBytes);
     for (const oldestKey of sizesByKey.keys()) {
       if (totalBytes <= BUDGET_BYTES) break;
-      removeEntry(oldestKey);
+      if (!oldestKey.startsWith(ID_CARD_KEY_PREFIX)) removeEntry(oldestKey);
     }
     storage.writeItem(key, entry).catch(logFailure('Query cache write'));
   }

@@ -5,6 +5,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FORM_INPUT_MUTATION_KEY } from '@/components/form-screen';
 import { ListCard, ListRow } from '@/components/list-card';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
@@ -33,10 +34,11 @@ interface FilePicker {
 export function useFilePicker({ title, allowsPdf, onPick }: FilePickerOptions): FilePicker {
   const { t } = useTranslation();
   const sourceSheet = useDisclosure();
+  const preparation = useMutation({ mutationKey: FORM_INPUT_MUTATION_KEY, mutationFn: prepareUpload });
   const pick = useMutation({
     async mutationFn(source: FileSource) {
       const file = await pickFile(source);
-      if (file) onPick(await prepareUpload(file));
+      if (file) onPick(await preparation.mutateAsync(file));
     },
   });
   const cameraPrompt = usePermissionPrompt({

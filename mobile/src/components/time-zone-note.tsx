@@ -1,8 +1,8 @@
 import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '@/components/text';
 import { getDeviceTimeZone } from '@/lib/clock';
+import { Text } from './text';
 
 /** Says that dates are Seoul's, on a device in another time zone. */
 export function TimeZoneNote(): ReactNode {
