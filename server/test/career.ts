@@ -2,8 +2,6 @@ import { careerApi } from '@sonbit/contract/career';
 import { jobs } from '../src/modules/jobs/tables';
 import { createMember, type TestUser } from './accounts';
 import { importContent } from './admin';
-import type { ApiClient } from './api-client';
-import { sendUpload } from './files';
 import type { TestServer } from './test-server';
 
 export const POSITION_FIELDS = { employer: 'Hanbit Clinic', role: 'Nurse', startDate: '2021-03-02' };
@@ -38,12 +36,4 @@ export async function createApplicant(server: TestServer): Promise<TestUser> {
   const member = await createMember(server);
   await member.call(careerApi.replaceResume, { body: { summary: 'Six years in dermatology' } });
   return member;
-}
-
-/** Returns the URL that attaches the upload. */
-export async function uploadFile(client: ApiClient, bytes: Uint8Array, name?: string): Promise<string> {
-  const response = await sendUpload(client, bytes, name);
-  if (response.statusCode !== 201)
-    throw new Error(`POST /uploads returned ${response.statusCode}: ${response.body}`);
-  return response.json().url;
 }

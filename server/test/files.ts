@@ -58,3 +58,19 @@ export async function listMediaFileSizes(server: TestServer): Promise<number[]> 
   const paths = await listMediaPaths(server);
   return Promise.all(paths.map(async (path) => (await stat(path)).size));
 }
+
+export async function getDownloadStatus(
+  server: TestServer,
+  { headers }: ApiClient,
+  url: string,
+): Promise<number> {
+  return (await server.app.inject({ url, headers })).statusCode;
+}
+
+/** Returns the URL that attaches the upload. */
+export async function uploadFile(client: ApiClient, bytes: Uint8Array, name?: string): Promise<string> {
+  const response = await sendUpload(client, bytes, name);
+  if (response.statusCode !== 201)
+    throw new Error(`POST /uploads returned ${response.statusCode}: ${response.body}`);
+  return response.json().url;
+}

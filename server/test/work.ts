@@ -88,11 +88,3 @@ export async function uploadDocument(
   const upload = await sendUpload(client, await createPdf(), 'certificate.pdf');
   return client.call(documentsApi.createDocument, { body: { title, fileUrl: upload.json().url } });
 }
-
-export async function getDownloadStatus(
-  server: TestServer,
-  { headers }: ApiClient,
-  url: string,
-): Promise<number> {
-  return (await server.app.inject({ url, headers })).statusCode;
-}

@@ -1,13 +1,14 @@
 import { careerApi } from '@sonbit/contract/career';
 import { qualificationsApi } from '@sonbit/contract/career-entries';
 import { createMember } from '@sonbit/server/test/accounts';
-import { QUALIFICATION_FIELDS, uploadFile } from '@sonbit/server/test/career';
+import { QUALIFICATION_FIELDS } from '@sonbit/server/test/career';
 import {
   countMediaFiles,
   createImage,
   createPdf,
   createPdfOfSize,
   sendUpload,
+  uploadFile,
 } from '@sonbit/server/test/files';
 import { createSidewaysPhoto, createUncompressedPng, readImageMetadata } from '@sonbit/server/test/photos';
 import { expect, test } from '../support/fixtures';

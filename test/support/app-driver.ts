@@ -88,7 +88,7 @@ export class AppDriver {
 
   /** Signs in through the form. */
   async signIn({ account, password }: { account: { authSubject: string }; password: string }): Promise<void> {
-    const [organizationCode, staffId] = account.authSubject.split('/');
+    const [organizationCode = '', staffId] = account.authSubject.split('/');
     await this.getByRole('radio', staffId ? 'Staff' : 'Member').click();
     await this.fillFields(
       staffId

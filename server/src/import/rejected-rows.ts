@@ -1,6 +1,6 @@
 import { isMapping } from './coerce';
 
-/** How one row refers to another: by its key, organization code or staff ID. */
+/** How one row refers to another: by its key, organization code, staff ID or e-mail address. */
 export interface RowReference {
   sectionName: string;
   name: string;
@@ -16,7 +16,7 @@ export class RejectedRows {
   private readonly sectionNames = new Set<string>();
 
   addRow(sectionName: string, value: unknown): void {
-    const name = isMapping(value) ? (value.key ?? value.code ?? value.staffId) : undefined;
+    const name = isMapping(value) ? (value.key ?? value.code ?? value.staffId ?? value.email) : undefined;
     if (typeof name === 'string') this.references.add(serializeReference({ sectionName, name }));
   }
 

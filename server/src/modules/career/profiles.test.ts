@@ -4,8 +4,8 @@ import { qualificationsApi } from '@sonbit/contract/career-entries';
 import { expect, it } from 'vitest';
 import { createMember } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
-import { QUALIFICATION_FIELDS, uploadFile } from '../../../test/career';
-import { countMediaFiles, createImage, createPdf } from '../../../test/files';
+import { QUALIFICATION_FIELDS } from '../../../test/career';
+import { countMediaFiles, createImage, createPdf, uploadFile } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const server = setUpTestServer();

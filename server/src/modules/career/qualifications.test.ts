@@ -5,8 +5,8 @@ import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/accounts';
 import { runAdmin } from '../../../test/admin';
 import { getOutcome } from '../../../test/api-client';
-import { QUALIFICATION_FIELDS, uploadFile } from '../../../test/career';
-import { countMediaFiles, createPdf } from '../../../test/files';
+import { QUALIFICATION_FIELDS } from '../../../test/career';
+import { countMediaFiles, createPdf, uploadFile } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
 const server = setUpTestServer();

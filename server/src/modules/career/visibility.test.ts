@@ -8,11 +8,9 @@ import {
   importJobs,
   POSITION_FIELDS,
   QUALIFICATION_FIELDS,
-  uploadFile,
 } from '../../../test/career';
-import { createImage } from '../../../test/files';
+import { createImage, getDownloadStatus, uploadFile } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { getDownloadStatus } from '../../../test/work';
 
 const server = setUpTestServer();
 

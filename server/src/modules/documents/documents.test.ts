@@ -3,9 +3,9 @@ import { documentsApi, MAX_DOCUMENT_COUNT } from '@sonbit/contract/documents';
 import { expect, it } from 'vitest';
 import { createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
-import { countMediaFiles, createPdfOfSize, sendUpload } from '../../../test/files';
+import { countMediaFiles, createPdfOfSize, getDownloadStatus, sendUpload } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { getDownloadStatus, uploadDocument } from '../../../test/work';
+import { uploadDocument } from '../../../test/work';
 import { staffDocuments } from './tables';
 
 const server = setUpTestServer();

@@ -10,6 +10,7 @@ import {
   readTestVideo,
   sendUpload,
 } from '../../../test/files';
+import { createSidewaysPhoto } from '../../../test/photos';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { attachUpload, runFileTransaction } from './attachments';
 import { files } from './tables';
@@ -94,14 +95,6 @@ describe('POST /uploads', () => {
 });
 
 describe('an uploaded picture', () => {
-  async function createSidewaysPhoto() {
-    return sharp(await createImage({ width: 2000, height: 500 }))
-      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '37/1 30/1 0/1' } })
-      .withMetadata({ orientation: 6 })
-      .jpeg()
-      .toBuffer();
-  }
-
   function createLargeJpeg(width, height) {
     return sharp(Buffer.alloc(width * height), { raw: { width, height, channels: 1 } })
       .toColourspace('b-w')
@@ -110,12 +103,12 @@ describe('an uploaded picture', () => {
   }
 
   it('is turned upright and scaled to 1600 px', async () => {
-    const file = await uploadFile(await createSidewaysPhoto());
+    const file = await uploadFile(await createSidewaysPhoto({ width: 2000, height: 500 }));
     expect(await readStoredMetadata(file)).toMatchObject({ width: 400, height: 1600, size: file.sizeBytes });
   });
 
   it('loses its GPS position and other metadata', async () => {
-    const photo = await createSidewaysPhoto();
+    const photo = await createSidewaysPhoto({ width: 2000, height: 500 });
     expect(await sharp(photo).metadata()).toHaveProperty('exif');
     expect(await readStoredMetadata(await uploadFile(photo))).not.toHaveProperty('exif');
   });

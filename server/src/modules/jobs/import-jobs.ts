@@ -58,7 +58,11 @@ export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
     const records = rows.flatMap((row) => {
       const { owner, ...fields } = row.value;
       if (owner && !operatorIds.has(owner)) {
-        run.reportError(row, ['owner'], `Unknown operator "${owner}"`);
+        const emailOrStaffId = owner.slice(owner.indexOf('/') + 1);
+        run.reportMissingReference(row, ['owner'], `Unknown operator "${owner}"`, {
+          sectionName: 'operators',
+          name: emailOrStaffId,
+        });
         return [];
       }
       const ownerId = owner && operatorIds.get(owner);

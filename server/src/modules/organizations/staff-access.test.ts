@@ -7,11 +7,10 @@ import { describe, expect, it } from 'vitest';
 import { createMember, createOperator, createStaff } from '../../../test/accounts';
 import { importContent } from '../../../test/admin';
 import { getOutcome } from '../../../test/api-client';
-import { createImage } from '../../../test/files';
+import { createImage, getDownloadStatus } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import {
   createStaffWithLeave,
-  getDownloadStatus,
   importRecords,
   RECORD_FIELDS,
   requestLeave,

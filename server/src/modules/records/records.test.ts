@@ -3,10 +3,11 @@ import { recordsApi } from '@sonbit/contract/records';
 import { describe, expect, it } from 'vitest';
 import { createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
+import { getDownloadStatus } from '../../../test/files';
 import { listAllPages } from '../../../test/pages';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { getDownloadStatus, importRecords, RECORD_FIELDS } from '../../../test/work';
+import { importRecords, RECORD_FIELDS } from '../../../test/work';
 
 const server = setUpTestServer();
 
