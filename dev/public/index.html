@@ -10,7 +10,7 @@
       #root { display: flex; }
       /* As on a phone: scroll bars take no room, and Korean breaks between words. */
       * { scrollbar-width: none; }
-      :lang(ko) { word-break: keep-all; }
+      :lang(ko), :lang(en) { word-break: keep-all; }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import type { ColorName, Tone } from '@/theme/palettes';
 import { createStylesHook, useTheme } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -47,6 +48,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  // Secondary buttons usually share a row, where a narrow screen has room only for the label.
+  const isIconHidden = useIsNarrow() && variant === 'secondary';
   const enabledColor = variant === 'solid' ? 'onSolid' : tone;
   const contentColor = isDisabled ? 'muted' : enabledColor;
   return (
@@ -63,7 +66,7 @@ export function Button({
       ]}
     >
       <Row gap="sm" style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon icon={icon} color={contentColor} size={18} />}
+        {icon && !isIconHidden && <Icon icon={icon} color={contentColor} size={18} />}
         <Text variant="strong" color={contentColor} isCentered>
           {label}
         </Text>

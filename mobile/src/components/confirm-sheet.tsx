@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '@/theme/tokens';
 import { ErrorBanner } from './banner';
 import { Button, ButtonRow } from './button';
 import type { IconComponent } from './icon';
@@ -35,7 +36,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet title={title} icon={icon} tone={tone} onClose={onClose}>
-      <Text color="muted" isCentered>
+      <Text color="muted" isCentered style={{ marginBottom: SPACING.sm }}>
         {message}
       </Text>
       <ErrorBanner error={error} />

@@ -18,7 +18,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  action: { minWidth: 210, maxWidth: '100%' },
+  action: { marginTop: SPACING.sm, minWidth: 210, maxWidth: '100%' },
 }));
 
 export interface EmptyStateProps {

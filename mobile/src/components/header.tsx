@@ -43,7 +43,7 @@ export function TabHeader({ overline, title, trailing }: HeaderProps & { overlin
         <Text variant="caption" numberOfLines={1}>
           {overline}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
       </Column>

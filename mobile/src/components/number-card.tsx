@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatter } from '@/lib/format';
 import type { Tone } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { Card } from './card';
 import { type IconComponent, IconTile } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 
-// The basis is the content width, so a wrapping row moves a card down before its number is clipped.
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, minWidth: 100, padding: SPACING.md, paddingRight: SPACING.sm },
-});
+const TILE_SIZE = 30;
+const DIGIT_WIDTH = 17;
+const MIN_LABEL_WIDTH = 60;
+
+const styles = StyleSheet.create({ card: { flex: 1, padding: SPACING.md, paddingRight: SPACING.sm } });
 
 interface NumberCardProps {
   icon: IconComponent;
@@ -22,13 +24,18 @@ interface NumberCardProps {
 }
 
 export function NumberCard({ icon, tone, value, label, onPress }: NumberCardProps): ReactNode {
-  const { formatNumber } = useFormatter();
+  const { fontScale } = useWindowDimensions();
+  const hasTile = !useIsNarrow();
+  const valueText = useFormatter().formatNumber(value);
+  // Cards share their row equally, and wrap before a number would be clipped.
+  const valueWidth = valueText.length * DIGIT_WIDTH * fontScale + (hasTile ? TILE_SIZE + SPACING.sm : 0);
+  const minWidth = Math.max(valueWidth, MIN_LABEL_WIDTH * fontScale) + SPACING.md + SPACING.sm;
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={onPress} style={[styles.card, { minWidth }]}>
       <Row gap="sm">
-        <IconTile icon={icon} tone={tone} size={30} isSolid />
-        <Text variant="number" color={tone}>
-          {formatNumber(value)}
+        {hasTile && <IconTile icon={icon} tone={tone} size={TILE_SIZE} isSolid />}
+        <Text variant="number" color={tone} style={{ flexShrink: 0 }}>
+          {valueText}
         </Text>
       </Row>
       <Text variant="caption">{label}</Text>

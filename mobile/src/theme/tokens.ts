@@ -11,6 +11,7 @@ export const SIZE = {
   field: 48,
   button: 52,
   maxContentWidth: 640,
+  narrowBreakpoint: 360,
   wideBreakpoint: 600,
 } as const;
 

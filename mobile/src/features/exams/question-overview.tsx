@@ -1,16 +1,18 @@
 import { UNANSWERED } from '@sonbit/contract/exams';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { SPACING } from '@/theme/tokens';
 
 const MAX_SEGMENTS = 30;
 const QUESTIONS_PER_RANGE = 100;
+
+const styles = StyleSheet.create({ cell: { minWidth: '20%', paddingHorizontal: SPACING.xs } });
 
 function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {
   return answers.map((answer, index) => ({ index, isAnswered: answer !== UNANSWERED }));
@@ -77,18 +79,18 @@ export function QuestionOverviewSheet({
           onChange={setRangeStart}
         />
       )}
-      <Row gap="sm" isWrapping>
+      <Row gap="none" isWrapping>
         {questions.slice(rangeStart, rangeStart + QUESTIONS_PER_RANGE).map(({ index, isAnswered }) => (
-          <Chip
-            key={index}
-            label={String(index + 1)}
-            accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
-              number: index + 1,
-            })}
-            icon={isAnswered ? Check : Minus}
-            isSelected={isAnswered}
-            onPress={() => onSelect(index)}
-          />
+          <View key={index} style={styles.cell}>
+            <Chip
+              label={String(index + 1)}
+              accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
+                number: index + 1,
+              })}
+              isSelected={isAnswered}
+              onPress={() => onSelect(index)}
+            />
+          </View>
         ))}
       </Row>
       {children}

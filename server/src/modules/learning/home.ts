@@ -12,7 +12,7 @@ import { PASSED_EXAM_COUNT } from './study-progress';
 
 // Literals, not parameters, so that PostgreSQL can reuse one plan.
 const CONTINUE_LIMIT = sql`6`;
-const COURSE_LIMIT = sql`4`;
+const COURSE_LIMIT = sql`3`;
 const MATERIAL_LIMIT = sql`5`;
 
 interface HomeRow {

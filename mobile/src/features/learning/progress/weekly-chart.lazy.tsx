@@ -1,3 +1,4 @@
+import type { IsoDate } from '@sonbit/contract/dates';
 import type { StudyProgress } from '@sonbit/contract/learning';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,9 +57,14 @@ function ChartLabel({ x, y = 0, text }: { x?: number; y?: number; text?: string 
   );
 }
 
+/** "11/16". All five languages put the month first, and Korean's own "11. 16." is too wide for a bar. */
+function formatAxisDate(date: IsoDate): string {
+  return date.split('-').slice(1).map(Number).join('/');
+}
+
 export default function WeeklyChart({ weeks }: Pick<StudyProgress, 'weeks'>): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatDateWith } = useFormatter();
+  const { formatDate } = useFormatter();
   const [width, setWidth] = useState(0);
   const maxMinutes = Math.max(1, ...weeks.map(({ minutes }) => minutes));
   const data = weeks.map(({ minutes }, index) => ({
@@ -103,7 +109,7 @@ export default function WeeklyChart({ weeks }: Pick<StudyProgress, 'weeks'>): Re
         {weeks.map(({ weekStart }) => (
           <Column key={weekStart} isFlexible>
             <Text variant="axis" allowFontScaling={false} numberOfLines={1} isCentered>
-              {formatDateWith(weekStart, { month: 'numeric', day: 'numeric' })}
+              {formatAxisDate(weekStart)}
             </Text>
           </Column>
         ))}

@@ -12,6 +12,7 @@ import { Markdown } from '@/components/markdown';
 import { PageCard } from '@/components/page-card';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useCardImagePrefetch } from '../offline-prefetch';
 import { CardPicture } from './card-picture';
 import { LessonFrame } from './lesson-frame';
@@ -26,6 +27,9 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
   const index = Math.min(lessonPosition.position, cards.length - 1);
   const card = cards[index];
   const isLast = index === cards.length - 1;
+  const upNext = isLast && <UpNext material={material} />;
+  // On a small screen the link scrolls with the card, which would otherwise have no room left.
+  const isUpNextInCard = useIsNarrow();
   useCardImagePrefetch(cards);
 
   const page = card && (
@@ -35,6 +39,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
         {card.title}
       </Text>
       <Markdown variant="reading" text={card.text} />
+      {isUpNextInCard && upNext}
     </PageCard>
   );
 
@@ -51,7 +56,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
           {page}
         </SwipePager>
       </Suspense>
-      {isLast && <UpNext material={material} />}
+      {!isUpNextInCard && upNext}
       <Row justify="space-between">
         <IconButton
           icon={ChevronLeft}

@@ -1,13 +1,11 @@
 import type { Material } from '@sonbit/contract/learning';
 import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
-import { Pill } from '@/components/pill';
 import { PdfViewer } from '@/features/files/pdf/pdf-viewer';
-import { useStoredFile } from '@/features/files/queries';
 import { LessonFrame } from './lesson-frame';
+import { LessonStatus } from './lesson-status';
 import { UpNext } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
 
@@ -16,7 +14,6 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
   const { file } = material.body;
   const lessonPosition = useLessonPosition(material);
   const { seekRequest, reportPosition, markComplete } = lessonPosition;
-  const isSaved = useStoredFile(file.id) !== undefined;
   const isCompleted = material.progress?.completed;
 
   function handlePageChange(pageIndex: number, pageCount: number): void {
@@ -25,15 +22,12 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
     if (material.length === 0 && pageIndex === pageCount - 1) markComplete();
   }
 
-  const status = (isCompleted || isSaved) && (
-    <Pill
-      tone="success"
-      icon={CircleCheck}
-      label={t(isCompleted ? 'learning.completed' : 'learning.saved')}
-    />
-  );
   return (
-    <LessonFrame material={material} lessonPosition={lessonPosition} headerStatus={status}>
+    <LessonFrame
+      material={material}
+      lessonPosition={lessonPosition}
+      headerStatus={<LessonStatus material={material} />}
+    >
       <PdfViewer
         file={file}
         seekRequest={seekRequest}

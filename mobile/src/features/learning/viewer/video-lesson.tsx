@@ -1,15 +1,14 @@
 import type { Material } from '@sonbit/contract/learning';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
-import { Pill } from '@/components/pill';
 import { Section } from '@/components/section';
 import { VideoViewer } from '@/features/files/video/video-viewer';
 import { formatDuration } from '@/lib/format';
 import { LessonFrame } from './lesson-frame';
 import { LessonNotes, useLessonNotes } from './lesson-notes';
+import { LessonStatus } from './lesson-status';
 import { UpNext } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
 
@@ -19,12 +18,13 @@ export function VideoLesson({ material }: { material: Material<'video'> }): Reac
   const lessonPosition = useLessonPosition(material);
   const { seekRequest, seekTo, reportPosition } = lessonPosition;
   const notes = useLessonNotes(material.id);
-  const status = material.progress?.completed && (
-    <Pill tone="success" icon={CircleCheck} label={t('learning.completed')} />
-  );
 
   return (
-    <LessonFrame material={material} lessonPosition={lessonPosition} headerStatus={status}>
+    <LessonFrame
+      material={material}
+      lessonPosition={lessonPosition}
+      headerStatus={<LessonStatus material={material} />}
+    >
       <VideoViewer
         fileId={file.id}
         signedUrl={{ url: videoUrl, expiresAt: videoUrlExpiresAt }}
