@@ -5,7 +5,7 @@ import { qualificationsApi, skillsApi, workHistoryApi } from '@sonbit/contract/c
 import { jobsApi } from '@sonbit/contract/jobs';
 import { getOnlyRow } from '@sonbit/server/database/queries';
 import type { ApiClient } from '@sonbit/server/test/api-client';
-import { uploadFile } from '@sonbit/server/test/career';
+import { uploadFile } from '@sonbit/server/test/files';
 import type { SampleContext } from '../sample-context';
 
 const SKILL_NAMES = [
