@@ -70,6 +70,7 @@ export async function importNotices(run: ImportRun, rows: ImportedNotice[]): Pro
     label: 'notices',
     keyColumns: ['programId', 'key'],
     records,
+    storedRows: storedNotices,
   });
   const writtenIds = results.filter(({ outcome }) => outcome !== 'unchanged').map(({ id }) => id);
   await alertNewReaders(run, writtenIds, previousReaders);

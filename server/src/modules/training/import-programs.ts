@@ -60,10 +60,7 @@ interface ImportedProgram {
 
 async function upsertPrograms(run: ImportRun, rows: ImportRow<ProgramRow>[]): Promise<ImportedProgram[]> {
   const keys = rows.map(({ value }) => value.key);
-  const storedRows = await run.tx
-    .select({ key: programs.key })
-    .from(programs)
-    .where(equalsAny(programs.key, keys));
+  const storedRows = await run.tx.select().from(programs).where(equalsAny(programs.key, keys));
   const storedKeys = new Set(storedRows.map(({ key }) => key));
   const records = rows
     .filter((row) => storedKeys.has(row.value.key) || checkRequiredFields(run, row, REQUIRED_FIELDS))
@@ -71,7 +68,7 @@ async function upsertPrograms(run: ImportRun, rows: ImportRow<ProgramRow>[]): Pr
       const { audience, sessions, questions, notices, ...values } = row.value;
       return { source: row, values };
     });
-  return upsertRecords(run, programs, { label: 'programs', keyColumns: ['key'], records });
+  return upsertRecords(run, programs, { label: 'programs', keyColumns: ['key'], records, storedRows });
 }
 
 function getChildRows<Field extends keyof typeof MAX_CHILD_COUNTS>(

@@ -36,19 +36,23 @@ function checkSession(run: ImportRun, row: ImportedSession, stored: SessionRow |
 export async function importSessions(run: ImportRun, rows: ImportedSession[]): Promise<void> {
   const programIds = rows.map(({ programId }) => programId);
   // The lock keeps `booked` from passing a lowered capacity before the import commits.
-  const findSession = createChildLookup(
-    await run.tx
-      .select()
-      .from(programSessions)
-      .where(equalsAny(programSessions.programId, programIds))
-      .orderBy(programSessions.id)
-      .for('no key update'),
-  );
+  const storedRows = await run.tx
+    .select()
+    .from(programSessions)
+    .where(equalsAny(programSessions.programId, programIds))
+    .orderBy(programSessions.id)
+    .for('no key update');
+  const findSession = createChildLookup(storedRows);
   const records = rows
     .filter((row) => checkSession(run, row, findSession(row.programId, row.value.key)))
     .map((row) => {
       const { start, end, ...values } = row.value;
       return { source: row, values: { ...values, programId: row.programId, startsAt: start, endsAt: end } };
     });
-  await upsertRecords(run, programSessions, { label: 'sessions', keyColumns: ['programId', 'key'], records });
+  await upsertRecords(run, programSessions, {
+    label: 'sessions',
+    keyColumns: ['programId', 'key'],
+    records,
+    storedRows,
+  });
 }

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createMember, createStaff, type TestUser } from '../../../test/accounts';
 import { importContent } from '../../../test/admin';
 import { getOutcome } from '../../../test/api-client';
+import { listAllPages } from '../../../test/pages';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import {
@@ -105,14 +106,8 @@ describe('with 1,000 programs', () => {
   });
 
   it('pages through equal start times without a gap or a repeat', async () => {
-    const titles = [];
-    let cursor: string | undefined;
-    do {
-      const page = await member.call(trainingApi.listPrograms, { query: { limit: 90, cursor } });
-      titles.push(...page.items.map(({ title }) => title));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
-    expect(titles).toEqual(await listTitles({ limit: 1000 }));
+    const items = await listAllPages(member, trainingApi.listPrograms, { query: { limit: 90 } });
+    expect(items.map(({ title }) => title)).toEqual(await listTitles({ limit: 1000 }));
   });
 });
 
