@@ -21,10 +21,13 @@ interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  /** Uses the surface color, because a tint does not stand out from a cover's own. */
+  isOnCover?: boolean;
 }
 
-export function Pill({ label, tone = 'muted', icon }: PillProps): ReactNode {
-  const backgroundColor = useTheme().tints[tone];
+export function Pill({ label, tone = 'muted', icon, isOnCover }: PillProps): ReactNode {
+  const { colors, tints } = useTheme();
+  const backgroundColor = isOnCover ? colors.surface : tints[tone];
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon icon={icon} color={tone} size={13} />}

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
 // New rows arrive at the top and must be seen, so the scroll position is not anchored to old ones.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface ListQuery<Item> extends QueryResult<Item[]> {
+export interface ListQuery<Item> extends QueryResult<Item[]> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   fetchNextPage?(): Promise<unknown>;

@@ -1,6 +1,8 @@
 import { canUseFeature } from '@sonbit/contract/access';
 import { useEffect } from 'react';
 import { useReviewReminders } from '@/features/review/use-review-reminders';
+import { useSessionReminders } from '@/features/training/bookings/use-session-reminders';
+import { useUpcomingBookings } from '@/features/training/bookings/use-upcoming-bookings';
 import { getCurrentTime } from '@/lib/clock';
 import { getDevice } from '@/lib/device';
 import { logFailure } from '@/lib/log';
@@ -17,15 +19,16 @@ export function useReminderSchedule(): void {
   const isEnabled = (category: 'learning' | 'training'): boolean =>
     isPermitted && canUseFeature(account, category) && !account.mutedCategories.includes(category);
   const reviewReminders = useReviewReminders(isEnabled('learning'));
+  const sessionReminders = useSessionReminders(useUpcomingBookings(), isEnabled('training'));
 
   useEffect(() => {
     if (!isPermitted) return;
     const now = getCurrentTime();
-    const reminders = [...reviewReminders]
+    const reminders = [...reviewReminders, ...sessionReminders]
       .filter(({ date }) => date > now)
       .sort((a, b) => a.date.getTime() - b.date.getTime());
     getDevice()
       .notifications.replaceReminders(reminders.slice(0, MAX_REMINDERS))
       .catch(logFailure('Reminder scheduling'));
-  }, [isPermitted, reviewReminders]);
+  }, [isPermitted, reviewReminders, sessionReminders]);
 }

@@ -1,0 +1,74 @@
+import { getServiceDate } from '@sonbit/contract/dates';
+import { hasSessionStarted } from '@sonbit/contract/training-rules';
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/card';
+import { Cover, FIELD_STYLES } from '@/components/cover';
+import { IconCaption } from '@/components/icon-caption';
+import { Column, Row } from '@/components/layout';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { getCurrentTime } from '@/lib/clock';
+import { joinCaption, useFormatter } from '@/lib/format';
+import { SPACING } from '@/theme/tokens';
+import { describeAvailability } from '../availability';
+import { useTrainingFormatter } from '../use-training-formatter';
+import type { ListedProgram } from './use-program-list';
+
+const MAX_FRACTIONAL_DISTANCE_KM = 10;
+
+const styles = StyleSheet.create({
+  cover: { height: 84 },
+  kind: { position: 'absolute', top: SPACING.md, left: SPACING.lg },
+  body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
+
+function roundDistance(distanceKm: number): number {
+  return distanceKm < MAX_FRACTIONAL_DISTANCE_KM ? distanceKm : Math.round(distanceKm);
+}
+
+export function ProgramCard({ program }: { program: ListedProgram }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatter();
+  const { formatSession, formatCost } = useTrainingFormatter();
+  const { distanceKm } = program;
+  const [nextSession, ...otherSessions] = program.sessions;
+  const distance = distanceKm !== undefined && `${formatNumber(roundDistance(distanceKm))} km`;
+  const laterDates = otherSessions
+    .filter((session) => !hasSessionStarted(session, getCurrentTime()))
+    .map(({ start }) => formatDate(getServiceDate(new Date(start))));
+
+  return (
+    <Card variant="flush" onPress={() => router.push(`/programs/${program.id}`)}>
+      <Cover fieldTag={program.fieldTag} iconSize={36} style={styles.cover} />
+      <Column gap="xs" style={styles.body}>
+        <Text variant="section" numberOfLines={3}>
+          {program.title}
+        </Text>
+        {nextSession && <IconCaption icon={CalendarDays} text={formatSession(nextSession)} />}
+        {laterDates.length > 0 && (
+          <IconCaption icon={Repeat} text={t('training.laterDates', { dates: joinCaption(...laterDates) })} />
+        )}
+        <IconCaption icon={MapPin} text={joinCaption(program.venueName, distance)} />
+        <Row justify="space-between">
+          <Text variant="section" color="primary">
+            {formatCost(program.costKrw)}
+          </Text>
+          {nextSession && <Pill {...describeAvailability(nextSession, t)} />}
+        </Row>
+      </Column>
+      <Row style={styles.kind}>
+        <Pill
+          label={t(`training.kinds.${program.kind}`)}
+          tone={FIELD_STYLES[program.fieldTag].tone}
+          isOnCover
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ProgramNotice } from '@sonbit/contract/training';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
+import { ListCard } from '@/components/list-card';
+import { Markdown } from '@/components/markdown';
+import { Pill } from '@/components/pill';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { joinCaption, useFormatter } from '@/lib/format';
+import { useSession } from '@/lib/session/session-provider';
+import { SPACING } from '@/theme/tokens';
+import { AttachmentRow } from './attachment-row';
+import { recordNoticeRead } from './notice-read-outbox';
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});
+
+/** Expanding the card marks its notice read. A linked card is expanded until the user collapses it. */
+export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLinked: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeDay, formatTime } = useFormatter();
+  const session = useSession();
+  const [expandedByUser, setExpandedByUser] = useState<boolean>();
+  const isExpanded = expandedByUser ?? isLinked;
+  const { id, read, body, publishedAt, attachments } = notice;
+
+  useEffect(() => {
+    if (isExpanded && !read) recordNoticeRead(session, id);
+  }, [isExpanded, read, session, id]);
+
+  const caption = joinCaption(
+    formatRelativeDay(publishedAt),
+    formatTime(publishedAt),
+    attachments.length > 0 && t('training.notices.fileCount', { count: attachments.length }),
+  );
+  return (
+    <ListCard>
+      <View>
+        <Touchable
+          feedback="highlight"
+          aria-expanded={isExpanded}
+          onPress={() => setExpandedByUser(!isExpanded)}
+        >
+          <Row gap="sm" style={styles.heading}>
+            <Column gap="none" isFlexible>
+              <Text variant="strong">{notice.title}</Text>
+              <Text variant="caption">{caption}</Text>
+            </Column>
+            {!read && <Pill tone="primary" label={t('training.notices.new')} />}
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
+          </Row>
+        </Touchable>
+        {isExpanded && body ? (
+          <View style={styles.body}>
+            <Markdown text={body} />
+          </View>
+        ) : null}
+      </View>
+      {isExpanded && attachments.map((file) => <AttachmentRow key={file.id} file={file} />)}
+    </ListCard>
+  );
+}
