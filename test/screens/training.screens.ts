@@ -1,0 +1,100 @@
+import { trainingApi } from '@sonbit/contract/training';
+import type { BookingStatus } from '@sonbit/contract/training-rules';
+import type { ScreenContext, ScreenSpec } from './catalog';
+
+function buildProgramPath(title: string, suffix = '') {
+  return async ({ api }: ScreenContext) => {
+    const { items } = await api.call(trainingApi.listPrograms);
+    return `/programs/${items.find((program) => program.title === title)?.id}${suffix}`;
+  };
+}
+
+function buildBookingPath(status: BookingStatus) {
+  return async ({ api }: ScreenContext) => {
+    const { items } = await api.call(trainingApi.listBookings);
+    return `/bookings/${items.find((booking) => booking.status === status)?.id}`;
+  };
+}
+
+export default [
+  { name: 'training-list', login: 'member', path: '/training' },
+  {
+    name: 'training-near-me',
+    login: 'member',
+    path: '/training',
+    async prepare({ app, t }) {
+      await app.page.context().grantPermissions(['geolocation']);
+      await app.page.context().setGeolocation({ latitude: 37.48, longitude: 127.01 });
+      await app.getByRole('switch', t('training.location.nearMe')).click();
+      await app.getText(/ km$/).first().waitFor();
+    },
+  },
+  {
+    name: 'training-location-denied',
+    login: 'newMember',
+    path: '/training',
+    async prepare({ app, t }) {
+      await app.page.context().grantPermissions([]);
+      await app.getByRole('switch', t('training.location.nearMe')).click();
+      await app.pressButton(t('common.continue'));
+      await app.getButton(t('common.openSettings')).waitFor();
+    },
+  },
+  {
+    name: 'training-date-filter',
+    login: 'member',
+    path: '/training',
+    prepare: ({ app, t }) => app.pressButton(t('training.filters.date')),
+  },
+  { name: 'training-program', login: 'member', path: buildProgramPath('Hands-on skin analysis') },
+  { name: 'training-apply', login: 'member', path: buildProgramPath('Hands-on skin analysis', '/apply') },
+  {
+    name: 'training-apply-full',
+    login: 'member',
+    path: buildProgramPath('Laser safety lab', '/apply'),
+    async prepare({ app, t }) {
+      await app.pressButton(t('training.apply.submit'));
+      await app.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'training-bookings', login: 'member', path: '/bookings' },
+  {
+    name: 'training-bookings-past',
+    login: 'member',
+    path: '/bookings',
+    prepare: ({ app, t }) => app.getByRole('radio', t('training.bookings.periods.past')).click(),
+  },
+  { name: 'training-bookings-empty', login: 'newMember', path: '/bookings' },
+  { name: 'training-booking', login: 'member', path: buildBookingPath('confirmed') },
+  {
+    name: 'training-booking-applied',
+    login: 'member',
+    path: buildBookingPath('applied'),
+    prepare: ({ app }) => app.pressButton(/^The itinerary is ready/),
+  },
+  { name: 'training-booking-rejected', login: 'member', path: buildBookingPath('rejected') },
+  {
+    name: 'training-booking-cancel',
+    login: 'member',
+    path: buildBookingPath('confirmed'),
+    prepare: ({ app, t }) => app.pressButton(t('training.cancel.button')),
+  },
+  {
+    name: 'training-saved-file',
+    login: 'member',
+    path: buildBookingPath('confirmed'),
+    async prepare({ app, t }) {
+      await app.pressButton(t('training.materials.save').replace('{{name}}', 'Floor plan'));
+      await app.pressButton(t('training.materials.manage').replace('{{name}}', 'Floor plan'));
+    },
+  },
+  {
+    name: 'training-handout',
+    login: 'member',
+    path: buildBookingPath('confirmed'),
+    async prepare({ app }) {
+      await app.pressButton(/^Workshop handbook/);
+      await app.getText('The day').waitFor();
+    },
+  },
+] satisfies ScreenSpec[];
