@@ -2,5 +2,10 @@ import type { NativeStackNavigationOptions } from 'expo-router';
 import { useTheme } from '@/theme/theme-provider';
 
 export function useStackOptions(): NativeStackNavigationOptions {
-  return { headerShown: false, contentStyle: { backgroundColor: useTheme().colors.surface } };
+  return {
+    headerShown: false,
+    // iOS 26 goes back on a swipe from anywhere, which competes with swiping cards and panning pictures.
+    fullScreenGestureEnabled: false,
+    contentStyle: { backgroundColor: useTheme().colors.surface },
+  };
 }

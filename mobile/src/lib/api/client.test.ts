@@ -33,6 +33,17 @@ test('reports a native timeout as a timeout', async () => {
   await expect(getUnreadCount()).rejects.toMatchObject({ kind: 'timeout' });
 });
 
+test('reports a failure after 15 seconds as a timeout, which Android does not flag', async () => {
+  const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+  mockNetwork((request) => {
+    now.mockReturnValue(15_000);
+    request.fail({ isTimeout: false });
+  });
+
+  await expect(getUnreadCount()).rejects.toMatchObject({ kind: 'timeout' });
+  now.mockRestore();
+});
+
 test('reports a dropped connection as a network failure', async () => {
   mockNetwork((request) => request.fail({ isTimeout: false }));
 

@@ -53,11 +53,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
     if (!options.isOnline()) throw new RequestError('offline');
+    const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
     try {
       return await http.request({ ...config, headers: { ...options.getHeaders(), ...config.headers } });
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
-      throw new RequestError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+      // Android reports an expired timeout as a plain network error.
+      const hasTimedOut = error.code === AxiosError.ETIMEDOUT || Date.now() >= deadlineMs;
+      throw new RequestError(hasTimedOut ? 'timeout' : 'network');
     }
   }
 

@@ -65,6 +65,16 @@ test('saved at 125 s and ready 2 s late: plays from 125, and never reports the e
   expect(handlers.onPositionChange).not.toHaveBeenCalledWith(0);
 });
 
+test('ignores a 0 that the player reports before the first seek completes', () => {
+  const { player, handlers, controller } = openVideo();
+  controller.seekTo(125);
+  player.setStatus('readyToPlay');
+
+  for (const seconds of [0, 126]) player.reportTime(seconds);
+
+  expect(handlers.onPositionChange.mock.calls).toEqual([[126]]);
+});
+
 test('reports each whole second once', () => {
   const { player, handlers } = openVideoAt(10.2);
 

@@ -25,11 +25,14 @@ export function createPlaybackController(
   let isLoaded = player.status === 'readyToPlay';
   let isRenewing = false;
   let wasPlaying = false;
+  // A native seek is asynchronous, so the player can still report 0 just after it has loaded.
+  let isResuming = false;
   let playbackRate = 1;
 
   function handleReady(): void {
     if (isLoaded) return;
     isLoaded = true;
+    isResuming = position > 0;
     player.currentTime = position;
     if (!isRenewing) return;
     isRenewing = false;
@@ -56,6 +59,8 @@ export function createPlaybackController(
     }),
     player.addListener('timeUpdate', ({ currentTime }) => {
       if (!isLoaded || player.status !== 'readyToPlay') return;
+      if (isResuming && currentTime === 0) return;
+      isResuming = false;
       wasPlaying = player.playing;
       if (Math.floor(currentTime) !== Math.floor(position))
         getHandlers().onPositionChange?.(Math.floor(currentTime));

@@ -52,8 +52,11 @@ export function VideoPlayer({ initialUrl, seekRequest, children, ...handlers }: 
   }, [isFocused, player]);
 
   function changeRate(rate: number): void {
+    const wasPlaying = player.playing;
     player.preservesPitch = true;
     player.playbackRate = rate;
+    // On iOS, setting the rate also starts playback.
+    if (!wasPlaying) player.pause();
     setPlaybackRate(rate);
   }
 
