@@ -82,3 +82,19 @@ export function getWeekdayIndex(date: IsoDate): number {
 export function getWeekStart(date: IsoDate): IsoDate {
   return addDaysToDate(date, -getWeekdayIndex(date));
 }
+
+/** Returns the first day of the month that is `monthOffset` months from `date`. */
+export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {
+  const instant = new Date(date);
+  instant.setUTCMonth(instant.getUTCMonth() + monthOffset, 1);
+  return instant.toISOString().slice(0, 10);
+}
+
+/** Lists every Monday-to-Sunday week that has a day in the month of `date`. */
+export function listWeeksOfMonth(date: IsoDate): IsoDate[][] {
+  const firstMonday = getWeekStart(getMonthStart(date));
+  const weekCount = Math.ceil(countDaysBetween(firstMonday, getMonthStart(date, 1)) / WEEKDAYS.length);
+  return Array.from({ length: weekCount }, (_, week) =>
+    WEEKDAYS.map((_, weekday) => addDaysToDate(firstMonday, week * WEEKDAYS.length + weekday)),
+  );
+}

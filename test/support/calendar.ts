@@ -16,5 +16,5 @@ export async function pickDate(app: AppDriver, label: string, date: IsoDate): Pr
   for (let step = 0; step < Math.abs(monthCount); step++) {
     await app.pressButton(monthCount > 0 ? 'Next month' : 'Previous month');
   }
-  await app.pressButton(String(target.getDate()));
+  await app.pressButton(target.toLocaleDateString('en', { dateStyle: 'full' }));
 }

@@ -1,17 +1,15 @@
 import type { IsoDate } from '@sonbit/contract/dates';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/lib/format';
 import { useDisclosure } from '@/lib/use-disclosure';
-import type { CalendarProps } from './calendar.lazy';
+import { Calendar, type CalendarProps } from './calendar';
 import { PickerField } from './field-frame';
 import { Sheet } from './sheet';
-import { Skeleton } from './skeleton';
-import type { FormFieldProps } from './text-field';
 
-const Calendar = lazy(() => import('./calendar.lazy'));
+import type { FormFieldProps } from './text-field';
 
 interface CalendarSheetProps extends CalendarProps {
   title: string;
@@ -33,9 +31,7 @@ export function CalendarSheet({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <Suspense fallback={<Skeleton shapes={['page']} />}>
-        <Calendar {...calendarProps} onChange={selectDate} />
-      </Suspense>
+      <Calendar {...calendarProps} onChange={selectDate} />
       {children}
     </Sheet>
   );

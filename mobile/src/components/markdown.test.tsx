@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import Markdown from './markdown.lazy';
+import { Markdown } from './markdown';
 
 test.each([
   ['inline HTML', 'Give <b>5 mg</b> slowly'],
