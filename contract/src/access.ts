@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const ACCOUNT_TYPES = ['member', 'staff', 'operator'] as const;
-export type AccountType = (typeof ACCOUNT_TYPES)[number];
+type AccountType = (typeof ACCOUNT_TYPES)[number];
 
 export const FEATURE_FLAGS = [
   'learning',
@@ -13,8 +13,8 @@ export const FEATURE_FLAGS = [
   'idCard',
   'reports',
 ] as const;
-export const featureFlagSchema = z.enum(FEATURE_FLAGS);
-export type FeatureFlag = z.infer<typeof featureFlagSchema>;
+const featureFlagSchema = z.enum(FEATURE_FLAGS);
+type FeatureFlag = z.infer<typeof featureFlagSchema>;
 
 /** A missing flag is off. */
 export const featureFlagsSchema = z.partialRecord(featureFlagSchema, z.boolean());

@@ -31,7 +31,6 @@ const missionSchema = recordSchema.extend({
 export type Mission = z.infer<typeof missionSchema>;
 
 const feedbackSchema = recordSchema.extend({ rating: ratingSchema, comment: z.string(), date: dateSchema });
-export type Feedback = z.infer<typeof feedbackSchema>;
 
 const reportSchema = recordSchema.extend({
   title: z.string(),

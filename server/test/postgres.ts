@@ -51,7 +51,7 @@ export async function queryServer(statement: string, values: unknown[] = []): Pr
   }
 }
 
-export async function createDatabase(name: string, template = 'template0'): Promise<void> {
+async function createDatabase(name: string, template = 'template0'): Promise<void> {
   await queryServer(
     `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
   );

@@ -2,7 +2,6 @@ import { canUseFeature } from '@sonbit/contract/access';
 import { useEffect } from 'react';
 import { useReviewReminders } from '@/features/review/use-review-reminders';
 import { useSessionReminders } from '@/features/training/bookings/use-session-reminders';
-import { useUpcomingBookings } from '@/features/training/bookings/use-upcoming-bookings';
 import { getCurrentTime } from '@/lib/clock';
 import { getDevice } from '@/lib/device';
 import { logFailure } from '@/lib/log';
@@ -19,7 +18,7 @@ export function useReminderSchedule(): void {
   const isEnabled = (category: 'learning' | 'training'): boolean =>
     isPermitted && canUseFeature(account, category) && !account.mutedCategories.includes(category);
   const reviewReminders = useReviewReminders(isEnabled('learning'));
-  const sessionReminders = useSessionReminders(useUpcomingBookings(), isEnabled('training'));
+  const sessionReminders = useSessionReminders(isEnabled('training'));
 
   useEffect(() => {
     if (!isPermitted) return;

@@ -2,6 +2,7 @@ import { type ReactNode, useCallback } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
 import { useReminderSchedule } from '@/features/alerts/use-reminder-schedule';
 import { useNoteSync } from '@/features/notes/queries';
+import { useOfflineBookings } from '@/features/training/bookings/use-offline-bookings';
 import { useSession } from '@/lib/session/session-provider';
 import { useBackgroundSync } from '@/lib/use-background-sync';
 import { usePendingLinkNavigation } from './pending-link';
@@ -12,6 +13,7 @@ export function BackgroundTasks(): ReactNode {
   const session = useSession();
   useBackgroundSync(useCallback(() => sendPendingWrites(session), [session]));
   useNoteSync();
+  useOfflineBookings();
   usePushChannel();
   useReminderSchedule();
   usePendingLinkNavigation();

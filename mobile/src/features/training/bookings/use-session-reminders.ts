@@ -1,9 +1,10 @@
-import type { BookingSummary, SessionTime } from '@sonbit/contract/training';
+import type { SessionTime } from '@sonbit/contract/training';
 import { millisecondsInDay } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Reminder } from '@/lib/device';
 import { joinCaption } from '@/lib/format';
+import { useBookingList } from '../queries';
 import { useTrainingFormatter } from '../use-training-formatter';
 
 export function getReminderTime({ start }: SessionTime): Date {
@@ -11,7 +12,8 @@ export function getReminderTime({ start }: SessionTime): Date {
 }
 
 /** One reminder on the day before each confirmed session. */
-export function useSessionReminders(bookings: BookingSummary[] | undefined, isEnabled: boolean): Reminder[] {
+export function useSessionReminders(isEnabled: boolean): Reminder[] {
+  const bookings = useBookingList('upcoming').data;
   const { t } = useTranslation();
   const { formatSessionTimes } = useTrainingFormatter();
   return useMemo(() => {

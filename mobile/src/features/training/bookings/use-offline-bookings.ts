@@ -1,4 +1,3 @@
-import { canUseFeature } from '@sonbit/contract/access';
 import { type BookingSummary, trainingApi } from '@sonbit/contract/training';
 import { hasSessionEnded } from '@sonbit/contract/training-rules';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -7,12 +6,13 @@ import { buildQueryOptions } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
 import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
-import { useAccount, useSession } from '@/lib/session/session-provider';
+import { useSession } from '@/lib/session/session-provider';
 import { listTrackedBookingIds, trackAttachmentAccess } from '../notices/attachment-access';
 import { getNoticeReadOutbox } from '../notices/notice-read-outbox';
 import { useBookingList } from '../queries';
 
 async function refreshOfflineCopies(session: Session, upcomingBookings: BookingSummary[]): Promise<void> {
+  // Otherwise the fresh copies would show as unread the notices that were read offline.
   await getNoticeReadOutbox(session).flush();
   // A tracked booking that is no longer upcoming may have been rejected, or cancelled on another device.
   const bookingIds = new Set([
@@ -28,21 +28,14 @@ async function refreshOfflineCopies(session: Session, upcomingBookings: BookingS
   }
 }
 
-/**
- * The account's upcoming bookings. Each fetch of the list also stores them, with their notices,
- * for offline reading. Mount this once per session.
- */
-export function useUpcomingBookings(): BookingSummary[] | undefined {
+/** Stores the upcoming bookings with their notices for offline reading, each time their list is fetched. */
+export function useOfflineBookings(): void {
   const session = useSession();
-  const { data, isSuccess, fetchStatus } = useBookingList(
-    'upcoming',
-    canUseFeature(useAccount(), 'training'),
-  );
+  const { data, isSuccess, fetchStatus } = useBookingList('upcoming');
   const isUpToDate = isSuccess && fetchStatus === 'idle';
 
   useEffect(() => trackAttachmentAccess(session), [session]);
   useEffect(() => {
     if (isUpToDate) refreshOfflineCopies(session, data).catch(logFailure('Booking prefetch'));
   }, [session, data, isUpToDate]);
-  return data;
 }
