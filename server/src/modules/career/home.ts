@@ -1,3 +1,4 @@
+import type { Account } from '@sonbit/contract/auth';
 import type { CareerHome } from '@sonbit/contract/career-home';
 import { getServiceDate } from '@sonbit/contract/dates';
 import { toJobFilters } from '@sonbit/contract/jobs';
@@ -6,7 +7,7 @@ import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { countOpenJobs, listMatchingJobs } from '../jobs/jobs';
 import { applications } from '../jobs/tables';
-import { getProfile } from './profiles';
+import { getOwnProfile } from './profiles';
 import { findResumeRow } from './resumes';
 import { qualifications, skills, workPositions } from './tables';
 
@@ -22,12 +23,13 @@ async function countQualificationsByStatus(
   return Object.fromEntries(rows.map(({ status, rowCount }) => [status, rowCount]));
 }
 
-export async function getCareerHome(context: AppContext, accountId: string): Promise<CareerHome> {
+export async function getCareerHome(context: AppContext, account: Account): Promise<CareerHome> {
+  const accountId = account.id;
   const { db, clock } = context;
   const today = getServiceDate(clock.now());
   const preferredConditions = (await findResumeRow(db, accountId)) ?? null;
   return {
-    profile: await getProfile(context, accountId),
+    profile: await getOwnProfile(context, account),
     preferredConditions,
     positionCount: await db.$count(workPositions, eq(workPositions.accountId, accountId)),
     skillCount: await db.$count(skills, eq(skills.accountId, accountId)),

@@ -1,7 +1,9 @@
+import type { Account } from '@sonbit/contract/auth';
 import type { Profile, ProfileFields } from '@sonbit/contract/career';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { definePreparedQuery } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import type { Settings } from '../../settings';
 import { accounts } from '../auth/tables';
@@ -27,8 +29,20 @@ export function toProfile(settings: Settings, { photoFileId, ...fields }: Profil
   return { ...fields, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
 }
 
-export async function getProfile({ db, settings }: AppContext, accountId: string): Promise<Profile> {
-  return toProfile(settings, requireFound(await findProfileRow(db, accountId)));
+const getProfileQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.accountId, sql.placeholder('accountId')))
+    .prepare('profile'),
+);
+
+export async function getOwnProfile(
+  { db, settings }: AppContext,
+  { id: accountId, displayName }: Account,
+): Promise<Profile> {
+  const [row = INITIAL_PROFILE] = await getProfileQuery(db).execute({ accountId });
+  return toProfile(settings, { ...row, accountId, displayName });
 }
 
 export function updateProfile(

@@ -6,13 +6,13 @@ import { addRoute } from '../../http/route';
 import { positionKind, qualificationKind, skillKind } from './entry-kinds';
 import { addEntryRoutes } from './entry-routes';
 import { getCareerHome } from './home';
-import { getProfile, updateProfile } from './profiles';
+import { getOwnProfile, updateProfile } from './profiles';
 import { EMPTY_RESUME_FIELDS, getResume, saveResume } from './resumes';
 import { getSharedProfile } from './visibility';
 
 export function registerCareerRoutes(app: FastifyInstance, context: AppContext): void {
-  addRoute(app, careerHomeApi.getHome, ({ account }) => getCareerHome(context, account.id));
-  addRoute(app, careerApi.getProfile, ({ account }) => getProfile(context, account.id));
+  addRoute(app, careerHomeApi.getHome, ({ account }) => getCareerHome(context, account));
+  addRoute(app, careerApi.getProfile, ({ account }) => getOwnProfile(context, account));
   addRoute(app, careerApi.updateProfile, ({ account, body }) => updateProfile(context, account.id, body));
   addRoute(app, careerApi.getSharedProfile, ({ account, params }) =>
     getSharedProfile(context, account.id, params.accountId),
