@@ -25,7 +25,7 @@ const codeSchema = z
     withMessage({
       en: 'Enter the 6-digit code',
       ko: '6자리 인증 코드를 입력해 주세요',
-      ja: '6桁のコードを入力してください',
+      ja: '6桁の認証コードを入力してください',
       'zh-Hans': '请输入 6 位验证码',
       'zh-Hant': '請輸入 6 位數驗證碼',
     }),

@@ -31,7 +31,7 @@ export const UPLOAD_MESSAGES = {
   unsupportedFormat: {
     en: 'Only JPG, PNG and PDF files are accepted',
     ko: 'JPG, PNG, PDF 파일만 올릴 수 있어요',
-    ja: 'JPG、PNG、PDF のみアップロードできます',
+    ja: 'JPG、PNG、PDFのみアップロードできます',
     'zh-Hans': '仅支持 JPG、PNG 和 PDF 文件',
     'zh-Hant': '僅支援 JPG、PNG 和 PDF 檔案',
   },

@@ -25,7 +25,7 @@ export const VALIDATION_MESSAGES = {
   date: {
     en: 'Enter a date as YYYY-MM-DD',
     ko: '날짜를 YYYY-MM-DD 형식으로 입력해 주세요',
-    ja: '日付は YYYY-MM-DD の形式で入力してください',
+    ja: '日付はYYYY-MM-DDの形式で入力してください',
     'zh-Hans': '请按 YYYY-MM-DD 格式输入日期',
     'zh-Hant': '請以 YYYY-MM-DD 格式輸入日期',
   },
@@ -39,7 +39,7 @@ export const VALIDATION_MESSAGES = {
   oneOf: {
     en: 'Choose one of: {options}',
     ko: '다음 중에서 선택해 주세요: {options}',
-    ja: '次から選んでください: {options}',
+    ja: '次から選んでください：{options}',
     'zh-Hans': '请选择其中一项：{options}',
     'zh-Hant': '請選擇其中一項：{options}',
   },

@@ -6,14 +6,14 @@ const SUBJECTS: Record<CodePurpose, LocalizedText> = {
   'verify-email': {
     en: 'Your Sonbit verification code',
     ko: 'Sonbit 이메일 인증 코드',
-    ja: 'Sonbit メール認証コード',
+    ja: 'Sonbitメール認証コード',
     'zh-Hans': 'Sonbit 邮箱验证码',
     'zh-Hant': 'Sonbit 電子郵件驗證碼',
   },
   'reset-password': {
     en: 'Your Sonbit password reset code',
     ko: 'Sonbit 비밀번호 재설정 코드',
-    ja: 'Sonbit パスワード再設定コード',
+    ja: 'Sonbitパスワード再設定コード',
     'zh-Hans': 'Sonbit 密码重置验证码',
     'zh-Hant': 'Sonbit 密碼重設驗證碼',
   },
@@ -21,8 +21,8 @@ const SUBJECTS: Record<CodePurpose, LocalizedText> = {
 
 const BODY: LocalizedText = {
   en: 'Your code is {code}\n\nEnter it in the Sonbit app within {minutes} minutes. If you did not ask for it, you can ignore this e-mail.',
-  ko: '인증 코드: {code}\n\n{minutes}분 안에 Sonbit 앱에 입력해 주세요. 요청하신 적이 없다면 이 메일은 무시하셔도 됩니다.',
-  ja: '認証コード: {code}\n\n{minutes}分以内に Sonbit アプリに入力してください。お心当たりがない場合は、このメールを破棄してください。',
+  ko: '인증 코드: {code}\n\n{minutes}분 안에 Sonbit 앱에 입력해 주세요. 요청하신 적이 없다면 이 메일은 무시해 주세요.',
+  ja: '認証コード：{code}\n\n{minutes}分以内にSonbitアプリに入力してください。お心当たりがない場合は、このメールを破棄してください。',
   'zh-Hans': '验证码：{code}\n\n请在 {minutes} 分钟内在 Sonbit 应用中输入。如非本人操作，请忽略此邮件。',
   'zh-Hant': '驗證碼：{code}\n\n請在 {minutes} 分鐘內於 Sonbit App 輸入。若非本人操作，請忽略此郵件。',
 };
