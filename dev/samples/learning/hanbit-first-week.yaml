@@ -12,6 +12,8 @@ materials:
           Supplies move from the **clean store** to a **treatment room**, then to the **utility room**.
 
           Nothing that was opened or used returns to the clean store until it has been reprocessed.
+
+          *Model-written sample content of a fictional clinic.*
       - title: Check every patient
         picture: pictures/patient-check.png
         text: |

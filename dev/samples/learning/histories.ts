@@ -1,3 +1,4 @@
+// Sample data, written by a model. The learners and their notes are fictional.
 import type { SampleLogin } from '../logins';
 
 /** A zero-based card or page index, or a second of a video, in the material with an import key. */

@@ -12,6 +12,8 @@ materials:
           In a clinic, germs move between patients mostly on the **hands of staff**.
 
           Taking a pulse or touching a bed rail is enough to pick them up, and your hands still look clean.
+
+          *Model-written sample content.*
       - title: The five moments
         picture: pictures/five-moments.png
         text: |
@@ -23,15 +25,15 @@ materials:
       - title: Rub or wash?
         picture: pictures/rub-or-wash.png
         text: |
-          When hands look clean, use an **alcohol rub**. It is faster and kinder to skin. Keep rubbing until your hands are dry.
+          When hands look clean, use an **alcohol rub**. It is faster and kinder to skin. Rub for **20 to 30 seconds**, until your hands are dry.
 
-          After washing, dry with a single-use towel, and turn off the tap with it.
+          Washing takes **40 to 60 seconds**. Dry with a single-use towel, and turn off the tap with it.
       - title: When only soap will do
         picture: pictures/soap-and-water.png
         text: |
           Alcohol does not lift dirt or kill spores. Use **soap and water**:
 
-          - when hands are visibly soiled
+          - when you can see dirt, blood or body fluid
           - after using the toilet
           - after possible contact with spores, such as those of *C. difficile*
       - title: Six surfaces to cover

@@ -15,6 +15,8 @@ materials:
           - keeps **water** in
           - sheds **heat** by sweat and blood flow
           - senses **touch**, warmth and pain
+
+          *Model-written sample content.*
       - title: Three layers, three jobs
         picture: pictures/skin-layers.png
         text: |
