@@ -8,6 +8,7 @@ import { navigateBack } from '@/lib/navigation';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { ConfirmSheet } from './confirm-sheet';
+import { DoubleTapGuard } from './double-tap-guard';
 import { DetailHeader } from './header';
 import { Column } from './layout';
 import { Screen } from './screen';
@@ -96,7 +97,11 @@ export function FormScreen({
   return (
     <Screen
       header={<DetailHeader title={title} parentHref={parentHref} trailing={headerTrailing} isModal />}
-      footer={<SubmitFooter label={submitLabel} mutation={mutation} onPress={onSubmit} />}
+      footer={
+        <DoubleTapGuard>
+          <SubmitFooter label={submitLabel} mutation={mutation} onPress={onSubmit} />
+        </DoubleTapGuard>
+      }
     >
       <Column gap="lg">{children}</Column>
       {blockedAction && (
