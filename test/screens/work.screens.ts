@@ -14,6 +14,10 @@ function openDateField({ app, t }: ScreenContext, field: 'start' | 'end'): Promi
   return app.pressButton(new RegExp(`^${t(`leave.form.${field}`)}: `));
 }
 
+function pressDay({ app }: ScreenContext, dayOfMonth: number): Promise<void> {
+  return app.getByRole('dialog').getByText(String(dayOfMonth), { exact: true }).click();
+}
+
 export default [
   { name: 'work', login: 'staff', path: '/work' },
   { name: 'work-without-leave', login: 'staffWithoutLeave', path: '/work' },
@@ -32,7 +36,7 @@ export default [
     path: '/leave-requests/new',
     async prepare(context) {
       await openDateField(context, 'start');
-      await context.app.pressButton('13');
+      await pressDay(context, 13);
       await openDateField(context, 'end');
     },
   },
@@ -44,9 +48,9 @@ export default [
       await app.open('/leave-requests/new', await createStaffWithLeave(server, { 2027: 2 }));
       await openDateField(context, 'start');
       await app.pressButton(t('common.calendar.nextMonth'));
-      await app.pressButton('5');
+      await pressDay(context, 5);
       await openDateField(context, 'end');
-      await app.pressButton('15');
+      await pressDay(context, 15);
       await app.pressButton(t('leave.form.submit'));
       await app.getByRole('alert').waitFor();
     },
