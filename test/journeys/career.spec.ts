@@ -5,12 +5,8 @@ import { createMember } from '@sonbit/server/test/accounts';
 import { runAdmin } from '@sonbit/server/test/admin';
 import { buildJob, createApplicant, importJobs, POSITION_FIELDS } from '@sonbit/server/test/career';
 import { createPdf } from '@sonbit/server/test/files';
+import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-
-async function selectDay(app, label, dayOfMonth) {
-  await app.pressButton(`${label}: Select`);
-  await app.getByRole('dialog').getByText(String(dayOfMonth), { exact: true }).click();
-}
 
 test('a member goes from an empty profile to an application, a status alert and a withdrawal', async ({
   app,
@@ -32,7 +28,7 @@ test('a member goes from an empty profile to an application, a status alert and 
     await app.pressButton(/^Work history/);
     await app.pressButton('Add a position');
     await app.fillFields({ Employer: 'Hanbit Clinic', Role: 'Staff nurse' });
-    await selectDay(app, 'Start date', 4);
+    await pickDate(app, 'Start date', '2027-01-04');
     await app.pressButton('Save');
     await expect(app.getButton(/^Staff nurse.*Jan 2027 – Present/)).toBeVisible();
     await app.pressButton('Back');
@@ -58,7 +54,7 @@ test('a member goes from an empty profile to an application, a status alert and 
     });
     await app.getButton('Remove file').waitFor();
     await app.fillFields({ Qualification: 'Nurse licence', 'Issued by': 'Health Ministry' });
-    await selectDay(app, 'Issued on', 5);
+    await pickDate(app, 'Issued on', '2027-01-05');
     await app.pressButton('Save');
     await app.pressButton('Back');
     await expect(app.getText('1 pending')).toBeVisible();
@@ -138,7 +134,7 @@ test('a current position can be given an end date', async ({ app, server }) => {
   await app.open('/work-history', member);
   await app.pressButton(/^Nurse/);
   await app.getByRole('switch', 'I work here now').click();
-  await selectDay(app, 'End date', 7);
+  await pickDate(app, 'End date', '2027-01-07');
   await app.pressButton('Save');
   await expect(app.getButton(/Mar 2021 – Jan 2027/)).toBeVisible();
 });
@@ -177,6 +173,15 @@ test('See all opens the job list with the preferred conditions as filters', asyn
   await app.pressButton('See all');
   await expect(app.getButton(/₩42,000,000 or more/)).toBeVisible();
   await expect(app.getButton(/Maru Clinic/)).toHaveText([/Head nurse/]);
+});
+
+test('the job list shows that an application was declined', async ({ app, server }) => {
+  const jobIds = await importJobs(server, [buildJob('Nurse')]);
+  const member = await createApplicant(server);
+  const { id } = await member.call(jobsApi.createApplication, { body: { jobId: jobIds.Nurse } });
+  await runAdmin(server, ['decide', 'application', id, 'declined']);
+  await app.open('/jobs', member);
+  await expect(app.getButton(/^Nurse.*Declined$/)).toBeVisible();
 });
 
 test('a job past its closing date disables Apply', async ({ app, server }) => {

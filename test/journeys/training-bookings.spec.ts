@@ -138,6 +138,24 @@ test('a confirmed session has a reminder the day before, which cancelling remove
   await expect.poll(getReminders).toEqual([]);
 });
 
+test('a cancellation that a rejection preceded shows the reason and the new status', async ({
+  app,
+  server,
+}) => {
+  const member = await createMember(server);
+  const booking = await bookSession(member, await importWorkshop(server));
+  await app.open(`/bookings/${booking.id}`, member);
+  await app.pressButton('Cancel booking');
+  await app.waitForIdleNetwork();
+  await decideBooking(server, booking.id, 'rejected');
+
+  await app.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+
+  await expect(app.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await app.pressButton('Keep it');
+  await expect(app.getText('Not accepted')).toBeVisible();
+});
+
 test('the venue address can be copied', async ({ app, context, page, server }) => {
   const member = await createMember(server);
   const booking = await bookSession(

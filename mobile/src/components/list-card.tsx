@@ -3,6 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { Card } from './card';
 import { Icon, type IconComponent, IconTile } from './icon';
 import { Column, Divider, Row } from './layout';
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   trailing: { maxWidth: '45%' },
+  stackedPill: { marginTop: SPACING.xs },
   action: { marginLeft: -SPACING.md, marginRight: SPACING.xs },
 });
 
@@ -46,6 +48,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It must not be interactive. */
   trailing?: ReactNode;
+  /** Replaces the chevron, or follows the caption where a narrow screen or large text leaves no room. */
+  pill?: ReactNode;
   /** A control beside the row, outside its touch target. */
   action?: ReactNode;
   onPress?(): void;
@@ -61,21 +65,25 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  pill,
   action,
   onPress,
   selection,
 }: ListRowProps): ReactNode {
-  const hasChevron = onPress && !trailing && !action;
+  const isNarrow = useIsNarrow();
+  const trailingContent = trailing ?? (!isNarrow && pill);
+  const hasChevron = onPress && !trailingContent && !action;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={caption ? 40 : 32} />)}
       <Column gap="none" isFlexible>
-        <Text variant={titleVariant} numberOfLines={3}>
+        <Text variant={titleVariant} numberOfLines={selection ? undefined : 3}>
           {title}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}
+        {isNarrow && pill ? <Row style={styles.stackedPill}>{pill}</Row> : null}
       </Column>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailingContent ? <View style={styles.trailing}>{trailingContent}</View> : null}
       {hasChevron && <Icon icon={ChevronRight} size={18} />}
     </>
   );

@@ -1,7 +1,6 @@
 import { documentsApi, newDocumentSchema } from '@sonbit/contract/documents';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form-screen';
 import { TextField } from '@/components/text-field';
@@ -31,6 +30,8 @@ export function DocumentFormScreen(): ReactNode {
 
   function changeUpload(newUpload: PreparedUpload | null): void {
     setUpload(newUpload);
+    // The last error may be about the file that was just replaced.
+    createDocument.reset();
     const hasTypedTitle = getFieldState('title', formState).isDirty;
     if (newUpload && !hasTypedTitle)
       setValue('title', removeExtension(newUpload.name), { shouldValidate: true });

@@ -6,39 +6,30 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DetailHeader } from '@/components/header';
+import { MutationSheet } from '@/components/mutation-sheet';
 import { Screen } from '@/components/screen';
 import { VirtualList } from '@/components/virtual-list';
 import { getFileCache } from '@/features/files/file-cache';
-import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiList } from '@/lib/api/use-api-query';
 import { logFailure } from '@/lib/log';
 import { useSession } from '@/lib/session/session-provider';
-import { showToast } from '@/lib/toast';
 import { DocumentRow } from './document-row';
 
 function DeleteDocumentSheet({ document, onClose }: { document: StaffDocument; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const fileCache = getFileCache(useSession());
-  const deleteDocument = useApiMutation(documentsApi.deleteDocument, {
-    invalidates: [documentsApi.listDocuments],
-    hasInlineError: true,
-    onSuccess() {
-      fileCache.removeFile(document.file.id).catch(logFailure('Cached file removal'));
-      onClose();
-      showToast(t('documents.delete.done'));
-    },
-  });
   return (
-    <ConfirmSheet
+    <MutationSheet
       icon={Trash}
       title={t('documents.delete.title')}
       message={t('documents.delete.message', { title: document.title })}
       confirmLabel={t('common.delete')}
-      isBusy={deleteDocument.isPending}
-      error={deleteDocument.error}
-      onConfirm={() => deleteDocument.mutate({ params: { id: document.id } })}
+      successMessage={t('documents.delete.done')}
+      endpoint={documentsApi.deleteDocument}
+      input={{ params: { id: document.id } }}
+      invalidates={[documentsApi.listDocuments]}
+      onSuccess={() => fileCache.removeFile(document.file.id).catch(logFailure('Cached file removal'))}
       onClose={onClose}
     />
   );

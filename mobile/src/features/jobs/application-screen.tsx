@@ -3,19 +3,21 @@ import { type Application, canWithdrawApplication, jobsApi } from '@sonbit/contr
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
+import { LabeledText } from '@/components/labeled-text';
 import { ListCard, ListRow } from '@/components/list-card';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import { ResumeDocument } from '@/features/career/resume/resume-document';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
+import { useDisclosure } from '@/lib/use-disclosure';
 import { APPLICATION_STATUS_STYLES } from './application-status';
 import { JobRow } from './job-row';
-import { WithdrawButton } from './withdraw-button';
+import { WithdrawSheet } from './withdraw-sheet';
 
 function ApplicationContent({ application }: { application: Application }): ReactNode {
   const { t } = useTranslation();
@@ -33,8 +35,7 @@ function ApplicationContent({ application }: { application: Application }): Reac
       </ListCard>
       {decisionReason ? (
         <Card>
-          <Text variant="label">{t('jobs.applications.employerMessage')}</Text>
-          <Text selectable>{decisionReason}</Text>
+          <LabeledText label={t('jobs.applications.employerMessage')} text={decisionReason} />
         </Card>
       ) : null}
       <Section title={t('jobs.applications.sentResume', { date })}>
@@ -49,15 +50,27 @@ export function ApplicationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const applicationQuery = useApiQuery(jobsApi.getApplication, { params: { id } });
   const application = getVisibleData(applicationQuery);
+  const withdrawSheet = useDisclosure();
+  const canWithdraw = application && canWithdrawApplication(application);
   return (
     <Screen
       header={<DetailHeader title={t('jobs.applications.detail')} parentHref="/applications" />}
-      footer={application && canWithdrawApplication(application) && <WithdrawButton applicationId={id} />}
+      footer={
+        canWithdraw && (
+          <Button
+            variant="secondary"
+            tone="danger"
+            label={t('jobs.withdraw.action')}
+            onPress={withdrawSheet.open}
+          />
+        )
+      }
       onRefresh={applicationQuery.refetch}
     >
       <QueryState query={applicationQuery} skeleton={['rows', 'heading', 'page']}>
         {(data) => <ApplicationContent application={data} />}
       </QueryState>
+      {withdrawSheet.isOpen && <WithdrawSheet applicationId={id} onClose={withdrawSheet.close} />}
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function ApplicationsScreen(): ReactNode {
           <JobRow
             job={job}
             caption={`${job.employerName}\n${formatDate(getServiceDate(new Date(createdAt)))}`}
-            trailing={<ApplicationStatusPill status={status} />}
+            pill={<ApplicationStatusPill status={status} />}
             onPress={() => router.push(`/applications/${id}`)}
           />
         )}

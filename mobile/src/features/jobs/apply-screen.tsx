@@ -8,29 +8,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
+import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
 import { DetailHeader } from '@/components/header';
 import { ListCard } from '@/components/list-card';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { FormLoader } from '@/features/career/form-loader';
 import { ResumeDocument } from '@/features/career/resume/resume-document';
-import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { showToast } from '@/lib/toast';
 import { useClientId } from '@/lib/use-client-id';
 import { JobRow } from './job-row';
+import { APPLICATION_READS, cacheApplication } from './queries';
 
 function ApplyForm({ job, resume }: { job: Job; resume: Resume }): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const id = useClientId();
-  const applyMutation = useApiMutation(jobsApi.createApplication, {
-    invalidates: [jobsApi.getJob, jobsApi.listJobs, jobsApi.listApplications],
+  const createApplication = useApiMutation(jobsApi.createApplication, {
+    invalidates: APPLICATION_READS,
     hasInlineError: true,
     onSuccess(application) {
-      queryClient.setQueryData(getQueryKey(jobsApi.getApplication, { params: { id } }), application);
+      cacheApplication(queryClient, application);
       showToast(t('jobs.apply.sent'));
     },
   });
@@ -53,10 +53,10 @@ function ApplyForm({ job, resume }: { job: Job; resume: Resume }): ReactNode {
     <FormScreen
       {...headerProps}
       submitLabel={t('jobs.apply.submit')}
-      mutation={applyMutation}
+      mutation={createApplication}
       successHref={`/applications/${id}`}
       isDirty={false}
-      onSubmit={() => applyMutation.mutate({ body: { id, jobId: job.id } })}
+      onSubmit={() => createApplication.mutate({ body: { id, jobId: job.id } })}
     >
       <ListCard>
         <JobRow job={job} />

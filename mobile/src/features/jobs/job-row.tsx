@@ -10,7 +10,7 @@ export function EmployerAvatar({ employerName }: { employerName: string }): Reac
   return <Avatar name={initial} size={44} />;
 }
 
-interface JobRowProps extends Pick<ListRowProps, 'caption' | 'trailing' | 'onPress'> {
+interface JobRowProps extends Pick<ListRowProps, 'caption' | 'pill' | 'onPress'> {
   job: Pick<JobSummary, 'title' | 'employerName' | 'region'>;
 }
 

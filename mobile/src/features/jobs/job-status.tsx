@@ -17,8 +17,9 @@ export function JobStatus({ job }: { job: JobSummary }): ReactNode {
   const { formatDate } = useFormatter();
   const today = getServiceToday();
   const remainingDays = countDaysBetween(today, job.closesOn);
-  if (job.application?.status === 'withdrawn') return <ApplicationStatusPill status="withdrawn" />;
-  if (job.application) return <Pill tone="success" icon={Check} label={t('jobs.applied')} />;
+  const status = job.application?.status;
+  if (status === 'withdrawn' || status === 'declined') return <ApplicationStatusPill status={status} />;
+  if (status) return <Pill tone="success" icon={Check} label={t('jobs.applied')} />;
   if (!isJobOpen(job, today)) return <Pill label={t('jobs.closed')} />;
   if (remainingDays === 0) return <Pill tone="danger" label={t('jobs.closesToday')} />;
   if (remainingDays <= CLOSING_SOON_DAYS)

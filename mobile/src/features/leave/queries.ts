@@ -1,11 +1,17 @@
-import { type LeaveBalance, leaveApi } from '@sonbit/contract/leave';
+import { type LeaveBalance, type LeaveRequest, leaveApi } from '@sonbit/contract/leave';
 import { getYearOfDate } from '@sonbit/contract/leave-rules';
+import type { QueryClient } from '@tanstack/react-query';
 import type { QueryResult } from '@/components/query-state';
+import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiList } from '@/lib/api/use-api-query';
 import { getServiceToday } from '@/lib/clock';
 
 /** The reads that a new or cancelled request changes. */
 export const LEAVE_READS = [leaveApi.listBalances, leaveApi.listRequests, leaveApi.getRequest];
+
+export function cacheLeaveRequest(queryClient: QueryClient, request: LeaveRequest): void {
+  queryClient.setQueryData(getQueryKey(leaveApi.getRequest, { params: { id: request.id } }), request);
+}
 
 export function getCurrentLeaveYear(): number {
   return getYearOfDate(getServiceToday());

@@ -15,7 +15,7 @@ const KIND_STYLES = {
 
 export function ConductList(): ReactNode {
   const { t } = useTranslation();
-  const query = useApiList(recordsApi.listConductRecords, { query: {} });
+  const conductRecordsQuery = useApiList(recordsApi.listConductRecords, { query: {} });
 
   function renderRecord({ kind, note, date }: ConductRecord): ReactNode {
     const kindPill = <Pill {...KIND_STYLES[kind]} label={t(`records.conduct.${kind}`)} />;
@@ -24,7 +24,7 @@ export function ConductList(): ReactNode {
 
   return (
     <RecordList
-      query={query}
+      query={conductRecordsQuery}
       variant="cards"
       renderItem={renderRecord}
       empty={{ icon: ThumbsUp, title: t('records.conduct.empty') }}

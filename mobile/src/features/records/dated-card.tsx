@@ -16,7 +16,7 @@ export function DatedCard({ leading, date, text }: DatedCardProps): ReactNode {
   const { formatDate } = useFormatter();
   return (
     <Card>
-      <Row justify="space-between">
+      <Row gap="sm" justify="space-between" isWrapping>
         {leading}
         <Text variant="caption">{formatDate(date)}</Text>
       </Row>

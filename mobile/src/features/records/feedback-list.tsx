@@ -34,10 +34,10 @@ function RatingStars({ rating }: { rating: number }): ReactNode {
 
 export function FeedbackList(): ReactNode {
   const { t } = useTranslation();
-  const query = useApiList(recordsApi.listFeedback, { query: {} });
+  const feedbackQuery = useApiList(recordsApi.listFeedback, { query: {} });
   return (
     <RecordList
-      query={query}
+      query={feedbackQuery}
       variant="cards"
       renderItem={({ rating, comment, date }) => (
         <DatedCard leading={<RatingStars rating={rating} />} date={date} text={comment} />

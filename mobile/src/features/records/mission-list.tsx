@@ -5,16 +5,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { ConfirmSheet } from '@/components/confirm-sheet';
 import { IconTile } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
+import { MutationSheet } from '@/components/mutation-sheet';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiList } from '@/lib/api/use-api-query';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
-import { showToast } from '@/lib/toast';
 import { RecordList } from './record-list';
 
 function MissionCard({ mission, onMarkDone }: { mission: Mission; onMarkDone(): void }): ReactNode {
@@ -52,24 +50,18 @@ function MissionCard({ mission, onMarkDone }: { mission: Mission; onMarkDone(): 
 
 function MarkDoneSheet({ mission, onClose }: { mission: Mission; onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const markDone = useApiMutation(recordsApi.markMissionDone, {
-    invalidates: [recordsApi.listMissions],
-    hasInlineError: true,
-    onSuccess() {
-      onClose();
-      showToast(t('records.missions.markedDone'));
-    },
-  });
   return (
-    <ConfirmSheet
+    <MutationSheet
       icon={Check}
       tone="primary"
+      isIrreversible
       title={t('records.missions.confirmTitle')}
       message={t('records.missions.confirmMessage', { title: mission.title })}
       confirmLabel={t('records.missions.markDone')}
-      isBusy={markDone.isPending}
-      error={markDone.error}
-      onConfirm={() => markDone.mutate({ params: { id: mission.id } })}
+      successMessage={t('records.missions.markedDone')}
+      endpoint={recordsApi.markMissionDone}
+      input={{ params: { id: mission.id } }}
+      invalidates={[recordsApi.listMissions]}
       onClose={onClose}
     />
   );
@@ -77,12 +69,12 @@ function MarkDoneSheet({ mission, onClose }: { mission: Mission; onClose(): void
 
 export function MissionList(): ReactNode {
   const { t } = useTranslation();
-  const query = useApiList(recordsApi.listMissions, { query: {} });
+  const missionsQuery = useApiList(recordsApi.listMissions, { query: {} });
   const [missionToConfirm, setMissionToConfirm] = useState<Mission | null>(null);
   return (
     <>
       <RecordList
-        query={query}
+        query={missionsQuery}
         variant="cards"
         getGroupTitle={({ status }) => (status === 'done' ? t('common.done') : '')}
         renderItem={(mission) => (

@@ -12,10 +12,10 @@ export function ReportList(): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatter();
   const openFile = useOpenFile();
-  const query = useApiList(recordsApi.listReports, { query: {} });
+  const reportsQuery = useApiList(recordsApi.listReports, { query: {} });
   return (
     <RecordList
-      query={query}
+      query={reportsQuery}
       variant="rows"
       renderItem={({ file, title, publishedAt }) => (
         <FileRow

@@ -9,10 +9,8 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
+import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
-import { DetailHeader } from '@/components/header';
-import { getVisibleData, QueryFallback } from '@/components/query-state';
-import { Screen } from '@/components/screen';
 import { SelectField } from '@/components/select-field';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
@@ -134,11 +132,9 @@ export function ApplyScreen(): ReactNode {
   const { t } = useTranslation();
   const { id, session } = useLocalSearchParams<{ id: string; session?: string }>();
   const programQuery = useApiQuery(trainingApi.getProgram, { params: { id } });
-  const program = getVisibleData(programQuery);
-  if (program) return <ApplyForm program={program} initialSessionId={session} />;
   return (
-    <Screen header={<DetailHeader title={t('training.apply.title')} parentHref="/training" isModal />}>
-      <QueryFallback query={programQuery} skeleton={['card', 'rows']} />
-    </Screen>
+    <FormLoader title={t('training.apply.title')} parentHref="/training" query={programQuery}>
+      {(program) => <ApplyForm program={program} initialSessionId={session} />}
+    </FormLoader>
   );
 }

@@ -18,7 +18,7 @@ import { Text } from '@/components/text';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
 import { canApplyForSession, describeAvailability } from './availability';
-import { BookingStatusPill } from './booking-status-pill';
+import { BookingStatusPill } from './booking-status';
 import { useTrainingFormatter } from './use-training-formatter';
 import { VenueSection } from './venue-section';
 
@@ -37,7 +37,7 @@ function SessionRow({
     <ListRow
       title={formatSessionDates(session)}
       caption={formatSessionTimes(session)}
-      trailing={
+      pill={
         booking ? (
           <BookingStatusPill status={booking.status} />
         ) : (

@@ -4,11 +4,11 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { FormLoader } from '@/components/form-loader';
 import { FormScreen, type MutationState } from '@/components/form-screen';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useDisclosure } from '@/lib/use-disclosure';
-import { FormLoader } from '../form-loader';
 import type { EntryKind } from './entry-kinds';
 
 interface EntryFormScreenProps<Entry, Fields> {
@@ -31,7 +31,7 @@ export function EntryFormScreen<Entry, Fields>({
 }: EntryFormScreenProps<Entry, Fields>): ReactNode {
   const { t } = useTranslation();
   const deleteSheet = useDisclosure();
-  const deleteMutation = useApiMutation(kind.api.deleteEntry, {
+  const deleteEntry = useApiMutation(kind.api.deleteEntry, {
     invalidates: [kind.api.listEntries],
     hasInlineError: true,
     onSuccess: deleteSheet.close,
@@ -47,7 +47,7 @@ export function EntryFormScreen<Entry, Fields>({
         )
       }
       submitLabel={t('common.save')}
-      mutation={deleteMutation.isSuccess ? deleteMutation : saveMutation}
+      mutation={deleteEntry.isSuccess ? deleteEntry : saveMutation}
     >
       {children}
       {entryId && deleteSheet.isOpen ? (
@@ -56,9 +56,9 @@ export function EntryFormScreen<Entry, Fields>({
           title={t(`career.${kind.name}.deleteTitle`)}
           message={t('career.deleteMessage')}
           confirmLabel={t('common.delete')}
-          isBusy={deleteMutation.isPending}
-          error={deleteMutation.error}
-          onConfirm={() => deleteMutation.mutate({ params: { id: entryId } })}
+          isBusy={deleteEntry.isPending}
+          error={deleteEntry.error}
+          onConfirm={() => deleteEntry.mutate({ params: { id: entryId } })}
           onClose={deleteSheet.close}
         />
       ) : null}

@@ -14,7 +14,7 @@ import type { EntryKind } from './entry-kinds';
 
 interface EntryListScreenProps<Entry, Fields> {
   kind: EntryKind<Entry, Fields>;
-  getRowProps(entry: Entry): Pick<ListRowProps, 'title' | 'caption' | 'trailing'>;
+  getRowProps(entry: Entry): Pick<ListRowProps, 'title' | 'caption' | 'pill'>;
 }
 
 export function EntryListScreen<Entry extends { id: string }, Fields>({

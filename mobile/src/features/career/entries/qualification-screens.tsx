@@ -31,7 +31,7 @@ export function QualificationsScreen(): ReactNode {
         ...VERIFY_STATUS_STYLES[verifyStatus],
         title: name,
         caption: `${issuer}\n${formatMonth(formatter, issuedOn)}`,
-        trailing: <VerifyStatusPill status={verifyStatus} />,
+        pill: <VerifyStatusPill status={verifyStatus} />,
       })}
     />
   );
@@ -43,7 +43,7 @@ export function QualificationFormScreen({ entry }: { entry?: Qualification }): R
     qualificationsApi.createEntry.body,
     entry ?? EMPTY_FIELDS,
   );
-  const saveMutation = useSaveEntry(qualificationsApi, entry?.id);
+  const saveEntry = useSaveEntry(qualificationsApi, entry?.id);
   const [upload, setUpload] = useState<PreparedUpload | null>(null);
   const savedProof = entry && watch('proofUrl') ? entry.proof : null;
 
@@ -51,16 +51,16 @@ export function QualificationFormScreen({ entry }: { entry?: Qualification }): R
     setUpload(pickedUpload);
     setValue('proofUrl', null, { shouldDirty: true });
     // The last error may be about the file that was just replaced.
-    saveMutation.reset();
+    saveEntry.reset();
   }
 
   return (
     <EntryFormScreen
       kind={QUALIFICATIONS}
       entryId={entry?.id}
-      saveMutation={saveMutation}
+      saveMutation={saveEntry}
       isDirty={isDirty || upload !== null}
-      onSubmit={handleSubmit((values) => saveMutation.mutate({ values, upload }))}
+      onSubmit={handleSubmit((values) => saveEntry.mutate({ values, upload }))}
     >
       {entry && <VerifyStatusCard qualification={entry} />}
       <TextField
@@ -80,7 +80,7 @@ export function QualificationFormScreen({ entry }: { entry?: Qualification }): R
         label={t('career.qualifications.proof')}
         hint={`${t('files.limits')}\n${t('career.qualifications.proofHint')}`}
         value={upload ?? savedProof}
-        uploadProgress={saveMutation.uploadProgress}
+        uploadProgress={saveEntry.uploadProgress}
         onChange={changeProof}
       />
     </EntryFormScreen>

@@ -17,13 +17,13 @@ export function SkillsScreen(): ReactNode {
 export function SkillFormScreen({ entry }: { entry?: Skill }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, isDirty } = useEditForm(skillsApi.createEntry.body, entry ?? EMPTY_FIELDS);
-  const saveMutation = useSaveEntry(skillsApi, entry?.id);
-  const submitForm = handleSubmit((values) => saveMutation.mutate({ values }));
+  const saveEntry = useSaveEntry(skillsApi, entry?.id);
+  const submitForm = handleSubmit((values) => saveEntry.mutate({ values }));
   return (
     <EntryFormScreen
       kind={SKILLS}
       entryId={entry?.id}
-      saveMutation={saveMutation}
+      saveMutation={saveEntry}
       isDirty={isDirty}
       onSubmit={submitForm}
     >

@@ -35,15 +35,15 @@ export function PositionFormScreen({ entry }: { entry?: WorkPosition }): ReactNo
     workHistoryApi.createEntry.body,
     entry ?? EMPTY_FIELDS,
   );
-  const saveMutation = useSaveEntry(workHistoryApi, entry?.id);
+  const saveEntry = useSaveEntry(workHistoryApi, entry?.id);
   const [startDate, endDate] = watch(['startDate', 'endDate']);
   return (
     <EntryFormScreen
       kind={WORK_HISTORY}
       entryId={entry?.id}
-      saveMutation={saveMutation}
+      saveMutation={saveEntry}
       isDirty={isDirty}
-      onSubmit={handleSubmit((values) => saveMutation.mutate({ values }))}
+      onSubmit={handleSubmit((values) => saveEntry.mutate({ values }))}
     >
       <TextField
         control={control}

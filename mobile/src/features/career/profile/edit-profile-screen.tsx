@@ -12,6 +12,7 @@ import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
+import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
@@ -23,7 +24,6 @@ import { useApiQuery } from '@/lib/api/use-api-query';
 import { useAccount, useSession } from '@/lib/session/session-provider';
 import { setSessionAccount } from '@/lib/session/session-store';
 import { useDisclosure } from '@/lib/use-disclosure';
-import { FormLoader } from '../form-loader';
 import { useEditForm } from '../use-edit-form';
 import { PhotoField } from './photo-field';
 import { ProfilePreviewSheet } from './profile-preview-sheet';
@@ -48,7 +48,7 @@ function useSaveProfile(): UploadMutation<ProfileFields, Profile> {
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(profileFieldsSchema, profile);
-  const saveMutation = useSaveProfile();
+  const saveProfile = useSaveProfile();
   const previewSheet = useDisclosure();
   const [upload, setUpload] = useState<PreparedUpload | null>(null);
   const { displayName, headline, visibility, photoUrl } = watch();
@@ -64,6 +64,8 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   function changePhoto(pickedUpload: PreparedUpload | null): void {
     setUpload(pickedUpload);
     setValue('photoUrl', null, { shouldDirty: true });
+    // The last error may be about the photo that was just replaced.
+    saveProfile.reset();
   }
 
   return (
@@ -71,14 +73,14 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       title={t('career.profile.edit')}
       parentHref="/career"
       submitLabel={t('common.save')}
-      mutation={saveMutation}
+      mutation={saveProfile}
       isDirty={isDirty || upload !== null}
-      onSubmit={handleSubmit((values) => saveMutation.mutate({ values, upload }))}
+      onSubmit={handleSubmit((values) => saveProfile.mutate({ values, upload }))}
     >
       <PhotoField
         displayName={displayName}
         photoUri={photoUri}
-        uploadProgress={saveMutation.uploadProgress}
+        uploadProgress={saveProfile.uploadProgress}
         onChange={changePhoto}
       />
       <TextField

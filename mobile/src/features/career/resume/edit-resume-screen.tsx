@@ -8,6 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
 import { Section } from '@/components/section';
 import { SelectField } from '@/components/select-field';
@@ -17,7 +18,6 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
-import { FormLoader } from '../form-loader';
 import { useEditForm } from '../use-edit-form';
 
 const salaryTextSchema = z
@@ -36,7 +36,7 @@ function ResumeForm({ resume }: { resume: Resume }): ReactNode {
     [resume],
   );
   const { control, handleSubmit, isDirty, watch } = useEditForm(formSchema, savedValues);
-  const saveMutation = useApiMutation(careerApi.replaceResume, {
+  const saveResume = useApiMutation(careerApi.replaceResume, {
     invalidates: [careerHomeApi.getHome],
     hasInlineError: true,
     onSuccess: (savedResume) => queryClient.setQueryData(getQueryKey(careerApi.getResume, {}), savedResume),
@@ -49,9 +49,9 @@ function ResumeForm({ resume }: { resume: Resume }): ReactNode {
       title={t('career.resume.edit')}
       parentHref="/resume"
       submitLabel={t('common.save')}
-      mutation={saveMutation}
+      mutation={saveResume}
       isDirty={isDirty}
-      onSubmit={handleSubmit((body) => saveMutation.mutate({ body }))}
+      onSubmit={handleSubmit((body) => saveResume.mutate({ body }))}
     >
       <TextField
         control={control}

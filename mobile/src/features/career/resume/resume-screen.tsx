@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailHeader } from '@/components/header';
-import { QueryState } from '@/components/query-state';
+import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useApiQuery } from '@/lib/api/use-api-query';
@@ -20,7 +20,7 @@ export function ResumeScreen(): ReactNode {
     <Screen
       header={<DetailHeader title={t('career.resume.title')} parentHref="/career" />}
       footer={
-        resumeQuery.data && (
+        getVisibleData(resumeQuery) && (
           <Button icon={Pencil} label={t('career.resume.edit')} onPress={() => router.push('/resume/edit')} />
         )
       }

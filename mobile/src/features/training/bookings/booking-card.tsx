@@ -23,7 +23,9 @@ export function BookingCard({ booking: { program, session }, href, children }: B
     <Card onPress={() => router.push(href)}>
       <Row>
         <Column gap="xs" isFlexible>
-          <Text variant="section">{program.title}</Text>
+          <Text variant="section" numberOfLines={3}>
+            {program.title}
+          </Text>
           <IconCaption icon={CalendarDays} text={formatSession(session)} />
           <IconCaption icon={MapPin} text={program.venueName} />
         </Column>

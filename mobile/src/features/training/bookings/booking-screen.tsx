@@ -4,32 +4,24 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
-import { Column } from '@/components/layout';
+import { LabeledText } from '@/components/labeled-text';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { Text } from '@/components/text';
 import { NotificationPermissionBanner } from '@/features/alerts/notification-settings';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
-import { BookingStatusPill, STATUS_STYLES } from '../booking-status-pill';
+import { useDisclosure } from '@/lib/use-disclosure';
+import { BOOKING_STATUS_STYLES, BookingStatusPill } from '../booking-status';
 import { MaterialsSection } from '../notices/materials-section';
 import { NoticesSection } from '../notices/notices-section';
 import { VenueSection } from '../venue-section';
 import { BookingCard } from './booking-card';
-import { CancelBookingButton } from './cancel-booking-button';
+import { CancelBookingSheet } from './cancel-booking-sheet';
 import { getReminderTime } from './use-session-reminders';
-
-function LabeledText({ label, text }: { label: string; text: string }): ReactNode {
-  return (
-    <Column gap="none">
-      <Text variant="label">{label}</Text>
-      <Text selectable>{text}</Text>
-    </Column>
-  );
-}
 
 function BookingContent({
   booking,
@@ -46,7 +38,7 @@ function BookingContent({
     <>
       <BookingCard booking={booking} href={`/programs/${booking.programId}`} />
       {!isAccepted && (
-        <Banner {...STATUS_STYLES[status]} message={t(`training.booking.explanations.${status}`)} />
+        <Banner {...BOOKING_STATUS_STYLES[status]} message={t(`training.booking.explanations.${status}`)} />
       )}
       {decisionReason ? (
         <Card>
@@ -75,6 +67,8 @@ export function BookingScreen(): ReactNode {
   const { id, notice } = useLocalSearchParams<{ id: string; notice?: string }>();
   const bookingQuery = useApiQuery(trainingApi.getBooking, { params: { id } });
   const booking = getVisibleData(bookingQuery);
+  const cancelSheet = useDisclosure();
+  const canCancel = booking && canCancelBooking(booking, getCurrentTime());
   const statusPill = booking && <BookingStatusPill status={booking.status} />;
   return (
     <Screen
@@ -82,13 +76,21 @@ export function BookingScreen(): ReactNode {
         <DetailHeader title={t('training.booking.title')} parentHref="/bookings" trailing={statusPill} />
       }
       footer={
-        booking && canCancelBooking(booking, getCurrentTime()) && <CancelBookingButton bookingId={id} />
+        canCancel && (
+          <Button
+            variant="secondary"
+            tone="danger"
+            label={t('training.cancel.button')}
+            onPress={cancelSheet.open}
+          />
+        )
       }
       onRefresh={bookingQuery.refetch}
     >
       <QueryState query={bookingQuery} skeleton={['card', 'heading', 'card', 'heading', 'rows']}>
         {(data) => <BookingContent booking={data} linkedNoticeId={notice} />}
       </QueryState>
+      {cancelSheet.isOpen && <CancelBookingSheet bookingId={id} onClose={cancelSheet.close} />}
     </Screen>
   );
 }

@@ -8,8 +8,9 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { VirtualList } from '@/components/virtual-list';
+import { joinCaption } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
-import { BookingStatusPill } from '../booking-status-pill';
+import { BookingStatusPill } from '../booking-status';
 import { useBookingList } from '../queries';
 import { BookingCard } from './booking-card';
 
@@ -30,10 +31,15 @@ export function BookingsScreen(): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<BookingPeriod>('upcoming');
   const bookingsQuery = useBookingList(period);
+  // The Training tab's unread count includes past bookings, so their segment shows where to look.
+  const hasUnreadPastNotice = useBookingList('past').data?.some((booking) => booking.unreadNoticeCount > 0);
   const title = t('training.bookings.title');
   const periodOptions = BOOKING_PERIODS.map((value) => ({
     value,
-    label: t(`training.bookings.periods.${value}`),
+    label: joinCaption(
+      t(`training.bookings.periods.${value}`),
+      value === 'past' && hasUnreadPastNotice && t('training.notices.new'),
+    ),
   }));
   return (
     <Screen layout="list" header={<DetailHeader title={title} parentHref="/training" />}>

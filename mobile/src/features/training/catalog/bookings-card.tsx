@@ -23,7 +23,7 @@ export function BookingsCard(): ReactNode {
         leading={<IconTile icon={Ticket} isSolid />}
         title={t('training.bookings.title')}
         caption={caption}
-        trailing={
+        pill={
           unreadNoticeCount > 0 && (
             <Pill tone="primary" label={t('training.notices.unreadCount', { count: unreadNoticeCount })} />
           )

@@ -55,7 +55,7 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
           <IconCaption icon={Repeat} text={t('training.laterDates', { dates: joinCaption(...laterDates) })} />
         )}
         <IconCaption icon={MapPin} text={joinCaption(program.venueName, distance)} />
-        <Row justify="space-between">
+        <Row gap="sm" justify="space-between" isWrapping>
           <Text variant="section" color="primary">
             {formatCost(program.costKrw)}
           </Text>

@@ -10,7 +10,7 @@ import type { IconComponent } from '@/components/icon';
 import { Pill } from '@/components/pill';
 import type { Tone } from '@/theme/palettes';
 
-export const STATUS_STYLES: Record<BookingStatus, { tone: Tone; icon: IconComponent }> = {
+export const BOOKING_STATUS_STYLES: Record<BookingStatus, { tone: Tone; icon: IconComponent }> = {
   applied: { tone: 'warning', icon: Clock },
   confirmed: { tone: 'success', icon: CircleCheck },
   rejected: { tone: 'danger', icon: CircleAlert },
@@ -20,5 +20,5 @@ export const STATUS_STYLES: Record<BookingStatus, { tone: Tone; icon: IconCompon
 
 export function BookingStatusPill({ status }: { status: BookingStatus }): ReactNode {
   const { t } = useTranslation();
-  return <Pill {...STATUS_STYLES[status]} label={t(`training.statuses.${status}`)} />;
+  return <Pill {...BOOKING_STATUS_STYLES[status]} label={t(`training.statuses.${status}`)} />;
 }
