@@ -3,9 +3,16 @@ import { trainingApi } from '@sonbit/contract/training';
 import { createMember } from '@sonbit/server/test/accounts';
 import { createImage, createPdf, readTestVideo } from '@sonbit/server/test/files';
 import type { TestServer } from '@sonbit/server/test/test-server';
-import { bookSession, decideBooking, importWorkshop, updateWorkshop } from '@sonbit/server/test/training';
+import {
+  bookSession,
+  buildSession,
+  decideBooking,
+  importWorkshop,
+  updateWorkshop,
+} from '@sonbit/server/test/training';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/network';
 
 const roomNotice = {
   key: 'room',
@@ -38,8 +45,10 @@ function countSavedFiles(page: Page) {
   return page.evaluate(async () => (await (await caches.open('files')).keys()).length);
 }
 
-function readDeviceStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
+async function cancelBooking(app: AppDriver) {
+  await app.pressButton('Cancel booking');
+  await app.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+  await expect(app.getText(/^This booking was cancelled/)).toBeVisible();
 }
 
 test('a member applies, is confirmed, follows a notice alert, saves the handout and reads it offline', async ({
@@ -85,13 +94,12 @@ test('a member applies, is confirmed, follows a notice alert, saves the handout 
 
 test('a notice of a booking that was never opened is readable offline, and is reported read on reconnect', async ({
   app,
-  page,
   server,
 }) => {
   const { member } = await createBookingWithNotice(server);
   await app.open('/training', member);
   await expect(app.getText('1 new notice')).toBeVisible();
-  await expect.poll(() => readDeviceStorage(page)).toContain('room 402');
+  await expect.poll(() => app.readStoredData()).toContain('room 402');
   await app.goOffline();
 
   await app.pressButton(/^My bookings/);
@@ -104,18 +112,66 @@ test('a notice of a booking that was never opened is readable offline, and is re
   await expect.poll(() => member.call(trainingApi.getOverview)).toMatchObject({ unreadNoticeCount: 0 });
 });
 
+test('reading a notice offline clears the unread counts', async ({ app, server }) => {
+  const { member } = await createBookingWithNotice(server);
+  await app.open('/training', member);
+  await expect(app.getText('1 new notice')).toBeVisible();
+  await app.pressButton(/^My bookings/);
+  await app.pressButton(/^Workshop.*1 new notice/);
+  await app.getButton(/^The room has changed/).waitFor();
+  await app.goOffline();
+
+  await app.pressButton(/^The room has changed/);
+
+  await app.pressButton('Back');
+  await expect(app.getButton(/^Workshop.*Applied$/)).toBeVisible();
+  await app.pressButton('Back');
+  await expect(app.getButton('My bookings Next: Sat, Feb 13')).toBeVisible();
+});
+
+test('the Past segment marks an unread notice, and lists its booking offline', async ({ app, server }) => {
+  const member = await createMember(server);
+  const notices = [{ key: 'thanks', title: 'Thank you', body: 'Certificates follow by post.' }];
+  await bookSession(
+    member,
+    await importWorkshop(server, { sessions: [buildSession('2027-01-09')], notices }),
+  );
+  server.clock.advanceTime({ days: 2 });
+  await app.open('/training', member);
+  await expect.poll(() => app.readStoredData()).toContain('Workshop');
+  await app.goOffline();
+
+  await app.pressButton(/^My bookings/);
+  await app.getByRole('radio', 'Past · New').click();
+
+  await expect(app.getButton(/^Workshop.*1 new notice/)).toBeVisible();
+});
+
+test('a download that ends after the cancellation leaves no file', async ({ app, page, server }) => {
+  const { member, booking } = await createBookingWithNotice(server);
+  const [handout] = booking.notices[0].attachments;
+  await app.open(`/bookings/${booking.id}`, member);
+  const downloads = await pauseRequests(page, (path) => path.startsWith('/files/'));
+  await app.pressButton('Save all');
+  await cancelBooking(app);
+
+  await downloads.routes[0].fulfill({ body: files['Handout.pdf'] });
+
+  await app.waitForIdleNetwork();
+  await expect.poll(() => app.readStoredData()).not.toContain(handout.id);
+  expect(downloads.routes).toHaveLength(1);
+});
+
 test('cancelling removes the notices and the saved files from the device', async ({ app, page, server }) => {
   const { member, booking } = await createBookingWithNotice(server);
   await app.open(`/bookings/${booking.id}`, member);
   await app.pressButton('Save all');
   await expect.poll(() => countSavedFiles(page)).toBe(2);
 
-  await app.pressButton('Cancel booking');
-  await app.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
+  await cancelBooking(app);
 
-  await expect(app.getText(/^This booking was cancelled/)).toBeVisible();
   await expect.poll(() => countSavedFiles(page)).toBe(0);
-  await expect.poll(() => readDeviceStorage(page)).not.toContain('room 402');
+  await expect.poll(() => app.readStoredData()).not.toContain('room 402');
 });
 
 test('a rejection removes the saved files at the next launch, without opening the booking', async ({

@@ -33,6 +33,8 @@ export function useOfflineBookings(): void {
   const session = useSession();
   const { data, isSuccess, fetchStatus } = useBookingList('upcoming');
   const isUpToDate = isSuccess && fetchStatus === 'idle';
+  // Once a session has ended, the past list is the way to its saved files, so it is stored too.
+  useBookingList('past');
 
   useEffect(() => trackAttachmentAccess(session), [session]);
   useEffect(() => {

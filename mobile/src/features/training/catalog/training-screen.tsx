@@ -1,4 +1,5 @@
 import type { ProgramFilter } from '@sonbit/contract/training';
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -9,6 +10,8 @@ import { TabHeader } from '@/components/header';
 import { Column } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { VirtualList } from '@/components/virtual-list';
+import { invalidateEndpoints } from '@/lib/api/query-keys';
+import { SEAT_READS } from '../queries';
 import { BookingsCard } from './bookings-card';
 import { ProgramCard } from './program-card';
 import { ProgramFilters } from './program-filters';
@@ -20,6 +23,9 @@ export function TrainingScreen(): ReactNode {
   const [filter, setFilter] = useState<ProgramFilter>({});
   const nearMe = useNearMe();
   const programsQuery = useProgramList(filter, nearMe.origin);
+  const queryClient = useQueryClient();
+  // Pull to refresh also updates the bookings card.
+  const refetch = (): Promise<void> => invalidateEndpoints(queryClient, SEAT_READS);
 
   const empty: EmptyStateProps = isFilterActive(filter)
     ? {
@@ -38,7 +44,7 @@ export function TrainingScreen(): ReactNode {
       header={<TabHeader overline={t('training.overline')} title={t('common.tabs.training')} />}
     >
       <VirtualList
-        query={programsQuery}
+        query={{ ...programsQuery, refetch }}
         variant="cards"
         header={
           <Column>

@@ -2,7 +2,7 @@ import { type FileDetails, filesApi } from '@sonbit/contract/files';
 import { type Booking, type ProgramNotice, trainingApi } from '@sonbit/contract/training';
 import { holdsSeat } from '@sonbit/contract/training-rules';
 import { getFileCache } from '@/features/files/file-cache';
-import { getQueryKey } from '@/lib/api/query-keys';
+import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
 import { logFailure } from '@/lib/log';
 import { defineSessionService, type Session } from '@/lib/session/session';
 import { createPersistentMap } from '@/lib/storage/persistent-map';
@@ -23,15 +23,42 @@ export async function listTrackedBookingIds(session: Session): Promise<string[]>
   return Object.keys(await getAttachmentIndex(session).getEntries());
 }
 
+/** Whether any cached booking attaches the file. */
+export function isFileProvided({ queryClient }: Session, fileId: string): boolean {
+  const notices = listCachedResponses(queryClient, trainingApi.getBooking).flatMap(
+    (booking) => booking.notices,
+  );
+  return listAttachments(notices).some(({ id }) => id === fileId);
+}
+
+/** Resolves once no download of the file is running. */
+function waitForDownload(session: Session, fileId: string): Promise<void> {
+  const { store } = getFileCache(session);
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(resolveIfIdle);
+    function resolveIfIdle(): void {
+      if (store.getState().progress[fileId] !== undefined) return;
+      unsubscribe();
+      resolve();
+    }
+    resolveIfIdle();
+  });
+}
+
+async function removeAttachment(session: Session, id: string): Promise<void> {
+  session.queryClient.removeQueries({ queryKey: getQueryKey(filesApi.getFileDetails, { params: { id } }) });
+  // A running download would store the file after its removal.
+  await waitForDownload(session, id);
+  await getFileCache(session).removeFile(id);
+}
+
 async function removeRevokedFiles(session: Session, booking: Booking): Promise<void> {
   const index = getAttachmentIndex(session);
   const { [booking.id]: previousIds = [], ...otherEntries } = await index.getEntries();
   const currentIds = listAttachments(booking.notices).map(({ id }) => id);
   const readableIds = new Set([...currentIds, ...Object.values(otherEntries).flat()]);
-  for (const id of previousIds.filter((fileId) => !readableIds.has(fileId))) {
-    await getFileCache(session).removeFile(id);
-    session.queryClient.removeQueries({ queryKey: getQueryKey(filesApi.getFileDetails, { params: { id } }) });
-  }
+  const revokedIds = previousIds.filter((id) => !readableIds.has(id));
+  await Promise.all(revokedIds.map((id) => removeAttachment(session, id)));
   await index.updateEntry(booking.id, () => (holdsSeat(booking.status) ? currentIds : undefined));
 }
 

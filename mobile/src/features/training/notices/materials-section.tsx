@@ -7,13 +7,14 @@ import { Section } from '@/components/section';
 import { getFileCache } from '@/features/files/file-cache';
 import { useSession } from '@/lib/session/session-provider';
 import { showErrorToast, showToast } from '@/lib/toast';
-import { listAttachments } from './attachment-access';
+import { isFileProvided, listAttachments } from './attachment-access';
 import { AttachmentRow, canSaveOffline } from './attachment-row';
 
 /** Gathers the attachments of all of a booking's notices. */
 export function MaterialsSection({ notices }: { notices: ProgramNotice[] }): ReactNode {
   const { t } = useTranslation();
-  const fileCache = getFileCache(useSession());
+  const session = useSession();
+  const fileCache = getFileCache(session);
   const storedFiles = useStore(fileCache.store, (state) => state.files);
   const files = listAttachments(notices);
   const unsavedFiles = files.filter(
@@ -22,7 +23,11 @@ export function MaterialsSection({ notices }: { notices: ProgramNotice[] }): Rea
 
   async function saveAllFiles(): Promise<void> {
     // One at a time, so that a weak signal completes some files instead of none.
-    for (const file of unsavedFiles) await fileCache.saveFile(file);
+    for (const file of unsavedFiles) {
+      await fileCache.saveFile(file);
+      // The booking can be cancelled during a download.
+      if (!isFileProvided(session, file.id)) return;
+    }
     showToast(t('common.savedOffline'));
   }
 
