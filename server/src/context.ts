@@ -29,5 +29,6 @@ export function createContext(settings: Settings, logger: Logger, clock: Clock =
 }
 
 export async function closeContext(context: AppContext): Promise<void> {
+  context.mailer.close();
   await context.db.$client.end();
 }
