@@ -1,9 +1,26 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
+import type { LaunchOptions } from '@playwright/test';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
-export function findChromium(): string {
+const DISABLED_FEATURES = [
+  // Each new window would load hidden browser pages, which cost about as much as a short test.
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's own, so it repeats the features that contact other hosts or drop input.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
@@ -11,4 +28,11 @@ export function findChromium(): string {
   if (!executablePath)
     throw new Error('Chromium was not found on PATH. Install it, or set CHROMIUM to its executable.');
   return executablePath;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+  };
 }
