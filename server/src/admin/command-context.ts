@@ -9,5 +9,5 @@ export interface CommandContext {
   workingDirectory: string;
 }
 
-/** A failure caused by the command's input. It is printed without a stack trace. */
+/** A failure caused by the command's input. */
 export class CommandError extends Error {}

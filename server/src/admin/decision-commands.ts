@@ -4,7 +4,7 @@ import type { Command } from 'commander';
 import { stringify as stringifyYaml } from 'yaml';
 import * as z from 'zod';
 import { MODULES } from '../modules';
-import type { DecisionKind } from '../modules/server-module';
+import type { DecisionKind } from '../modules/decision-kind';
 import { type CommandContext, CommandError } from './command-context';
 
 const DECISION_KINDS = MODULES.flatMap((module) => module.decisionKinds ?? []);

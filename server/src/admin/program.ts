@@ -1,11 +1,15 @@
 import { Command, CommanderError } from 'commander';
 import { ApiError } from '../http/api-error';
+import { StatusTransitionError } from '../modules/decision-kind';
 import { SettingsError } from '../settings';
 import { addAccountCommands } from './account-commands';
 import { type CommandContext, CommandError } from './command-context';
 import { addDecisionCommands } from './decision-commands';
 import { addImportCommand } from './import-command';
 import { addPruneCommand } from './prune-command';
+
+/** These are printed without a stack trace. */
+const EXPECTED_ERROR_TYPES = [CommandError, ApiError, SettingsError, StatusTransitionError];
 
 /** Returns the process exit code. */
 export async function runAdminCommand(args: string[], commandContext: CommandContext): Promise<number> {
@@ -27,10 +31,8 @@ export async function runAdminCommand(args: string[], commandContext: CommandCon
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) return error.exitCode;
-    const isExpected =
-      error instanceof CommandError || error instanceof ApiError || error instanceof SettingsError;
-    if (!isExpected) throw error;
-    console.error(error.message);
+    if (!EXPECTED_ERROR_TYPES.some((errorType) => error instanceof errorType)) throw error;
+    console.error((error as Error).message);
     return 1;
   }
 }

@@ -3,19 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { ImportSection } from '../import/section';
-
-/** A kind of request that waits for an administrator: the KIND of `admin list`, `show` and `decide`. */
-export interface DecisionKind<Status extends string = string> {
-  name: string;
-  /** The statuses that `admin decide` accepts. */
-  statuses: readonly Status[];
-  listPending(context: AppContext): Promise<Record<string, string | number | null>[]>;
-  getDetails(context: AppContext, id: string): Promise<object>;
-  applyDecision(
-    context: AppContext,
-    decision: { id: string; status: Status; reason?: string },
-  ): Promise<void>;
-}
+import type { DecisionKind } from './decision-kind';
 
 /** What one feature contributes to the API and to the administration command. */
 export interface ServerModule {

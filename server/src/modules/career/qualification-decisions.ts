@@ -1,11 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { CommandError } from '../../admin/command-context';
 import { requireFound } from '../../http/common-errors';
 import { createAlerts } from '../alerts/alerts';
 import { accounts } from '../auth/tables';
+import { type DecisionKind, StatusTransitionError } from '../decision-kind';
 import { getMediaPath } from '../files/media-directory';
 import { files } from '../files/tables';
-import type { DecisionKind } from '../server-module';
 import { getOwnerId, runCareerTransaction } from './career-transaction';
 import { qualifications } from './tables';
 
@@ -49,8 +48,7 @@ export const qualificationDecisions: DecisionKind<'verified' | 'rejected'> = {
       const hasId = eq(qualifications.id, id);
       const [row] = await tx.select().from(qualifications).where(hasId);
       const { name, verifyStatus } = requireFound(row);
-      if (verifyStatus !== 'pending')
-        throw new CommandError(`A qualification cannot move from ${verifyStatus} to ${status}`);
+      if (verifyStatus !== 'pending') throw new StatusTransitionError(verifyStatus, status);
       await tx.update(qualifications).set({ verifyStatus: status, decisionReason: reason }).where(hasId);
       await createAlerts(tx, now, [
         { accountId, kind: `qualification_${status}`, body: name, targetRoute: `/qualifications/${id}` },

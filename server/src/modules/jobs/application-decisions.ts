@@ -1,12 +1,11 @@
 import type { ApplicationStatus } from '@sonbit/contract/jobs';
 import { eq } from 'drizzle-orm';
-import { CommandError } from '../../admin/command-context';
 
 import { equalsAny } from '../../database/queries';
 import { createAlerts } from '../alerts/alerts';
 import { accounts } from '../auth/tables';
 import { getOwnerId, runCareerTransaction } from '../career/career-transaction';
-import type { DecisionKind } from '../server-module';
+import { type DecisionKind, StatusTransitionError } from '../decision-kind';
 import { getApplication } from './applications';
 import { applications, jobs } from './tables';
 
@@ -53,7 +52,7 @@ export const applicationDecisions: DecisionKind<Decision> = {
     await runCareerTransaction(context, accountId, async ({ tx, now }) => {
       const { job, status: currentStatus } = await getApplication(tx, accountId, id);
       if (!SOURCE_STATUSES[status].includes(currentStatus))
-        throw new CommandError(`An application cannot move from ${currentStatus} to ${status}`);
+        throw new StatusTransitionError(currentStatus, status);
       await tx.update(applications).set({ status, decisionReason: reason }).where(eq(applications.id, id));
       const body = `${job.title} · ${job.employerName}`;
       await createAlerts(tx, now, [

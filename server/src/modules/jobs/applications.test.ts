@@ -169,7 +169,7 @@ describe('administration', () => {
     await runDecision('interview');
     expect(await runDecision('viewed')).toMatchObject({
       exitCode: 1,
-      stderr: 'An application cannot move from interview to viewed\n',
+      stderr: 'The status cannot change from interview to viewed\n',
     });
   });
 });

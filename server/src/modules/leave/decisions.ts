@@ -4,7 +4,7 @@ import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { createAlerts } from '../alerts/alerts';
 import { accounts } from '../auth/tables';
-import type { DecisionKind } from '../server-module';
+import type { DecisionKind } from '../decision-kind';
 import { selectChargedBalances } from './balances';
 import { toLeaveRequest } from './request-reads';
 import { closePendingRequest } from './request-writes';
@@ -27,7 +27,7 @@ async function getRequestWithStaff(db: Executor, requestId: string): Promise<Req
   return requireFound(request);
 }
 
-export const leaveDecisionKind: DecisionKind<'approved' | 'rejected'> = {
+export const leaveDecisions: DecisionKind<'approved' | 'rejected'> = {
   name: 'leave',
   statuses: ['approved', 'rejected'],
 

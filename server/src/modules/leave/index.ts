@@ -1,5 +1,5 @@
 import type { ServerModule } from '../server-module';
-import { leaveDecisionKind } from './decisions';
+import { leaveDecisions } from './decisions';
 import { leaveBalancesSection } from './import-balances';
 import { holidaysSection } from './import-holidays';
 import { registerLeaveRoutes } from './routes';
@@ -7,5 +7,5 @@ import { registerLeaveRoutes } from './routes';
 export const leaveModule: ServerModule = {
   registerRoutes: registerLeaveRoutes,
   importSections: [holidaysSection, leaveBalancesSection],
-  decisionKinds: [leaveDecisionKind],
+  decisionKinds: [leaveDecisions],
 };

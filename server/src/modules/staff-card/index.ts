@@ -1,14 +1,10 @@
-import { staffCardApi } from '@sonbit/contract/staff-card';
-import { addRoute } from '../../http/route';
 import { createOwnerFileCheck } from '../files/owner-access';
 import type { ServerModule } from '../server-module';
-import { getStaffCard } from './cards';
+import { registerStaffCardRoutes } from './routes';
 import { staffCards } from './tables';
 
 export const staffCardModule: ServerModule = {
-  registerRoutes(app, context) {
-    addRoute(app, staffCardApi.getCard, ({ account }) => getStaffCard(context, account.id));
-  },
+  registerRoutes: registerStaffCardRoutes,
   canReadFile: createOwnerFileCheck({
     feature: 'idCard',
     table: staffCards,

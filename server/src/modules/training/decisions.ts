@@ -3,12 +3,11 @@ import { canChangeStatus } from '@sonbit/contract/training-rules';
 import { millisecondsInDay } from 'date-fns/constants';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { and, type Column, eq, gt, lte, or, type SQL, sql } from 'drizzle-orm';
-import { CommandError } from '../../admin/command-context';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { createAlerts } from '../alerts/alerts';
 import { accounts } from '../auth/tables';
-import type { DecisionKind } from '../server-module';
+import { type DecisionKind, StatusTransitionError } from '../decision-kind';
 import { changeBookingStatus, lockBooking } from './booking-writes';
 import { bookings, programSessions, programs } from './tables';
 
@@ -80,7 +79,7 @@ export const bookingDecisions: DecisionKind<'confirmed' | 'rejected' | 'attended
     db.transaction(async (tx) => {
       const booking = await lockBooking(tx, eq(bookings.id, id));
       if (!canChangeStatus(booking.status, status)) {
-        throw new CommandError(`Booking ${id} cannot change from ${booking.status} to ${status}`);
+        throw new StatusTransitionError(booking.status, status);
       }
       await changeBookingStatus(tx, booking, { status, decisionReason: reason ?? null });
       await createAlerts(tx, clock.now(), [
