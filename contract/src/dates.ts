@@ -9,7 +9,7 @@ export const SERVICE_TIME_ZONE = 'Asia/Seoul';
 /** A calendar date as `YYYY-MM-DD`. String order is date order. */
 export type IsoDate = string;
 
-const YEAR_RANGE = { minimum: 1900, maximum: 2999 };
+export const YEAR_RANGE = { minimum: 1900, maximum: 2999 };
 const yearRangeMessage = withMessage(VALIDATION_MESSAGES.yearRange, YEAR_RANGE);
 
 function hasSupportedYear(isoText: string): boolean {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idParamsSchema, idSchema } from './common';
-import { countDaysBetween, dateSchema, timestampSchema, weekdaySchema } from './dates';
+import { countDaysBetween, dateSchema, timestampSchema, weekdaySchema, YEAR_RANGE } from './dates';
 import { defineEndpoint } from './endpoint';
 import { LEAVE_PERIOD_MESSAGES } from './leave-messages';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -16,7 +16,7 @@ export type LeaveType = (typeof LEAVE_TYPES)[number];
 export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
 
-export const yearSchema = z.coerce.number<number>().int().min(1900).max(2999);
+export const yearSchema = z.coerce.number<number>().int().min(YEAR_RANGE.minimum).max(YEAR_RANGE.maximum);
 
 export const leavePeriodSchema = z
   .object({ start: dateSchema, end: dateSchema, halfDay: z.boolean().default(false) })

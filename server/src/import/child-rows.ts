@@ -1,13 +1,7 @@
-import { createHash } from 'node:crypto';
 import { and, not } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
 import type { ImportRun } from './section';
-
-/** The key of a row that has none and whose text is unique, so that reordering keeps its id. */
-export function deriveKey(text: string): string {
-  return `text:${createHash('sha256').update(text.normalize('NFC')).digest('base64url')}`;
-}
 
 interface ChildLists {
   label: string;
@@ -17,7 +11,7 @@ interface ChildLists {
   listedIds: string[];
 }
 
-/** A deck or an exam is imported whole, so its stored children that the import does not list are archived. */
+/** A list of cards or questions is imported whole, so the stored rows that it omits are archived. */
 export async function archiveUnlistedChildren(
   run: ImportRun,
   { label, table, parentColumn, parentIds, listedIds }: ChildLists,

@@ -1,18 +1,9 @@
-import { loginNameSchema } from '@sonbit/contract/auth';
-import { createTextSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import { equalsAny } from '../database/queries';
 import { buildStaffSubject } from '../modules/auth/accounts';
 import { accounts, organizations } from '../modules/auth/tables';
+import { PUBLIC_AUDIENCE } from './field-schemas';
 import type { ImportRow, ImportRun } from './section';
-
-export const PUBLIC_AUDIENCE = 'public';
-
-export const keySchema = createTextSchema({ min: 1, max: 100 }).normalize('NFC');
-/** `public` or an organization code. */
-export const audienceSchema = loginNameSchema;
-/** The fields by which a row names a staff account. */
-export const staffReferenceShape = { organization: loginNameSchema, staffId: loginNameSchema };
 
 /** Adds `orgId` for the organization code in `field`. A row with an unknown code is reported and dropped. */
 export async function resolveOrganizations<

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { revokeCodes } from './codes';
 import { replacePassword } from './password-changes';
 import { generateTemporaryPassword } from './passwords';
 import { revokeAccountSessions } from './sessions';
-import { accounts, verificationCodes } from './tables';
+import { accounts } from './tables';
 import { clearAttempts } from './throttle';
 
 export interface AccountIdentity {
@@ -21,10 +22,6 @@ export async function findAccountBySubject(
     .from(accounts)
     .where(eq(accounts.authSubject, authSubject));
   return account;
-}
-
-async function revokeCodes(tx: Executor, accountId: string): Promise<void> {
-  await tx.delete(verificationCodes).where(eq(verificationCodes.accountId, accountId));
 }
 
 /** Returns a password that must be changed at first sign-in. Sessions, codes and throttling are cleared. */

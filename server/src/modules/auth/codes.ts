@@ -36,10 +36,13 @@ export async function issueCode(context: AppContext, scope: CodeScope): Promise<
   return code;
 }
 
-export async function revokeCode(tx: Executor, { accountId, purpose }: CodeScope): Promise<void> {
+/** Revokes the code of one purpose, or every code when `purpose` is omitted. */
+export async function revokeCodes(tx: Executor, accountId: string, purpose?: CodePurpose): Promise<void> {
   await tx
     .delete(verificationCodes)
-    .where(and(eq(verificationCodes.accountId, accountId), eq(verificationCodes.purpose, purpose)));
+    .where(
+      and(eq(verificationCodes.accountId, accountId), purpose && eq(verificationCodes.purpose, purpose)),
+    );
 }
 
 /** Consumes `code` and runs `applyChange` in the same transaction, or counts a failed attempt and throws. */

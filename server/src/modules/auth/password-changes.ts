@@ -3,7 +3,7 @@ import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { sendCodeMail } from './code-mail';
-import { redeemCode, revokeCode } from './codes';
+import { redeemCode, revokeCodes } from './codes';
 import { authErrors } from './errors';
 import { runWithPassword } from './password-check';
 import { assertUncommonPassword, hashPassword, normalizePassword } from './passwords';
@@ -28,7 +28,7 @@ export async function replacePassword(
     .update(accounts)
     .set({ passwordHash, mustChangePassword: isTemporary })
     .where(eq(accounts.id, accountId));
-  await revokeCode(tx, { accountId, purpose: 'reset-password' });
+  await revokeCodes(tx, accountId, 'reset-password');
   await revokeAccountSessions(tx, accountId, keptSessionId);
 }
 

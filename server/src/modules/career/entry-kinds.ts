@@ -12,9 +12,7 @@ import {
   workHistoryApi,
 } from '@sonbit/contract/career-entries';
 import { dateSchema, timestampSchema } from '@sonbit/contract/dates';
-import { equalsAny } from '../../database/queries';
-import { files } from '../files/tables';
-import { toFileDetails } from '../files/urls';
+import { getFileDetailsById } from '../files/file-reads';
 import type { EntryKind } from './entry-routes';
 import { careerErrors } from './errors';
 import { qualifications, skills, workPositions } from './tables';
@@ -68,12 +66,11 @@ export const qualificationKind: EntryKind<typeof qualifications, Qualification, 
     const verifyStatus = proofFileId ? 'pending' : 'unverified';
     return { ...values, verifyStatus, decisionReason: null, editedAt: now };
   },
-  async toEntries(rows, { db, settings }) {
+  async toEntries(rows, context) {
     const fileIds = rows.flatMap((row) => row.proofFileId ?? []);
-    const proofFiles = await db.select().from(files).where(equalsAny(files.id, fileIds));
+    const filesById = await getFileDetailsById(context, fileIds);
     return rows.map((row) => {
-      const file = proofFiles.find(({ id }) => id === row.proofFileId);
-      const proof = file ? toFileDetails(settings, file) : null;
+      const proof = row.proofFileId ? (filesById.get(row.proofFileId) ?? null) : null;
       return { ...row, proof, proofUrl: proof?.url ?? null };
     });
   },

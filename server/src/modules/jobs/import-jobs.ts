@@ -11,7 +11,7 @@ import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { keySchema, staffReferenceShape } from '../../import/references';
+import { keySchema, staffReferenceShape } from '../../import/field-schemas';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { buildStaffSubject } from '../auth/accounts';

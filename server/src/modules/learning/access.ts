@@ -5,9 +5,7 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { commonErrors, requireFound } from '../../http/common-errors';
-import { cards, courses, materials } from './tables';
-
-type CatalogTable = typeof materials | typeof courses;
+import { type CatalogTable, cards, courses, materials } from './tables';
 
 /** Public content, or that of the account's organization. */
 export function isInAudience(table: CatalogTable, account: Account): SQL {

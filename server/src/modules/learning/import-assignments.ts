@@ -1,6 +1,7 @@
 import { dateSchema } from '@sonbit/contract/dates';
 import * as z from 'zod';
-import { keySchema, resolveStaff, staffReferenceShape } from '../../import/references';
+import { keySchema, staffReferenceShape } from '../../import/field-schemas';
+import { resolveStaff } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { createAlerts, type NewAlert } from '../alerts/alerts';

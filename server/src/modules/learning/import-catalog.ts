@@ -3,11 +3,9 @@ import { normalizeSearchText, titleSchema } from '@sonbit/contract/text';
 import { min, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny, getOnlyRow } from '../../database/queries';
-import { audienceSchema, keySchema } from '../../import/references';
+import { audienceSchema, keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
-import type { courses, materials } from './tables';
-
-type CatalogTable = typeof materials | typeof courses;
+import type { CatalogTable } from './tables';
 
 /** The fields that materials and courses share. */
 export const catalogRowSchema = z.strictObject({

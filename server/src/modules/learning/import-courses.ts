@@ -1,7 +1,8 @@
 import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { keySchema, resolveAudiences } from '../../import/references';
+import { keySchema } from '../../import/field-schemas';
+import { resolveAudiences } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { examRowSchema, importExams } from '../exams/import-exams';

@@ -4,6 +4,7 @@ import type { Card, Material, MaterialSummary } from '@sonbit/contract/learning'
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { defineSqlQuery } from '../../database/queries';
+import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
 import { createSignedUrl, getFileUrl, toFileDetails } from '../files/urls';
 import { assertUnlocked } from './access';
@@ -20,7 +21,7 @@ export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
   'progress', (
     select json_build_object(
       'completed', completed_at is not null, 'positionSec', position_sec, 'pageIndex', page_index,
-      'updatedAt', to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'updatedAt', ${formatIsoTimestamp(sql`updated_at`)}
     )
     from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
   )

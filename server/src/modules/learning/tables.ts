@@ -77,6 +77,8 @@ export const courses = pgTable(
   ],
 );
 
+export type CatalogTable = typeof materials | typeof courses;
+
 export const assignments = pgTable(
   'assignments',
   {

@@ -1,7 +1,8 @@
 import { dateSchema } from '@sonbit/contract/dates';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { audienceSchema, keySchema, resolveAudiences } from '../../import/references';
+import { audienceSchema, keySchema } from '../../import/field-schemas';
+import { resolveAudiences } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { holidays } from './tables';

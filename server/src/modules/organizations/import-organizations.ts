@@ -4,7 +4,7 @@ import { weekdaySchema } from '@sonbit/contract/dates';
 import { titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { PUBLIC_AUDIENCE } from '../../import/references';
+import { PUBLIC_AUDIENCE } from '../../import/field-schemas';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { organizations } from '../auth/tables';
@@ -30,6 +30,11 @@ export const organizationsSection: ImportSection<z.infer<typeof rowSchema>> = {
       const featureFlags = { ...storedFlagsByCode.get(row.value.code), ...row.value.featureFlags };
       return { source: row, values: { ...row.value, featureFlags } };
     });
-    await upsertRecords(run, organizations, { label: 'organizations', keyColumns: ['code'], records });
+    await upsertRecords(run, organizations, {
+      label: 'organizations',
+      keyColumns: ['code'],
+      records,
+      storedRows,
+    });
   },
 };

@@ -1,6 +1,7 @@
 import { displayNameSchema } from '@sonbit/contract/auth';
 import * as z from 'zod';
-import { resolveOrganizations, staffReferenceShape } from '../../import/references';
+import { staffReferenceShape } from '../../import/field-schemas';
+import { resolveOrganizations } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { buildStaffSubject } from '../auth/accounts';
 import { cardFieldsSchema, importStaffCards } from '../staff-card/import-cards';

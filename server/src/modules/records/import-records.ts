@@ -1,8 +1,9 @@
-import { dateSchema, timestampSchema } from '@sonbit/contract/dates';
+import { dateSchema } from '@sonbit/contract/dates';
 import { UPLOAD_MIME_TYPES } from '@sonbit/contract/files';
 import { CONDUCT_KINDS, MAX_RATING, MISSION_STATUSES, ratingSchema } from '@sonbit/contract/records';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
+import { instantSchema } from '../../import/field-schemas';
 import { filePathSchema, importFile } from '../files/import-file';
 import { createRecordSection, recordRowSchema } from './record-section';
 import { conductRecords, feedback, missions, reports } from './tables';
@@ -60,7 +61,7 @@ export const reportsSection = createRecordSection({
   rowSchema: recordRowSchema.extend({
     title: titleSchema,
     file: filePathSchema,
-    publishedAt: timestampSchema.transform((timestamp) => new Date(timestamp)).optional(),
+    publishedAt: instantSchema.optional(),
   }),
   async buildColumns(run, row) {
     const { title, file: path, publishedAt } = row.value;

@@ -1,6 +1,7 @@
 import type { RecordSegment } from '@sonbit/contract/records';
 import * as z from 'zod';
-import { keySchema, resolveStaff, staffReferenceShape } from '../../import/references';
+import { keySchema, staffReferenceShape } from '../../import/field-schemas';
+import { resolveStaff } from '../../import/references';
 import type { ImportRow, ImportRun, ImportSection } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { createAlerts, type NewAlert } from '../alerts/alerts';

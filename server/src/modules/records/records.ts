@@ -6,11 +6,9 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type * as z from 'zod';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { files } from '../files/tables';
-import { toFileDetails } from '../files/urls';
+import { getFileDetailsById } from '../files/file-reads';
 import { missions, type RecordTable, reports } from './tables';
 
 interface RecordList<Table extends RecordTable> {
@@ -50,15 +48,14 @@ export async function listRecords<Table extends RecordTable>(
 }
 
 export async function listReports(
-  { db, settings }: AppContext,
+  context: AppContext,
   accountId: string,
   query: PageQuery,
 ): Promise<Page<Report>> {
   const list = { table: reports, sortColumn: reports.publishedAt, valueSchema: timestampSchema };
-  const { items: rows, nextCursor } = await listRecords(db, list, accountId, query);
+  const { items: rows, nextCursor } = await listRecords(context.db, list, accountId, query);
   const fileIds = rows.map(({ fileId }) => fileId);
-  const fileRows = await db.select().from(files).where(equalsAny(files.id, fileIds));
-  const filesById = new Map(fileRows.map((file) => [file.id, toFileDetails(settings, file)]));
+  const filesById = await getFileDetailsById(context, fileIds);
   const items = rows.map((row) => {
     const file = requireFound(filesById.get(row.fileId));
     return { ...row, file, url: file.url, publishedAt: row.publishedAt.toISOString() };

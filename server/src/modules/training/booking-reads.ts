@@ -26,7 +26,7 @@ async function selectSummaries(
   { condition, direction, limit }: SummaryQuery,
 ): Promise<BookingSummary[]> {
   const { title, fieldTag, costKrw, venueName, venueAddress, contact } = programs;
-  const sortBy = direction === 'desc' ? desc : asc;
+  const buildOrder = direction === 'desc' ? desc : asc;
   const rows = await db
     .select({
       booking: bookings,
@@ -38,7 +38,7 @@ async function selectSummaries(
     .innerJoin(programs, eq(programs.id, bookings.programId))
     .innerJoin(programSessions, eq(programSessions.id, bookings.sessionId))
     .where(condition)
-    .orderBy(sortBy(programSessions.startsAt), sortBy(bookings.id))
+    .orderBy(buildOrder(programSessions.startsAt), buildOrder(bookings.id))
     .limit(limit);
   return rows.map(({ booking, program, session, unreadNoticeCount }) => ({
     ...booking,

@@ -2,7 +2,7 @@ import { FILE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { keySchema } from '../../import/references';
+import { keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { filePathSchema, importFile } from '../files/import-file';

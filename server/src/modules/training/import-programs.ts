@@ -4,7 +4,7 @@ import { PROGRAM_KINDS } from '@sonbit/contract/training';
 import { and, count, gt, not } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { keySchema, PUBLIC_AUDIENCE } from '../../import/references';
+import { keySchema, PUBLIC_AUDIENCE } from '../../import/field-schemas';
 import { getNestedSource, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { importNotices, noticeRowSchema } from './import-notices';

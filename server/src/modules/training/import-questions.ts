@@ -1,7 +1,8 @@
+import { createHash } from 'node:crypto';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { archiveUnlistedChildren, deriveKey } from '../../import/child-rows';
-import { keySchema } from '../../import/references';
+import { archiveUnlistedChildren } from '../../import/child-rows';
+import { keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import type { ChildRow } from './import-rows';
@@ -21,6 +22,11 @@ export const questionRowSchema = z.strictObject({
     .nullish(),
   required: z.boolean().optional(),
 });
+
+/** The key of a question that has none, so that reordering keeps its id. */
+function deriveKey(text: string): string {
+  return `text:${createHash('sha256').update(text.normalize('NFC')).digest('base64url')}`;
+}
 
 /** Replaces the questions of each of `programIds` with its entries in `rows`. */
 export async function importQuestions(

@@ -1,15 +1,12 @@
-import { timestampSchema } from '@sonbit/contract/dates';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { keySchema } from '../../import/references';
+import { instantSchema, keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { type ChildRow, checkRequiredFields, createChildLookup } from './import-rows';
 import { programSessions, type SessionRow } from './tables';
 
 const MAX_CAPACITY = 100_000;
-
-const instantSchema = timestampSchema.transform((timestamp) => new Date(timestamp));
 
 export const sessionRowSchema = z.strictObject({
   key: keySchema,

@@ -3,10 +3,8 @@ import type { ProgramNotice } from '@sonbit/contract/training';
 import { and, arrayContains, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { equalsAny } from '../../database/queries';
 import { commonErrors } from '../../http/common-errors';
-import { files } from '../files/tables';
-import { toFileDetails } from '../files/urls';
+import { getFileDetailsById } from '../files/file-reads';
 import { isHoldingSeat } from './seats';
 import { bookings, noticeReads, programNotices } from './tables';
 
@@ -27,16 +25,15 @@ export const isNoticeReadable = sql`(${isNoticeListed} and not ${isNoticeLocked}
 export const isNoticeUnread = sql`(${isNoticeReadable} and not ${isNoticeRead})`;
 
 /** The caller must have checked that the booking belongs to the reader. */
-export async function listNotices({ db, settings }: AppContext, bookingId: string): Promise<ProgramNotice[]> {
-  const rows = await db
+export async function listNotices(context: AppContext, bookingId: string): Promise<ProgramNotice[]> {
+  const rows = await context.db
     .select({ notice: programNotices, locked: isNoticeLocked, read: isNoticeRead })
     .from(bookings)
     .innerJoin(programNotices, isNoticeListed)
     .where(eq(bookings.id, bookingId))
     .orderBy(desc(programNotices.publishedAt), desc(programNotices.sequenceNumber));
   const fileIds = rows.flatMap(({ notice }) => notice.attachmentIds);
-  const fileRows = await db.select().from(files).where(equalsAny(files.id, fileIds));
-  const filesById = new Map(fileRows.map((file) => [file.id, toFileDetails(settings, file)]));
+  const filesById = await getFileDetailsById(context, fileIds);
 
   return rows.map(({ notice, locked, read }) => {
     const attachments = locked ? [] : notice.attachmentIds.flatMap((id) => filesById.get(id) ?? []);

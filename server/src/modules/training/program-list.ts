@@ -1,8 +1,9 @@
 import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import type { ProgramFilter, ProgramSession, ProgramSummary } from '@sonbit/contract/training';
-import { and, type Column, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { formatIsoTimestamp } from '../../database/timestamps';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { programSessions, programs } from './tables';
 
@@ -29,18 +30,13 @@ function buildProgramCondition({ kind, fieldTag }: ProgramFilter): SQL | undefin
   );
 }
 
-/** PostgreSQL's own JSON format would depend on the connection's time zone. */
-function formatTimestamp(column: Column): SQL {
-  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 /** Built as JSON in PostgreSQL, because a page of 1,000 programs would otherwise map 3,000 rows. */
 function selectNextSessions(sessionCondition: SQL | undefined, now: Date): SQL<ProgramSession[]> {
   return sql`to_json(array(
     select json_build_object(
       'id', ${programSessions.id},
-      'start', ${formatTimestamp(startsAt)},
-      'end', ${formatTimestamp(endsAt)},
+      'start', ${formatIsoTimestamp(startsAt)},
+      'end', ${formatIsoTimestamp(endsAt)},
       'capacity', ${programSessions.capacity},
       'booked', ${programSessions.booked}
     )
