@@ -27,6 +27,9 @@ const lessonProgressSchema = z.object({
 });
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
+const storedProgressSchema = lessonProgressSchema.extend({ accountId: idSchema, materialId: idSchema });
+export type StoredProgress = z.infer<typeof storedProgressSchema>;
+
 const materialSummarySchema = z.object({
   id: idSchema,
   orgId: idSchema.nullable(),
@@ -190,7 +193,7 @@ export const learningApi = {
     access: 'learning',
     params: idParamsSchema,
     body: progressUpdateSchema,
-    response: lessonProgressSchema,
+    response: storedProgressSchema,
   }),
   listCourses: defineEndpoint({
     method: 'GET',

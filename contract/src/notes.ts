@@ -29,6 +29,9 @@ const noteSchema = z.object({
 });
 export type Note = z.infer<typeof noteSchema>;
 
+const storedNoteSchema = noteSchema.extend({ accountId: idSchema });
+export type StoredNote = z.infer<typeof storedNoteSchema>;
+
 const noteEditSchema = z.object({
   text: noteTextSchema,
   updatedAt: timestampSchema,
@@ -39,10 +42,14 @@ const noteEditSchema = z.object({
 export type NoteEdit = z.infer<typeof noteEditSchema>;
 
 /** The stored note after a write. `superseded` means that the write lost to a later version. */
-const noteWriteResultSchema = noteSchema.extend({ superseded: z.boolean() });
+const noteWriteResultSchema = storedNoteSchema.extend({ superseded: z.boolean() });
 export type NoteWriteResult = z.infer<typeof noteWriteResultSchema>;
 
-const noteChangesSchema = z.object({ items: z.array(noteSchema), revision: z.int(), hasMore: z.boolean() });
+const noteChangesSchema = z.object({
+  items: z.array(storedNoteSchema),
+  revision: z.int(),
+  hasMore: z.boolean(),
+});
 export type NoteChanges = z.infer<typeof noteChangesSchema>;
 
 export const notesApi = {
@@ -52,7 +59,7 @@ export const notesApi = {
     summary: 'List notes, most recently edited first',
     access: 'learning',
     query: pageQuerySchema.extend({ q: searchQuerySchema.optional(), materialId: idSchema.optional() }),
-    response: createPageSchema(noteSchema),
+    response: createPageSchema(storedNoteSchema),
   }),
   listChanges: defineEndpoint({
     method: 'GET',

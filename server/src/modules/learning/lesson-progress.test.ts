@@ -30,6 +30,13 @@ async function importDocument(pdf) {
   return (await importCatalog(server, { materials }, { 'guide.pdf': pdf })).Guide;
 }
 
+it('returns the account and the material of the saved progress', async () => {
+  expect(await saveProgress(ids.Deck, { pageIndex: 1 })).toMatchObject({
+    accountId: member.account.id,
+    materialId: ids.Deck,
+  });
+});
+
 describe('completion', () => {
   it('comes with the last card', async () => {
     expect(await saveProgress(ids.Deck, { pageIndex: 1 })).toMatchObject({ completed: false });

@@ -1,5 +1,5 @@
 import type { Account } from '@sonbit/contract/auth';
-import type { LessonProgress, ProgressUpdate } from '@sonbit/contract/learning';
+import type { ProgressUpdate, StoredProgress } from '@sonbit/contract/learning';
 import { getPositionField, isCompletingPosition } from '@sonbit/contract/learning-rules';
 import { min as getEarliestDate } from 'date-fns/min';
 import { type Column, type SQL, sql } from 'drizzle-orm';
@@ -19,7 +19,7 @@ export async function saveLessonProgress(
   account: Account,
   materialId: string,
   update: ProgressUpdate,
-): Promise<LessonProgress> {
+): Promise<StoredProgress> {
   const material = await getReadableMaterial(db, account, materialId);
   const now = clock.now();
   const updatedAt = getEarliestDate([now, update.updatedAt ?? now]);
@@ -51,10 +51,5 @@ export async function saveLessonProgress(
     })
     .returning();
   const row = getOnlyRow(rows);
-  return {
-    completed: row.completedAt !== null,
-    positionSec: row.positionSec,
-    pageIndex: row.pageIndex,
-    updatedAt: row.updatedAt.toISOString(),
-  };
+  return { ...row, completed: row.completedAt !== null, updatedAt: row.updatedAt.toISOString() };
 }

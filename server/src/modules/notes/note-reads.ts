@@ -1,4 +1,4 @@
-import type { Note, NoteChanges } from '@sonbit/contract/notes';
+import type { NoteChanges, StoredNote } from '@sonbit/contract/notes';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, asc, desc, eq, gt, like, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
@@ -19,7 +19,7 @@ async function selectNotes(
   db: Executor,
   accountId: string,
   { condition, order = [], limit }: NoteSelection,
-): Promise<(Note & { revision: number })[]> {
+): Promise<(StoredNote & { revision: number })[]> {
   const { id, text, deleted, updatedAt, revision, materialId, position, cardId } = notes;
   const rows = await db
     .select({
@@ -38,11 +38,15 @@ async function selectNotes(
     .where(and(eq(notes.accountId, accountId), condition))
     .orderBy(...order)
     .limit(limit);
-  return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }));
+  return rows.map((row) => ({ ...row, accountId, updatedAt: row.updatedAt.toISOString() }));
 }
 
 /** Also returns a deletion marker. */
-export async function findNote(db: Executor, accountId: string, noteId: string): Promise<Note | undefined> {
+export async function findNote(
+  db: Executor,
+  accountId: string,
+  noteId: string,
+): Promise<StoredNote | undefined> {
   const [note] = await selectNotes(db, accountId, { condition: eq(notes.id, noteId), limit: 1 });
   return note;
 }
@@ -51,7 +55,7 @@ export async function listNotes(
   db: Executor,
   accountId: string,
   { cursor, limit, q, materialId }: PageQuery & { q?: string; materialId?: string },
-): Promise<Page<Note>> {
+): Promise<Page<StoredNote>> {
   const condition = and(
     not(notes.deleted),
     q ? like(notes.searchText, buildSearchPattern(q)) : undefined,

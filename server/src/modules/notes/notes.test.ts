@@ -255,3 +255,7 @@ describe('GET /notes/changes', () => {
     expect(await (await createMember(server)).call(notesApi.listChanges)).toMatchObject({ items: [] });
   });
 });
+
+it('returns the account of a note', async () => {
+  expect(await saveNote('Rinse first')).toMatchObject({ accountId: member.account.id });
+});
