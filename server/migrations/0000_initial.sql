@@ -270,7 +270,7 @@ CREATE TABLE "holidays" (
 	"key" text NOT NULL,
 	"org_id" uuid,
 	"date" date NOT NULL,
-	"name" text NOT NULL,
+	"name" text,
 	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "holidays_key_unique" UNIQUE NULLS NOT DISTINCT("key","org_id")
 );

@@ -67,6 +67,12 @@ it('does not convert a member into an operator', async () => {
   expect(stderr).toContain('already has an account of type member');
 });
 
+it('matches an operator by login name, with or without a key', async () => {
+  const operator = { email: 'publisher@example.com', displayName: 'Publisher' };
+  await importContent(server, { operators: [{ ...operator, key: 'publisher' }] });
+  expect(await importContent(server, { operators: [operator] })).toContain('1 unchanged');
+});
+
 it('revokes the sessions of archived staff', async () => {
   const staff = await createStaff(server);
   await importContent(server, { staff: [{ ...staff.reference, displayName: 'Nurse', archived: true }] });

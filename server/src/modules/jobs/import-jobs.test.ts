@@ -40,3 +40,13 @@ it('rejects an owner who is not an operator', async () => {
   const { stderr } = await tryImport(server, { jobs: [buildJob('Nurse', { owner: staff.reference })] });
   expect(stderr).toContain(`Unknown operator "${staff.account.authSubject}"`);
 });
+
+it('accepts the public audience', async () => {
+  await importJobs(server, [buildJob('Nurse', { audience: 'public' })]);
+  expect(await selectJobs()).toHaveLength(1);
+});
+
+it('rejects an organization as the audience', async () => {
+  const { stderr } = await tryImport(server, { jobs: [buildJob('Nurse', { audience: 'clinic' })] });
+  expect(stderr).toContain('audience: Found "clinic", expected one of: public');
+});

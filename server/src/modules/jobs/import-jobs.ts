@@ -11,7 +11,7 @@ import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { keySchema, staffReferenceShape } from '../../import/field-schemas';
+import { keySchema, PUBLIC_AUDIENCE, staffReferenceShape } from '../../import/field-schemas';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { buildStaffSubject } from '../auth/accounts';
@@ -31,6 +31,7 @@ const ownerSchema = z
 
 const rowSchema = z.strictObject({
   key: keySchema,
+  audience: z.literal(PUBLIC_AUDIENCE).optional(),
   title: titleSchema,
   employerName: titleSchema,
   region: regionSchema,
@@ -56,7 +57,7 @@ export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
     const operatorIds = new Map(operators.map(({ authSubject, id }) => [authSubject, id]));
 
     const records = rows.flatMap((row) => {
-      const { owner, ...fields } = row.value;
+      const { audience, owner, ...fields } = row.value;
       if (owner && !operatorIds.has(owner)) {
         const emailOrStaffId = owner.slice(owner.indexOf('/') + 1);
         run.reportMissingReference(row, ['owner'], `Unknown operator "${owner}"`, {

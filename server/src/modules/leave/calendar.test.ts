@@ -59,6 +59,13 @@ it('adds an imported public holiday to the built-in ones', async () => {
   expect(await requestLeave(staff, '2027-09-13', { end: '2027-09-17' })).toMatchObject({ days: 1 });
 });
 
+it('gives a holiday without a name a default one', async () => {
+  const staff = await createStaff(server);
+  await importHoliday(staff.organization.code, '2027-01-12', { name: undefined });
+  const { holidays } = await staff.call(leaveApi.getCalendar, { query: { startYear: 2027 } });
+  expect(holidays).toContainEqual({ date: '2027-01-12', name: 'Holiday' });
+});
+
 it('refuses a holiday without an audience', async () => {
   const { stderr } = await tryImport(server, { holidays: [{ date: '2027-01-12', name: 'Closed' }] });
   expect(stderr).toContain('audience: This is required');

@@ -1,7 +1,7 @@
 import * as holidayPresets from '@hyunbinseo/holidays-kr/all';
 import type { LeaveCalendar } from '@sonbit/contract/leave';
 import { getYearOfDate } from '@sonbit/contract/leave-rules';
-import type { Locale } from '@sonbit/contract/locale';
+import type { Locale, LocalizedText } from '@sonbit/contract/locale';
 import { and, between, eq, isNull, not, or } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { getOnlyRow } from '../../database/queries';
@@ -12,6 +12,14 @@ import { holidays } from './tables';
 const BUILT_IN_HOLIDAYS = Object.values(holidayPresets).flatMap((namesByDate) =>
   Object.entries(namesByDate).map(([date, [name]]) => ({ date, name })),
 );
+
+const DEFAULT_HOLIDAY_NAME: LocalizedText = {
+  en: 'Holiday',
+  ko: '휴일',
+  ja: '休日',
+  'zh-Hans': '假日',
+  'zh-Hant': '假日',
+};
 
 /** Covers `startYear` and the next year, which is every date of a request that starts in `startYear`. */
 export async function getLeaveCalendar(
@@ -28,7 +36,7 @@ export async function getLeaveCalendar(
       .innerJoin(organizations, eq(organizations.id, accounts.orgId))
       .where(eq(accounts.id, accountId)),
   );
-  const importedHolidays = await db
+  const holidayRows = await db
     .select({ orgId: holidays.orgId, date: holidays.date, name: holidays.name })
     .from(holidays)
     .where(
@@ -39,6 +47,10 @@ export async function getLeaveCalendar(
       ),
     );
 
+  const importedHolidays = holidayRows.map((row) => ({
+    ...row,
+    name: row.name ?? DEFAULT_HOLIDAY_NAME[locale],
+  }));
   const closedDays = importedHolidays.filter(({ orgId }) => orgId !== null);
   const publicHolidays = [
     ...BUILT_IN_HOLIDAYS.filter(({ date }) => years.includes(getYearOfDate(date))),

@@ -11,7 +11,7 @@ const rowSchema = z.strictObject({
   key: keySchema.optional(),
   audience: audienceSchema,
   date: dateSchema,
-  name: createTextSchema({ min: 1, max: 80 }),
+  name: createTextSchema({ min: 1, max: 80 }).optional(),
   archived: z.boolean().optional(),
 });
 

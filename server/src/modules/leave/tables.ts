@@ -61,7 +61,7 @@ export const holidays = pgTable(
     /** Null for a public holiday; otherwise the organization that is closed. */
     orgId: uuid().references(() => organizations.id),
     date: date().notNull(),
-    name: text().notNull(),
+    name: text(),
     archived: boolean().notNull().default(false),
   },
   (table) => [

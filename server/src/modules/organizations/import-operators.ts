@@ -1,5 +1,6 @@
 import { displayNameSchema, emailSchema, loginNameSchema } from '@sonbit/contract/auth';
 import * as z from 'zod';
+import { keySchema } from '../../import/field-schemas';
 import { resolveOrganizations } from '../../import/references';
 import type { ImportRow, ImportSection } from '../../import/section';
 import { buildStaffSubject } from '../auth/accounts';
@@ -7,6 +8,8 @@ import { importAccounts } from './import-accounts';
 
 const rowSchema = z
   .strictObject({
+    /** Accepted as in other sections, but not stored: the login name identifies an account. */
+    key: keySchema.optional(),
     organization: loginNameSchema.optional(),
     staffId: loginNameSchema.optional(),
     email: emailSchema.optional(),

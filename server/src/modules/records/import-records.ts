@@ -12,6 +12,7 @@ const MAX_TEXT_LENGTH = 2000;
 
 export const conductRecordsSection = createRecordSection({
   name: 'conductRecords',
+  label: 'conduct records',
   table: conductRecords,
   rowSchema: recordRowSchema.extend({
     kind: z.enum(CONDUCT_KINDS),

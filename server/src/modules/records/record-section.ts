@@ -21,6 +21,8 @@ type RecordColumns<Table extends RecordTable> = Omit<UpsertRecord<Table>, 'sourc
 
 interface RecordKind<Table extends RecordTable, Value> {
   name: string;
+  /** The name of the rows in the import summary. Defaults to `name`. */
+  label?: string;
   table: Table;
   rowSchema: z.ZodType<Value>;
   /** Returns the kind's own columns, or `undefined` after reporting an error. */
@@ -51,7 +53,7 @@ export function createRecordSection<Table extends RecordTable, Value extends z.i
       records.push({ ...columns, source: row, values });
     }
     const results = await upsertRecords(run, kind.table, {
-      label: kind.name,
+      label: kind.label ?? kind.name,
       keyColumns: ['key', 'orgId'],
       records,
     });
