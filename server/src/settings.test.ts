@@ -33,3 +33,10 @@ it('accepts a socket URL that has a user but no host', () => {
 it('drops the trailing slash of PUBLIC_URL', () => {
   expect(parseSettings(environment).PUBLIC_URL).toBe('https://api.example.com');
 });
+
+it('uses the default of an optional setting that is empty', () => {
+  expect(parseSettings({ ...environment, HOST: '', PORT: '' })).toMatchObject({
+    HOST: '127.0.0.1',
+    PORT: 3000,
+  });
+});
