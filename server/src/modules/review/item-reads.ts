@@ -1,11 +1,15 @@
 import type { ReviewItem } from '@sonbit/contract/review';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, not, or, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
+import { accounts } from '../auth/tables';
 import { getFileUrl } from '../files/urls';
 import { cards, courses, materials } from '../learning/tables';
 import { notes } from '../notes/tables';
 import { reviewItems } from './tables';
+
+// A later import can lock a marked card's material. The item then shows only the material's title.
+const isMaterialUnlocked = or(not(materials.requiresVerified), eq(accounts.verified, true));
 
 /** Returns items with the content of their sources, earliest due date first. */
 export async function selectReviewItems(
@@ -32,6 +36,7 @@ export async function selectReviewItems(
       course: { id: courses.id, title: courses.title },
     })
     .from(reviewItems)
+    .innerJoin(accounts, eq(accounts.id, reviewItems.accountId))
     .leftJoin(
       notes,
       and(
@@ -40,8 +45,11 @@ export async function selectReviewItems(
         eq(notes.id, reviewItems.sourceId),
       ),
     )
-    .leftJoin(cards, and(eq(reviewItems.sourceType, 'card'), eq(cards.id, reviewItems.sourceId)))
     .leftJoin(materials, eq(materials.id, reviewItems.materialId))
+    .leftJoin(
+      cards,
+      and(eq(reviewItems.sourceType, 'card'), eq(cards.id, reviewItems.sourceId), isMaterialUnlocked),
+    )
     .leftJoin(courses, eq(courses.id, reviewItems.courseId))
     .where(condition)
     .orderBy(reviewItems.dueDate, reviewItems.id)

@@ -236,3 +236,15 @@ describe('the queue', () => {
     expect(await countQueries(listDueItems)).toBe(expectedCount);
   });
 });
+
+it('withholds a card’s text once its material requires verification that the member lacks', async () => {
+  member = await createMember(server, { verified: false });
+  const [card] = await importDeck(['Soap']);
+  await markSource('card', card.id);
+  await importCatalog(server, {
+    materials: [buildMaterial('Deck', { cards: undefined, requiresVerified: true })],
+  });
+  expect((await member.call(reviewApi.listDueItems)).items).toMatchObject([
+    { prompt: 'Deck', details: null },
+  ]);
+});
