@@ -3,6 +3,11 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
 import type { ImportRun } from './section';
 
+/** A card or question with `archived: true` counts as omitted from its list. */
+export function isActiveChild({ archived }: { archived?: boolean }): boolean {
+  return !archived;
+}
+
 interface ChildLists {
   label: string;
   table: PgTable & { id: PgColumn; archived: PgColumn };

@@ -2,7 +2,7 @@ import { MAX_QUESTIONS, OPTION_LETTERS } from '@sonbit/contract/exams';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { archiveUnlistedChildren } from '../../import/child-rows';
+import { archiveUnlistedChildren, isActiveChild } from '../../import/child-rows';
 import { keySchema } from '../../import/field-schemas';
 import { createKeyMatcher } from '../../import/generated-keys';
 import type { ImportRow, ImportRun } from '../../import/section';
@@ -20,6 +20,7 @@ const questionBaseSchema = z.strictObject({
     .nullable()
     .transform((text) => text ?? '')
     .optional(),
+  archived: z.boolean().optional(),
 });
 
 const questionSchema = questionBaseSchema
@@ -33,15 +34,19 @@ const questionSchema = questionBaseSchema
   });
 type Question = z.infer<typeof questionSchema>;
 
-export const questionListSchema = z.array(questionSchema).min(1).max(MAX_QUESTIONS);
+export const questionListSchema = z
+  .array(questionSchema)
+  .min(1, { abort: true })
+  .max(MAX_QUESTIONS)
+  .refine((rows) => rows.some(isActiveChild), 'Every question is archived. Archive the exam instead');
 
 const optionColumns = Object.fromEntries(
   LETTERS.map((letter, index) => [letter, index < MIN_OPTIONS ? optionSchema : optionSchema.optional()]),
 );
 
 /** Returns the option cells up to the last one that is filled. */
-function listOptionCells(row: Record<string, string | undefined>): (string | undefined)[] {
-  const cells = LETTERS.map((letter) => row[letter]);
+function listOptionCells(cellsByLetter: Record<string, string | undefined>): (string | undefined)[] {
+  const cells = LETTERS.map((letter) => cellsByLetter[letter]);
   return cells.slice(0, cells.findLastIndex(Boolean) + 1);
 }
 
@@ -49,8 +54,8 @@ function listOptionCells(row: Record<string, string | undefined>): (string | und
 export const spreadsheetQuestionSchema = questionBaseSchema
   .extend({ ...optionColumns, answer: z.enum(LETTERS) })
   .transform((row, context): Question => {
-    const { key, text, explanation, answer } = row;
-    const optionCells = listOptionCells(row);
+    const { key, text, explanation, archived, answer, ...cellsByLetter } = row;
+    const optionCells = listOptionCells(cellsByLetter);
     const answerIndex = LETTERS.indexOf(answer);
     const skippedLetter = LETTERS[optionCells.indexOf(undefined)];
     if (skippedLetter)
@@ -65,7 +70,14 @@ export const spreadsheetQuestionSchema = questionBaseSchema
         path: ['answer'],
         message: `The answer is ${answer}, but that option is empty`,
       });
-    return { key, text, explanation, answerIndex, options: optionCells.filter((cell) => cell !== undefined) };
+    return {
+      key,
+      text,
+      explanation,
+      archived,
+      answerIndex,
+      options: optionCells.filter((cell) => cell !== undefined),
+    };
   });
 
 interface QuestionBank {
@@ -78,7 +90,9 @@ type QuestionContent = Pick<typeof examQuestions.$inferSelect, 'examId' | 'text'
 export async function importQuestions(run: ImportRun, banks: QuestionBank[]): Promise<void> {
   const examIds = banks.map(({ examId }) => examId);
   const listedRows = banks.flatMap(({ examId, questionRows }) =>
-    questionRows.map((source, position) => ({ ...source.value, source, examId, position })),
+    questionRows
+      .filter(({ value }) => isActiveChild(value))
+      .map((source, position) => ({ ...source.value, source, examId, position })),
   );
   const storedRows = await run.tx
     .select()

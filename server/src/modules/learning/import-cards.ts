@@ -2,7 +2,7 @@ import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
-import { archiveUnlistedChildren } from '../../import/child-rows';
+import { archiveUnlistedChildren, isActiveChild } from '../../import/child-rows';
 import { keySchema } from '../../import/field-schemas';
 import { createKeyMatcher } from '../../import/generated-keys';
 import type { ImportRow, ImportRun } from '../../import/section';
@@ -17,8 +17,13 @@ export const cardRowSchema = z.strictObject({
   title: titleSchema,
   text: createTextSchema({ min: 1, max: 4000 }),
   picture: filePathSchema.nullish(),
+  archived: z.boolean().optional(),
 });
-export const cardListSchema = z.array(cardRowSchema).min(1).max(MAX_CARDS);
+export const cardListSchema = z
+  .array(cardRowSchema)
+  .min(1, { abort: true })
+  .max(MAX_CARDS)
+  .refine((rows) => rows.some(isActiveChild), 'Every card is archived. Archive the material instead');
 
 interface Deck {
   materialId: string;
@@ -30,7 +35,9 @@ type CardContent = Pick<typeof cards.$inferSelect, 'materialId' | 'title' | 'tex
 export async function importCards(run: ImportRun, decks: Deck[]): Promise<void> {
   const materialIds = decks.map(({ materialId }) => materialId);
   const listedRows = decks.flatMap(({ materialId, cardRows }) =>
-    cardRows.map((source, position) => ({ ...source.value, source, materialId, position })),
+    cardRows
+      .filter(({ value }) => isActiveChild(value))
+      .map((source, position) => ({ ...source.value, source, materialId, position })),
   );
   const storedRows = await run.tx.select().from(cards).where(equalsAny(cards.materialId, materialIds));
   const getKey = createKeyMatcher<CardContent>({

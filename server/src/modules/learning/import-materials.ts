@@ -1,5 +1,6 @@
 import { positionSchema } from '@sonbit/contract/learning';
 import * as z from 'zod';
+import { isActiveChild } from '../../import/child-rows';
 import { resolveAudiences } from '../../import/references';
 import { getItemRows, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
@@ -33,7 +34,7 @@ async function importBody(
   row: ImportRow<MaterialRow>,
 ): Promise<{ fileId?: string | null; length?: number }> {
   const { value } = row;
-  if (value.type === 'card') return { fileId: null, length: value.cards?.length };
+  if (value.type === 'card') return { fileId: null, length: value.cards?.filter(isActiveChild).length };
   const allowedTypes = [value.type === 'video' ? 'video/mp4' : 'application/pdf'] as const;
   const file = value.file
     ? await importFile(run, { source: row, fieldPath: ['file'], path: value.file, allowedTypes })

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { archiveUnlistedChildren } from '../../import/child-rows';
+import { archiveUnlistedChildren, isActiveChild } from '../../import/child-rows';
 import { keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
@@ -21,6 +21,7 @@ export const questionRowSchema = z.strictObject({
     .refine((options) => new Set(options).size === options.length, 'An option is listed twice')
     .nullish(),
   required: z.boolean().optional(),
+  archived: z.boolean().optional(),
 });
 
 /** The key of a question that has none, so that reordering keeps its id. */
@@ -34,7 +35,8 @@ export async function importQuestions(
   programIds: string[],
   rows: ChildRow<z.infer<typeof questionRowSchema>>[],
 ): Promise<void> {
-  const records = rows.map((row) => {
+  const activeRows = rows.filter(({ value }) => isActiveChild(value));
+  const records = activeRows.map((row) => {
     const { programId, position, value } = row;
     return {
       source: row,
