@@ -20,7 +20,10 @@ import {
 } from './catalog-sql';
 import { MATERIAL_SUMMARY_JSON } from './materials';
 
-export const COURSE_CATALOG: Catalog = { table: sql`courses`, assignmentColumn: sql`course_id` };
+// A course whose lessons are all archived cannot be completed, so it is hidden like an archived course.
+const COURSES_WITH_LESSONS = sql`(select * from courses where active_lesson_ids <> '{}')`;
+
+export const COURSE_CATALOG: Catalog = { table: COURSES_WITH_LESSONS, assignmentColumn: sql`course_id` };
 
 export type CourseSummaryRow = Omit<CourseSummary, 'coverUrl' | 'completionPercent'> & {
   coverFileId: string | null;
@@ -77,7 +80,7 @@ interface CourseRow {
 const selectCourse = defineSqlQuery<CourseRow>(
   'get_course',
   sql`with course as (
-      select item.*, ${COURSE_SUMMARY_JSON} as summary from courses item
+      select item.*, ${COURSE_SUMMARY_JSON} as summary from ${COURSES_WITH_LESSONS} item
       where item.id = ${sql.placeholder('courseId')} and ${IS_ITEM_VISIBLE}
     )
     select

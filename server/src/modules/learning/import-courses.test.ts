@@ -1,5 +1,6 @@
+import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createMember, createStaff } from '../../../test/accounts';
 import { importContent, tryImport } from '../../../test/admin';
 import { buildCourse, buildExam, buildMaterial, importCatalog } from '../../../test/learning';
@@ -107,9 +108,29 @@ it('withdraws an archived course', async () => {
   expect((await (await createMember(server)).call(learningApi.listCourses)).items).toEqual([]);
 });
 
-it('keeps the exam locked when every lesson is archived', async () => {
-  const course = await getCourseAfter({
-    materials: materials.map((material) => ({ ...material, archived: true })),
+describe('a course whose lessons are all archived', () => {
+  async function archiveAllLessons() {
+    const ids = await importCatalog(server, content);
+    await importContent(server, {
+      materials: materials.map((material) => ({ ...material, archived: true })),
+    });
+    return { ids, member: await createMember(server) };
+  }
+
+  it('is not listed', async () => {
+    const { member } = await archiveAllLessons();
+    expect((await member.call(learningApi.listCourses)).items).toEqual([]);
+    expect((await member.call(learningApi.getHome)).courses).toEqual([]);
   });
-  expect(course).toMatchObject({ lessons: [], exam: { unlocked: false } });
+
+  it('is not found by id', async () => {
+    const { ids, member } = await archiveAllLessons();
+    expect((await member.send(learningApi.getCourse, { params: { id: ids.basics } })).statusCode).toBe(404);
+  });
+
+  it('rejects a new exam attempt', async () => {
+    const { ids, member } = await archiveAllLessons();
+    const response = await member.send(examsApi.startAttempt, { params: { id: ids.exam } });
+    expect(response.statusCode).toBe(404);
+  });
 });
