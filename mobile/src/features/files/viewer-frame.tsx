@@ -48,14 +48,16 @@ export function ViewerFrame({ file, zoom, onZoomChange, status, children }: View
       <View style={styles.frame}>
         <View style={styles.viewport}>{children(download.data)}</View>
       </View>
-      <Row justify="space-between">
+      <Row gap="none">
         <IconButton
           icon={ZoomOut}
           label={t('files.zoomOut')}
           isDisabled={zoom <= MIN_ZOOM}
           onPress={() => onZoomChange(clampZoom(zoom - ZOOM_STEP))}
         />
-        {status}
+        <Row gap="xs" justify="space-evenly" isFlexible isWrapping>
+          {status}
+        </Row>
         <IconButton
           icon={ZoomIn}
           label={t('files.zoomIn')}

@@ -9,6 +9,7 @@ import { Text } from '@/components/text';
 import { getDevice } from '@/lib/device';
 import { MIN_ZOOM } from '@/lib/zoom';
 import { useTheme } from '@/theme/theme-provider';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import type { FileReference } from '../file-cache';
 import { SEEK_TO_START, type SeekRequest } from '../seek-request';
 import { ViewerFrame } from '../viewer-frame';
@@ -22,6 +23,21 @@ const WEB_VIEW_PROPS: DOMProps = {
   useExpoDOMWebView: Platform.OS === 'android',
   bounces: false,
 };
+
+interface PageStatus {
+  page: number;
+  pageCount: number;
+}
+
+function PageCounter({ page, pageCount }: PageStatus): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  return (
+    <Text variant="label">
+      {isNarrow ? `${page} / ${pageCount}` : t('files.pageStatus', { page, pageCount })}
+    </Text>
+  );
+}
 
 interface PdfViewerProps {
   file: FileReference;
@@ -40,7 +56,7 @@ export function PdfViewer({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [zoom, setZoom] = useState(MIN_ZOOM);
-  const [pageStatus, setPageStatus] = useState<{ page: number; pageCount: number }>();
+  const [pageStatus, setPageStatus] = useState<PageStatus>();
   const [failure, setFailure] = useState<PdfFailure>();
 
   if (failure) {
@@ -58,9 +74,7 @@ export function PdfViewer({
   }
   const status = (
     <>
-      <Text variant="label" isCentered>
-        {pageStatus ? t('files.pageStatus', pageStatus) : t('common.loading')}
-      </Text>
+      {pageStatus ? <PageCounter {...pageStatus} /> : <Text variant="label">{t('common.loading')}</Text>}
       {action}
     </>
   );

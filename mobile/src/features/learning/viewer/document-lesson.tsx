@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
 import { PdfViewer } from '@/features/files/pdf/pdf-viewer';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { LessonFrame } from './lesson-frame';
 import { LessonStatus } from './lesson-status';
 import { UpNext } from './up-next';
@@ -11,6 +12,7 @@ import { useLessonPosition } from './use-lesson-position';
 
 export function DocumentLesson({ material }: { material: Material<'document'> }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { file } = material.body;
   const lessonPosition = useLessonPosition(material);
   const { seekRequest, reportPosition, markComplete } = lessonPosition;
@@ -34,7 +36,11 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
         onPageChange={handlePageChange}
         action={
           !isCompleted && (
-            <TextButton icon={Check} label={t('learning.markComplete')} onPress={markComplete} />
+            <TextButton
+              icon={isNarrow ? undefined : Check}
+              label={t('learning.markComplete')}
+              onPress={markComplete}
+            />
           )
         }
       />
