@@ -1,6 +1,7 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
 
 /** Also updates the attempt's course, so that it offers Resume after a relaunch without a connection. */
@@ -14,6 +15,13 @@ export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
 }
 
 /** Returns an attempt that was open when this device last read it. */
-export function findCachedOpenAttempt(queryClient: QueryClient): Attempt | undefined {
-  return listCachedResponses(queryClient, examsApi.getAttempt).findLast(({ status }) => status === 'open');
+export function useCachedOpenAttempt(): Attempt | undefined {
+  const queryClient = useQueryClient();
+  const subscribeToCache = useCallback(
+    (onChange: () => void) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
+    [queryClient],
+  );
+  return useSyncExternalStore(subscribeToCache, () =>
+    listCachedResponses(queryClient, examsApi.getAttempt).findLast(({ status }) => status === 'open'),
+  );
 }

@@ -95,11 +95,16 @@ export function ExamStartScreen(): ReactNode {
   const exam = getVisibleData(courseQuery)?.exam;
   const startAttempt = useApiMutation(examsApi.startAttempt, {
     hasInlineError: true,
-    onSuccess(attempt) {
-      cacheAttempt(queryClient, attempt);
-      router.replace(`/attempts/${attempt.id}`);
-    },
+    onSuccess: (attempt) => cacheAttempt(queryClient, attempt),
   });
+
+  function startExam(examId: string): void {
+    // A callback of `mutate` is skipped after unmount, so a late response cannot replace another screen.
+    startAttempt.mutate(
+      { params: { id: examId } },
+      { onSuccess: (attempt) => router.replace(`/attempts/${attempt.id}`) },
+    );
+  }
 
   return (
     <Screen
@@ -109,7 +114,7 @@ export function ExamStartScreen(): ReactNode {
           <SubmitFooter
             label={t(exam.openAttemptId ? 'exams.resume' : 'exams.start')}
             mutation={startAttempt}
-            onPress={() => startAttempt.mutate({ params: { id: exam.id } })}
+            onPress={() => startExam(exam.id)}
           />
         )
       }

@@ -1,15 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
-import { findCachedOpenAttempt } from './attempt-cache';
+import { useCachedOpenAttempt } from './attempt-cache';
 
-/** Leads back to an interrupted exam in one tap, because its clock keeps running. */
+/** Links to an open attempt, whose deadline applies even while the exam screen is closed. */
 export function OpenAttemptBanner(): ReactNode {
   const { t } = useTranslation();
-  const attempt = findCachedOpenAttempt(useQueryClient());
+  const attempt = useCachedOpenAttempt();
   if (!attempt) return null;
   return (
     <Banner
