@@ -3,6 +3,7 @@ import { type ReviewItem, type ReviewResult, reviewApi } from '@sonbit/contract/
 import { useState } from 'react';
 import type { QueryResult } from '@/components/query-state';
 import { getQueryKey, invalidateEndpoints } from '@/lib/api/query-keys';
+import { isPermanentFailure } from '@/lib/api/request-error';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useSession } from '@/lib/session/session-provider';
 import { showErrorToast } from '@/lib/toast';
@@ -19,7 +20,7 @@ interface ReviewQueue {
   removeItem(item: ReviewItem): void;
 }
 
-/** Today's queue. An item leaves it at once, and comes back if its request fails. */
+/** The items due today. Grading and removal are optimistic, and are rolled back if the request fails. */
 export function useReviewQueue(): ReviewQueue {
   const { api, queryClient } = useSession();
   const { data: page, error, refetch } = useApiQuery(reviewApi.listDueItems, FIRST_PAGE);
@@ -36,6 +37,8 @@ export function useReviewQueue(): ReviewQueue {
     } catch (requestError) {
       setFinishedItems((current) => current.filter((finished) => finished !== item));
       showErrorToast(requestError);
+      // An item deleted on another device would otherwise stay first in the queue and block it.
+      if (isPermanentFailure(requestError)) void refetch();
       return;
     }
     const updatedPage = queryClient.setQueryData(
