@@ -50,6 +50,12 @@ export function NotesScreen(): ReactNode {
   const matchingNotes = useNoteSearch(notes, useDeferredValue(searchText));
   const editor = useNoteEditor();
 
+  function createNote(): void {
+    // An active search could filter out the new note.
+    setSearchText('');
+    editor.createNote();
+  }
+
   const empty: EmptyStateProps =
     notes.length === 0
       ? {
@@ -67,7 +73,7 @@ export function NotesScreen(): ReactNode {
     <Screen
       layout="list"
       header={<DetailHeader title={t('notes.title')} parentHref="/learn" />}
-      footer={<Button icon={Plus} label={t('notes.new')} onPress={editor.createNote} />}
+      footer={<Button icon={Plus} label={t('notes.new')} onPress={createNote} />}
     >
       <VirtualList
         query={{ data: hasPulled || notes.length > 0 ? matchingNotes : undefined, error, refetch }}
