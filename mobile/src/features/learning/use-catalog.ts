@@ -11,7 +11,7 @@ import { listCachedPages, listCachedResponses } from '@/lib/api/query-keys';
 import { useApiList } from '@/lib/api/use-api-query';
 import { useIsOnline } from '@/lib/connectivity';
 
-const { getHome, getCourse, listCourses, listMaterials } = learningApi;
+const { getHome, getCourse, getMaterial, listCourses, listMaterials } = learningApi;
 
 /** Removes duplicates, keeping the first one's index and the last one's value, and filters by title. */
 function searchByTitle<Item extends { id: string; title: string }>(
@@ -41,6 +41,7 @@ export function useMaterialCatalog(
   const materials = [
     ...(query.data ?? []),
     ...listCachedPages(queryClient, listMaterials).flatMap((page) => page.items),
+    ...listCachedResponses(queryClient, getMaterial),
     ...listCachedResponses(queryClient, getCourse).flatMap((course) => course.lessons),
     ...listCachedResponses(queryClient, getHome).flatMap((home) => [...home.materials, ...home.continue]),
   ];
