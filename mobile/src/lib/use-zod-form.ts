@@ -1,5 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { describeIssue } from '@sonbit/contract/validation';
+import i18next from 'i18next';
+import { useEffect } from 'react';
 import { type DefaultValues, type FieldValues, type UseFormReturn, useForm } from 'react-hook-form';
 import type * as z from 'zod';
 import { getLocale } from './i18n';
@@ -10,5 +12,16 @@ export function useZodForm<Input extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   const resolver = zodResolver(schema, { error: (issue) => describeIssue(issue, getLocale()) });
-  return useForm<Input, unknown, Output>({ resolver, defaultValues });
+  const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
+  const { isSubmitted } = form.formState;
+
+  // Error messages are stored as localized text, so a language change must recreate them.
+  useEffect(() => {
+    if (!isSubmitted) return;
+    const validateForm = (): void => void form.trigger();
+    i18next.on('languageChanged', validateForm);
+    return () => i18next.off('languageChanged', validateForm);
+  }, [form, isSubmitted]);
+
+  return form;
 }
