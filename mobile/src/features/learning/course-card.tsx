@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { Cover } from '@/components/cover';
 import { Column, Row } from '@/components/layout';
+import { Pill } from '@/components/pill';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
 import { useImageUri } from '@/features/files/queries';
@@ -14,7 +15,7 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { SPACING } from '@/theme/tokens';
-import { AssignmentPill, getOpenAssignment } from './assignment-pill';
+import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
@@ -29,7 +30,7 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
   const isOnline = useIsOnline();
   const isCached =
     useQueryClient().getQueryData(getQueryKey(learningApi.getCourse, { params: { id } })) !== undefined;
-  const assignment = getOpenAssignment(course);
+  const assignmentStatus = useAssignmentStatus(getOpenAssignment(course));
   const count = course.lessonIds.length;
   const isComplete = completionPercent === 100;
   const caption = joinCaption(
@@ -50,9 +51,9 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
           </Text>
           <Text variant="caption">{caption}</Text>
         </Column>
-        {assignment && (
+        {assignmentStatus && (
           <Row>
-            <AssignmentPill assignment={assignment} />
+            <Pill {...assignmentStatus} />
           </Row>
         )}
         <Row>

@@ -23,7 +23,7 @@ import { Text } from '@/components/text';
 import { ExamButton } from '@/features/exams/exam-button';
 import { useImageUri } from '@/features/files/queries';
 import { useApiQuery } from '@/lib/api/use-api-query';
-import { AssignmentPill, getOpenAssignment } from './assignment-pill';
+import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 import { openMaterial } from './material-links';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
@@ -39,7 +39,7 @@ function CourseContent({ course }: { course: Course }): ReactNode {
   const { t } = useTranslation();
   const { lessons, completionPercent, fieldTag } = course;
   const nextIndex = findNextLessonIndex(course);
-  const assignment = getOpenAssignment(course);
+  const assignmentStatus = useAssignmentStatus(getOpenAssignment(course));
   const totalSeconds = lessons.reduce((sum, { type, length }) => sum + length * SECONDS_PER_UNIT[type], 0);
   const tone = completionPercent === 100 ? 'success' : 'primary';
   useCardLessonPrefetch(lessons);
@@ -57,7 +57,7 @@ function CourseContent({ course }: { course: Course }): ReactNode {
           text={t('learning.aboutMinutes', { count: Math.ceil(totalSeconds / 60) })}
         />
         {course.examPassed && <Pill tone="success" icon={Award} label={t('exams.passed')} />}
-        {assignment && <AssignmentPill assignment={assignment} />}
+        {assignmentStatus && <Pill {...assignmentStatus} />}
       </Row>
       {course.description ? <Markdown text={course.description} /> : null}
       <Card>

@@ -1,11 +1,12 @@
 import { isContentLocked } from '@sonbit/contract/access';
 import { learningApi, type MaterialSummary } from '@sonbit/contract/learning';
 import { useQueryClient } from '@tanstack/react-query';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconTile, LabeledIcon } from '@/components/icon';
+import { Icon, IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
 import { Pill } from '@/components/pill';
 import { useStoredFile } from '@/features/files/queries';
@@ -13,7 +14,8 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { useAccount } from '@/lib/session/session-provider';
-import { AssignmentPill } from './assignment-pill';
+import { useIsNarrow } from '@/theme/use-is-narrow';
+import { useAssignmentStatus } from './assignment-status';
 import { describeLength, MATERIAL_ICONS } from './material-labels';
 import { openMaterial } from './material-links';
 
@@ -34,6 +36,10 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   const isLocked = isContentLocked(useAccount(), material);
   const isOnline = useIsOnline();
   const isAvailableOffline = useIsAvailableOffline(material.id);
+  const isCompleted = material.progress?.completed;
+  const assignmentStatus = useAssignmentStatus(isCompleted ? null : material.assignment);
+  // On a narrow screen, a pill would leave the title a few characters per line.
+  const isDueDateInCaption = useIsNarrow();
 
   function getDetail(): string | undefined {
     if (isLocked) return t('learning.verifyToOpen');
@@ -43,10 +49,15 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
 
   function renderStatus(): ReactNode {
     if (isLocked) return <LabeledIcon icon={Lock} size={18} label={t('common.notAvailable')} />;
-    if (material.progress?.completed)
+    if (isCompleted)
       return <LabeledIcon icon={CircleCheck} color="success" size={22} label={t('learning.completed')} />;
     if (lesson?.isNext) return <Pill tone="primary" label={t('common.next')} />;
-    return material.assignment && <AssignmentPill assignment={material.assignment} />;
+    if (!assignmentStatus) return null;
+    return isDueDateInCaption ? (
+      <Icon icon={CalendarClock} color={assignmentStatus.tone} />
+    ) : (
+      <Pill {...assignmentStatus} />
+    );
   }
 
   return (
@@ -59,7 +70,11 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
         />
       }
       title={lesson ? `${lesson.number}. ${material.title}` : material.title}
-      caption={joinCaption(describeLength(t, material), getDetail())}
+      caption={joinCaption(
+        isDueDateInCaption && assignmentStatus?.label,
+        describeLength(t, material),
+        getDetail(),
+      )}
       trailing={renderStatus()}
       onPress={() => openMaterial(material.id, { courseId: lesson?.courseId })}
     />
