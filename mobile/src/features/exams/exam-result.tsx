@@ -1,18 +1,13 @@
-import type { GradedAttempt, GradedQuestion } from '@sonbit/contract/exams';
+import type { GradedAttempt } from '@sonbit/contract/exams';
 import { reviewApi } from '@sonbit/contract/review';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Minus from 'lucide-react-native/icons/minus';
 import Repeat from 'lucide-react-native/icons/repeat';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '@/components/button';
-import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
-import { LabeledIcon } from '@/components/icon';
-import { Column, Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { ProgressRing } from '@/components/progress';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -22,58 +17,9 @@ import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { joinCaption } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
+import { listQuestionResults, QuestionResultCard } from './question-result';
 
 const QUESTIONS_PER_BATCH = 30;
-const ANSWER_STYLES = {
-  correct: { icon: Check, color: 'success' },
-  wrong: { icon: X, color: 'danger' },
-  blank: { icon: Minus, color: 'muted' },
-} as const;
-
-type AnsweredQuestion = GradedQuestion & {
-  number: number;
-  chosenOption: string | undefined;
-  isCorrect: boolean;
-};
-
-function AnswerLine({
-  kind,
-  text,
-}: {
-  kind: keyof typeof ANSWER_STYLES;
-  text: string | undefined;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { icon, color } = ANSWER_STYLES[kind];
-  return (
-    <Row gap="sm">
-      <LabeledIcon
-        icon={icon}
-        color={color}
-        size={17}
-        label={t(kind === 'correct' ? 'exams.correctAnswer' : 'exams.yourAnswer')}
-      />
-      <Text variant="strong" color={color}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
-function QuestionResult({ question }: { question: AnsweredQuestion }): ReactNode {
-  const { t } = useTranslation();
-  const { number, text, options, answerIndex, explanation, chosenOption, isCorrect } = question;
-  return (
-    <Card>
-      <Text variant="strong">{`${number}. ${text}`}</Text>
-      {!isCorrect && (
-        <AnswerLine kind={chosenOption ? 'wrong' : 'blank'} text={chosenOption ?? t('exams.notAnswered')} />
-      )}
-      <AnswerLine kind="correct" text={options[answerIndex]} />
-      {explanation ? <Text variant="caption">{explanation}</Text> : null}
-    </Card>
-  );
-}
 
 function ResultAction({ attempt, wrongCount }: { attempt: GradedAttempt; wrongCount: number }): ReactNode {
   const { t } = useTranslation();
@@ -97,33 +43,24 @@ function ResultAction({ attempt, wrongCount }: { attempt: GradedAttempt; wrongCo
 
 export function ExamResult({ attempt }: { attempt: GradedAttempt }): ReactNode {
   const { t } = useTranslation();
-  const { score, passed, answers } = attempt;
-  const questions = attempt.questions.map(
-    (question, index): AnsweredQuestion => ({
-      ...question,
-      number: index + 1,
-      chosenOption: question.options.find((_, optionIndex) => optionIndex === answers[index]),
-      isCorrect: answers[index] === question.answerIndex,
-    }),
-  );
+  const { score, passed } = attempt;
+  const questions = listQuestionResults(attempt);
+  const durationMinutes = differenceInMinutes(attempt.submittedAt, attempt.startedAt, {
+    roundingMethod: 'round',
+  });
   const wrongQuestions = questions.filter(({ isCorrect }) => !isCorrect);
-  const [showsAll, setShowsAll] = useState(wrongQuestions.length === 0);
+  const [isShowingAll, setIsShowingAll] = useState(wrongQuestions.length === 0);
   const [visibleCount, setVisibleCount] = useState(QUESTIONS_PER_BATCH);
-  const listedQuestions = showsAll ? questions : wrongQuestions;
+  const listedQuestions = isShowingAll ? questions : wrongQuestions;
   const tone = passed ? 'success' : 'danger';
   const summary = joinCaption(
     t('exams.correctCount', { correct: questions.length - wrongQuestions.length, count: questions.length }),
     t('exams.passAt', { score: attempt.passScore }),
-    t('common.minutes', {
-      count: Math.max(
-        1,
-        differenceInMinutes(attempt.submittedAt, attempt.startedAt, { roundingMethod: 'round' }),
-      ),
-    }),
+    t('common.minutes', { count: Math.max(durationMinutes, 1) }),
   );
   const toggleAction = {
-    label: t(showsAll ? 'exams.wrongOnly' : 'exams.allQuestions'),
-    onPress: () => setShowsAll(!showsAll),
+    label: t(isShowingAll ? 'exams.wrongOnly' : 'exams.allQuestions'),
+    onPress: () => setIsShowingAll(!isShowingAll),
   };
 
   return (
@@ -147,11 +84,13 @@ export function ExamResult({ attempt }: { attempt: GradedAttempt }): ReactNode {
         </Column>
       </Column>
       <Section
-        title={showsAll ? t('exams.allQuestions') : t('exams.wrongCount', { count: wrongQuestions.length })}
+        title={
+          isShowingAll ? t('exams.allQuestions') : t('exams.wrongCount', { count: wrongQuestions.length })
+        }
         action={wrongQuestions.length > 0 ? toggleAction : undefined}
       >
         {listedQuestions.slice(0, visibleCount).map((question) => (
-          <QuestionResult key={question.id} question={question} />
+          <QuestionResultCard key={question.id} result={question} />
         ))}
         {listedQuestions.length > visibleCount && (
           <TextButton

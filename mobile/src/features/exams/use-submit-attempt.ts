@@ -1,7 +1,8 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
-import { onlineManager, type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { RequestError } from '@/lib/api/request-error';
+import { isDeviceOnline } from '@/lib/connectivity';
 import { useSession } from '@/lib/session/session-provider';
 import { getAnswerOutbox } from './answer-outbox';
 import { cacheAttempt } from './attempt-cache';
@@ -14,8 +15,7 @@ export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 
       const outbox = getAnswerOutbox(session);
       await outbox.flush();
       // Submitting now would grade the attempt without the answers that are still on this device.
-      if (id in (await outbox.getEntries()))
-        throw new RequestError(onlineManager.isOnline() ? 'network' : 'offline');
+      if (id in (await outbox.getEntries())) throw new RequestError(isDeviceOnline() ? 'network' : 'offline');
       if (cause === 'time-up') {
         // This response corrects the clock offset, so a changed device clock cannot end the exam early.
         const attempt = await session.api.call(examsApi.getAttempt, { params: { id } });

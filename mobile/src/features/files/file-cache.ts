@@ -1,8 +1,8 @@
 import { getFilePath } from '@sonbit/contract/files';
-import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { RequestError } from '@/lib/api/request-error';
 import { runWithStallTimeout } from '@/lib/api/stall-timeout';
+import { isDeviceOnline } from '@/lib/connectivity';
 import { getDevice, type StoredFile } from '@/lib/device';
 import { logFailure } from '@/lib/log';
 import { defineSessionService, type Session } from '@/lib/session/session';
@@ -33,12 +33,12 @@ function createFileCache({ accountId, api, signal: sessionSignal }: Session): Fi
   const { fileStore } = getDevice();
   const store = createStore<FileCacheState>(() => ({ files: [], progress: {} }));
   const runningDownloads = new Map<string, Promise<StoredFile>>();
-  const loading = fileStore
+  const initialLoad = fileStore
     .listFiles(accountId)
     .then((files) => store.setState({ files }), logFailure('File listing'));
 
   async function listFiles(): Promise<StoredFile[]> {
-    await loading;
+    await initialLoad;
     return store.getState().files;
   }
 
@@ -47,7 +47,7 @@ function createFileCache({ accountId, api, signal: sessionSignal }: Session): Fi
   }
 
   async function removeFile(fileId: string): Promise<void> {
-    await loading;
+    await initialLoad;
     await fileStore.removeFile(accountId, fileId);
     store.setState(({ files }) => ({ files: files.filter(({ id }) => id !== fileId) }));
   }
@@ -61,7 +61,7 @@ function createFileCache({ accountId, api, signal: sessionSignal }: Session): Fi
   }
 
   async function downloadFile({ id, name }: FileReference): Promise<StoredFile> {
-    if (!onlineManager.isOnline()) throw new RequestError('offline');
+    if (!isDeviceOnline()) throw new RequestError('offline');
     setProgress(id, 0);
     // The URL is built from the id, so the token can only go to the API's own origin.
     const request = { id, name, url: api.baseUrl + getFilePath(id), headers: api.authHeaders };

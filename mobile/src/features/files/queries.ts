@@ -34,7 +34,7 @@ export function useDownloadedFile(file: FileReference | undefined): QueryResult<
   return { data: storedFile, error: storedFile ? null : error, refetch };
 }
 
-/** Returns a local URI for a picture's API `url`, so that the picture also shows offline. */
+/** Returns a local URI for an image's API `url`, so that the image also shows offline. */
 export function useImageUri(url: string | null | undefined): string | undefined {
   return useDownloadedFile(toImageReference(url)).data?.uri;
 }

@@ -1,5 +1,5 @@
 import { type MaterialType, materialTypeSchema } from '@sonbit/contract/learning';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
+import { navigateHome } from '@/lib/navigation';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { CourseCard } from './course-card';
 import { MaterialRow } from './material-row';
@@ -45,7 +46,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
       : {
           icon: BookOpen,
           title: t('learning.empty'),
-          action: { label: t('common.goHome'), onPress: () => router.dismissTo('/learn') },
+          action: { label: t('common.goHome'), onPress: navigateHome },
         };
   const toolbar = (
     <>

@@ -28,7 +28,7 @@ async function saveCardLessons(session: Session, lessons: MaterialSummary[]): Pr
   }
 }
 
-/** Saves a course's card lessons and their pictures for offline reading. */
+/** Saves a course's card lessons and their images for offline reading. */
 export function useCardLessonPrefetch(lessons: MaterialSummary[]): void {
   const session = useSession();
   const account = useAccount();
@@ -46,6 +46,6 @@ export function useCardImagePrefetch(cards: Card[]): void {
   const session = useSession();
   const isOnline = useIsOnline();
   useEffect(() => {
-    if (isOnline) saveCardImages(session, cards).catch(logFailure('Card picture prefetch'));
+    if (isOnline) saveCardImages(session, cards).catch(logFailure('Card image prefetch'));
   }, [session, isOnline, cards]);
 }

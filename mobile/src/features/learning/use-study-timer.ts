@@ -1,28 +1,16 @@
-import { learningApi, type StudyReport } from '@sonbit/contract/learning';
+import type { StudyReport } from '@sonbit/contract/learning';
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { invalidateEndpoints } from '@/lib/api/query-keys';
 import { getLocalToday } from '@/lib/clock';
 import { useIsAppActive } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
-import { defineSessionService } from '@/lib/session/session';
 import { useSession } from '@/lib/session/session-provider';
-import { createOutbox, type Outbox } from '@/lib/storage/outbox';
+import type { Outbox } from '@/lib/storage/outbox';
+import { getStudyTimeOutbox } from './study-time-outbox';
 
 // The most study time that is lost when the app is killed.
 const CHECKPOINT_INTERVAL_MS = 10_000;
-
-export const getStudyTimeOutbox = defineSessionService(({ api, storage, queryClient }) =>
-  createOutbox<StudyReport>({
-    storage: storage.state,
-    keyPrefix: 'study-time/',
-    async sendEntry(id, report) {
-      await api.call(learningApi.reportStudyTime, { body: { ...report, id } });
-      void invalidateEndpoints(queryClient, [learningApi.getHome, learningApi.getStudyProgress]);
-    },
-  }),
-);
 
 /** Records elapsed time as one growing report per calendar day. Returns a function that stops it. */
 function startTimer(outbox: Outbox<StudyReport>): () => void {

@@ -12,23 +12,23 @@ import { Text } from '@/components/text';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { useNoteStore } from './queries';
 
-/** Tells the learner that an offline edit lost, and offers to keep its text as a new note. */
+/** Reports an offline edit that a later version superseded, and offers to keep its text as a new note. */
 export function NoteConflictBanner(): ReactNode {
   const { t } = useTranslation();
   const { conflicts, queueEdit, flush } = useNoteStore();
   const sheet = useDisclosure();
-  const [conflictKey, lostEdit] = Object.entries(useStore(conflicts.store))[0] ?? [];
+  const [conflictKey, supersededEdit] = Object.entries(useStore(conflicts.store))[0] ?? [];
   const resolveConflict = useMutation({
     async mutationFn(resolution: 'keep' | 'discard') {
-      if (!conflictKey || !lostEdit) return;
-      if (resolution === 'keep') await queueEdit({ ...lostEdit, id: randomUUID() });
+      if (!conflictKey || !supersededEdit) return;
+      if (resolution === 'keep') await queueEdit({ ...supersededEdit, id: randomUUID() });
       await conflicts.updateEntry(conflictKey, () => undefined);
       void flush();
     },
     onSuccess: sheet.close,
   });
 
-  if (!lostEdit) return null;
+  if (!supersededEdit) return null;
   return (
     <>
       <Banner
@@ -41,7 +41,7 @@ export function NoteConflictBanner(): ReactNode {
         <Sheet title={t('notes.conflict.title')} onClose={sheet.close}>
           <Text color="muted">{t('notes.conflict.message')}</Text>
           <Card>
-            <Text selectable>{lostEdit.text}</Text>
+            <Text selectable>{supersededEdit.text}</Text>
           </Card>
           <ErrorBanner error={resolveConflict.error} />
           <ButtonRow>

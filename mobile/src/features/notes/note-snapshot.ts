@@ -34,7 +34,7 @@ function getStoredSize(note: Note): number {
   return sizeBytes;
 }
 
-/** Keeps the newest notes that fit. A cut snapshot has revision 0, so that the next pull restores the rest. */
+/** Keeps the newest notes that fit. A truncated snapshot has revision 0, so that the next pull restores the rest. */
 export function limitSnapshot(snapshot: NoteSnapshot): NoteSnapshot {
   const notes: NoteSnapshot['notes'] = {};
   let totalBytes = 0;

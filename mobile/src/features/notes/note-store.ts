@@ -21,7 +21,7 @@ type QueuedNote = Note & { rejectionReason?: string };
 export interface NoteStore {
   snapshot: StoreApi<NoteSnapshot>;
   queue: StoreApi<Entries<QueuedNote>>;
-  /** Offline edits that lost to a later version. They stay until the user keeps or discards them. */
+  /** Offline edits that a later version superseded. They stay until the user keeps or discards them. */
   conflicts: PersistentMap<Note>;
   drafts: PersistentMap<NoteInput>;
   /** Queues a create, an edit or a deletion. Resolves once it is stored on the device. */
@@ -47,11 +47,11 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
   const outbox = createOutbox<QueuedNote>({
     storage: storage.unsent,
     keyPrefix: 'note/',
-    sendEntry: (id, edit) => runExchange(() => sendEdit(id, edit)),
+    sendEntry: (id, edit) => enqueueRequest(() => sendEdit(id, edit)),
     keepRejected: (edit, error) => ({ ...edit, rejectionReason: getRejection(error)?.reason }),
   });
   const enqueueTask = pLimit(1);
-  const loading = storage.cache
+  const snapshotLoad = storage.cache
     .readItem<NoteSnapshot>(SNAPSHOT_KEY)
     .then((stored) => snapshot.setState(stored ?? {}), logFailure('Note cache read'));
 
@@ -81,16 +81,16 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
     if (hasMore) await pullChanges();
   }
 
-  /** Runs one exchange with the server at a time, so that an older response cannot replace a newer one. */
-  function runExchange(exchange: () => Promise<void>): Promise<void> {
+  /** Serializes requests, so that an older response cannot replace a newer one. */
+  function enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {
     return enqueueTask(async () => {
-      await loading;
-      await exchange();
+      await snapshotLoad;
+      await sendRequest();
     });
   }
 
   /** An edit always postdates the version that it replaces, even when the clock is behind. */
-  function stampEdit(input: NoteInput, queued: Note | undefined): Note {
+  function addEditTimestamp(input: NoteInput, queued: Note | undefined): Note {
     const { id, text, deleted = false, materialId, material, position, cardId } = input;
     const replacedAt = (queued ?? snapshot.getState().notes[id] ?? input).updatedAt;
     const updatedAtMs = Math.max(getCurrentTime().getTime(), replacedAt ? Date.parse(replacedAt) + 1 : 0);
@@ -112,11 +112,11 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
     conflicts,
     drafts,
     async queueEdit(input) {
-      await loading;
-      await outbox.updateEntry(input.id, (queued) => stampEdit(input, queued));
+      await snapshotLoad;
+      await outbox.updateEntry(input.id, (queued) => addEditTimestamp(input, queued));
     },
     flush: outbox.flush,
-    sync: () => outbox.flush().then(() => runExchange(pullChanges)),
+    sync: () => outbox.flush().then(() => enqueueRequest(pullChanges)),
     async countUnsent() {
       const entryGroups = await Promise.all([
         outbox.getEntries(),

@@ -18,7 +18,7 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { describePosition, MATERIAL_ICONS } from '@/features/learning/material-labels';
 import { openMaterial } from '@/features/learning/material-links';
-import { CardPicture } from '@/features/learning/viewer/card-picture';
+import { CardImage } from '@/features/learning/viewer/card-image';
 import { joinCaption } from '@/lib/format';
 
 const SOURCE_ICONS = { question: CircleQuestionMark, card: Bookmark, note: NotebookPen };
@@ -45,7 +45,7 @@ function ItemAnswer({ item: { prompt, answer, details, imageUrl } }: { item: Rev
   return (
     <>
       <Divider />
-      {imageUrl && <CardPicture url={imageUrl} label={prompt} />}
+      {imageUrl && <CardImage url={imageUrl} label={prompt} />}
       {answer ? (
         <>
           <Row gap="sm">

@@ -48,15 +48,15 @@ export function usePendingLinkNavigation(): void {
   const pathname = usePathname();
   const link = usePendingLink((state) => state.link);
   // The first route after sign-in redirects to a tab, which would replace a link opened earlier.
-  const hasSettled = !NON_TARGET_ROUTE.test(pathname);
+  const hasRedirected = !NON_TARGET_ROUTE.test(pathname);
 
   useEffect(() => {
-    if (!link || !hasSettled || session.signal.aborted) return;
+    if (!link || !hasRedirected || session.signal.aborted) return;
     usePendingLink.setState({ link: null });
     if ((link.accountId ?? session.accountId) !== session.accountId) return;
     if (link.alertId) markAlertRead(session, link.alertId);
     router.navigate(link.targetRoute);
-  }, [link, hasSettled, session]);
+  }, [link, hasRedirected, session]);
 
   useEffect(
     () =>

@@ -1,6 +1,6 @@
 import { getAnswerOutbox } from '@/features/exams/answer-outbox';
 import { getProgressOutbox } from '@/features/learning/progress-outbox';
-import { getStudyTimeOutbox } from '@/features/learning/use-study-timer';
+import { getStudyTimeOutbox } from '@/features/learning/study-time-outbox';
 import { getNoteStore } from '@/features/notes/queries';
 import { getNoticeReadOutbox } from '@/features/training/notices/notice-read-outbox';
 import type { Session } from '@/lib/session/session';

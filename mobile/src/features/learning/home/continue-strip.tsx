@@ -15,15 +15,21 @@ import { openMaterial } from '../material-links';
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
-  narrowCard: { width: 272 },
+  fixedWidth: { width: 272 },
   cover: { width: 56, height: 56, borderRadius: RADIUS.tile },
 });
 
-function ContinueCard({ material, isNarrow }: { material: MaterialSummary; isNarrow: boolean }): ReactNode {
+function ContinueCard({
+  material,
+  hasFixedWidth,
+}: {
+  material: MaterialSummary;
+  hasFixedWidth: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const fraction = material.length > 0 ? (getResumePosition(material) + 1) / material.length : 0;
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard]} onPress={() => openMaterial(material.id)}>
+    <Card style={[styles.card, hasFixedWidth && styles.fixedWidth]} onPress={() => openMaterial(material.id)}>
       <Row>
         <Cover fieldTag={material.fieldTag} icon={MATERIAL_ICONS[material.type]} style={styles.cover} />
         <Column gap="xs" isFlexible>
@@ -39,9 +45,9 @@ function ContinueCard({ material, isNarrow }: { material: MaterialSummary; isNar
 }
 
 export function ContinueStrip({ materials }: { materials: MaterialSummary[] }): ReactNode {
-  const hasSeveral = materials.length > 1;
+  const isScrollable = materials.length > 1;
   const cards = materials.map((material) => (
-    <ContinueCard key={material.id} material={material} isNarrow={hasSeveral} />
+    <ContinueCard key={material.id} material={material} hasFixedWidth={isScrollable} />
   ));
-  return hasSeveral ? <HorizontalScroll hasCards>{cards}</HorizontalScroll> : cards;
+  return isScrollable ? <HorizontalScroll hasCards>{cards}</HorizontalScroll> : cards;
 }

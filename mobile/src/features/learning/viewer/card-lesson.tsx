@@ -14,7 +14,7 @@ import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useCardImagePrefetch } from '../offline-prefetch';
-import { CardPicture } from './card-picture';
+import { CardImage } from './card-image';
 import { LessonFrame } from './lesson-frame';
 import { UpNext } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
@@ -34,7 +34,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
 
   const page = card && (
     <PageCard key={card.id}>
-      {card.imageUrl && <CardPicture url={card.imageUrl} label={card.title} />}
+      {card.imageUrl && <CardImage url={card.imageUrl} label={card.title} />}
       <Text role="heading" variant="question">
         {card.title}
       </Text>

@@ -25,7 +25,7 @@ interface LessonFrameProps {
   children: ReactNode;
 }
 
-/** What the three viewers share: the header, notes, review, the disclaimer and the study timer. */
+/** The common layout of the three viewers. It also runs the study timer. */
 export function LessonFrame({
   material,
   lessonPosition: { position, seekTo },

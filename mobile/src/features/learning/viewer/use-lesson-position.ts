@@ -47,7 +47,7 @@ export function useLessonPosition(material: Material): LessonPosition {
   const [seekRequest, setSeekRequest] = useState({ position: linkedPosition ?? resumePosition, sequence: 0 });
   const [position, setPosition] = useState(seekRequest.position);
   const savedPosition = useRef(position);
-  const isFollowingServer = useRef(linkedPosition === undefined);
+  const shouldApplyServerPosition = useRef(linkedPosition === undefined);
 
   function isNewCompletion(newPosition: number): boolean {
     return !material.progress?.completed && isCompletingPosition(material, newPosition);
@@ -62,7 +62,7 @@ export function useLessonPosition(material: Material): LessonPosition {
   }
 
   function reportPosition(newPosition: number): void {
-    if (newPosition !== position) isFollowingServer.current = false;
+    if (newPosition !== position) shouldApplyServerPosition.current = false;
     setPosition(newPosition);
     const saveInterval = material.type === 'video' ? VIDEO_SAVE_INTERVAL_SECONDS : 1;
     if (Math.abs(newPosition - savedPosition.current) >= saveInterval || isNewCompletion(newPosition))
@@ -75,12 +75,12 @@ export function useLessonPosition(material: Material): LessonPosition {
   }
 
   // A cached material opens at once; its refresh may then bring a later position from another device.
-  const followServerPosition = useEffectEvent((serverPosition: number) => {
-    if (!isFollowingServer.current || serverPosition === position) return;
+  const applyServerPosition = useEffectEvent((serverPosition: number) => {
+    if (!shouldApplyServerPosition.current || serverPosition === position) return;
     savedPosition.current = serverPosition;
     requestSeek(serverPosition);
   });
-  useEffect(() => followServerPosition(resumePosition), [resumePosition]);
+  useEffect(() => applyServerPosition(resumePosition), [resumePosition]);
 
   // Sends no position, which could overwrite a later one that this device has not seen.
   const recordOpening = useEffectEvent(() => {

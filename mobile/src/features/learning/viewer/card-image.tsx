@@ -11,7 +11,7 @@ const useStyles = createStylesHook(({ tints }) => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.tile, backgroundColor: tints.muted },
 }));
 
-export function CardPicture({ url, label }: { url: string; label: string }): ReactNode {
+export function CardImage({ url, label }: { url: string; label: string }): ReactNode {
   const styles = useStyles();
   const uri = useImageUri(url);
   const [aspectRatio, setAspectRatio] = useState(PLACEHOLDER_ASPECT_RATIO);
