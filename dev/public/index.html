@@ -8,8 +8,9 @@
       html, body, #root { height: 100%; }
       body { overflow: hidden; font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif; }
       #root { display: flex; }
-      /* As on a phone: scroll bars take no room, and Korean breaks between words. */
+      /* As on a phone: scroll bars take no room, a long word wraps inside a row, and Korean breaks between words. */
       * { scrollbar-width: none; }
+      [dir="auto"] { min-width: 0; }
       :lang(ko), :lang(en) { word-break: keep-all; }
     </style>
   </head>
