@@ -33,6 +33,18 @@ test('a wrong password shows its reason on the filled form, and is not an expire
   await expect(app.getText(/You were signed out/)).toBeHidden();
 });
 
+test('validation errors follow a language change on Sign-in', async ({ app }) => {
+  await app.open('/');
+  await app.fillFields({ 'E-mail': EMAIL });
+  await app.pressButton('Sign in');
+  await expect(app.getText('This is required')).toBeVisible();
+
+  await app.pressButton('English');
+  await app.getByRole('radio', '한국어').click();
+
+  await expect(app.getText(/^필수/)).toBeVisible();
+});
+
 test('leaving a filled form asks before discarding the input', async ({ app }) => {
   await app.open('/');
   await app.pressButton('Create an account');

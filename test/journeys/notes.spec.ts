@@ -105,6 +105,17 @@ test('search finds a note offline by one Hangul character', async ({ app, server
   await expect(app.getText('손 위생')).toBeVisible();
 });
 
+test('a note created during a search is listed', async ({ app, server }) => {
+  const member = await createMember(server);
+  await saveServerNote(member, { text: 'Original' });
+  await app.open('/notes', member);
+  await app.getByRole('searchbox').fill('Original');
+
+  await writeNote(app, 'New note', 'Unrelated');
+
+  await expect(app.getButton(/^Unrelated/)).toBeVisible();
+});
+
 test('a note made in a viewer leads back to its card, from the viewer and from Notes', async ({
   app,
   server,

@@ -87,6 +87,17 @@ test('search works offline on the materials that the device knows', async ({ app
   await expect(app.getButton(/Needs a connection/)).toHaveText([/^Handbook/]);
 });
 
+test('a material opened from a link is listed offline', async ({ app, server }) => {
+  const ids = await importBasicsCourse(server);
+  await app.open(`/materials/${ids.Deck}`, await createMember(server));
+  await expect.poll(() => app.readStoredData()).toContain('Deck text 3');
+  await app.goOffline();
+
+  await app.relaunch('/materials');
+
+  await expect(app.getButton(/^Deck.*Saved offline/)).toBeVisible();
+});
+
 test('grading a review item offline is refused, and is not sent later', async ({ app, server }) => {
   const member = await createMember(server);
   await markNewNoteForReview(member, 'Marked note');
