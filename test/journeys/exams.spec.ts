@@ -3,19 +3,26 @@ import { createMember } from '@sonbit/server/test/accounts';
 import { buildExam, importUnlockedExam } from '@sonbit/server/test/learning';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import type { AppDriver } from '../support/app-driver';
+import { doubleTapButton } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
+import { pauseRequests } from '../support/network';
 
 const HOUR_MS = 3_600_000;
 
-async function startExam(app: AppDriver, server: TestServer, exam: object) {
+async function openStartScreen(app: AppDriver, server: TestServer, exam: object) {
   const member = await createMember(server);
   const ids = await importUnlockedExam(server, member, exam);
   await app.open('/', member);
   await app.pressButton(/^Basics/);
   await app.pressButton('Take the exam');
+  return { member, examId: ids.exam };
+}
+
+async function startExam(app: AppDriver, server: TestServer, exam: object) {
+  const { member, examId } = await openStartScreen(app, server, exam);
   await app.pressButton('Start the exam');
   await expect(app.getText(/^Question 1 of/)).toBeVisible();
-  return { member, examId: ids.exam };
+  return { member, examId };
 }
 
 function chooseOption(app: AppDriver, option: 'Right' | 'Wrong') {
@@ -122,7 +129,33 @@ test('moving the phone clock past the deadline does not end an exam', async ({ a
   await expect(app.getByRole('timer')).toHaveText('10:00');
 });
 
-test('submitting with blanks asks first, and declining shows the first blank question', async ({
+test('a double tap on Next does not submit the exam', async ({ app, page, server }) => {
+  await page.clock.install();
+  await startExam(app, server, buildExam(2));
+
+  await doubleTapButton(app, 'Next');
+
+  await expect(app.getText('Prompt 2?')).toBeVisible();
+  await expect(app.getByRole('dialog')).toBeHidden();
+});
+
+test('an exam that starts after its screen was closed is offered on Learn home', async ({
+  app,
+  page,
+  server,
+}) => {
+  await openStartScreen(app, server, buildExam(1));
+  const { resume } = await pauseRequests(page, (path) => path.startsWith('/exams/'));
+  await app.pressButton('Start the exam');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+
+  resume();
+
+  await expect(app.getText('Unfinished exam: Test exam')).toBeVisible();
+});
+
+test('submitting with unanswered questions asks first, and declining shows the first of them', async ({
   app,
   server,
 }) => {

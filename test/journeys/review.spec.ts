@@ -1,6 +1,8 @@
 import { learningApi } from '@sonbit/contract/learning';
+import { reviewApi } from '@sonbit/contract/review';
 import { reviewItems } from '@sonbit/server/modules/review/tables';
 import { createMember } from '@sonbit/server/test/accounts';
+import { doubleTapButton } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
 import { markNewNoteForReview } from '../support/notes';
@@ -41,6 +43,31 @@ test('a marked card shows its answer on a tap, and links to its position in the 
   await expect(app.getText('2 / 3')).toBeVisible();
 });
 
+test('an item removed on another device does not block the queue', async ({ app, page, server }) => {
+  const member = await createMember(server);
+  await markNewNoteForReview(member, 'Marked note');
+  await app.open('/review', member);
+  await expect(app.getText('Marked note')).toBeVisible();
+  const { items } = await member.call(reviewApi.listDueItems);
+  await member.call(reviewApi.removeItem, { params: { id: items[0].id } });
+
+  await Promise.all([page.waitForResponse('**/api/review-items'), app.pressButton('Got it')]);
+
+  await expect(app.getText('Nothing left to review today')).toBeVisible();
+});
+
+test('a double tap on Got it grades one item', async ({ app, page, server }) => {
+  const member = await createMember(server);
+  for (const text of ['First note', 'Second note']) await markNewNoteForReview(member, text);
+  await page.clock.install();
+  await app.open('/review', member);
+
+  await doubleTapButton(app, 'Got it');
+
+  await app.waitForIdleNetwork();
+  expect(await member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 1 });
+});
+
 test('a queue longer than one page is reviewed to its end', async ({ app, server }) => {
   const itemCount = 32;
   const member = await createMember(server);
@@ -49,7 +76,8 @@ test('a queue longer than one page is reviewed to its end', async ({ app, server
 
   for (let remainingCount = itemCount; remainingCount > 0; remainingCount--) {
     await expect(app.getText(`${remainingCount} left today`)).toBeVisible();
-    await app.pressButton('Again');
+    // A key press does not wait for the double-tap interval.
+    await app.getButton('Again').press('Enter');
   }
 
   await expect(app.getText(`${itemCount} items are due tomorrow.`)).toBeVisible();

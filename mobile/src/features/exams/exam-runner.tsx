@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button, ButtonRow, TextButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { DetailHeader } from '@/components/header';
 import { IconCaption } from '@/components/icon-caption';
 import { Column, Row } from '@/components/layout';
@@ -36,11 +37,12 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   const isOnline = useIsOnline();
   const { answers, isAnswerSaved, chooseAnswer } = useAttemptAnswers(attempt);
   const { mutate: submitAttempt, isPending: isSubmitting, error: submitError } = useSubmitAttempt(attempt.id);
-  const [index, setIndex] = useState(() => Math.max(answers.indexOf(UNANSWERED), 0));
-  const [openSheet, setOpenSheet] = useState<'overview' | 'blanks'>();
+  const firstUnansweredIndex = Math.max(answers.indexOf(UNANSWERED), 0);
+  const [index, setIndex] = useState(firstUnansweredIndex);
+  const [openSheet, setOpenSheet] = useState<'overview' | 'unanswered'>();
   const [isTimeUp, setIsTimeUp] = useState(false);
   const question = questions[index];
-  const blankCount = answers.length - countAnswered(answers);
+  const unansweredCount = answers.length - countAnswered(answers);
   const closeSheet = (): void => setOpenSheet(undefined);
 
   useStudyTimer();
@@ -53,7 +55,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
     setIndex(questionIndex);
   }
 
-  function submitNow(): void {
+  function submitWithoutConfirmation(): void {
     closeSheet();
     submitAttempt('user');
   }
@@ -63,7 +65,9 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
       label={t('exams.submit')}
       isBusy={isSubmitting}
       isDisabled={!isOnline}
-      onPress={blankCount > 0 && !isTimeUp ? () => setOpenSheet('blanks') : submitNow}
+      onPress={
+        unansweredCount > 0 && !isTimeUp ? () => setOpenSheet('unanswered') : submitWithoutConfirmation
+      }
     />
   );
   const header = (
@@ -85,7 +89,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
           onPress={() => setIndex(index - 1)}
         />
         {index === questions.length - 1 || isTimeUp ? (
-          submitButton
+          <DoubleTapGuard>{submitButton}</DoubleTapGuard>
         ) : (
           <Button label={t('common.next')} onPress={() => setIndex(index + 1)} />
         )}
@@ -124,15 +128,15 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
           {submitButton}
         </QuestionOverviewSheet>
       )}
-      {openSheet === 'blanks' && (
+      {openSheet === 'unanswered' && (
         <ConfirmSheet
           tone="primary"
-          title={t('exams.blanks.title', { count: blankCount })}
+          title={t('exams.blanks.title', { count: unansweredCount })}
           message={t('exams.blanks.message')}
           confirmLabel={t('exams.blanks.confirm')}
           cancelLabel={t('exams.blanks.cancel')}
-          onConfirm={submitNow}
-          onClose={() => showQuestion(Math.max(answers.indexOf(UNANSWERED), 0))}
+          onConfirm={submitWithoutConfirmation}
+          onClose={() => showQuestion(firstUnansweredIndex)}
         />
       )}
     </Screen>

@@ -8,6 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { SubmitFooter } from '@/components/form-screen';
 import { DetailHeader } from '@/components/header';
 import { ListCard, ListRow } from '@/components/list-card';
@@ -35,7 +36,7 @@ function PastAttempts({ examId }: { examId: string }): ReactNode {
                 key={attempt.id}
                 title={joinCaption(formatRelativeDay(attempt.startedAt), formatTime(attempt.startedAt))}
                 trailing={<ScorePill result={attempt} />}
-                onPress={() => router.push(`/attempts/${attempt.id}`)}
+                onPress={() => router.navigate(`/attempts/${attempt.id}`)}
               />
             ))}
             {attempts.length === 0 && <ListRow title={t('exams.noAttempts')} titleVariant="body" />}
@@ -111,11 +112,13 @@ export function ExamStartScreen(): ReactNode {
       header={<DetailHeader title={t('exams.exam')} parentHref={`/courses/${id}`} />}
       footer={
         exam && (
-          <SubmitFooter
-            label={t(exam.openAttemptId ? 'exams.resume' : 'exams.start')}
-            mutation={startAttempt}
-            onPress={() => startExam(exam.id)}
-          />
+          <DoubleTapGuard>
+            <SubmitFooter
+              label={t(exam.openAttemptId ? 'exams.resume' : 'exams.start')}
+              mutation={startAttempt}
+              onPress={() => startExam(exam.id)}
+            />
+          </DoubleTapGuard>
         )
       }
     >

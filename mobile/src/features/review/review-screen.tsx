@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { EmptyState } from '@/components/empty-state';
 import { DetailHeader } from '@/components/header';
 import { Column } from '@/components/layout';
@@ -41,23 +42,25 @@ function GradeButtons({
   const { t } = useTranslation();
   useStudyTimer();
   return (
-    <ButtonRow>
-      {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
-        const count = computeNextInterval(item.intervalDays, result);
-        return (
-          <Column key={result} gap="sm">
-            <Button
-              {...buttonProps}
-              label={t(`review.results.${result}`)}
-              onPress={() => onGrade(item, result)}
-            />
-            <Text variant="caption" isCentered>
-              {count === 1 ? t('common.tomorrow') : t('review.inDays', { count })}
-            </Text>
-          </Column>
-        );
-      })}
-    </ButtonRow>
+    <DoubleTapGuard key={item.id}>
+      <ButtonRow>
+        {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
+          const count = computeNextInterval(item.intervalDays, result);
+          return (
+            <Column key={result} gap="sm">
+              <Button
+                {...buttonProps}
+                label={t(`review.results.${result}`)}
+                onPress={() => onGrade(item, result)}
+              />
+              <Text variant="caption" isCentered>
+                {count === 1 ? t('common.tomorrow') : t('review.inDays', { count })}
+              </Text>
+            </Column>
+          );
+        })}
+      </ButtonRow>
+    </DoubleTapGuard>
   );
 }
 
