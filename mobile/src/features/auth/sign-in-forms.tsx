@@ -40,7 +40,7 @@ export function MemberSignInForm(): ReactNode {
           onSubmitEditing={submitForm}
         />
         <Row justify="flex-end">
-          <TextButton label={t('auth.forgotPassword')} onPress={() => router.push('/forgot-password')} />
+          <TextButton label={t('auth.forgotPassword')} onPress={() => router.navigate('/forgot-password')} />
         </Row>
         <Column>
           <SubmitFooter label={t('auth.signIn')} mutation={signIn} onPress={submitForm} />

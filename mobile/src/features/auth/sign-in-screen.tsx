@@ -50,7 +50,7 @@ export function SignInScreen(): ReactNode {
       {signInType === 'member' ? (
         <Row gap="sm" justify="center" isWrapping>
           <Text variant="caption">{t('auth.newHere')}</Text>
-          <TextButton label={t('auth.createAccount')} onPress={() => router.push('/sign-up')} />
+          <TextButton label={t('auth.createAccount')} onPress={() => router.navigate('/sign-up')} />
         </Row>
       ) : (
         <Text variant="caption" isCentered style={{ padding: SPACING.md }}>

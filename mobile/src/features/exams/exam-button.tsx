@@ -28,7 +28,9 @@ export function ExamButton({ course }: { course: Course }): ReactNode {
         label={t(exam.openAttemptId ? 'exams.resume' : 'exams.take')}
         isDisabled={!isAvailable}
         onPress={() =>
-          router.push(exam.openAttemptId ? `/attempts/${exam.openAttemptId}` : `/courses/${course.id}/exam`)
+          router.navigate(
+            exam.openAttemptId ? `/attempts/${exam.openAttemptId}` : `/courses/${course.id}/exam`,
+          )
         }
       />
       <Text variant="caption" isCentered>

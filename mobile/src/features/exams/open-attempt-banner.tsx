@@ -15,7 +15,7 @@ export function OpenAttemptBanner(): ReactNode {
       icon={Timer}
       tone="warning"
       message={t('exams.unfinished', { title: attempt.title })}
-      action={{ label: t('common.continue'), onPress: () => router.push(`/attempts/${attempt.id}`) }}
+      action={{ label: t('common.continue'), onPress: () => router.navigate(`/attempts/${attempt.id}`) }}
     />
   );
 }

@@ -9,6 +9,6 @@ export function useOpenFile(): (file: FileDetails, title?: string) => void {
   return (file, title) => {
     // Seeding the details saves a round trip, and lets a saved file open offline.
     queryClient.setQueryData(getQueryKey(filesApi.getFileDetails, { params: { id: file.id } }), file);
-    router.push({ pathname: '/files/[id]', params: { id: file.id, title } });
+    router.navigate({ pathname: '/files/[id]', params: { id: file.id, title } });
   };
 }

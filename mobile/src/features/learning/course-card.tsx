@@ -42,7 +42,7 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
   );
 
   return (
-    <Card variant="flush" style={styles.card} onPress={() => router.push(`/courses/${id}`)}>
+    <Card variant="flush" style={styles.card} onPress={() => router.navigate(`/courses/${id}`)}>
       <Cover fieldTag={course.fieldTag} uri={coverUri} style={styles.cover} />
       <Column gap="xs" isFlexible style={styles.body}>
         <Column gap="none">

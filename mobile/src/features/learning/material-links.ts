@@ -15,5 +15,5 @@ export function getMaterialHref(id: string, { courseId, position, cardId }: Mate
 }
 
 export function openMaterial(id: string, options?: MaterialLinkOptions): void {
-  router.push(getMaterialHref(id, options));
+  router.navigate(getMaterialHref(id, options));
 }

@@ -61,7 +61,7 @@ export function NotesScreen(): ReactNode {
       ? {
           icon: NotebookPen,
           title: t('notes.empty'),
-          action: { label: t('learning.browseMaterials'), onPress: () => router.push('/materials') },
+          action: { label: t('learning.browseMaterials'), onPress: () => router.navigate('/materials') },
         }
       : {
           icon: SearchX,

@@ -27,10 +27,16 @@ function SourceLink({ item: { material, course } }: { item: ReviewItem }): React
   const { t } = useTranslation();
   if (course)
     return (
-      <TextButton icon={BookOpen} label={course.title} onPress={() => router.push(`/courses/${course.id}`)} />
+      <TextButton
+        icon={BookOpen}
+        label={course.title}
+        onPress={() => router.navigate(`/courses/${course.id}`)}
+      />
     );
   if (!material)
-    return <TextButton icon={NotebookPen} label={t('notes.title')} onPress={() => router.push('/notes')} />;
+    return (
+      <TextButton icon={NotebookPen} label={t('notes.title')} onPress={() => router.navigate('/notes')} />
+    );
   const { id, title, type, position } = material;
   return (
     <TextButton

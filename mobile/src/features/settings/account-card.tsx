@@ -37,7 +37,7 @@ export function AccountCard(): ReactNode {
           icon={MailWarning}
           tone="warning"
           message={t('settings.unverified')}
-          action={{ label: t('auth.verify.submit'), onPress: () => router.push('/verify-email') }}
+          action={{ label: t('auth.verify.submit'), onPress: () => router.navigate('/verify-email') }}
         />
       )}
     </Card>

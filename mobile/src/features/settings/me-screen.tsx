@@ -48,7 +48,7 @@ export function MeScreen(): ReactNode {
           icon={Shield}
           tone="teal"
           title={t('settings.privacy')}
-          onPress={() => router.push('/privacy')}
+          onPress={() => router.navigate('/privacy')}
         />
       </ListCard>
       <NotificationSettings />

@@ -21,7 +21,7 @@ export function PrivacyScreen(): ReactNode {
           icon={KeyRound}
           title={t('auth.change.title')}
           caption={t('settings.changePasswordCaption')}
-          onPress={() => router.push('/change-password')}
+          onPress={() => router.navigate('/change-password')}
         />
         <ListRow
           icon={Settings}
@@ -36,7 +36,7 @@ export function PrivacyScreen(): ReactNode {
             tone="danger"
             title={t('auth.delete.title')}
             caption={t('settings.deleteAccountCaption')}
-            onPress={() => router.push('/delete-account')}
+            onPress={() => router.navigate('/delete-account')}
           />
         )}
       </ListCard>

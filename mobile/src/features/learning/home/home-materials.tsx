@@ -28,7 +28,7 @@ export function HomeMaterials({ materials }: { materials: MaterialSummary[] }): 
       title={t('learning.materials')}
       action={{
         label: t('common.seeAll'),
-        onPress: () => router.push({ pathname: '/materials', params: { type } }),
+        onPress: () => router.navigate({ pathname: '/materials', params: { type } }),
       }}
     >
       <MaterialTypeFilter value={type} onChange={setType} />

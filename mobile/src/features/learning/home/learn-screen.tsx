@@ -43,21 +43,21 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
           tone="violet"
           value={summary.reviewDueCount}
           label={t('learning.toReview')}
-          onPress={() => router.push('/review')}
+          onPress={() => router.navigate('/review')}
         />
         <NumberCard
           icon={Clock}
           tone="primary"
           value={summary.minutesThisWeek}
           label={t('learning.minutesThisWeek')}
-          onPress={() => router.push('/progress')}
+          onPress={() => router.navigate('/progress')}
         />
         <NumberCard
           icon={Award}
           tone="success"
           value={summary.examsPassed}
           label={t('learning.examsPassed')}
-          onPress={() => router.push('/progress')}
+          onPress={() => router.navigate('/progress')}
         />
       </NumberCardRow>
       {home.continue.length > 0 && (
@@ -68,7 +68,7 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
       {courses.length > 0 && (
         <Section
           title={t('learning.courses')}
-          action={{ label: t('common.seeAll'), onPress: () => router.push('/courses') }}
+          action={{ label: t('common.seeAll'), onPress: () => router.navigate('/courses') }}
         >
           {courses.map((course) => (
             <CourseCard key={course.id} course={course} />
@@ -81,7 +81,7 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
         <EmptyState
           icon={BookOpen}
           title={t('learning.empty')}
-          action={{ label: t('notes.add'), onPress: () => router.push('/notes') }}
+          action={{ label: t('notes.add'), onPress: () => router.navigate('/notes') }}
         />
       )}
     </>
@@ -98,8 +98,8 @@ export function LearnScreen(): ReactNode {
       title={t('learning.greetingName', { name: displayName })}
       trailing={
         <>
-          <IconButton icon={Search} label={t('common.search')} onPress={() => router.push('/search')} />
-          <IconButton icon={NotebookPen} label={t('notes.title')} onPress={() => router.push('/notes')} />
+          <IconButton icon={Search} label={t('common.search')} onPress={() => router.navigate('/search')} />
+          <IconButton icon={NotebookPen} label={t('notes.title')} onPress={() => router.navigate('/notes')} />
         </>
       }
     />

@@ -29,7 +29,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       title={entry.title}
       caption={joinCaption(t('exams.exam'), day)}
       trailing={<ScorePill result={entry} />}
-      onPress={() => router.push(`/attempts/${entry.id}`)}
+      onPress={() => router.navigate(`/attempts/${entry.id}`)}
     />
   );
 }

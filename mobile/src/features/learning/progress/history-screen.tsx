@@ -12,7 +12,7 @@ import { HistoryRow } from './history-row';
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const historyQuery = useApiList(learningApi.listHistory, { query: {} });
-  const action = { label: t('learning.browseMaterials'), onPress: () => router.push('/materials') };
+  const action = { label: t('learning.browseMaterials'), onPress: () => router.navigate('/materials') };
   return (
     <Screen
       layout="list"

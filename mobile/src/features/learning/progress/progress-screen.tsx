@@ -55,7 +55,7 @@ export function ProgressScreen(): ReactNode {
   const progressQuery = useApiQuery(learningApi.getStudyProgress, {});
   const historyQuery = useApiList(learningApi.listHistory, { query: {} });
   const history = historyQuery.data;
-  const seeAllAction = { label: t('common.seeAll'), onPress: () => router.push('/history') };
+  const seeAllAction = { label: t('common.seeAll'), onPress: () => router.navigate('/history') };
 
   return (
     <Screen
@@ -91,7 +91,7 @@ export function ProgressScreen(): ReactNode {
                       icon={BookOpen}
                       title={t('learning.browseMaterials')}
                       caption={t('learning.progress.emptyHistory')}
-                      onPress={() => router.push('/materials')}
+                      onPress={() => router.navigate('/materials')}
                     />
                   )}
                 </ListCard>
