@@ -48,6 +48,20 @@ test('the last lesson of a course offers an earlier lesson that is still unfinis
   await expect(app.getText('Second card 1')).toBeVisible();
 });
 
+test('a search in a scrolled list shows its first result', async ({ app, server }) => {
+  await importCatalog(server, {
+    materials: Array.from({ length: 25 }, (_, index) => buildMaterial(`Deck-${index}`)),
+  });
+  await app.open('/materials', await createMember(server));
+  const firstRow = app.getText('Deck-0');
+  await app.getText('Deck-8').evaluate((element) => element.scrollIntoView());
+  await expect(firstRow).not.toBeInViewport();
+
+  await app.getByRole('searchbox').fill('deck');
+
+  await expect(firstRow).toBeInViewport();
+});
+
 test('staff see assignments first, by due date, with overdue ones marked', async ({ app, server }) => {
   const staff = await createStaff(server);
   await importCatalog(server, {

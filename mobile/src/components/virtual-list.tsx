@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme-provider';
@@ -39,6 +39,8 @@ interface VirtualListProps<Item> {
   header?: ReactNode;
   empty: EmptyStateProps;
   skeleton?: SkeletonShape[];
+  /** Scrolls back to the top when this value changes. */
+  scrollResetKey?: string;
 }
 
 /** The body of a `Screen` with the `list` layout. It mounts only the rows near the viewport. */
@@ -51,11 +53,17 @@ export function VirtualList<Item extends { id: string }>({
   header,
   empty,
   skeleton,
+  scrollResetKey,
 }: VirtualListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const items = getVisibleData(query);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function isInGroup(item: Item | undefined, groupTitle: string | undefined): boolean {
     return item !== undefined && getGroupTitle?.(item) === groupTitle;
@@ -97,6 +105,7 @@ export function VirtualList<Item extends { id: string }>({
       )}
       {items?.length ? (
         <FlashList
+          ref={listRef}
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderCell}

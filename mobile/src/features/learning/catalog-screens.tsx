@@ -68,6 +68,8 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
     </>
   );
 
+  const listProps = { toolbar, empty, scrollResetKey: `${catalog}/${type}/${q}` };
+
   return (
     <Screen
       layout="list"
@@ -82,16 +84,14 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
         <VirtualList
           query={materialsQuery}
           variant="rows"
-          toolbar={toolbar}
-          empty={empty}
+          {...listProps}
           renderItem={(material) => <MaterialRow material={material} />}
         />
       ) : (
         <VirtualList
           query={coursesQuery}
           variant="cards"
-          toolbar={toolbar}
-          empty={empty}
+          {...listProps}
           renderItem={(course) => <CourseCard course={course} />}
         />
       )}

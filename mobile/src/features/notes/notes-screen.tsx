@@ -80,6 +80,8 @@ export function NotesScreen(): ReactNode {
         variant="cards"
         renderItem={(note) => <NoteCard note={note} onEdit={editor.editNote} />}
         empty={empty}
+        // A saved note becomes the first one, so saving also scrolls to it.
+        scrollResetKey={`${notes[0]?.id}/${searchText}`}
         toolbar={
           <>
             {notes.length > 0 && (
