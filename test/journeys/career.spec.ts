@@ -175,6 +175,30 @@ test('See all opens the job list with the preferred conditions as filters', asyn
   await expect(app.getButton(/Maru Clinic/)).toHaveText([/Head nurse/]);
 });
 
+test('a double tap on Withdraw application does not confirm the withdrawal', async ({
+  app,
+  page,
+  server,
+}) => {
+  const jobIds = await importJobs(server, [buildJob('Nurse')]);
+  const member = await createApplicant(server);
+  const { id } = await member.call(jobsApi.createApplication, { body: { jobId: jobIds.Nurse } });
+  await page.clock.install();
+  await app.open(`/applications/${id}`, member);
+  await app.getButton('Withdraw application').waitFor();
+  // Paused timers keep both taps within the double-tap interval on a slow run.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+
+  await app.pressButton('Withdraw application');
+  await app.getButton('Withdraw').click({ force: true });
+  await page.clock.resume();
+
+  await app.pressButton('Keep it');
+  expect(await member.call(jobsApi.getApplication, { params: { id } })).toMatchObject({
+    status: 'submitted',
+  });
+});
+
 test('the job list shows that an application was declined', async ({ app, server }) => {
   const jobIds = await importJobs(server, [buildJob('Nurse')]);
   const member = await createApplicant(server);

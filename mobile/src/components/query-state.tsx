@@ -28,7 +28,7 @@ export function getVisibleData<Data>({ data, error }: QueryResult<Data>): Data |
 export function GatedState({ needsVerification }: { needsVerification?: boolean }): ReactNode {
   const { t } = useTranslation();
   const action = needsVerification
-    ? { label: t('auth.verify.title'), onPress: () => router.push('/verify-email') }
+    ? { label: t('auth.verify.title'), onPress: () => router.navigate('/verify-email') }
     : { label: t('common.goHome'), onPress: navigateHome };
   return (
     <EmptyState

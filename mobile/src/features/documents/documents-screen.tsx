@@ -39,7 +39,7 @@ export function DocumentsScreen(): ReactNode {
   const { t } = useTranslation();
   const documentsQuery = useApiList(documentsApi.listDocuments, { query: {} });
   const [documentToDelete, setDocumentToDelete] = useState<StaffDocument | null>(null);
-  const uploadAction = { label: t('documents.upload'), onPress: () => router.push('/documents/new') };
+  const uploadAction = { label: t('documents.upload'), onPress: () => router.navigate('/documents/new') };
 
   function renderDocument(document: StaffDocument): ReactNode {
     const deleteButton = (

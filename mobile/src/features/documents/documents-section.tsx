@@ -12,7 +12,7 @@ import { DocumentRow } from './document-row';
 export function DocumentsSection(): ReactNode {
   const { t } = useTranslation();
   const documentsQuery = useApiList(documentsApi.listDocuments, { query: {} });
-  const openForm = (): void => router.push('/documents/new');
+  const openForm = (): void => router.navigate('/documents/new');
   return (
     <Section title={t('documents.title')} action={{ label: t('documents.upload'), onPress: openForm }}>
       <QueryState query={documentsQuery} skeleton={['rows']}>
@@ -26,7 +26,7 @@ export function DocumentsSection(): ReactNode {
               caption: t('documents.emptyHint'),
               onPress: openForm,
             }}
-            action={{ label: t('documents.manage'), onPress: () => router.push('/documents') }}
+            action={{ label: t('documents.manage'), onPress: () => router.navigate('/documents') }}
           />
         )}
       </QueryState>

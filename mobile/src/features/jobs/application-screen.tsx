@@ -26,7 +26,7 @@ function ApplicationContent({ application }: { application: Application }): Reac
   return (
     <>
       <ListCard>
-        <JobRow job={job} onPress={() => router.push(`/jobs/${jobId}`)} />
+        <JobRow job={job} onPress={() => router.navigate(`/jobs/${jobId}`)} />
         <ListRow
           {...APPLICATION_STATUS_STYLES[status]}
           title={t(`jobs.statuses.${status}.label`)}

@@ -26,14 +26,14 @@ export function ApplicationsScreen(): ReactNode {
           tone: 'violet',
           title: t('jobs.applications.empty'),
           message: t('jobs.applications.emptyHint'),
-          action: { label: t('jobs.browse'), onPress: () => router.push('/jobs') },
+          action: { label: t('jobs.browse'), onPress: () => router.navigate('/jobs') },
         }}
         renderItem={({ id, job, status, createdAt }) => (
           <JobRow
             job={job}
             caption={`${job.employerName}\n${formatDate(getServiceDate(new Date(createdAt)))}`}
             pill={<ApplicationStatusPill status={status} />}
-            onPress={() => router.push(`/applications/${id}`)}
+            onPress={() => router.navigate(`/applications/${id}`)}
           />
         )}
       />

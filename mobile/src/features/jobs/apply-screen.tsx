@@ -35,7 +35,7 @@ function ApplyForm({ job, resume }: { job: Job; resume: Resume }): ReactNode {
     },
   });
   const headerProps = { title: t('jobs.apply.title'), parentHref: `/jobs/${job.id}` };
-  const editAction = { label: t('career.resume.edit'), onPress: () => router.push('/resume/edit') };
+  const editAction = { label: t('career.resume.edit'), onPress: () => router.navigate('/resume/edit') };
 
   if (!resume.savedAt) {
     return (

@@ -15,7 +15,7 @@ export function JobCard({ job }: { job: JobSummary }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
-    <Card onPress={() => router.push(`/jobs/${job.id}`)}>
+    <Card onPress={() => router.navigate(`/jobs/${job.id}`)}>
       <Row>
         <EmployerAvatar employerName={job.employerName} />
         <Column gap="none" isFlexible>

@@ -76,7 +76,7 @@ function MainAction({ job }: { job: Job }): ReactNode {
       <Button
         variant="secondary"
         label={t('jobs.viewApplication')}
-        onPress={() => router.push(`/applications/${application.id}`)}
+        onPress={() => router.navigate(`/applications/${application.id}`)}
       />
     );
   }
@@ -88,7 +88,7 @@ function MainAction({ job }: { job: Job }): ReactNode {
         icon={Send}
         label={t('jobs.apply.title')}
         isDisabled={isClosed}
-        onPress={() => router.push(`/jobs/${job.id}/apply`)}
+        onPress={() => router.navigate(`/jobs/${job.id}/apply`)}
       />
     </>
   );

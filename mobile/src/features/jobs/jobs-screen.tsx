@@ -35,7 +35,7 @@ export function JobsScreen(): ReactNode {
   const noJobsState = {
     icon: Briefcase,
     title: t('jobs.empty'),
-    action: { label: t('jobs.prepareResume'), onPress: () => router.push('/resume') },
+    action: { label: t('jobs.prepareResume'), onPress: () => router.navigate('/resume') },
   };
 
   return (

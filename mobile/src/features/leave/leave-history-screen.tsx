@@ -50,7 +50,7 @@ export function LeaveHistoryScreen(): ReactNode {
   const requestsQuery = useApiList(leaveApi.listRequests, { query: { year } });
   const newRequestAction = {
     label: t('leave.newRequest'),
-    onPress: () => router.push('/leave-requests/new'),
+    onPress: () => router.navigate('/leave-requests/new'),
   };
   const refetch = (): Promise<unknown> => Promise.all([balanceQuery.refetch(), requestsQuery.refetch()]);
 

@@ -22,7 +22,7 @@ export function LeaveRequestRow({ request }: { request: LeaveRequest }): ReactNo
     <ListRow
       {...labels}
       pill={<LeaveStatusPill status={request.status} />}
-      onPress={() => router.push(`/leave-requests/${request.id}`)}
+      onPress={() => router.navigate(`/leave-requests/${request.id}`)}
     />
   );
 }

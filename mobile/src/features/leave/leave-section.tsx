@@ -16,7 +16,7 @@ export function LeaveSection(): ReactNode {
   const year = getCurrentLeaveYear();
   const balanceQuery = useLeaveBalance(year);
   const requestsQuery = useApiList(leaveApi.listRequests, { query: {} });
-  const openForm = (): void => router.push('/leave-requests/new');
+  const openForm = (): void => router.navigate('/leave-requests/new');
   return (
     <Section title={t('leave.title')} action={{ label: t('leave.newRequest'), onPress: openForm }}>
       <QueryState query={requestsQuery} skeleton={['card', 'rows']}>
@@ -32,7 +32,7 @@ export function LeaveSection(): ReactNode {
                 caption: t('leave.emptyHint'),
                 onPress: openForm,
               }}
-              action={{ label: t('leave.history'), onPress: () => router.push('/leave-requests') }}
+              action={{ label: t('leave.history'), onPress: () => router.navigate('/leave-requests') }}
             />
           </>
         )}

@@ -16,7 +16,7 @@ export function StaffCardButton(): ReactNode {
   // Loaded here, so that the card shows offline even the first time it is opened.
   useStaffCard();
   return (
-    <Card variant="solid" onPress={() => router.push('/staff-card')}>
+    <Card variant="solid" onPress={() => router.navigate('/staff-card')}>
       <Row>
         <Icon icon={IdCard} color="onSolid" size={32} />
         <Column gap="none" isFlexible>

@@ -44,7 +44,7 @@ function SessionRow({
           <Pill {...describeAvailability(session, t)} />
         )
       }
-      onPress={booking || canApplyForSession(session) ? () => router.push(href) : undefined}
+      onPress={booking || canApplyForSession(session) ? () => router.navigate(href) : undefined}
     />
   );
 }
@@ -102,7 +102,7 @@ function MainAction({ program }: { program: Program }): ReactNode {
     return (
       <Button
         label={t('training.viewBooking')}
-        onPress={() => router.push(`/bookings/${latestBooking.id}`)}
+        onPress={() => router.navigate(`/bookings/${latestBooking.id}`)}
       />
     );
   }
@@ -110,7 +110,7 @@ function MainAction({ program }: { program: Program }): ReactNode {
     <Button
       label={t(canApply ? 'training.apply.submit' : 'training.apply.closed')}
       isDisabled={!canApply}
-      onPress={() => router.push(`/programs/${program.id}/apply`)}
+      onPress={() => router.navigate(`/programs/${program.id}/apply`)}
     />
   );
 }

@@ -24,12 +24,12 @@ export function EntryListScreen<Entry extends { id: string }, Fields>({
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const entriesQuery = useApiList(api.listEntries, { query: {} });
-  const addAction = { label: t(`career.${name}.add`), onPress: () => router.push(`${href}/new`) };
+  const addAction = { label: t(`career.${name}.add`), onPress: () => router.navigate(`${href}/new`) };
 
   function openEntry(entry: Entry): void {
     // The list holds the whole entry, so its form opens without waiting for a request.
     queryClient.setQueryData<Entry>(getQueryKey(api.getEntry, { params: { id: entry.id } }), entry);
-    router.push(`${href}/${entry.id}`);
+    router.navigate(`${href}/${entry.id}`);
   }
 
   return (

@@ -45,7 +45,7 @@ export function CareerMenu({ home }: { home: CareerHome }): ReactNode {
         icon={FileUser}
         title={t('career.resume.title')}
         caption={describeResume(t, home)}
-        onPress={() => router.push('/resume')}
+        onPress={() => router.navigate('/resume')}
       />
       {entryRows.map(({ kind: { name, href, icon, tone }, caption }) => (
         <ListRow
@@ -54,7 +54,7 @@ export function CareerMenu({ home }: { home: CareerHome }): ReactNode {
           tone={tone}
           title={t(`career.${name}.title`)}
           caption={caption || t(`career.${name}.empty`)}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
         />
       ))}
     </ListCard>

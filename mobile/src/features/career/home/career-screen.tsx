@@ -36,7 +36,7 @@ function ProfileCard({ profile }: { profile: Profile }): ReactNode {
           <IconButton
             icon={Pencil}
             label={t('career.profile.edit')}
-            onPress={() => router.push('/profile')}
+            onPress={() => router.navigate('/profile')}
           />
         }
       />
@@ -54,7 +54,7 @@ function ProfileCard({ profile }: { profile: Profile }): ReactNode {
 export function CareerScreen(): ReactNode {
   const { t } = useTranslation();
   const homeQuery = useApiQuery(careerHomeApi.getHome, {});
-  const openJobs = (): void => router.push('/jobs');
+  const openJobs = (): void => router.navigate('/jobs');
   return (
     <Screen
       header={
@@ -76,7 +76,7 @@ export function CareerScreen(): ReactNode {
                 tone="violet"
                 value={home.applicationCount}
                 label={t('career.applications')}
-                onPress={() => router.push('/applications')}
+                onPress={() => router.navigate('/applications')}
               />
               <NumberCard
                 icon={Briefcase}

@@ -17,13 +17,13 @@ export function MatchingJobs({
   const hasMatches = matchingJobs.length > 0;
   const seeAllAction = {
     label: t('common.seeAll'),
-    onPress: () => router.push({ pathname: '/jobs', params: toJobFilters(preferredConditions) }),
+    onPress: () => router.navigate({ pathname: '/jobs', params: toJobFilters(preferredConditions) }),
   };
   return (
     <Section title={t('career.matchingJobs')} action={hasMatches ? seeAllAction : undefined}>
       <ListCard>
         {matchingJobs.map((job) => (
-          <JobRow key={job.id} job={job} onPress={() => router.push(`/jobs/${job.id}`)} />
+          <JobRow key={job.id} job={job} onPress={() => router.navigate(`/jobs/${job.id}`)} />
         ))}
         {!hasMatches && (
           <ListRow
@@ -31,7 +31,7 @@ export function MatchingJobs({
             tone="muted"
             title={t('career.noMatchingJobs')}
             caption={t('jobs.browse')}
-            onPress={() => router.push('/jobs')}
+            onPress={() => router.navigate('/jobs')}
           />
         )}
       </ListCard>

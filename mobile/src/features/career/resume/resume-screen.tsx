@@ -21,7 +21,11 @@ export function ResumeScreen(): ReactNode {
       header={<DetailHeader title={t('career.resume.title')} parentHref="/career" />}
       footer={
         getVisibleData(resumeQuery) && (
-          <Button icon={Pencil} label={t('career.resume.edit')} onPress={() => router.push('/resume/edit')} />
+          <Button
+            icon={Pencil}
+            label={t('career.resume.edit')}
+            onPress={() => router.navigate('/resume/edit')}
+          />
         )
       }
       onRefresh={resumeQuery.refetch}

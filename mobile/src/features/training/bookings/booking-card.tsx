@@ -20,7 +20,7 @@ interface BookingCardProps {
 export function BookingCard({ booking: { program, session }, href, children }: BookingCardProps): ReactNode {
   const { formatSession } = useTrainingFormatter();
   return (
-    <Card onPress={() => router.push(href)}>
+    <Card onPress={() => router.navigate(href)}>
       <Row>
         <Column gap="xs" isFlexible>
           <Text variant="section" numberOfLines={3}>

@@ -28,7 +28,7 @@ export function BookingsCard(): ReactNode {
             <Pill tone="primary" label={t('training.notices.unreadCount', { count: unreadNoticeCount })} />
           )
         }
-        onPress={() => router.push('/bookings')}
+        onPress={() => router.navigate('/bookings')}
       />
     </ListCard>
   );

@@ -44,7 +44,7 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
     .map(({ start }) => formatDate(getServiceDate(new Date(start))));
 
   return (
-    <Card variant="flush" onPress={() => router.push(`/programs/${program.id}`)}>
+    <Card variant="flush" onPress={() => router.navigate(`/programs/${program.id}`)}>
       <Cover fieldTag={program.fieldTag} iconSize={36} style={styles.cover} />
       <Column gap="xs" style={styles.body}>
         <Text variant="section" numberOfLines={3}>
