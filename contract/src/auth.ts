@@ -12,8 +12,8 @@ export const PASSWORD_LIMITS = { min: 10, max: 128 };
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const displayNameSchema = createTextSchema({ min: 1, max: 80 });
-/** An organization code or a staff ID. Both ignore case and outer spaces. */
-export const loginNameSchema = createTextSchema({ min: 1, max: 64 }).normalize('NFC').toLowerCase();
+/** An organization code or a staff ID. Both ignore case, character width and outer spaces. */
+export const loginNameSchema = createTextSchema({ min: 1, max: 64 }).normalize('NFKC').toLowerCase();
 
 const newPasswordSchema = createUntrimmedTextSchema(PASSWORD_LIMITS);
 const existingPasswordSchema = createUntrimmedTextSchema({ min: 1, max: PASSWORD_LIMITS.max });

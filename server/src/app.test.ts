@@ -35,6 +35,11 @@ it('accepts a JSON content type with no body', async () => {
   );
 });
 
+it('reads an empty query parameter as an absent one', async () => {
+  const headers = { authorization: `Bearer ${(await createMember(server)).token}` };
+  expect(getOutcome(await server.app.inject({ url: '/materials?type=&q=&cursor=', headers }))).toBe('200');
+});
+
 it('answers a CORS preflight for an authenticated write', async () => {
   const headers = { origin: 'http://localhost:8081', 'access-control-request-method': 'PATCH' };
   const response = await server.app.inject({ method: 'OPTIONS', url: '/me', headers });

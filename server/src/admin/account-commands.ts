@@ -9,12 +9,12 @@ import {
 } from '../modules/auth/account-administration';
 import { type CommandContext, CommandError } from './command-context';
 
-/** Like sign-in, ignores letter case and the outer spaces of each part. */
+/** Like sign-in, ignores letter case, character width and the outer spaces of each part. */
 function normalizeSubject(who: string): string {
   return who
     .trim()
     .replace(/\s*\/\s*/, '/')
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase();
 }
 

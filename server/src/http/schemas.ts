@@ -4,10 +4,15 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import manifest from '../../package.json' with { type: 'json' };
 
+function omitEmptyParameters(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 /** Makes routes validate, serialize and document themselves with their zod schemas. */
 export async function registerSchemas(app: FastifyInstance): Promise<void> {
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input, { reportInput: true });
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const values = httpPart === 'querystring' ? omitEmptyParameters(input) : input;
+    const result = schema.safeParse(values, { reportInput: true });
     return result.success ? { value: result.data } : { error: result.error };
   });
 

@@ -1,4 +1,4 @@
-import { authApi } from '@sonbit/contract/auth';
+import { authApi, loginNameSchema } from '@sonbit/contract/auth';
 import { describe, expect, it } from 'vitest';
 import { createMember, createOrganization, createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
@@ -14,6 +14,10 @@ describe('member sign-in', () => {
       body: { email: ' KIM@Example.com ', password },
     });
     expect(credentials.account).toEqual(account);
+  });
+
+  it('reads a full-width staff ID as its ASCII form', () => {
+    expect(loginNameSchema.parse('Ｓ０１')).toBe('s01');
   });
 
   it('rejects a wrong password with 400, not 401', async () => {
