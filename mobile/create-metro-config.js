@@ -7,8 +7,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  // The URL is inlined into transformed files, so a cache built with another URL is stale.
-  config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+  // Checkouts share Metro's cache, whose files hold the API URL and the PDF viewer's absolute path.
+  config.cacheVersion = `${projectRoot} ${process.env.EXPO_PUBLIC_API_URL}`;
   return config;
 }
 
