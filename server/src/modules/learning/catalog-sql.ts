@@ -18,6 +18,8 @@ export interface Catalog {
   table: SQL;
   /** The column of `assignments` that references `table`. */
   assignmentColumn: SQL;
+  /** True when the account has nothing left to do in `item`. */
+  isFinished: SQL;
 }
 
 /** The account's assignment of `item` as JSON, or null. The earliest due date wins. */
@@ -29,23 +31,29 @@ export function selectAssignment({ assignmentColumn }: Catalog): SQL {
   )`;
 }
 
-// Sort dates that put assignments without a due date after the dated ones, and unassigned items last.
-const UNDATED_ASSIGNMENT = sql`date '9999-12-30'`;
+// Sort dates later than any due date. Finished assignments move down, so that they cannot hide an overdue one.
+const UNDATED_ASSIGNMENT = sql`date '9999-12-29'`;
+const FINISHED_ASSIGNMENT = sql`date '9999-12-30'`;
 const UNASSIGNED = sql`date '9999-12-31'`;
 
 /**
  * Selects the first `limit` visible rows that match `condition`, with a `sort_date` column.
  * Assigned and unassigned rows are read separately, so that the catalog is read by index and never sorted whole.
  */
-export function selectAssignedFirst({ table, assignmentColumn }: Catalog, condition: SQL, limit: SQL): SQL {
+export function selectAssignedFirst(
+  { table, assignmentColumn, isFinished }: Catalog,
+  condition: SQL,
+  limit: SQL,
+): SQL {
   return sql`
     with assigned as (
-      select ${assignmentColumn} as item_id, coalesce(min(due_date), ${UNDATED_ASSIGNMENT}) as sort_date
+      select ${assignmentColumn} as item_id, coalesce(min(due_date), ${UNDATED_ASSIGNMENT}) as due_date
       from assignments
       where account_id = ${ACCOUNT_ID} and ${assignmentColumn} is not null and not archived
       group by 1
     )
-    select item.*, sort_date from assigned join ${table} item on item.id = item_id
+    select item.*, sort_date from assigned join ${table} item on item.id = item_id,
+      lateral (select case when ${isFinished} then ${FINISHED_ASSIGNMENT} else due_date end as sort_date) sorted
     where ${IS_ITEM_VISIBLE} and ${condition}
     union all (
       select item.*, sort_date from ${table} item, (select ${UNASSIGNED} as sort_date) unassigned

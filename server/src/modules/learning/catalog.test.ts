@@ -80,6 +80,19 @@ describe.each([
     expect(await staff.call(endpoint)).toMatchObject({ items: [{ assignment: { dueDate: '2027-02-01' } }] });
   });
 
+  it('lists a finished assignment after the unfinished ones, and before the rest', async () => {
+    await importItems(
+      [...'ABC'],
+      [
+        ['B', { dueDate: '2027-01-01' }],
+        ['C', {}],
+      ],
+    );
+    const { items } = await staff.call(learningApi.listMaterials, { query: { q: 'B' } });
+    await completeLessons(staff, [items[0].id]);
+    expect(await listTitles(endpoint, { limit: 1 })).toEqual(['C', 'B', 'A']);
+  });
+
   it('ignores an archived assignment', async () => {
     await importItems(['A', 'B'], [['B', { archived: true }]]);
     expect(await listTitles(endpoint)).toEqual(['A', 'B']);

@@ -23,7 +23,22 @@ import { MATERIAL_SUMMARY_JSON } from './materials';
 // A course whose lessons are all archived cannot be completed, so it is hidden like an archived course.
 const COURSES_WITH_LESSONS = sql`(select * from courses where active_lesson_ids <> '{}')`;
 
-export const COURSE_CATALOG: Catalog = { table: COURSES_WITH_LESSONS, assignmentColumn: sql`course_id` };
+const COMPLETED_LESSON_COUNT = sql`(
+  select count(completed_at) from lesson_progress
+  where account_id = ${ACCOUNT_ID} and material_id = any(item.active_lesson_ids)
+)`;
+const EXAM_ID = sql`(select id from exams where course_id = item.id and not archived)`;
+const IS_EXAM_PASSED = sql`exists (
+  select from exam_attempts
+  where account_id = ${ACCOUNT_ID} and course_id = item.id and passed and ${buildGradedCondition(NOW)}
+)`;
+
+export const COURSE_CATALOG: Catalog = {
+  table: COURSES_WITH_LESSONS,
+  assignmentColumn: sql`course_id`,
+  isFinished: sql`${COMPLETED_LESSON_COUNT} = cardinality(item.active_lesson_ids)
+    and (${EXAM_ID} is null or ${IS_EXAM_PASSED})`,
+};
 
 export type CourseSummaryRow = Omit<CourseSummary, 'coverUrl' | 'completionPercent'> & {
   coverFileId: string | null;
@@ -34,15 +49,7 @@ export const COURSE_SUMMARY_JSON = sql`json_build_object(
   'id', item.id, 'orgId', item.org_id, 'title', item.title, 'fieldTag', item.field_tag,
   'coverFileId', item.cover_file_id, 'lessonIds', item.active_lesson_ids,
   'assignment', ${selectAssignment(COURSE_CATALOG)},
-  'completedLessonCount', (
-    select count(completed_at) from lesson_progress
-    where account_id = ${ACCOUNT_ID} and material_id = any(item.active_lesson_ids)
-  ),
-  'examId', (select id from exams where course_id = item.id and not archived),
-  'examPassed', exists (
-    select from exam_attempts
-    where account_id = ${ACCOUNT_ID} and course_id = item.id and passed and ${buildGradedCondition(NOW)}
-  )
+  'completedLessonCount', ${COMPLETED_LESSON_COUNT}, 'examId', ${EXAM_ID}, 'examPassed', ${IS_EXAM_PASSED}
 )`;
 
 export function toCourseSummary(

@@ -11,7 +11,13 @@ import { assertUnlocked } from './access';
 import { defineCatalogList } from './catalog-list';
 import { ACCOUNT_ID, type Catalog, getViewerValues, IS_ITEM_VISIBLE, selectAssignment } from './catalog-sql';
 
-export const MATERIAL_CATALOG: Catalog = { table: sql`materials`, assignmentColumn: sql`material_id` };
+export const MATERIAL_CATALOG: Catalog = {
+  table: sql`materials`,
+  assignmentColumn: sql`material_id`,
+  isFinished: sql`(
+    select completed_at from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
+  ) is not null`,
+};
 
 /** A `MaterialSummary` of the row aliased `item`. */
 export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
