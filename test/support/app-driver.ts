@@ -155,6 +155,6 @@ export class AppDriver {
       this.page.waitForEvent('filechooser'),
       this.pressButton(buttonName),
     ]);
-    await fileChooser.setFiles(file);
+    await fileChooser.setFiles(file, { timeout: 60_000 });
   }
 }

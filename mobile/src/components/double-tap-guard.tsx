@@ -4,14 +4,20 @@ import { Column } from './layout';
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /**
- * Ignores touches just after mounting. Use it for a button that appears where the button that opened it
- * was, and that would otherwise receive the second tap of a double tap.
+ * Ignores touches just after mounting, and just after `resetKey` changes. Use it for a button that appears
+ * where the last pressed one was, and that would otherwise receive the second tap of a double tap.
  */
-export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
-  const [acceptsTouches, setAcceptsTouches] = useState(false);
+export function DoubleTapGuard({
+  resetKey = '',
+  children,
+}: {
+  resetKey?: string;
+  children: ReactNode;
+}): ReactNode {
+  const [enabledKey, setEnabledKey] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => setAcceptsTouches(true), DOUBLE_TAP_INTERVAL_MS);
+    const timer = setTimeout(() => setEnabledKey(resetKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return <Column style={{ pointerEvents: acceptsTouches ? 'auto' : 'none' }}>{children}</Column>;
+  }, [resetKey]);
+  return <Column style={{ pointerEvents: enabledKey === resetKey ? 'auto' : 'none' }}>{children}</Column>;
 }

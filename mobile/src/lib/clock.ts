@@ -17,8 +17,15 @@ export function getCurrentTime(): Date {
   return new Date(Date.now() + usePreferences.getState().clockOffsetMs);
 }
 
+// Reading the zone is a native call, and each row of a list needs it.
+const TIME_ZONE_CACHE_MS = 5000;
+let timeZoneCache = { timeZone: SERVICE_TIME_ZONE, readAtMs: 0 };
+
 export function getDeviceTimeZone(): string {
-  return getCalendars()[0]?.timeZone ?? SERVICE_TIME_ZONE;
+  const nowMs = Date.now();
+  if (Math.abs(nowMs - timeZoneCache.readAtMs) > TIME_ZONE_CACHE_MS)
+    timeZoneCache = { timeZone: getCalendars()[0]?.timeZone ?? SERVICE_TIME_ZONE, readAtMs: nowMs };
+  return timeZoneCache.timeZone;
 }
 
 /** The learner's calendar date, which review and study time use. */

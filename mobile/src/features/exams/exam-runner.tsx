@@ -131,6 +131,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
       {openSheet === 'unanswered' && (
         <ConfirmSheet
           tone="primary"
+          isIrreversible
           title={t('exams.blanks.title', { count: unansweredCount })}
           message={t('exams.blanks.message')}
           confirmLabel={t('exams.blanks.confirm')}

@@ -42,7 +42,7 @@ function GradeButtons({
   const { t } = useTranslation();
   useStudyTimer();
   return (
-    <DoubleTapGuard key={item.id}>
+    <DoubleTapGuard resetKey={item.id}>
       <ButtonRow>
         {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
           const count = computeNextInterval(item.intervalDays, result);

@@ -2,8 +2,9 @@ import { type ReactNode, useCallback } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
 import { useReminderSchedule } from '@/features/alerts/use-reminder-schedule';
 import { useNoteSync } from '@/features/notes/queries';
+import { StaffCardPrefetch } from '@/features/staff-card/staff-card-prefetch';
 import { useOfflineBookings } from '@/features/training/bookings/use-offline-bookings';
-import { useSession } from '@/lib/session/session-provider';
+import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
 import { useBackgroundSync } from '@/lib/use-background-sync';
 import { usePendingLinkNavigation } from './pending-link';
 import { sendPendingWrites } from './pending-writes';
@@ -17,5 +18,5 @@ export function BackgroundTasks(): ReactNode {
   usePushChannel();
   useReminderSchedule();
   usePendingLinkNavigation();
-  return null;
+  return useCanUseFeature('idCard') && <StaffCardPrefetch />;
 }
