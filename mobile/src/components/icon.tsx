@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName, Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme-provider';
@@ -14,14 +14,19 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'muted', size = 20, isFilled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'muted',
+  size = 20,
+  isFilled,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} />
     </View>
   );
-}
+});
 
 /** An icon that carries meaning of its own. */
 export function LabeledIcon({ label, ...iconProps }: IconProps & { label: string }): ReactNode {

@@ -3,7 +3,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/banner';
@@ -47,7 +47,7 @@ export function NotesScreen(): ReactNode {
   const { error, refetch } = useNoteSync();
   const hasPulled = useStore(useNoteStore().snapshot, ({ revision }) => revision !== null);
   const notes = useNotes();
-  const matchingNotes = useNoteSearch(notes, useDeferredValue(searchText));
+  const matchingNotes = useNoteSearch(notes, searchText);
   const editor = useNoteEditor();
 
   function createNote(): void {
