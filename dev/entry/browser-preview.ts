@@ -11,7 +11,7 @@ const MANUAL_PRELOAD_KEY = 'preview/manual-preload';
 
 /** A phone holds all of its code. A browser must fetch the lazy chunks before it goes offline. */
 async function preloadLazyModules(): Promise<void> {
-  const lazyModules = require.context('../../mobile/src', true, /\.lazy\.tsx$/, 'lazy');
+  const lazyModules = require.context('../../mobile/src', true, /\.lazy\.tsx?$/, 'lazy');
   await Promise.all(lazyModules.keys().map((key) => lazyModules(key)));
 }
 

@@ -2,7 +2,8 @@ import { type Locale, resolveLocale } from '@sonbit/contract/locale';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
-import { TRANSLATIONS } from '@/locales';
+import { TRANSLATION_LOADERS } from '@/locales';
+import { logFailure } from './log';
 import { usePreferences } from './preferences';
 
 export function getLocale(): Locale {
@@ -15,17 +16,24 @@ export function useLocale(): Locale {
   return useTranslation().i18n.language as Locale;
 }
 
+async function applyLocale(): Promise<void> {
+  const locale = getLocale();
+  const { translation } = await TRANSLATION_LOADERS[locale]();
+  i18next.addResourceBundle(locale, 'translation', translation);
+  // Another language may have been chosen while this one loaded.
+  if (locale === getLocale()) await i18next.changeLanguage(locale);
+}
+
 export async function initializeI18n(): Promise<void> {
   await i18next.use(initReactI18next).init({
     lng: getLocale(),
     fallbackLng: false,
-    resources: Object.fromEntries(
-      Object.entries(TRANSLATIONS).map(([locale, translation]) => [locale, { translation }]),
-    ),
+    resources: {},
     // React Native renders strings as text, so HTML escaping would only corrupt them.
     interpolation: { escapeValue: false },
   });
   usePreferences.subscribe((current, previous) => {
-    if (current.locale !== previous.locale) void i18next.changeLanguage(getLocale());
+    if (current.locale !== previous.locale) applyLocale().catch(logFailure('Language change'));
   });
+  await applyLocale();
 }

@@ -1,9 +1,5 @@
 import type { Locale } from '@sonbit/contract/locale';
-import { en } from './en';
-import { ja } from './ja';
-import { ko } from './ko';
-import { zhHans } from './zh-Hans';
-import { zhHant } from './zh-Hant';
+import type { translation as en } from './en/translation.lazy';
 
 /** Every English key except the singular forms, which the other four languages do not have. */
 type Translation<Source> = {
@@ -12,12 +8,12 @@ type Translation<Source> = {
     : Translation<Source[Key]>;
 };
 
-export const TRANSLATIONS: Record<Locale, Translation<typeof en>> = {
-  en,
-  ko,
-  ja,
-  'zh-Hans': zhHans,
-  'zh-Hant': zhHant,
+export const TRANSLATION_LOADERS: Record<Locale, () => Promise<{ translation: Translation<typeof en> }>> = {
+  en: () => import('./en/translation.lazy'),
+  ko: () => import('./ko/translation.lazy'),
+  ja: () => import('./ja/translation.lazy'),
+  'zh-Hans': () => import('./zh-Hans/translation.lazy'),
+  'zh-Hant': () => import('./zh-Hant/translation.lazy'),
 };
 
 export const LANGUAGE_NAMES: Record<Locale, string> = {

@@ -1,7 +1,6 @@
 import { LOCALES } from '@sonbit/contract/locale';
 import i18next from 'i18next';
 import { initializeI18n } from '@/lib/i18n';
-import { TRANSLATIONS } from '.';
 
 const SINGULAR_SUFFIX = /_one$/;
 const TRANSLATED_LOCALES = LOCALES.filter((locale) => locale !== 'en');
@@ -12,8 +11,15 @@ function flattenTexts(texts: object, prefix = ''): [key: string, text: string][]
   );
 }
 
+const getTranslation = (locale) => require(`./${locale}/translation.lazy`).translation;
+
 function getTexts(locale) {
-  return new Map(flattenTexts({ ...TRANSLATIONS[locale], ...require(`./${locale}/permissions.json`) }));
+  return new Map(
+    flattenTexts({
+      ...getTranslation(locale),
+      ...require(`./${locale}/permissions.json`),
+    }),
+  );
 }
 
 function getPlaceholdersByKey(locale) {
@@ -29,7 +35,10 @@ function resolvePluralTexts(locale, count) {
   return pluralKeys.map((key) => i18next.t(key, { lng: locale, count, skipInterpolation: true }));
 }
 
-beforeAll(initializeI18n);
+beforeAll(async () => {
+  await initializeI18n();
+  for (const locale of LOCALES) i18next.addResourceBundle(locale, 'translation', getTranslation(locale));
+});
 
 test.each(TRANSLATED_LOCALES)('%s has the same keys and placeholders as English', (locale) => {
   expect(getPlaceholdersByKey(locale)).toEqual(getPlaceholdersByKey('en'));

@@ -16,7 +16,7 @@ import staffCard from './staff-card.json';
 import training from './training.json';
 import work from './work.json';
 
-export const zhHant = {
+export const translation = {
   alerts,
   auth,
   career,
