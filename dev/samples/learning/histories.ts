@@ -20,8 +20,9 @@ export interface StudyHistory {
   reviewMarks: ({ day: number } & MaterialPosition)[];
 }
 
-// Each review item was graded "Got it" on every due date before the day of loading. An item added on
-// day 0, -2, -6, -14 or -30 is therefore due on that day, at an interval of 1, 2, 4, 8 or 16 days.
+// Each review item was graded "Got it" on every due date before day -1. An item added on day 0, -2, -6,
+// -14 or -30 is therefore due on day 0, at an interval of 1, 2, 4, 8 or 16 days. One added a day earlier
+// is due on day -1, which is still today in time zones west of Seoul.
 export const STUDY_HISTORIES: StudyHistory[] = [
   {
     login: 'member',
@@ -87,9 +88,9 @@ export const STUDY_HISTORIES: StudyHistory[] = [
     reviewMarks: [
       { day: -30, materialKey: 'skin-anatomy', position: 2 },
       { day: -14, materialKey: 'clean-tools', position: 0 },
-      { day: -9, materialKey: 'sun-protection', position: 1 },
+      { day: -7, materialKey: 'sun-protection', position: 1 },
       { day: -6, materialKey: 'hand-hygiene', position: 1 },
-      { day: -2, materialKey: 'cleaning-instruments', position: 3 },
+      { day: -3, materialKey: 'cleaning-instruments', position: 3 },
       { day: -1, materialKey: 'light-and-tissue', position: 3 },
       { day: 0, materialKey: 'laser-safety-basics', position: 8 },
     ],

@@ -35,10 +35,10 @@ describe.each([
     expect(totals).toEqual({ coursesCompleted: 3, examsPassed: 2 });
   });
 
-  test('the member has twelve review items due, of every source type and five intervals', async () => {
+  test('the member has fourteen review items due, of every source type and five intervals', async () => {
     const member = await signIn('member');
     const { items } = await member.call(reviewApi.listDueItems);
-    expect(items).toHaveLength(12);
+    expect(items).toHaveLength(14);
     expect(new Set(items.map(({ sourceType }) => sourceType))).toEqual(new Set(['card', 'note', 'question']));
     expect(new Set(items.map(({ intervalDays }) => intervalDays))).toEqual(new Set([1, 2, 4, 8, 16]));
   });

@@ -11,7 +11,7 @@ import type { SampleContext } from '../sample-context';
 import { buildAnswers, getExamId, getMaterialId, resolveAnchor } from './catalog-lookup';
 import type { StudyHistory } from './histories';
 
-/** Adds an item to review on `day`, and grades it "Got it" on each due date before the day of loading. */
+/** Adds an item to review on `day`, and grades it "Got it" on each due date before day -1. */
 async function replayReviewItem(
   samples: SampleContext,
   api: ApiClient,
@@ -21,7 +21,7 @@ async function replayReviewItem(
   const today = samples.getDate(0);
   samples.setDay(day, '22:00');
   let item = await api.call(reviewApi.markForReview, { body: mark });
-  while (item.dueDate < today) {
+  while (item.dueDate < samples.getDate(-1)) {
     samples.setDay(countDaysBetween(today, item.dueDate), '22:00');
     item = await api.call(reviewApi.gradeItem, { params: { id: item.id }, body: { result: 'got-it' } });
   }
