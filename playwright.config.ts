@@ -1,17 +1,21 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/scripts/chromium';
+
+// A test's page lives for seconds, too short for V8's optimizing compilers to repay their CPU time.
+const V8_FLAGS = '--max-lazy --no-opt --no-maglev --single-threaded-gc --min-semi-space-size=32';
 
 export default defineConfig({
   testDir: 'test',
   globalSetup: './server/test/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions([`--js-flags=${V8_FLAGS}`]),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Asia/Seoul',

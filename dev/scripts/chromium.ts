@@ -30,9 +30,9 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    args: [...extraArgs, '--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`],
   };
 }
