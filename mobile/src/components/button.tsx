@@ -79,8 +79,14 @@ export function Button({
 }
 
 /** Gives its children equal widths, and stacks them when large text leaves too little room. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+export function ButtonRow({
+  minWidth = MIN_BUTTON_WIDTH,
+  children,
+}: {
+  minWidth?: number;
+  children: ReactNode;
+}): ReactNode {
+  const flexBasis = minWidth * useWindowDimensions().fontScale;
   return (
     <Row align="flex-start" isWrapping>
       {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexBasis }}>{child}</View>)}

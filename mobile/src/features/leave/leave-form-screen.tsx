@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/button';
 import { DateField } from '@/components/date-field';
 import { FormScreen } from '@/components/form-screen';
-import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-card';
 import { SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/selection-rows';
@@ -17,14 +16,14 @@ import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { showToast } from '@/lib/toast';
 import { useClientId } from '@/lib/use-client-id';
 import { useZodForm } from '@/lib/use-zod-form';
-import { useIsNarrow } from '@/theme/use-is-narrow';
 import { LEAVE_READS } from './queries';
 import { WorkingDaysCard } from './working-days-card';
+
+const MIN_DATE_FIELD_WIDTH = 150;
 
 export function LeaveFormScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useClientId();
-  const DateFieldLayout = useIsNarrow() ? Column : ButtonRow;
   const { control, formState, handleSubmit, setValue, trigger, watch } = useZodForm(newLeaveRequestSchema, {
     id,
     type: 'annual',
@@ -79,7 +78,7 @@ export function LeaveFormScreen(): ReactNode {
         variant="segments"
         options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
       />
-      <DateFieldLayout>
+      <ButtonRow minWidth={MIN_DATE_FIELD_WIDTH}>
         <DateField control={control} name="start" label={t('leave.form.start')} onChange={adjustEndToStart} />
         <DateField
           control={control}
@@ -88,7 +87,7 @@ export function LeaveFormScreen(): ReactNode {
           minDate={start || undefined}
           onChange={() => trigger('end')}
         />
-      </DateFieldLayout>
+      </ButtonRow>
       <TimeZoneNote />
       <ListCard>
         <SwitchRow
