@@ -20,6 +20,9 @@ const styles = StyleSheet.create({
 // New rows arrive at the top and must be seen, so the scroll position is not anchored to old ones.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+// Points drawn beyond the viewport. This is the default on a phone; a browser's is twice as much.
+const DRAW_DISTANCE = 250;
+
 export interface ListQuery<Item> extends QueryResult<Item[]> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
@@ -109,6 +112,7 @@ export function VirtualList<Item extends { id: string }>({
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={renderCell}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1}
           refreshControl={refreshControl}
