@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createMember, createOrganization, createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
 import { setUpTestServer } from '../../../test/set-up-test-server';
+import { findSessionByToken } from './sessions';
 import { sessions } from './tables';
 
 const server = setUpTestServer();
@@ -58,6 +59,18 @@ describe('staff sign-in', () => {
 });
 
 describe('sessions', () => {
+  it('resolve to their own accounts when they are looked up at once', async () => {
+    const [first, second] = [await createMember(server), await createMember(server)];
+    const tokens = [second.token, 'unknown', first.token, second.token];
+    const sessions = await Promise.all(tokens.map((token) => findSessionByToken(server.context, token)));
+    expect(sessions.map((session) => session?.account)).toEqual([
+      second.account,
+      undefined,
+      first.account,
+      second.account,
+    ]);
+  });
+
   it('rejects a request without a token', async () => {
     expect(getOutcome(await server.anonymous.send(authApi.getAccount))).toBe('401 unauthenticated');
   });

@@ -1,9 +1,9 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { Profile, ProfileFields } from '@sonbit/contract/career';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import type { Executor } from '../../database/connection';
-import { definePreparedQuery } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import type { Settings } from '../../settings';
 import { accounts } from '../auth/tables';
@@ -29,11 +29,11 @@ export function toProfile(settings: Settings, { photoFileId, ...fields }: Profil
   return { ...fields, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
 }
 
-const getProfileQuery = definePreparedQuery((db) =>
+const findStoredProfile = defineBatchedLookup(profiles.accountId, (db, matchesKeys) =>
   db
-    .select()
+    .select({ key: profiles.accountId, profile: profiles })
     .from(profiles)
-    .where(eq(profiles.accountId, sql.placeholder('accountId')))
+    .where(matchesKeys)
     .prepare('profile'),
 );
 
@@ -41,8 +41,8 @@ export async function getOwnProfile(
   { db, settings }: AppContext,
   { id: accountId, displayName }: Account,
 ): Promise<Profile> {
-  const [row = INITIAL_PROFILE] = await getProfileQuery(db).execute({ accountId });
-  return toProfile(settings, { ...row, accountId, displayName });
+  const row = await findStoredProfile(db, accountId);
+  return toProfile(settings, { ...(row?.profile ?? INITIAL_PROFILE), accountId, displayName });
 }
 
 export function updateProfile(
