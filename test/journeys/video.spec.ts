@@ -17,7 +17,10 @@ async function setUpVideo(server: TestServer, positionSec: number) {
 
 async function expectPlayerReadyAt(page: Page, seconds: number) {
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
-  await expect(page.locator('video')).toHaveJSProperty('currentTime', seconds);
+  // A replaced source can play for an instant before it is paused.
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => Math.floor(video.currentTime)))
+    .toBe(seconds);
 }
 
 test('a video saved at 125 s resumes there when its player is 2 s late, and never saves 0', async ({
