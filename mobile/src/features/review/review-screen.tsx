@@ -18,7 +18,7 @@ import { ProgressBar } from '@/components/progress';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { NotificationPermissionBanner } from '@/features/alerts/notification-settings';
+import { NotificationPermissionBanner } from '@/features/alerts/notification-permission-banner';
 import { useStudyTimer } from '@/features/learning/use-study-timer';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getLocalToday } from '@/lib/clock';

@@ -11,7 +11,7 @@ import { LabeledText } from '@/components/labeled-text';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
-import { NotificationPermissionBanner } from '@/features/alerts/notification-settings';
+import { NotificationPermissionBanner } from '@/features/alerts/notification-permission-banner';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
 import { useDisclosure } from '@/lib/use-disclosure';
