@@ -12,8 +12,9 @@ export interface Mailer {
   close(): void;
 }
 
-// Short enough that a stalled mail server fails within the app's request timeout.
 const SMTP_TIMEOUT_MS = 5000;
+// Includes the wait for a pooled connection, and is shorter than the app's request timeout.
+const SEND_TIMEOUT_MS = 10_000;
 
 export function createSmtpMailer(settings: Settings): Mailer {
   const transport = createTransport({
@@ -25,9 +26,18 @@ export function createSmtpMailer(settings: Settings): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async sendMail(mail) {
-      await transport.sendMail({ from: settings.MAIL_FROM, ...mail });
-    },
+    sendMail: (mail) =>
+      new Promise((resolve, reject) => {
+        const timer = setTimeout(
+          () => reject(new Error(`The mail was not sent within ${SEND_TIMEOUT_MS} ms, and stays queued`)),
+          SEND_TIMEOUT_MS,
+        );
+        transport.sendMail({ from: settings.MAIL_FROM, ...mail }, (error) => {
+          clearTimeout(timer);
+          if (error) reject(error);
+          else resolve();
+        });
+      }),
     close: () => transport.close(),
   };
 }
