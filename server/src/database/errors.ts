@@ -4,6 +4,7 @@ import pg from 'pg';
 // SQLSTATE classes: connection failure, deadlock, exhausted resources, closed database, and shutdown.
 const TRANSIENT_SQLSTATE = /^(08|40|53|55000|57P)/;
 const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
+const NETWORK_SYSCALLS = ['getaddrinfo', 'connect'];
 // pg gives these errors no code.
 const DRIVER_CONNECTION_ERROR =
   /^Connection terminated|not queryable|timeout exceeded when trying to connect/;
@@ -15,11 +16,11 @@ export function unwrapQueryError(error: unknown): unknown {
 
 /** Whether the same request can succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {
-  const { code = '', message, syscall } = unwrapQueryError(error) as NodeJS.ErrnoException;
+  const { code = '', message, syscall = '' } = unwrapQueryError(error) as NodeJS.ErrnoException;
   return (
     TRANSIENT_SQLSTATE.test(code) ||
     NETWORK_ERROR_CODES.includes(code) ||
-    syscall === 'connect' ||
+    NETWORK_SYSCALLS.includes(syscall) ||
     DRIVER_CONNECTION_ERROR.test(message)
   );
 }
