@@ -4,6 +4,7 @@ import { createMember, createStaff } from '../../test/accounts';
 import { importContent, tryImport } from '../../test/admin';
 import { getOutcome } from '../../test/api-client';
 import { setUpTestServer } from '../../test/set-up-test-server';
+import { issueCode } from '../modules/auth/codes';
 import { organizations } from '../modules/auth/tables';
 
 const server = setUpTestServer();
@@ -77,6 +78,14 @@ it('revokes the sessions of archived staff', async () => {
   const staff = await createStaff(server);
   await importContent(server, { staff: [{ ...staff.reference, displayName: 'Nurse', archived: true }] });
   expect(getOutcome(await staff.send(authApi.getAccount))).toBe('401 unauthenticated');
+});
+
+it('refuses the reset code of an archived operator', async () => {
+  const { id: accountId, email } = (await createMember(server, { type: 'operator' })).account;
+  const code = await issueCode(server.context, { accountId, purpose: 'reset-password' });
+  await importContent(server, { operators: [{ email, displayName: 'Publisher', archived: true }] });
+  const body = { email, code, password: 'a new long password' };
+  expect(getOutcome(await server.anonymous.send(authApi.resetPassword, { body }))).toBe('400 wrong_code');
 });
 
 it('resolves references between files in any order', async () => {

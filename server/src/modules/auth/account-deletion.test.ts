@@ -61,6 +61,15 @@ describe('DELETE /me', () => {
     expect(getOutcome(await server.anonymous.send(authApi.signUp, { body }))).toBe('201');
   });
 
+  it('does not reset the count of wrong codes for the e-mail address', async () => {
+    const member = await createMember(server, { verified: false });
+    const request = { body: { code: '000000' } };
+    for (let attempt = 0; attempt < 10; attempt++) await member.send(authApi.verifyEmail, request);
+    await deleteAccount(member);
+    const newMember = await createMember(server, { email: member.account.email, verified: false });
+    expect(getOutcome(await newMember.send(authApi.verifyEmail, request))).toBe('429 too_many_code_attempts');
+  });
+
   it('keeps the account when the password is wrong', async () => {
     const member = await createMember(server);
     expect(await deleteAccount(member, 'wrong')).toBe('400 wrong_password');

@@ -7,8 +7,8 @@ import type { ServerModule } from '../server-module';
 import { authErrors } from './errors';
 import { runWithPassword } from './password-check';
 import { accounts } from './tables';
-import { clearAttempts } from './throttle';
 
+/** Throttled attempts stay until they expire, so that signing up again gives no new guesses at a code. */
 export async function deleteAccount(
   context: AppContext,
   modules: readonly ServerModule[],
@@ -20,7 +20,6 @@ export async function deleteAccount(
     await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('update');
     for (const module of modules) await module.beforeAccountDelete?.(tx, accountId);
     const uploads = await tx.select({ id: files.id }).from(files).where(eq(files.uploaderId, accountId));
-    await clearAttempts(tx, context.settings, authSubject);
     await tx.delete(accounts).where(eq(accounts.id, accountId));
     return uploads.map(({ id }) => id);
   });

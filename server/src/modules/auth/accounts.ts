@@ -1,6 +1,6 @@
 import type { FeatureFlags } from '@sonbit/contract/access';
 import type { Account } from '@sonbit/contract/auth';
-import { eq } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { accounts, organizations } from './tables';
@@ -34,6 +34,10 @@ export function toAccount(row: AccountRow): Account {
 
 export function buildStaffSubject(organizationCode: string, staffId: string): string {
   return `${organizationCode}/${staffId}`;
+}
+
+export function isActiveAccount(authSubject: string): SQL | undefined {
+  return and(eq(accounts.authSubject, authSubject), not(accounts.disabled));
 }
 
 export async function getAccount(db: Executor, accountId: string): Promise<Account> {

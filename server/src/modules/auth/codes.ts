@@ -4,6 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { computeSignature } from '../../signature';
+import { isActiveAccount } from './accounts';
 import { authErrors } from './errors';
 import { accounts, verificationCodes } from './tables';
 import { runThrottled } from './throttle';
@@ -52,10 +53,7 @@ export async function redeemCode(
   applyChange: (tx: Executor, accountId: string) => Promise<unknown>,
 ): Promise<void> {
   const isRedeemed = await runThrottled(context, { action: 'check-code', authSubject: email }, async (tx) => {
-    const [account] = await tx
-      .select({ id: accounts.id })
-      .from(accounts)
-      .where(eq(accounts.authSubject, email));
+    const [account] = await tx.select({ id: accounts.id }).from(accounts).where(isActiveAccount(email));
     if (!account) return undefined;
     const codeHash = hashCode(context, { accountId: account.id, purpose }, code);
     const { rowCount } = await tx

@@ -1,7 +1,8 @@
 import type { Account } from '@sonbit/contract/auth';
-import { and, eq, not } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { isActiveAccount } from './accounts';
 import { sendCodeMail } from './code-mail';
 import { redeemCode, revokeCodes } from './codes';
 import { authErrors } from './errors';
@@ -61,10 +62,7 @@ export async function requestPasswordReset(
   requestLocale?: Account['locale'],
 ): Promise<void> {
   await countCodeRequest(context, email);
-  const [account] = await context.db
-    .select()
-    .from(accounts)
-    .where(and(eq(accounts.authSubject, email), not(accounts.disabled)));
+  const [account] = await context.db.select().from(accounts).where(isActiveAccount(email));
   if (!account) return;
   // Not awaited, so that response time does not reveal that the address is known.
   sendCodeMail(context, {

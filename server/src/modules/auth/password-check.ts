@@ -1,6 +1,6 @@
-import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { isActiveAccount } from './accounts';
 import { verifyPassword } from './passwords';
 import { accounts } from './tables';
 import { clearAttempts, runThrottled } from './throttle';
@@ -11,14 +11,17 @@ export async function runWithPassword<Result extends object | true>(
   { authSubject, password }: { authSubject: string; password: string },
   action: (tx: Executor, accountId: string) => Promise<Result>,
 ): Promise<Result | undefined> {
-  const isActiveSubject = and(eq(accounts.authSubject, authSubject), not(accounts.disabled));
   // Verified before the transaction, so that slow hashing holds no connection.
-  const [candidate] = await context.db.select().from(accounts).where(isActiveSubject);
+  const [candidate] = await context.db.select().from(accounts).where(isActiveAccount(authSubject));
   const isCorrect = await verifyPassword(candidate?.passwordHash, password);
 
   return runThrottled(context, { action: 'check-password', authSubject }, async (tx) => {
     if (!isCorrect) return undefined;
-    const [account] = await tx.select().from(accounts).where(isActiveSubject).for('no key update');
+    const [account] = await tx
+      .select()
+      .from(accounts)
+      .where(isActiveAccount(authSubject))
+      .for('no key update');
     // The password can change, or the account be disabled, while the hash is being verified.
     if (!account || account.passwordHash !== candidate?.passwordHash) return undefined;
     await clearAttempts(tx, context.settings, authSubject, 'check-password');
