@@ -13,6 +13,8 @@ import { ALERT_KINDS, type AlertKind } from './kinds';
 import { alerts } from './tables';
 
 export interface NewAlert {
+  /** Defaults to a random id. */
+  id?: string;
   accountId: string;
   kind: AlertKind;
   /** The subject's name. It is shown as it is in every language. */

@@ -1,11 +1,13 @@
 import type { RecordSegment } from '@sonbit/contract/records';
 import * as z from 'zod';
+import { type RowUpdate, updateInBatches } from '../../import/bulk-update';
 import { keySchema, staffReferenceShape } from '../../import/field-schemas';
 import { resolveStaff } from '../../import/references';
 import type { ImportRow, ImportRun, ImportSection } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { createAlerts, type NewAlert } from '../alerts/alerts';
 import type { AlertKind } from '../alerts/kinds';
+import { alerts } from '../alerts/tables';
 import type { RecordTable } from './tables';
 
 const MAX_EXCERPT_LENGTH = 60;
@@ -58,22 +60,24 @@ export function createRecordSection<Table extends RecordTable, Value extends z.i
       records,
     });
 
-    const alerts: NewAlert[] = [];
-    for (const { source, previous } of results) {
+    // An alert has its record's id, so that a corrected or archived text also leaves the inbox.
+    const newAlerts: NewAlert[] = [];
+    const alertUpdates: RowUpdate[] = [];
+    const targetRoute = `/records?segment=${kind.segment}`;
+    for (const { id, outcome, source, previous } of results) {
       const { accountId, value } = source;
       // Reusing a key by mistake would otherwise take a record, or a done mission, from its owner.
       if (previous && previous.accountId !== accountId) {
         run.reportError(source, ['key'], `"${value.key}" belongs to another staff member. Use a new key.`);
       }
-      if (previous || value.archived) continue;
-      alerts.push({
-        accountId,
-        kind: kind.alertKind,
-        body: createExcerpt(kind.getAlertText(value)),
-        targetRoute: `/records?segment=${kind.segment}`,
-      });
+      const isArchived = value.archived ?? previous?.archived;
+      const body = isArchived ? '' : createExcerpt(kind.getAlertText(value));
+      if (outcome === 'changed') alertUpdates.push({ id, body });
+      if (outcome === 'added' && !isArchived)
+        newAlerts.push({ id, accountId, kind: kind.alertKind, body, targetRoute });
     }
-    await createAlerts(run.tx, run.now, alerts);
+    await createAlerts(run.tx, run.now, newAlerts);
+    await updateInBatches(run.tx, alerts, alertUpdates);
   }
 
   return { name: kind.name, rowSchema: kind.rowSchema, importRows };

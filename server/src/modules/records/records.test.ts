@@ -92,6 +92,15 @@ describe('keys and alerts', () => {
     expect(await listAllItems(staff, alertsApi.listAlerts)).toEqual([]);
   });
 
+  it.each([
+    ['a corrected', { note: 'Corrected' }, 'Corrected'],
+    ['an archived', { archived: true }, ''],
+  ])('removes the earlier text of %s note from its alert', async (_, changes, expectedBody) => {
+    const staff = await createStaffWithRecords('conductRecords');
+    await importRecords(server, staff, 'conductRecords', [changes]);
+    expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: expectedBody }]);
+  });
+
   it('shortens a long note in its alert', async () => {
     const staff = await createStaffWithRecords('conductRecords', [{ note: '👍'.repeat(61) }]);
     expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: `${'👍'.repeat(60)}…` }]);
