@@ -122,7 +122,7 @@ export const leaveApi = {
   cancelRequest: defineEndpoint({
     method: 'POST',
     path: '/leave-requests/:id/cancel',
-    summary: 'Cancel a pending leave request',
+    summary: 'Cancel a pending leave request. Cancelling again changes nothing.',
     access: 'leave',
     params: idParamsSchema,
     response: leaveRequestSchema,

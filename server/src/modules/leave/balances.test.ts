@@ -93,6 +93,11 @@ it('refuses to import a grant below the days used or pending', async () => {
   await expect(grantLeave(server, staff, { 2027: 2.5 })).rejects.toThrow('grantedDays: Must be at least 3');
 });
 
+it('reports a missing year as required', async () => {
+  const leaveBalances = [{ ...(await createStaff(server)).reference, grantedDays: 15 }];
+  await expect(importContent(server, { leaveBalances })).rejects.toThrow('year: This is required');
+});
+
 it('refuses to import a grant that is not a multiple of 0.5', async () => {
   await expect(createStaffWithLeave(server, { 2027: 1.3 })).rejects.toThrow('multiple of 0.5');
 });

@@ -53,7 +53,7 @@ it('refuses to approve a cancelled request', async () => {
   const { staff, id } = await createPendingRequest();
   await staff.call(leaveApi.cancelRequest, { params: { id } });
   const { exitCode, stderr } = await runAdmin(server, ['decide', 'leave', id, 'approved']);
-  expect([exitCode, stderr]).toEqual([1, expect.stringContaining('no longer pending')]);
+  expect([exitCode, stderr]).toEqual([1, expect.stringContaining('from cancelled to approved')]);
 });
 
 it('refuses an unknown id', async () => {

@@ -4,7 +4,7 @@ import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { createAlerts } from '../alerts/alerts';
 import { accounts } from '../auth/tables';
-import type { DecisionKind } from '../decision-kind';
+import { type DecisionKind, StatusTransitionError } from '../decision-kind';
 import { selectChargedBalances } from './balances';
 import { toLeaveRequest } from './request-reads';
 import { closePendingRequest } from './request-writes';
@@ -52,8 +52,9 @@ export const leaveDecisions: DecisionKind<'approved' | 'rejected'> = {
 
   applyDecision({ db, clock }, { id, status, reason }) {
     return db.transaction(async (tx) => {
-      const { accountId, start, end } = await getRequestWithStaff(tx, id);
-      await closePendingRequest(tx, id, { status, decisionReason: reason });
+      const wasPending = await closePendingRequest(tx, id, { status, decisionReason: reason });
+      const { accountId, start, end, status: currentStatus } = await getRequestWithStaff(tx, id);
+      if (!wasPending) throw new StatusTransitionError(currentStatus, status);
       const body = start === end ? start : `${start} – ${end}`;
       await createAlerts(tx, clock.now(), [
         { accountId, kind: `leave_${status}`, body, targetRoute: `/leave-requests/${id}` },

@@ -1,4 +1,4 @@
-import { yearSchema } from '@sonbit/contract/leave';
+import { YEAR_RANGE } from '@sonbit/contract/dates';
 import { HALF_DAY } from '@sonbit/contract/leave-rules';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
@@ -14,7 +14,7 @@ const dayCountSchema = z.number().min(0).max(366).multipleOf(HALF_DAY);
 
 const rowSchema = z.strictObject({
   ...staffReferenceShape,
-  year: yearSchema,
+  year: z.int().min(YEAR_RANGE.minimum).max(YEAR_RANGE.maximum),
   grantedDays: dayCountSchema,
   /** Days that were taken without a request in the app. */
   usedDays: dayCountSchema.optional(),

@@ -72,19 +72,17 @@ export function createLeaveRequest(
   });
 }
 
-/** Every status but `pending` is final, so of a cancellation and a decision that race, only one succeeds. */
+/** Returns whether the request was pending. Of a cancellation and a decision that race, only one finds it so. */
 export async function closePendingRequest(
   db: Executor,
   requestId: string,
   changes: { status: LeaveStatus; decisionReason?: string },
-): Promise<LeaveRequest> {
-  const [row] = await db
+): Promise<boolean> {
+  const { rowCount } = await db
     .update(leaveRequests)
     .set(changes)
-    .where(and(eq(leaveRequests.id, requestId), eq(leaveRequests.status, 'pending')))
-    .returning();
-  if (!row) throw leaveErrors.create('leave_not_pending');
-  return toLeaveRequest(row);
+    .where(and(eq(leaveRequests.id, requestId), eq(leaveRequests.status, 'pending')));
+  return rowCount === 1;
 }
 
 export async function cancelLeaveRequest(
@@ -93,5 +91,8 @@ export async function cancelLeaveRequest(
   requestId: string,
 ): Promise<LeaveRequest> {
   const ownRequest = await getLeaveRequest(db, accountId, requestId);
-  return closePendingRequest(db, ownRequest.id, { status: 'cancelled' });
+  await closePendingRequest(db, ownRequest.id, { status: 'cancelled' });
+  const closedRequest = await getLeaveRequest(db, accountId, requestId);
+  if (closedRequest.status !== 'cancelled') throw leaveErrors.create('leave_not_pending');
+  return closedRequest;
 }

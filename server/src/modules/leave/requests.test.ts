@@ -108,6 +108,15 @@ describe('cancelling', () => {
     expect(getOutcome(await sendLeaveRequest(staff, MONDAY))).toBe('201');
   });
 
+  it('succeeds when it is retried', async () => {
+    const staff = await createStaffWithLeave(server);
+    const { id } = await requestLeave(staff, MONDAY);
+    await staff.call(leaveApi.cancelRequest, { params: { id } });
+    expect(await staff.call(leaveApi.cancelRequest, { params: { id } })).toMatchObject({
+      status: 'cancelled',
+    });
+  });
+
   it.each(['approved', 'rejected'])('is refused once the request is %s', async (status) => {
     const staff = await createStaffWithLeave(server);
     const { id } = await requestLeave(staff, MONDAY);
