@@ -1,4 +1,4 @@
-import { mkdir, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, rm, truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { tryImport } from '../../../test/admin';
@@ -20,6 +20,13 @@ const selectRows = (table) => server.context.db.select().from(table);
 it('stores a file once when it is imported twice', async () => {
   await importMaterial(DOCUMENT, { 'guide.pdf': await createPdf() });
   expect((await importMaterial(DOCUMENT)).stdout).toBe('materials: 0 added, 0 changed, 1 unchanged\n');
+  expect(await countMediaFiles(server)).toBe(1);
+});
+
+it('stores a file again when its bytes are missing from MEDIA_DIR', async () => {
+  await importMaterial(DOCUMENT, { 'guide.pdf': await createPdf() });
+  await rm(server.context.settings.MEDIA_DIR, { recursive: true });
+  expect((await importMaterial(DOCUMENT)).stdout).toBe('materials: 0 added, 1 changed, 0 unchanged\n');
   expect(await countMediaFiles(server)).toBe(1);
 });
 

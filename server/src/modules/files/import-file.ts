@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { createReadStream, existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { FILE_FORMAT_NAMES, type FileMimeType } from '@sonbit/contract/files';
@@ -8,7 +8,7 @@ import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
 import { catchFileError, InputFileError, locateFile } from '../../import/input-files';
 import type { FieldPath, ImportRun, ImportSource } from '../../import/section';
-import { removeMediaFiles } from './media-directory';
+import { getMediaPath, removeMediaFiles } from './media-directory';
 import { findUnsupportedVideoCodec } from './mp4-codecs';
 import { countPdfPages } from './pdf-pages';
 import { detectMimeType, normalizeFileName, storeFile } from './store-file';
@@ -66,10 +66,12 @@ async function findOrStoreFile(
   const mime = await validateFile(absolutePath, allowedTypes);
   const name = normalizeFileName(basename(absolutePath), mime);
   const sourceHash = await hashFile(absolutePath);
-  const [storedFile] = await run.tx
+  const matchingFiles = await run.tx
     .select()
     .from(files)
     .where(and(eq(files.sourceHash, sourceHash), eq(files.name, name)));
+  // A row has no bytes after an import with the wrong MEDIA_DIR, or a restore without the media.
+  const storedFile = matchingFiles.find(({ id }) => existsSync(getMediaPath(run.settings, id)));
   if (storedFile) return storedFile;
 
   const pageCount = mime === 'application/pdf' ? await countPdfPages(absolutePath) : null;
