@@ -34,12 +34,25 @@ describe('dates', () => {
 });
 
 describe('timestamps', () => {
-  it.each(['2027-02-13T09:00:00+09:00', '2027.2.13 9:00 +09:00'])('reads %s', (text) => {
+  it.each([
+    '2027-02-13T09:00:00+09:00',
+    '2027.2.13 9:00 +09:00',
+    '2027-02-13T09:00:00+0900',
+    '2027-02-13 09:00:00+09',
+  ])('reads %s', (text) => {
     expect(parseValue(timestampSchema, text)).toBe('2027-02-13T09:00:00+09:00');
   });
 
   it('refuses one without an offset', () => {
     expect(parseValue(timestampSchema, '2027-02-13 09:00')).toBeUndefined();
+  });
+
+  it('reads a negative offset', () => {
+    expect(parseValue(timestampSchema, '2027-02-13 09:00:00-0500')).toBe('2027-02-13T09:00:00-05:00');
+  });
+
+  it('does not read a range of times as a negative offset', () => {
+    expect(parseValue(timestampSchema, '2027-02-13 10:00-12:00')).toBeUndefined();
   });
 });
 

@@ -22,7 +22,9 @@ const DATE_PATTERNS = [
   /^(?<month>\d{1,2}|[a-z]+)[-./ ]+(?<day>\d{1,2})[-./, ]+(?<year>\d{4})$/,
 ];
 const MIDNIGHT_SUFFIX = /[ T]0?0:00(:00)?$/;
-const TIMESTAMP_WITH_OFFSET = /^(.+?)[ T]+(\d{1,2}:\d{2})(:[\d.]+)?\s*(Z|[+-]\d{2}:\d{2})$/;
+const TIMESTAMP_WITH_OFFSET = /^(.+?)[ T]+(\d{1,2}:\d{2})(:[\d.]+)?\s*(Z|[+-]\d{2}(?::?\d{2})?)$/;
+// `10:00-12:00` is more likely a start and an end than a time with a negative offset.
+const TIME_RANGE = / \d{1,2}:\d{2}\s*-/;
 
 function matchDate(text: string, pattern: RegExp): string | undefined {
   const { year, month = '', day } = text.match(pattern)?.groups ?? {};
@@ -38,8 +40,15 @@ export function parseDate(text: string): string | undefined {
   return new Set(dates).size === 1 ? dates[0] : undefined;
 }
 
+/** Other programs export `+09:00` as `+0900` or `+09`. */
+function normalizeOffset(offset: string): string {
+  if (offset === 'Z') return offset;
+  return `${offset.slice(0, 3)}:${offset.length > 3 ? offset.slice(-2) : '00'}`;
+}
+
 export function parseTimestamp(text: string): string | undefined {
-  const [, dateText = '', time = '', seconds = ':00', offset] = text.match(TIMESTAMP_WITH_OFFSET) ?? [];
+  if (TIME_RANGE.test(text)) return undefined;
+  const [, dateText = '', time = '', seconds = ':00', offset = ''] = text.match(TIMESTAMP_WITH_OFFSET) ?? [];
   const date = parseDate(dateText);
-  return date && `${date}T${time.padStart(5, '0')}${seconds}${offset}`;
+  return date && `${date}T${time.padStart(5, '0')}${seconds}${normalizeOffset(offset)}`;
 }

@@ -67,6 +67,12 @@ describe('errors', () => {
       buildOrganizationYaml('**Clinic**'),
       ':3: Unknown alias. Put quotes',
     ],
+    [
+      'unquoted text that starts with "!"',
+      buildOrganizationYaml('!New Clinic'),
+      ':3: Unknown tag. Put quotes',
+    ],
+    ['a merge without "*"', 'organizations: [{ <<: defaults }]', ': Merge sources must be maps'],
     ['a "#" before a number', buildOrganizationYaml('Clinic #2'), ':3: " #" starts a comment'],
     ['a grouped number in a list', buildExamYaml('[500 mL, 1,000 mL]'), ':6: A comma splits a number'],
     [

@@ -1,7 +1,7 @@
 import { dirname } from 'node:path';
 import { type Document, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod';
-import { createFileSource, readInputText } from './input-files';
+import { createFileSource, InputFileError, readInputText } from './input-files';
 import type { FieldPath, ImportDiagnostics, ImportRow } from './section';
 
 interface SyntaxIssue {
@@ -18,6 +18,7 @@ const SYNTAX_MESSAGES: Record<string, string> = {
 
 const UNQUOTED_TEXT_MESSAGES = {
   alias: 'Unknown alias. Put quotes around text that starts with "*"',
+  tag: 'Unknown tag. Put quotes around text that starts with "!"',
   comment: '" #" starts a comment. Put quotes around the text, or a space after "#"',
   comma: 'A comma splits a number in this list. Put quotes around the item, or a space after the comma',
 };
@@ -29,7 +30,7 @@ function listParserErrors({ errors }: Document): SyntaxIssue[] {
     .map(({ pos, code, message }) => ({ offset: pos[0], message: SYNTAX_MESSAGES[code] ?? message }));
 }
 
-/** Finds text that parses, but not as its writer expects: `**Bold**`, `Blade #11` and `[1,000 mL]`. */
+/** Finds text that parses, but not as its writer expects: `**Bold**`, `!Note`, `Blade #11`, `[1,000 mL]`. */
 function findUnquotedText(document: Document, text: string): SyntaxIssue[] {
   const issues: SyntaxIssue[] = [];
   const anchors = new Set<string>();
@@ -43,12 +44,23 @@ function findUnquotedText(document: Document, text: string): SyntaxIssue[] {
       if (!isScalar(node) || node.type !== 'PLAIN' || !node.range) return;
       const [offset, end] = node.range;
       const isListItem = typeof key === 'number';
+      if (node.tag?.startsWith('!')) issues.push({ offset, message: UNQUOTED_TEXT_MESSAGES.tag });
       if (/^ #\d/.test(text.slice(end))) issues.push({ offset, message: UNQUOTED_TEXT_MESSAGES.comment });
       if (isListItem && /^\d,\d{3}/.test(text.slice(end - 1)))
         issues.push({ offset, message: UNQUOTED_TEXT_MESSAGES.comma });
     },
   });
   return issues;
+}
+
+function resolveDocument(document: Document): unknown {
+  try {
+    // The default limit of 100 aliases is too low for defaults that every row merges.
+    return document.toJS({ maxAliasCount: -1 });
+  } catch (cause) {
+    // The parser checks merges only at this step, and gives no position.
+    throw new InputFileError(`${(cause as Error).message}. Write a merge as "<<: *name"`, { cause });
+  }
 }
 
 /** Every scalar but null is read as text. Reports syntax errors, and then returns `undefined`. */
@@ -82,8 +94,7 @@ export async function readYamlFile(
   }
 
   return {
-    // The default limit of 100 aliases is too low for defaults that every row merges.
-    value: document.toJS({ maxAliasCount: -1 }) ?? {},
+    value: resolveDocument(document) ?? {},
     directory: dirname(filePath),
     describeLocation: (fieldPath) =>
       `${filePath}:${findLineNumber(fieldPath)} ${z.core.toDotPath(fieldPath)}`.trimEnd(),
