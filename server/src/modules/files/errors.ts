@@ -22,11 +22,11 @@ export const fileErrors = defineErrors({
   },
   too_many_pixels: {
     status: 413,
-    en: 'A picture may be at most {maximum} megapixels',
-    ko: '사진은 최대 {maximum}메가픽셀까지 올릴 수 있어요',
-    ja: '画像は{maximum}メガピクセルまでです',
-    'zh-Hans': '图片不能超过 {maximum} MP（百万像素）',
-    'zh-Hant': '圖片不可超過 {maximum} MP（百萬畫素）',
+    en: 'A picture may be at most {millions} megapixels',
+    ko: '사진은 최대 {tenThousands}만 화소까지 올릴 수 있어요',
+    ja: '画像は{tenThousands}万画素までです',
+    'zh-Hans': '图片不能超过 {tenThousands} 万像素',
+    'zh-Hant': '圖片不可超過 {tenThousands} 萬畫素',
   },
   file_missing: {
     status: 400,
@@ -57,7 +57,7 @@ export const fileErrors = defineErrors({
     en: 'At most {maximum} unused uploads are allowed in a day',
     ko: '사용하지 않은 파일은 하루에 {maximum}개까지 올릴 수 있어요',
     ja: '未使用のアップロードは1日{maximum}件までです',
-    'zh-Hans': '每天最多可有 {maximum} 个未使用的上传文件',
-    'zh-Hant': '每天最多可有 {maximum} 個未使用的上傳檔案',
+    'zh-Hans': '上传后未使用的文件每天不能超过 {maximum} 个',
+    'zh-Hant': '上傳後未使用的檔案每天不可超過 {maximum} 個',
   },
 });

@@ -17,7 +17,10 @@ function rejectAsDamaged(): never {
 export async function normalizeImage(path: string): Promise<Buffer> {
   const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(rejectAsDamaged);
   if (width * height > MAX_MEGAPIXELS * 1_000_000)
-    throw fileErrors.create('too_many_pixels', { maximum: MAX_MEGAPIXELS });
+    throw fileErrors.create('too_many_pixels', {
+      millions: MAX_MEGAPIXELS,
+      tenThousands: MAX_MEGAPIXELS * 100,
+    });
   return enqueueDecode(() =>
     sharp(path, { failOn: 'error' })
       .autoOrient()
