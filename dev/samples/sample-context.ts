@@ -4,12 +4,13 @@ import { basename, dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { Credentials } from '@sonbit/contract/auth';
 import { addDaysToDate, getServiceDate, type IsoDate } from '@sonbit/contract/dates';
+import { getYearOfDate } from '@sonbit/contract/leave-rules';
 import { buildApp } from '@sonbit/server/app';
 import type { AppContext } from '@sonbit/server/context';
 import { getOnlyRow } from '@sonbit/server/database/queries';
 import { createSession } from '@sonbit/server/modules/auth/sessions';
 import { accounts } from '@sonbit/server/modules/auth/tables';
-import { runAdmin } from '@sonbit/server/test/admin';
+import { requireSuccess, runAdmin } from '@sonbit/server/test/admin';
 import { type ApiClient, createApiClient } from '@sonbit/server/test/api-client';
 import { TestClock } from '@sonbit/server/test/test-clock';
 import { eq } from 'drizzle-orm';
@@ -52,17 +53,14 @@ export async function runWithSampleContext(
   const getDate = (dayOffset: number): IsoDate => addDaysToDate(getServiceDate(loadedAt), dayOffset);
 
   async function runCommand(args: string[]): Promise<void> {
-    const { exitCode, stderr } = await runAdmin({ context: appContext, directory }, args);
-    if (exitCode !== 0) throw new Error(`admin ${args.join(' ')} failed:\n${stderr}`);
+    requireSuccess(await runAdmin({ context: appContext, directory }, args));
   }
 
   async function importFile(fileUrl: URL): Promise<void> {
     const sourcePath = fileURLToPath(fileUrl);
     const yaml = (await readFile(sourcePath, 'utf8'))
       .replace(/\{\{day:([+-]?\d+)\}\}/g, (_, offset) => getDate(Number(offset)))
-      .replace(/\{\{year:([+-]?\d+)\}\}/g, (_, offset) =>
-        String(Number(getDate(0).slice(0, 4)) + Number(offset)),
-      );
+      .replace(/\{\{year:([+-]?\d+)\}\}/g, (_, offset) => String(getYearOfDate(getDate(0)) + Number(offset)));
     await cp(dirname(sourcePath), directory, { recursive: true });
     await writeFile(join(directory, basename(sourcePath)), yaml);
     await runCommand(['import', basename(sourcePath)]);

@@ -30,6 +30,12 @@ export async function runAdmin(
   return { exitCode, stdout: await text(stdout.end()), stderr: await text(stderr.end()) };
 }
 
+/** Returns what the command printed, and throws if it failed. */
+export function requireSuccess({ exitCode, stdout, stderr }: CommandResult): string {
+  if (exitCode !== 0) throw new Error(stderr);
+  return stdout;
+}
+
 /** Runs `admin import` on `content`, which is YAML text or an object to serialize. */
 export async function tryImport(
   server: TestServer,
@@ -51,7 +57,5 @@ export async function importContent(
   content: string | object,
   files?: ImportFiles,
 ): Promise<string> {
-  const { exitCode, stdout, stderr } = await tryImport(server, content, files);
-  if (exitCode !== 0) throw new Error(stderr);
-  return stdout;
+  return requireSuccess(await tryImport(server, content, files));
 }

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../src/database/queries';
 import { programs } from '../src/modules/training/tables';
 import { createMember } from './accounts';
-import { type ImportFiles, importContent, runAdmin } from './admin';
+import { type ImportFiles, importContent, requireSuccess, runAdmin } from './admin';
 import type { ApiClient } from './api-client';
 import type { TestServer } from './test-server';
 
@@ -71,6 +71,5 @@ export async function getBookedCount(client: ApiClient, { id }: Program): Promis
 
 /** Runs `admin decide booking`, and throws if it fails. */
 export async function decideBooking(server: TestServer, bookingId: string, ...args: string[]): Promise<void> {
-  const { exitCode, stderr } = await runAdmin(server, ['decide', 'booking', bookingId, ...args]);
-  if (exitCode !== 0) throw new Error(stderr);
+  requireSuccess(await runAdmin(server, ['decide', 'booking', bookingId, ...args]));
 }

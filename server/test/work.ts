@@ -6,7 +6,7 @@ import type { LightMyRequestResponse } from 'fastify';
 import { createStaff } from './accounts';
 import { importContent } from './admin';
 import type { ApiClient } from './api-client';
-import { createPdf, sendUpload } from './files';
+import { createPdf, uploadFile } from './files';
 import type { TestServer } from './test-server';
 
 type Staff = Awaited<ReturnType<typeof createStaff>>;
@@ -85,6 +85,6 @@ export async function uploadDocument(
   client: ApiClient,
   title = 'Health certificate',
 ): Promise<StaffDocument> {
-  const upload = await sendUpload(client, await createPdf(), 'certificate.pdf');
-  return client.call(documentsApi.createDocument, { body: { title, fileUrl: upload.json().url } });
+  const fileUrl = await uploadFile(client, await createPdf(), 'certificate.pdf');
+  return client.call(documentsApi.createDocument, { body: { title, fileUrl } });
 }

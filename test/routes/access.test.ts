@@ -7,7 +7,6 @@ import {
 } from '@sonbit/server/test/accounts';
 import { getOutcome } from '@sonbit/server/test/api-client';
 import { dumpRows } from '@sonbit/server/test/database-dump';
-
 import { describe, expect, it } from 'vitest';
 import { PRIVATE_TEXT, setUpOwners } from './owners';
 import { buildRequest, listRegisteredRoutes, ROUTE_TABLE } from './route-table';

@@ -10,6 +10,7 @@ import {
   importCatalog,
 } from '@sonbit/server/test/learning';
 import { startTestServer } from '@sonbit/server/test/test-server';
+import { buildProgram, buildSession } from '@sonbit/server/test/training';
 import { afterAll, beforeAll } from 'vitest';
 
 /** Every text that only an owner may read is this one, so that a leak is found by searching a response. */
@@ -26,9 +27,7 @@ export function toEndpoint(route) {
 function buildContent({ reference }) {
   const record = { ...reference, key: 'record' };
   const privateItem = { audience: reference.organization, title: PRIVATE_TEXT };
-  const session = { start: `${DATE}T10:00:00+09:00`, end: `${DATE}T17:00:00+09:00`, capacity: 500 };
   const job = { title: 'Job', employerName: 'Clinic', region: 'seoul', employment: 'full', closesOn: DATE };
-  const venue = { venueName: 'Hall', lat: 37, lng: 127 };
   return {
     staff: [{ ...reference, displayName: PRIVATE_TEXT, role: PRIVATE_TEXT, staffNumber: '1' }],
     materials: [buildMaterial('publicMaterial'), buildMaterial('privateMaterial', privateItem)],
@@ -38,17 +37,10 @@ function buildContent({ reference }) {
     ],
     assignments: [{ ...record, course: 'privateCourse' }],
     programs: [
-      {
-        key: 'program',
-        kind: 'program',
-        title: 'Program',
-        fieldTag: 'nursing',
-        conditions: 'None',
-        costKrw: 0,
-        ...venue,
-        sessions: ['first', 'second'].map((key) => ({ key, ...session })),
+      buildProgram('program', {
+        sessions: ['first', 'second'].map((key) => buildSession(DATE, { key, capacity: 500 })),
         notices: [{ key: 'notice', title: 'Notice', attachments: ['file.pdf'] }],
-      },
+      }),
     ],
     jobs: ['first', 'second'].map((key) => ({ key, ...job })),
     leaveBalances: [{ ...reference, year: 2027, grantedDays: 15 }],

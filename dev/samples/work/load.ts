@@ -3,7 +3,7 @@ import { alertsApi } from '@sonbit/contract/alerts';
 import { documentsApi } from '@sonbit/contract/documents';
 import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
 import { recordsApi } from '@sonbit/contract/records';
-import { sendUpload } from '@sonbit/server/test/files';
+import { uploadFile } from '@sonbit/server/test/files';
 import type { SampleContext } from '../sample-context';
 import { ensureHolidaysLoaded, loadLeaveHistory } from './leave-history';
 
@@ -16,8 +16,8 @@ async function uploadDocuments({ setDay, signIn }: SampleContext): Promise<void>
   for (const { dayOffset, title, fileName } of DOCUMENTS) {
     setDay(dayOffset);
     const staff = await signIn('staff');
-    const upload = await sendUpload(staff, await readFile(new URL(fileName, import.meta.url)), fileName);
-    await staff.call(documentsApi.createDocument, { body: { title, fileUrl: upload.json().url } });
+    const fileUrl = await uploadFile(staff, await readFile(new URL(fileName, import.meta.url)), fileName);
+    await staff.call(documentsApi.createDocument, { body: { title, fileUrl } });
   }
 }
 
@@ -28,8 +28,8 @@ async function closeOldItems({ getDate, setDay, signIn }: SampleContext): Promis
   for (const { id, due } of (await staff.call(recordsApi.listMissions)).items) {
     if (due < getDate(-4)) await staff.call(recordsApi.markMissionDone, { params: { id } });
   }
-  for (const { id, category } of (await staff.call(alertsApi.listAlerts, { query: { limit: MAX_PAGE_SIZE } }))
-    .items) {
+  const { items: alerts } = await staff.call(alertsApi.listAlerts, { query: { limit: MAX_PAGE_SIZE } });
+  for (const { id, category } of alerts) {
     if (category === 'work') await staff.call(alertsApi.markRead, { params: { id } });
   }
 }
