@@ -1,16 +1,32 @@
-import { and, not } from 'drizzle-orm';
+import { and, getTableColumns, not } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
-import type { ImportRun } from './section';
+import { createKeyMatcher } from './generated-keys';
+import type { ImportRow, ImportRun } from './section';
+import { type UpsertRecord, upsertRecords } from './upsert';
+
+type ChildTable = PgTable & Record<'id' | 'key' | 'archived', PgColumn>;
+
+interface ChildItem {
+  key?: string;
+  text: string;
+  archived?: boolean;
+}
+
+/** The cards of one material, or the questions of one exam. */
+export interface ChildList<Item> {
+  parentId: string;
+  rows: ImportRow<Item>[];
+}
 
 /** A card or question with `archived: true` counts as omitted from its list. */
 export function isActiveChild({ archived }: { archived?: boolean }): boolean {
   return !archived;
 }
 
-interface ChildLists {
+interface ArchiveOptions {
   label: string;
-  table: PgTable & { id: PgColumn; archived: PgColumn };
+  table: ChildTable;
   parentColumn: PgColumn;
   parentIds: string[];
   listedIds: string[];
@@ -19,7 +35,7 @@ interface ChildLists {
 /** A list of cards or questions is imported whole, so the stored rows that it omits are archived. */
 export async function archiveUnlistedChildren(
   run: ImportRun,
-  { label, table, parentColumn, parentIds, listedIds }: ChildLists,
+  { label, table, parentColumn, parentIds, listedIds }: ArchiveOptions,
 ): Promise<void> {
   const archivedRows = await run.tx
     .update<PgTable>(table)
@@ -27,4 +43,65 @@ export async function archiveUnlistedChildren(
     .where(and(equalsAny(parentColumn, parentIds), not(equalsAny(table.id, listedIds)), not(table.archived)))
     .returning({ id: table.id });
   for (const _row of archivedRows) run.countOutcome(label, 'changed');
+}
+
+interface ChildImportOptions<Table extends ChildTable, Item> {
+  label: string;
+  parentColumnName: keyof Table['$inferSelect'] & string;
+  lists: ChildList<Item>[];
+  /** Returns what distinguishes two items that have the same text and no key. */
+  getVariant(item: Item | Table['$inferSelect']): string;
+  toValues(row: ImportRow<Item>): Promise<Partial<Table['$inferInsert']>>;
+}
+
+/** Replaces the children of each list's parent. An item that matches a stored row keeps that row's id. */
+export async function importChildLists<
+  Table extends ChildTable & { $inferSelect: Required<ChildItem> },
+  Item extends ChildItem,
+>(
+  run: ImportRun,
+  table: Table,
+  { label, parentColumnName, lists, getVariant, toValues }: ChildImportOptions<Table, Item>,
+): Promise<void> {
+  const parentColumn = getTableColumns(table)[parentColumnName] as PgColumn;
+  const parentIds = lists.map(({ parentId }) => parentId);
+  const listedRows = lists.flatMap(({ parentId, rows }) =>
+    rows
+      .filter(({ value }) => isActiveChild(value))
+      .map((source, position) => ({
+        ...source.value,
+        parentId,
+        variant: getVariant(source.value),
+        source,
+        position,
+      })),
+  );
+  const storedRows = (await run.tx
+    .select()
+    .from<PgTable>(table)
+    .where(equalsAny(parentColumn, parentIds))) as Table['$inferSelect'][];
+  const getKey = createKeyMatcher<{ parentId: string; text: string; variant: string }>({
+    listedRows,
+    storedRows: storedRows.map((row) => ({
+      ...row,
+      parentId: String(row[parentColumnName]),
+      variant: getVariant(row),
+    })),
+    getIdentity: (row) => row,
+  });
+
+  const records: UpsertRecord<Table>[] = [];
+  for (const row of listedRows) {
+    const { source, parentId, position } = row;
+    const listValues = { [parentColumnName]: parentId, key: getKey(row), position, archived: false };
+    records.push({ source, values: { ...(await toValues(source)), ...listValues } });
+  }
+  const results = await upsertRecords(run, table, {
+    label,
+    keyColumns: [parentColumnName, 'key'],
+    records,
+    storedRows,
+  });
+  const listedIds = results.map(({ id }) => id);
+  await archiveUnlistedChildren(run, { label, table, parentColumn, parentIds, listedIds });
 }

@@ -30,8 +30,8 @@ export async function importExams(run: ImportRun, importedCourses: ImportedCours
     if (!previous && !questions) run.reportError(source, ['exam', 'questions'], 'Required for a new exam');
   }
 
-  const banks = results.flatMap(({ id: examId, source, questions }) =>
-    questions ? [{ examId, questionRows: getItemRows(source, ['exam', 'questions'], questions) }] : [],
+  const questionLists = results.flatMap(({ id, source, questions }) =>
+    questions ? [{ parentId: id, rows: getItemRows(source, ['exam', 'questions'], questions) }] : [],
   );
-  await importQuestions(run, banks);
+  await importQuestions(run, questionLists);
 }

@@ -1,12 +1,9 @@
 import { MAX_QUESTIONS, OPTION_LETTERS } from '@sonbit/contract/exams';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { equalsAny } from '../../database/queries';
-import { archiveUnlistedChildren, isActiveChild } from '../../import/child-rows';
+import { type ChildList, importChildLists, isActiveChild } from '../../import/child-rows';
 import { keySchema } from '../../import/field-schemas';
-import { createKeyMatcher } from '../../import/generated-keys';
-import type { ImportRow, ImportRun } from '../../import/section';
-import { upsertRecords } from '../../import/upsert';
+import type { ImportRun } from '../../import/section';
 import { examQuestions } from './tables';
 
 const MIN_OPTIONS = 2;
@@ -80,49 +77,12 @@ export const spreadsheetQuestionSchema = questionBaseSchema
     };
   });
 
-interface QuestionBank {
-  examId: string;
-  questionRows: ImportRow<Question>[];
-}
-
-type QuestionContent = Pick<typeof examQuestions.$inferSelect, 'examId' | 'text' | 'options'>;
-
-export async function importQuestions(run: ImportRun, banks: QuestionBank[]): Promise<void> {
-  const examIds = banks.map(({ examId }) => examId);
-  const listedRows = banks.flatMap(({ examId, questionRows }) =>
-    questionRows
-      .filter(({ value }) => isActiveChild(value))
-      .map((source, position) => ({ ...source.value, source, examId, position })),
-  );
-  const storedRows = await run.tx
-    .select()
-    .from(examQuestions)
-    .where(equalsAny(examQuestions.examId, examIds));
-  const getKey = createKeyMatcher<QuestionContent>({
-    listedRows,
-    storedRows,
-    getIdentity: ({ examId, text, options }) => ({
-      parentId: examId,
-      text,
-      variant: JSON.stringify(options.toSorted()),
-    }),
-  });
-
-  const records = listedRows.map(({ source, ...question }) => ({
-    source,
-    values: { ...question, key: getKey(question), archived: false },
-  }));
-  const results = await upsertRecords(run, examQuestions, {
+export function importQuestions(run: ImportRun, lists: ChildList<Question>[]): Promise<void> {
+  return importChildLists(run, examQuestions, {
     label: 'questions',
-    keyColumns: ['examId', 'key'],
-    records,
-    storedRows,
-  });
-  await archiveUnlistedChildren(run, {
-    label: 'questions',
-    table: examQuestions,
-    parentColumn: examQuestions.examId,
-    parentIds: examIds,
-    listedIds: results.map(({ id }) => id),
+    parentColumnName: 'examId',
+    lists,
+    getVariant: ({ options }) => JSON.stringify(options.toSorted()),
+    toValues: async ({ value }) => value,
   });
 }

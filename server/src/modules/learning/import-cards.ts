@@ -1,12 +1,9 @@
 import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
-import { equalsAny } from '../../database/queries';
-import { archiveUnlistedChildren, isActiveChild } from '../../import/child-rows';
+import { type ChildList, importChildLists, isActiveChild } from '../../import/child-rows';
 import { keySchema } from '../../import/field-schemas';
-import { createKeyMatcher } from '../../import/generated-keys';
-import type { ImportRow, ImportRun } from '../../import/section';
-import { type UpsertRecord, upsertRecords } from '../../import/upsert';
+import type { ImportRun } from '../../import/section';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
 import { cards } from './tables';
 
@@ -25,48 +22,24 @@ export const cardListSchema = z
   .max(MAX_CARDS)
   .refine((rows) => rows.some(isActiveChild), 'Every card is archived. Archive the material instead');
 
-interface Deck {
-  materialId: string;
-  cardRows: ImportRow<z.infer<typeof cardRowSchema>>[];
-}
-
-type CardContent = Pick<typeof cards.$inferSelect, 'materialId' | 'title' | 'text'>;
-
-export async function importCards(run: ImportRun, decks: Deck[]): Promise<void> {
-  const materialIds = decks.map(({ materialId }) => materialId);
-  const listedRows = decks.flatMap(({ materialId, cardRows }) =>
-    cardRows
-      .filter(({ value }) => isActiveChild(value))
-      .map((source, position) => ({ ...source.value, source, materialId, position })),
-  );
-  const storedRows = await run.tx.select().from(cards).where(equalsAny(cards.materialId, materialIds));
-  const getKey = createKeyMatcher<CardContent>({
-    listedRows,
-    storedRows,
-    getIdentity: ({ materialId, text, title }) => ({ parentId: materialId, text, variant: title }),
-  });
-
-  const records: UpsertRecord<typeof cards>[] = [];
-  for (const { source, picture, ...card } of listedRows) {
-    const imageFileId = await importOptionalFile(run, {
-      source,
-      fieldPath: ['picture'],
-      path: picture,
-      allowedTypes: IMAGE_MIME_TYPES,
-    });
-    records.push({ source, values: { ...card, key: getKey(card), imageFileId, archived: false } });
-  }
-  const results = await upsertRecords(run, cards, {
+export function importCards(
+  run: ImportRun,
+  decks: ChildList<z.infer<typeof cardRowSchema>>[],
+): Promise<void> {
+  return importChildLists(run, cards, {
     label: 'cards',
-    keyColumns: ['materialId', 'key'],
-    records,
-    storedRows,
-  });
-  await archiveUnlistedChildren(run, {
-    label: 'cards',
-    table: cards,
-    parentColumn: cards.materialId,
-    parentIds: materialIds,
-    listedIds: results.map(({ id }) => id),
+    parentColumnName: 'materialId',
+    lists: decks,
+    getVariant: ({ title }) => title,
+    async toValues(source) {
+      const { title, text, picture } = source.value;
+      const imageFileId = await importOptionalFile(run, {
+        source,
+        fieldPath: ['picture'],
+        path: picture,
+        allowedTypes: IMAGE_MIME_TYPES,
+      });
+      return { title, text, imageFileId };
+    },
   });
 }

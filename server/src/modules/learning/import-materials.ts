@@ -76,7 +76,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
     }
     const decks = results.flatMap(({ id, source }) =>
       source.value.type === 'card' && source.value.cards
-        ? [{ materialId: id, cardRows: getItemRows(source, ['cards'], source.value.cards) }]
+        ? [{ parentId: id, rows: getItemRows(source, ['cards'], source.value.cards) }]
         : [],
     );
     await importCards(run, decks);
