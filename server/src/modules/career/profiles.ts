@@ -13,16 +13,24 @@ import { profiles } from './tables';
 
 const INITIAL_PROFILE = { photoFileId: null, headline: '', visibility: 'private' } as const;
 
-export type ProfileRow = typeof profiles.$inferSelect & { displayName: string };
+type StoredProfile = typeof profiles.$inferSelect;
+export type ProfileRow = StoredProfile & { displayName: string };
+
+function buildProfileRow(
+  { id, displayName }: Pick<Account, 'id' | 'displayName'>,
+  storedProfile?: StoredProfile | null,
+): ProfileRow {
+  return { ...(storedProfile ?? INITIAL_PROFILE), accountId: id, displayName };
+}
 
 /** Only an enabled member has a profile. */
 export async function findProfileRow(db: Executor, accountId: string): Promise<ProfileRow | undefined> {
   const [row] = await db
-    .select({ displayName: accounts.displayName, profile: profiles })
+    .select({ id: accounts.id, displayName: accounts.displayName, profile: profiles })
     .from(accounts)
     .leftJoin(profiles, eq(profiles.accountId, accounts.id))
     .where(and(eq(accounts.id, accountId), eq(accounts.type, 'member'), not(accounts.disabled)));
-  return row && { ...(row.profile ?? INITIAL_PROFILE), accountId, displayName: row.displayName };
+  return row && buildProfileRow(row, row.profile);
 }
 
 export function toProfile(settings: Settings, { photoFileId, ...fields }: ProfileRow): Profile {
@@ -37,12 +45,9 @@ const findStoredProfile = defineBatchedLookup(profiles.accountId, (db, matchesKe
     .prepare('profile'),
 );
 
-export async function getOwnProfile(
-  { db, settings }: AppContext,
-  { id: accountId, displayName }: Account,
-): Promise<Profile> {
-  const row = await findStoredProfile(db, accountId);
-  return toProfile(settings, { ...(row?.profile ?? INITIAL_PROFILE), accountId, displayName });
+export async function getOwnProfile({ db, settings }: AppContext, account: Account): Promise<Profile> {
+  const row = await findStoredProfile(db, account.id);
+  return toProfile(settings, buildProfileRow(account, row?.profile));
 }
 
 export function updateProfile(

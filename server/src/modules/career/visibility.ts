@@ -10,7 +10,12 @@ import { getResumeEntries } from './resumes';
 import { profiles, qualifications } from './tables';
 
 async function isEmployer(db: Executor, accountId: string): Promise<boolean> {
-  return (await db.$count(jobs, and(eq(jobs.ownerId, accountId), not(jobs.archived)))) > 0;
+  const [ownedJob] = await db
+    .select({ id: jobs.id })
+    .from(jobs)
+    .where(and(eq(jobs.ownerId, accountId), not(jobs.archived)))
+    .limit(1);
+  return ownedJob !== undefined;
 }
 
 async function findVisibleProfile(
