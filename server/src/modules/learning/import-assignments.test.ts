@@ -49,6 +49,13 @@ it('does not alert for an assignment that is imported as archived', async () => 
   expect(await listAlerts(staff)).toEqual([]);
 });
 
+it('alerts when an archived assignment becomes active', async () => {
+  const staff = await createStaff(server);
+  await importAssignment(staff, { archived: true });
+  await importAssignment(staff, { archived: false });
+  expect(await listAlerts(staff)).toHaveLength(1);
+});
+
 it.each([
   ['keeps an omitted due date', {}, { dueDate: '2027-02-01' }],
   ['removes a null due date', { dueDate: null }, { dueDate: null }],

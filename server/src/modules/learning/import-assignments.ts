@@ -65,11 +65,13 @@ export const assignmentsSection: ImportSection<z.infer<typeof rowSchema>> = {
     });
 
     const newlyAssigned = results.filter(({ values, previous }) => {
-      const isSameTarget =
-        previous?.accountId === values.accountId &&
+      const wasAssigned =
+        previous?.archived === false &&
+        previous.accountId === values.accountId &&
         previous.courseId === values.courseId &&
         previous.materialId === values.materialId;
-      return !isSameTarget && !(values.archived ?? previous?.archived);
+      const isArchived = values.archived ?? previous?.archived;
+      return !wasAssigned && !isArchived;
     });
     await createAlerts(
       run.tx,
