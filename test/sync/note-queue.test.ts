@@ -67,6 +67,15 @@ describe('the note queue', () => {
     expect(await getServerTexts(otherMember)).toEqual({});
   });
 
+  it('dates an edit 1 ms after the version that it replaces when the clock is behind', async () => {
+    await phone.editNote(noteId, { text: 'First' });
+    await phone.syncNotes();
+    phone.clockErrorMs = -60_000;
+    await phone.editNote(noteId, { text: 'Second' });
+    const expectedTimestamp = new Date(server.clock.now().getTime() + 1).toISOString();
+    expect(phone.noteStore.queue.getState()).toMatchObject({ [noteId]: { updatedAt: expectedTimestamp } });
+  });
+
   it('sends the remaining edits after one is rejected', async () => {
     await phone.editNote(randomUUID(), { text: 'Rejected', materialId: randomUUID() });
     await phone.editNote(noteId, { text: 'Accepted' });

@@ -31,7 +31,6 @@ export function dropResponse(): never {
 /** The app's note store, API client and account storage, with a controllable network and clock. */
 export class TestDevice {
   noteStore: NoteStore;
-  isOnline = true;
   /** How far the app's time is from the server's. As in the app, the next response corrects it. */
   clockErrorMs = 0;
   /** Runs after the server has handled a request, before the note store sees the response. */
@@ -100,7 +99,7 @@ export class TestDevice {
       token: this.credentials.token,
       signal,
       getHeaders: () => ({}),
-      isOnline: () => this.isOnline,
+      isOnline: () => true,
       onServerTime(serverTimeMs) {
         reportedTimeMs = serverTimeMs;
       },
