@@ -3,6 +3,7 @@ import { qualificationsApi, workHistoryApi } from '@sonbit/contract/career-entri
 import { careerHomeApi } from '@sonbit/contract/career-home';
 import { jobsApi } from '@sonbit/contract/jobs';
 import { expect, it } from 'vitest';
+import { createMember } from '../../../test/accounts';
 import {
   buildJob,
   createApplicant,
@@ -31,6 +32,31 @@ it('counts the member’s entries and applications, and the open jobs', async ()
     applicationCount: 1,
     openJobCount: 1,
   });
+});
+
+it.each([{ archived: true }, { closesOn: '2027-01-07' }])(
+  'stops counting a job as open when a later import sets %j',
+  async (changes) => {
+    const member = await createApplicant(server);
+    await importJobs(server, [buildJob('Changed'), buildJob('Unchanged')]);
+    await importJobs(server, [buildJob('Changed', changes)]);
+    expect(await member.call(careerHomeApi.getHome)).toMatchObject({ openJobCount: 1 });
+  },
+);
+
+it.each([
+  ['2027-01-10T23:59:59+09:00', 1],
+  ['2027-01-11T00:00:00+09:00', 0],
+])('for a job that closes on January 10, at %s counts %i as open', async (time, openJobCount) => {
+  const member = await createApplicant(server);
+  await importJobs(server, [buildJob('Nurse', { closesOn: '2027-01-10' })]);
+  server.clock.setTime(time);
+  expect(await member.call(careerHomeApi.getHome)).toMatchObject({ openJobCount });
+});
+
+it('has no preferred conditions before the résumé is saved', async () => {
+  const member = await createMember(server);
+  expect(await member.call(careerHomeApi.getHome)).toMatchObject({ preferredConditions: null });
 });
 
 it('suggests open jobs that match every preferred condition and have no application', async () => {

@@ -29,16 +29,8 @@ export async function getResumeEntries(
   };
 }
 
-export async function findResumeRow(
-  db: Executor,
-  accountId: string,
-): Promise<typeof resumes.$inferSelect | undefined> {
-  const [row] = await db.select().from(resumes).where(eq(resumes.accountId, accountId));
-  return row;
-}
-
 export async function getResume(db: Executor, account: Account): Promise<Resume> {
-  const row = await findResumeRow(db, account.id);
+  const [row] = await db.select().from(resumes).where(eq(resumes.accountId, account.id));
   // Parsing drops the other columns, such as proof ids, which an application must not store.
   return resumeSchema.parse({
     ...requireFound(await findProfileRow(db, account.id)),

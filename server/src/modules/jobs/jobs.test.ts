@@ -27,6 +27,18 @@ describe('job list', () => {
     expect(await listAllTitles({ limit })).toEqual(dates);
   });
 
+  it('lists no job twice when midnight passes between pages', async () => {
+    const dates = ['2027-01-08', '2027-03-01', '2027-01-07'];
+    await importJobs(
+      server,
+      dates.map((closesOn) => buildJob(closesOn, { closesOn })),
+    );
+    const member = await createMember(server);
+    const { nextCursor } = await member.call(jobsApi.listJobs, { query: { limit: 1 } });
+    server.clock.advanceTime({ days: 1 });
+    expect(await listAllTitles({ cursor: nextCursor })).toEqual(dates.slice(1));
+  });
+
   it.each([
     [{ region: 'busan' }, ['Negotiable']],
     [{ employment: 'part' }, ['Day']],
@@ -68,6 +80,20 @@ describe('job search', () => {
       buildJob('Nail artist, 100% day shift'),
     ]);
     expect(await listAllTitles({ q })).toEqual(expectedTitles);
+  });
+
+  it('matches a character that normalizes to a space and an accent', async () => {
+    await importJobs(server, [buildJob('Women´s clinic')]);
+    expect(await listAllTitles({ q: 'Women´s' })).toEqual(['Women´s clinic']);
+  });
+
+  it.each([{ region: 'busan' }, { employment: 'part' }])('combines with the filter %j', async (filter) => {
+    await importJobs(server, [
+      buildJob('Head nurse', filter),
+      buildJob('Stylist', filter),
+      buildJob('Nurse'),
+    ]);
+    expect(await listAllTitles({ q: 'nurse', ...filter })).toEqual(['Head nurse']);
   });
 
   it('returns each Korean match exactly once among 10,000 jobs', async () => {

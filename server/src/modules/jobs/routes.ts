@@ -4,7 +4,8 @@ import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
 import { addRoute } from '../../http/route';
 import { createApplication, getApplication, listApplications, withdrawApplication } from './applications';
-import { getJob, listJobs } from './jobs';
+import { listJobs } from './job-list';
+import { getJob } from './jobs';
 
 export function registerJobRoutes(app: FastifyInstance, context: AppContext): void {
   const { db, clock } = context;

@@ -1,7 +1,8 @@
 import type { JobFilters } from '@sonbit/contract/jobs';
 import { normalizeSearchText } from '@sonbit/contract/text';
-import { and, eq, gte, isNull, like, or, type SQL } from 'drizzle-orm';
-import { buildSearchPattern } from '../../database/queries';
+import { and, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
+import { hideFromPlanner } from '../../database/planner';
+import { createTextSearch, type TextSearch } from '../../database/text-search';
 import { jobs } from './tables';
 
 /** Drops spaces, because Korean compounds are written both ways: "피부 관리사" and "피부관리사". */
@@ -9,18 +10,21 @@ export function buildJobSearchText({ title, employerName }: { title: string; emp
   return [title, employerName].map((text) => normalizeSearchText(text).replace(/\s/g, '')).join('\n');
 }
 
-/** Every word of `q` must occur in the title or in the employer's name. */
-export function buildSearchCondition({
-  q = '',
+/** Every word of `query` must occur in the title or in the employer's name. */
+export function parseJobSearch(query: string): TextSearch | undefined {
+  // Normalizing comes first because it can add a space: "´" becomes a space and a combining accent.
+  const words = normalizeSearchText(query).match(/\S+/g);
+  return words ? createTextSearch(words) : undefined;
+}
+
+export function buildFilterCondition({
   region,
   employment,
   minSalaryKrw,
   shift,
-}: JobFilters & { q?: string }): SQL | undefined {
-  const words = q.match(/\S+/g) ?? [];
+}: JobFilters): SQL | undefined {
   return and(
-    ...words.map((word) => like(jobs.searchText, buildSearchPattern(word))),
-    region && eq(jobs.region, region),
+    region && eq(jobs.region, hideFromPlanner(region, 'text')),
     employment && eq(jobs.employment, employment),
     shift && or(isNull(jobs.shift), eq(jobs.shift, shift)),
     minSalaryKrw ? or(isNull(jobs.salaryKrw), gte(jobs.salaryKrw, minSalaryKrw)) : undefined,

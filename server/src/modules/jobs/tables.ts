@@ -5,6 +5,7 @@ import { APPLICATION_STATUSES } from '@sonbit/contract/jobs';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
+import { createSearchIndex } from '../../database/text-search';
 import { accounts, createAccountIdColumn } from '../auth/tables';
 
 export const jobs = pgTable(
@@ -29,9 +30,19 @@ export const jobs = pgTable(
   (table) => [
     index().on(table.closesOn, table.id).where(sql`not archived`),
     index().on(table.region, table.closesOn, table.id).where(sql`not archived`),
+    index().on(table.employment),
+    index().on(table.shift),
+    index().on(table.salaryKrw),
     index().on(table.ownerId),
+    createSearchIndex('jobs'),
   ],
 );
+
+/** The number of unarchived jobs per closing date. The import maintains it, so that no read counts every job. */
+export const jobCounts = pgTable('job_counts', {
+  closesOn: date().primaryKey(),
+  jobCount: integer().notNull(),
+});
 
 export const applications = pgTable(
   'applications',

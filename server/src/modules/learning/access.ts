@@ -1,19 +1,26 @@
 import { canUseFeature, isContentLocked } from '@sonbit/contract/access';
 import type { Account } from '@sonbit/contract/auth';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { commonErrors, requireFound } from '../../http/common-errors';
-import { type CatalogTable, cards, courses, materials } from './tables';
+import { cards, courses, materials } from './tables';
 
-/** Public content, or that of the account's organization. */
-export function isInAudience(table: CatalogTable, account: Account): SQL {
-  return sql`(${table.orgId} is null or ${table.orgId} = ${account.orgId})`;
+type CatalogColumns = Record<'orgId' | 'archived', SQLWrapper>;
+
+/** An account, or its placeholders in a prepared statement. */
+interface Viewer {
+  orgId: Account['orgId'] | SQL;
 }
 
-function isVisibleTo(table: CatalogTable, account: Account): SQL | undefined {
-  return and(not(table.archived), isInAudience(table, account));
+/** Public content, or that of the viewer's organization. */
+export function isInAudience(item: CatalogColumns, viewer: Viewer): SQL {
+  return sql`(${item.orgId} is null or ${item.orgId} = ${viewer.orgId})`;
+}
+
+export function isVisibleTo(item: CatalogColumns, viewer: Viewer): SQL {
+  return sql`(not ${item.archived} and ${isInAudience(item, viewer)})`;
 }
 
 export function assertUnlocked(account: Account, material: { requiresVerified: boolean }): void {

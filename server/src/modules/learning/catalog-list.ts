@@ -3,45 +3,69 @@ import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { AppContext } from '../../context';
-import { buildSearchPattern, defineSqlQuery } from '../../database/queries';
+import { hideFromPlanner } from '../../database/planner';
+import { defineSqlQuery } from '../../database/queries';
+import { createTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import { type Catalog, getViewerValues, selectAssignedFirst } from './catalog-sql';
+import { selectAssignedFirst } from './catalog-order';
+import { type Catalog, getViewerValues } from './catalog-sql';
 
 const sortKeySchema = z.tuple([z.iso.date().regex(/^[1-9]/), z.int32()]);
 const FIRST_PAGE_SORT_KEY = ['-infinity', 0];
 
-type CatalogQuery = PageQuery & { q?: string; type?: string };
+const PAGE_RANGE = {
+  after: {
+    sortDate: hideFromPlanner(sql.placeholder('sortDate'), 'date'),
+    sortIndex: hideFromPlanner(sql.placeholder('sortIndex'), 'int'),
+  },
+  limit: hideFromPlanner(sql.placeholder('rowLimit'), 'int'),
+};
+
 type ListCatalog<Summary> = (
   context: AppContext,
   account: Account,
-  query: CatalogQuery,
+  query: PageQuery & { q?: string },
 ) => Promise<Page<Summary>>;
 
 interface CatalogListOptions {
   catalog: Catalog;
   summaryJson: SQL;
-  /** An extra filter. It may use the `type` placeholder. */
+  /** An extra condition on `item`. Its placeholders are filled from the fields of the query. */
   filter?: SQL;
 }
 
+interface PageRow<Summary> {
+  summary: Summary;
+  sortKey: z.infer<typeof sortKeySchema>;
+}
+
+function buildPageStatement(
+  { catalog, summaryJson, filter }: CatalogListOptions,
+  { isSearch }: { isSearch: boolean },
+): SQL {
+  return sql`select ${summaryJson} as summary, json_build_array(sort_date, sort_index) as "sortKey"
+    from (${selectAssignedFirst(catalog, { ...PAGE_RANGE, filter, isSearch })}) item
+    order by sort_date, sort_index`;
+}
+
 /** Defines a paged, searchable list of a catalog, with the account's assignments first. */
-export function defineCatalogList<Summary>(
-  statementName: string,
-  { catalog, summaryJson, filter = sql`true` }: CatalogListOptions,
-): ListCatalog<Summary> {
-  const condition = sql`${filter} and item.search_text like ${sql.placeholder('pattern')}
-    and (sort_date, sort_index) > (${sql.placeholder('sortDate')}, ${sql.placeholder('sortIndex')})`;
-  const selectPage = defineSqlQuery<{ summary: Summary; sortKey: z.infer<typeof sortKeySchema> }>(
-    statementName,
-    sql`select ${summaryJson} as summary, json_build_array(sort_date, sort_index) as "sortKey"
-      from (${selectAssignedFirst(catalog, condition, sql`${sql.placeholder('rowLimit')}`)}) item
-      order by sort_date, sort_index`,
+export function defineCatalogList<Summary>(name: string, options: CatalogListOptions): ListCatalog<Summary> {
+  const selectPage = defineSqlQuery<PageRow<Summary>>(
+    `list_${name}`,
+    buildPageStatement(options, { isSearch: false }),
+  );
+  const selectSearchPage = defineSqlQuery<PageRow<Summary>>(
+    `search_${name}`,
+    buildPageStatement(options, { isSearch: true }),
   );
 
-  return async ({ db, clock }, account, { cursor, limit, q = '', type }) => {
+  return async ({ db, clock }, account, { cursor, limit, q, ...filterValues }) => {
     const [sortDate, sortIndex] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
-    const filterValues = { type, pattern: buildSearchPattern(q), sortDate, sortIndex, rowLimit: limit + 1 };
-    const rows = await selectPage(db, { ...getViewerValues(account, clock.now()), ...filterValues });
+    const rangeValues = { sortDate, sortIndex, rowLimit: limit + 1 };
+    const values = { ...filterValues, ...rangeValues, ...getViewerValues(account, clock.now()) };
+    const rows = q
+      ? await selectSearchPage(db, { ...values, ...createTextSearch([q]) })
+      : await selectPage(db, values);
     return buildPage(rows, { limit, getSortKey: (row) => row.sortKey, toItem: (row) => row.summary });
   };
 }

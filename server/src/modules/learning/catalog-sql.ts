@@ -1,10 +1,13 @@
 import type { Account } from '@sonbit/contract/auth';
 import { type SQL, sql } from 'drizzle-orm';
+import { hideFromPlanner } from '../../database/planner';
+import { isVisibleTo } from './access';
 
 // Fragments shared by the list, detail and home queries of materials and courses.
 // In all of them, `item` is the alias of the material or course row.
 
 export const ACCOUNT_ID = sql`${sql.placeholder('accountId')}::uuid`;
+export const ORG_ID = hideFromPlanner(sql.placeholder('orgId'), 'uuid');
 export const NOW = sql`${sql.placeholder('now')}::timestamptz`;
 
 /** The values of the placeholders that the catalog fragments use. */
@@ -12,7 +15,10 @@ export function getViewerValues(account: Account, now: Date): Record<string, unk
   return { accountId: account.id, orgId: account.orgId, now: now.toISOString() };
 }
 
-export const IS_ITEM_VISIBLE = sql`not item.archived and (item.org_id is null or item.org_id = ${sql.placeholder('orgId')})`;
+export const IS_ITEM_VISIBLE = isVisibleTo(
+  { orgId: sql`item.org_id`, archived: sql`item.archived` },
+  { orgId: ORG_ID },
+);
 
 export interface Catalog {
   table: SQL;
@@ -29,36 +35,4 @@ export function selectAssignment({ assignmentColumn }: Catalog): SQL {
     where account_id = ${ACCOUNT_ID} and ${assignmentColumn} = item.id and not archived
     order by due_date limit 1
   )`;
-}
-
-// Sort dates later than any due date. Finished assignments move down, so that they cannot hide an overdue one.
-const UNDATED_ASSIGNMENT = sql`date '9999-12-29'`;
-const FINISHED_ASSIGNMENT = sql`date '9999-12-30'`;
-const UNASSIGNED = sql`date '9999-12-31'`;
-
-/**
- * Selects the first `limit` visible rows that match `condition`, with a `sort_date` column.
- * Assigned and unassigned rows are read separately, so that the catalog is read by index and never sorted whole.
- */
-export function selectAssignedFirst(
-  { table, assignmentColumn, isFinished }: Catalog,
-  condition: SQL,
-  limit: SQL,
-): SQL {
-  return sql`
-    with assigned as (
-      select ${assignmentColumn} as item_id, coalesce(min(due_date), ${UNDATED_ASSIGNMENT}) as due_date
-      from assignments
-      where account_id = ${ACCOUNT_ID} and ${assignmentColumn} is not null and not archived
-      group by 1
-    )
-    select item.*, sort_date from assigned join ${table} item on item.id = item_id,
-      lateral (select case when ${isFinished} then ${FINISHED_ASSIGNMENT} else due_date end as sort_date) sorted
-    where ${IS_ITEM_VISIBLE} and ${condition}
-    union all (
-      select item.*, sort_date from ${table} item, (select ${UNASSIGNED} as sort_date) unassigned
-      where ${IS_ITEM_VISIBLE} and ${condition} and item.id not in (select item_id from assigned)
-      order by sort_index limit ${limit}
-    )
-    order by sort_date, sort_index limit ${limit}`;
 }

@@ -110,6 +110,28 @@ describe.each([
     expect(home[`${kind}s`]).toMatchObject([{ title: 'B' }, { title: 'A' }]);
   });
 
+  it('merges public items with the organization’s, latest import first', async () => {
+    const audiences = { A: 'public', B: staff.organization.code, C: 'public' };
+    for (const [key, audience] of Object.entries(audiences)) {
+      await importCatalog(server, {
+        materials: [buildMaterial(key, { audience })],
+        courses: [buildCourse(key, [key], { audience })],
+      });
+    }
+    expect(await listTitles(endpoint, { limit: 1 })).toEqual([...'CBA']);
+  });
+
+  it('applies a search to assigned items too', async () => {
+    await importItems(
+      ['Laser room', 'Laser goggles', 'Gloves'],
+      [
+        ['Laser goggles', {}],
+        ['Gloves', {}],
+      ],
+    );
+    expect(await listTitles(endpoint, { q: 'laser' })).toEqual(['Laser goggles', 'Laser room']);
+  });
+
   it('searches titles regardless of case and width', async () => {
     await importItems(['Laser', 'Gloves']);
     expect(await listTitles(endpoint, { q: 'ＡＳＥ' })).toEqual(['Laser']);

@@ -63,7 +63,7 @@ export function toCourseSummary(
   };
 }
 
-const listCourseRows = defineCatalogList<CourseSummaryRow>('list_courses', {
+const listCourseRows = defineCatalogList<CourseSummaryRow>('courses', {
   catalog: COURSE_CATALOG,
   summaryJson: COURSE_SUMMARY_JSON,
 });

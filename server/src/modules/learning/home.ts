@@ -5,7 +5,8 @@ import { toStudyMinutes } from '@sonbit/contract/learning-rules';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { defineSqlQuery, getOnlyRow } from '../../database/queries';
-import { ACCOUNT_ID, getViewerValues, IS_ITEM_VISIBLE, selectAssignedFirst } from './catalog-sql';
+import { selectAssignedFirst } from './catalog-order';
+import { ACCOUNT_ID, getViewerValues, IS_ITEM_VISIBLE } from './catalog-sql';
 import { COURSE_CATALOG, COURSE_SUMMARY_JSON, type CourseSummaryRow, toCourseSummary } from './courses';
 import { MATERIAL_CATALOG, MATERIAL_SUMMARY_JSON } from './materials';
 import { PASSED_EXAM_COUNT } from './study-progress';
@@ -38,11 +39,11 @@ const selectHome = defineSqlQuery<HomeRow>(
     ) as unfinished,
     (
       select json_agg(${COURSE_SUMMARY_JSON} order by sort_date, sort_index)
-      from (${selectAssignedFirst(COURSE_CATALOG, sql`true`, COURSE_LIMIT)}) item
+      from (${selectAssignedFirst(COURSE_CATALOG, { limit: COURSE_LIMIT })}) item
     ) as courses,
     (
       select json_agg(${MATERIAL_SUMMARY_JSON} order by sort_date, sort_index)
-      from (${selectAssignedFirst(MATERIAL_CATALOG, sql`true`, MATERIAL_LIMIT)}) item
+      from (${selectAssignedFirst(MATERIAL_CATALOG, { limit: MATERIAL_LIMIT })}) item
     ) as materials,
     (
       select count(*)::int from review_items

@@ -1,6 +1,7 @@
 import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
+import { updateStatistics } from '../../database/planner';
 import { keySchema } from '../../import/field-schemas';
 import { resolveAudiences } from '../../import/references';
 import type { ImportSection } from '../../import/section';
@@ -76,6 +77,7 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
         run.reportError(source, ['lessons'], 'Required for a new course');
     }
     await refreshActiveLessons(run);
+    await updateStatistics(run.tx, courses, ['archived', 'org_id']);
     await importExams(run, results);
   },
 };

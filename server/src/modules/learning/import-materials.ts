@@ -1,5 +1,6 @@
 import { positionSchema } from '@sonbit/contract/learning';
 import * as z from 'zod';
+import { updateStatistics } from '../../database/planner';
 import { isActiveChild } from '../../import/child-rows';
 import { resolveAudiences } from '../../import/references';
 import { getItemRows, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
@@ -81,5 +82,6 @@ export const materialsSection: ImportSection<MaterialRow> = {
     );
     await importCards(run, decks);
     await refreshActiveLessons(run);
+    await updateStatistics(run.tx, materials, ['archived', 'org_id', 'type']);
   },
 };

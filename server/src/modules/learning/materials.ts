@@ -1,8 +1,10 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { FileDetails } from '@sonbit/contract/files';
-import type { Card, Material, MaterialSummary } from '@sonbit/contract/learning';
+import type { Card, Material, MaterialSummary, MaterialType } from '@sonbit/contract/learning';
+import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { hideFromPlanner } from '../../database/planner';
 import { defineSqlQuery } from '../../database/queries';
 import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
@@ -33,11 +35,24 @@ export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
   )
 )`;
 
-export const listMaterials = defineCatalogList<MaterialSummary>('list_materials', {
-  catalog: MATERIAL_CATALOG,
-  summaryJson: MATERIAL_SUMMARY_JSON,
-  filter: sql`(${sql.placeholder('type')}::text is null or item.type = ${sql.placeholder('type')})`,
+const LIST_OPTIONS = { catalog: MATERIAL_CATALOG, summaryJson: MATERIAL_SUMMARY_JSON };
+
+// Separate statements, because each reads a different index.
+const listAllMaterials = defineCatalogList<MaterialSummary>('materials', LIST_OPTIONS);
+const listMaterialsOfType = defineCatalogList<MaterialSummary>('materials_of_type', {
+  ...LIST_OPTIONS,
+  filter: sql`item.type = ${hideFromPlanner(sql.placeholder('type'), 'text')}`,
 });
+
+export function listMaterials(
+  context: AppContext,
+  account: Account,
+  query: PageQuery & { q?: string; type?: MaterialType },
+): Promise<Page<MaterialSummary>> {
+  return query.type
+    ? listMaterialsOfType(context, account, query)
+    : listAllMaterials(context, account, query);
+}
 
 interface MaterialRow {
   summary: MaterialSummary;

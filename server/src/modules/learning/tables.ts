@@ -3,6 +3,7 @@ import { MATERIAL_TYPES } from '@sonbit/contract/learning';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
+import { createSearchIndex } from '../../database/text-search';
 import { createAccountIdColumn, organizations } from '../auth/tables';
 import { files } from '../files/tables';
 
@@ -15,7 +16,7 @@ function createCatalogColumns() {
     title: text().notNull(),
     searchText: text().notNull(),
     fieldTag: text({ enum: FIELD_TAGS }).notNull(),
-    /** Ascending list order: the latest import first, and file order within one import. */
+    /** Ascending list order: the latest import first. Within one, organizations' rows, then public ones. */
     sortIndex: integer().notNull(),
     archived: boolean().notNull().default(false),
   };
@@ -33,7 +34,9 @@ export const materials = pgTable(
   },
   (table) => [
     unique('materials_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
-    index().on(table.sortIndex),
+    index().on(table.orgId, table.sortIndex).where(sql`not archived`),
+    index().on(table.orgId, table.type, table.sortIndex).where(sql`not archived`),
+    createSearchIndex('materials'),
     index().on(table.fileId),
   ],
 );
@@ -71,7 +74,8 @@ export const courses = pgTable(
   },
   (table) => [
     unique('courses_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
-    index().on(table.sortIndex),
+    index().on(table.orgId, table.sortIndex).where(sql`not archived`),
+    createSearchIndex('courses'),
     index().on(table.coverFileId),
     index().using('gin', table.activeLessonIds),
   ],

@@ -1,0 +1,76 @@
+import { normalizeSearchText } from '@sonbit/contract/text';
+import { type SQL, sql } from 'drizzle-orm';
+import { type IndexBuilder, index } from 'drizzle-orm/pg-core';
+import { hideFromPlanner } from './planner';
+import { buildSearchPattern } from './queries';
+
+// Substring search over a table's `search_text` column.
+// pg_trgm is not used because it cannot look up one or two characters, and depends on the database's locale.
+
+/** Every character of `search_text`, and every adjacent pair. A migration defines `split_bigrams`. */
+const INDEXED_NGRAMS = sql`((string_to_array(search_text, null) || split_bigrams(search_text)) collate "C")`;
+// Every lookup reads the index's whole pending list, but without one an import takes much longer.
+const PENDING_LIST_LIMIT_KB = 256;
+const SCAN_ROW_COUNT = hideFromPlanner(250, 'int');
+
+/** The values of the placeholders that a search uses. */
+export interface TextSearch {
+  patterns: string[];
+  ngrams: string[];
+}
+
+export const MATCHES_SEARCH = sql`search_text like all(${hideFromPlanner(sql.placeholder('patterns'), 'text[]')})`;
+const HAS_SEARCH_NGRAMS = sql`${INDEXED_NGRAMS} @> ${hideFromPlanner(sql.placeholder('ngrams'), 'text[]')}`;
+
+interface RowSelection {
+  table: SQL;
+  condition: SQL | undefined;
+  /** Unqualified columns, in an order that an index provides. */
+  order: SQL;
+  limit: SQL;
+  /** Whether the rows must also match a `TextSearch`. */
+  isSearch?: boolean;
+}
+
+export function createSearchIndex(tableName: string): IndexBuilder {
+  return index(`${tableName}_search_index`)
+    .using('gin', INDEXED_NGRAMS)
+    .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB });
+}
+
+/** Returns the bigrams of `term`, or its only character. */
+function splitNgrams(term: string): string[] {
+  const characters = [...normalizeSearchText(term)];
+  if (characters.length === 1) return characters;
+  return characters.slice(1).map((character, previousIndex) => characters[previousIndex] + character);
+}
+
+/** Returns a search for the rows that contain every one of `terms`. */
+export function createTextSearch(terms: string[]): TextSearch {
+  return { patterns: terms.map(buildSearchPattern), ngrams: terms.flatMap(splitNgrams) };
+}
+
+/**
+ * Selects the first `limit` rows that satisfy `condition`.
+ * In a search, a common term fills the limit within the first rows, so only a rare one is looked up in the
+ * search index. The planner cannot make that choice, because it has no statistics on substrings.
+ */
+export function selectFirstRows({ table, condition = sql`true`, order, limit, isSearch }: RowSelection): SQL {
+  const fromOrderedRows = sql`from ${table} where ${condition} order by ${order}`;
+  if (!isSearch) return sql`select * ${fromOrderedRows} limit ${hideFromPlanner(limit, 'int')}`;
+
+  const needsLookup = sql`(select count(*) from scanned_matches) < ${limit}
+    and exists (select ${fromOrderedRows} offset ${SCAN_ROW_COUNT})`;
+  // `is true` keeps the planner from using an index on `condition` in place of the search index.
+  return sql`
+    with scanned_matches as (
+      select * from (select * ${fromOrderedRows} limit ${SCAN_ROW_COUNT}) scanned
+      where ${MATCHES_SEARCH} limit ${limit}
+    )
+    select * from scanned_matches
+    union all
+    select * from ${table}
+    where ${needsLookup} and ${HAS_SEARCH_NGRAMS} and ${MATCHES_SEARCH} and (${condition}) is true
+      and id not in (select id from scanned_matches)
+    order by ${order} limit ${limit}`;
+}
