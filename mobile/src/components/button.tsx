@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/theme/font-scale';
 import type { ColorName, Tone } from '@/theme/palettes';
 import { createStylesHook, useTheme } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
@@ -9,7 +10,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-const MIN_BUTTON_WIDTH = 112;
+const MIN_BUTTON_WIDTH = 100;
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   surface: {
@@ -48,8 +49,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  // Secondary buttons usually share a row, where a narrow screen has room only for the label.
-  const isIconHidden = useIsNarrow() && variant === 'secondary';
+  // Buttons often share a row, where a narrow screen has room only for the label.
+  const isIconHidden = useIsNarrow();
   const enabledColor = variant === 'solid' ? 'onSolid' : tone;
   const contentColor = isDisabled ? 'muted' : enabledColor;
   return (
@@ -86,10 +87,10 @@ export function ButtonRow({
   minWidth?: number;
   children: ReactNode;
 }): ReactNode {
-  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useFontScale() };
   return (
     <Row align="flex-start" isWrapping>
-      {Children.map(children, (child) => child && <View style={{ flexGrow: 1, flexBasis }}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </Row>
   );
 }
@@ -129,13 +130,19 @@ export function IconButton({
   );
 }
 
+interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'isDisabled'> {
+  /** Positions a label that is narrower than the touch target. */
+  align?: 'flex-start' | 'center' | 'flex-end';
+}
+
 export function TextButton({
   label,
   onPress,
   tone = 'primary',
   icon,
   isBusy,
-}: Omit<ButtonProps, 'variant' | 'isDisabled'>): ReactNode {
+  align = 'center',
+}: TextButtonProps): ReactNode {
   const styles = useStyles();
   const color = isBusy ? 'muted' : tone;
   return (
@@ -144,7 +151,7 @@ export function TextButton({
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      style={[styles.plain, { flexShrink: 1 }]}
+      style={[styles.plain, { flexShrink: 1, alignItems: align }]}
     >
       <Row gap="xs" style={styles.content}>
         {icon && <Icon icon={icon} color={color} size={15} />}

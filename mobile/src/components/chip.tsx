@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { createStylesHook } from '@/theme/theme-provider';
@@ -76,13 +76,14 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
   const scrollViewRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
   const selectedOffset = offsetsByValue[String(value)] ?? 0;
-  useEffect(() => {
+  const scrollToSelected = useCallback((): void => {
     // Part of the previous chip stays visible, to show that the row scrolls.
     scrollViewRef.current?.scrollTo({ x: Math.max(selectedOffset - SIZE.touchTarget, 0), animated: false });
   }, [selectedOffset]);
+  useEffect(scrollToSelected, [scrollToSelected]);
 
   return (
-    <HorizontalScroll ref={scrollViewRef}>
+    <HorizontalScroll ref={scrollViewRef} onLayout={scrollToSelected}>
       <Row role="radiogroup" aria-label={label} gap="sm">
         {options.map((option) => (
           <Chip

@@ -5,10 +5,10 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/lib/format';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { CompactFontScale } from '@/theme/font-scale';
 import { Calendar, type CalendarProps } from './calendar';
 import { PickerField } from './field-frame';
 import { Sheet } from './sheet';
-
 import type { FormFieldProps } from './text-field';
 
 interface CalendarSheetProps extends CalendarProps {
@@ -31,7 +31,9 @@ export function CalendarSheet({
   }
   return (
     <Sheet title={title} onClose={onClose}>
-      <Calendar {...calendarProps} onChange={selectDate} />
+      <CompactFontScale>
+        <Calendar {...calendarProps} onChange={selectDate} />
+      </CompactFontScale>
       {children}
     </Sheet>
   );
@@ -62,6 +64,7 @@ export function DateField<Values extends FieldValues, Output>({
   return (
     <>
       <PickerField
+        focusRef={field.ref}
         label={label}
         hint={hint}
         error={fieldState.error?.message}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/theme/palettes';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SPACING } from '@/theme/tokens';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import type { Action } from './banner';
 import { Button } from './button';
 import { Icon, type IconComponent } from './icon';
@@ -11,6 +12,7 @@ import { Text } from './text';
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   container: { flexGrow: 1, padding: SPACING.xl },
+  fullWidth: { width: '100%', paddingHorizontal: 0 },
   tile: {
     padding: 28,
     marginBottom: SPACING.sm,
@@ -32,8 +34,9 @@ export interface EmptyStateProps {
 /** A centered notice that fills the space it is given. */
 export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const widthStyle = useIsVeryNarrow() && styles.fullWidth;
   return (
-    <Column align="center" justify="center" style={styles.container}>
+    <Column align="center" justify="center" style={[styles.container, widthStyle]}>
       <View style={styles.tile}>
         <Icon icon={icon} color={tone} size={40} />
       </View>
@@ -46,7 +49,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: E
         </Text>
       ) : null}
       {action && (
-        <View style={styles.action}>
+        <View style={[styles.action, widthStyle]}>
           <Button {...action} />
         </View>
       )}

@@ -1,9 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme-provider';
-import { RADIUS, SIZE } from '@/theme/tokens';
+import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { Icon, type IconComponent } from './icon';
 import { Column, Row } from './layout';
+import { ScrollToViewContext } from './scroll-body';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -25,6 +27,8 @@ export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  /** For a control that takes no keyboard focus. A form focuses its first invalid field, which scrolls here. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 /** Puts the label above a control, and its error or hint below. */
@@ -32,10 +36,14 @@ export function FieldFrame({
   label,
   hint,
   error,
+  focusRef,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
+  const viewRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollToView?.(viewRef.current) }));
   return (
-    <Column style={{ gap: 6 }}>
+    <View ref={viewRef} style={{ gap: 6 }}>
       <Text variant="label">{label}</Text>
       {children}
       {error ? (
@@ -44,7 +52,7 @@ export function FieldFrame({
         </Text>
       ) : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
-    </Column>
+    </View>
   );
 }
 
@@ -90,7 +98,7 @@ export function PickerField({
         onPress={onPress}
       >
         <FieldBox icon={icon} isInvalid={Boolean(frameProps.error)}>
-          <Column isFlexible>
+          <Column isFlexible style={{ paddingVertical: SPACING.sm }}>
             <Text color={valueText ? 'ink' : 'muted'}>{valueText ?? placeholder}</Text>
           </Column>
           {hasChevron && <Icon icon={ChevronDown} size={18} />}

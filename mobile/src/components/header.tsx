@@ -7,12 +7,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/lib/navigation';
 import { SIZE, SPACING } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { IconButton } from './button';
 import { Cover, type CoverProps } from './cover';
 import { Column, Row } from './layout';
 import { Text } from './text';
 
 const COVER_HEIGHT = 150;
+const NARROW_COVER_HEIGHT = 96;
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SIZE.gutter, paddingBottom: SPACING.xs },
@@ -91,7 +93,7 @@ export function CoverHeader({
   parentHref,
   ...coverProps
 }: Omit<CoverProps, 'style'> & { parentHref: Href }): ReactNode {
-  const height = COVER_HEIGHT + useSafeAreaInsets().top;
+  const height = (useIsNarrow() ? NARROW_COVER_HEIGHT : COVER_HEIGHT) + useSafeAreaInsets().top;
   return (
     <View style={[styles.cover, { height }]}>
       <Cover iconSize={48} {...coverProps} style={StyleSheet.absoluteFill} />

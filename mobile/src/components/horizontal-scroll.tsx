@@ -11,14 +11,16 @@ interface HorizontalScrollProps {
   children: ReactNode;
   hasCards?: boolean;
   ref?: Ref<ScrollView>;
+  onLayout?(): void;
 }
 
 /** Scrolls from edge to edge of the screen, with vertical room for its children's shadows. */
-export function HorizontalScroll({ children, hasCards, ref }: HorizontalScrollProps): ReactNode {
+export function HorizontalScroll({ children, hasCards, ref, onLayout }: HorizontalScrollProps): ReactNode {
   const shadowMargin = hasCards ? SPACING.lg : SPACING.xs;
   return (
     <ScrollView
       ref={ref}
+      onLayout={onLayout}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

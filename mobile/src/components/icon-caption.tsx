@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useFontScale } from '@/theme/font-scale';
 import type { ColorName } from '@/theme/palettes';
+import { TYPOGRAPHY } from '@/theme/tokens';
 import { Icon, type IconComponent } from './icon';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 interface IconCaptionProps {
@@ -11,9 +13,12 @@ interface IconCaptionProps {
 }
 
 export function IconCaption({ icon, text, color }: IconCaptionProps): ReactNode {
+  const firstLineHeight = TYPOGRAPHY.caption.lineHeight * useFontScale();
   return (
-    <Row style={{ flexShrink: 1, gap: 6 }}>
-      <Icon icon={icon} color={color} size={14} />
+    <Row align="flex-start" style={{ flexShrink: 1, gap: 6 }}>
+      <Column justify="center" style={{ height: firstLineHeight }}>
+        <Icon icon={icon} color={color} size={14} />
+      </Column>
       <Text variant="caption" color={color}>
         {text}
       </Text>

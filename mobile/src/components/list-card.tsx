@@ -3,7 +3,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
-import { useIsNarrow } from '@/theme/use-is-narrow';
+import { useIsNarrow, useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { Card } from './card';
 import { Icon, type IconComponent, IconTile } from './icon';
 import { Column, Divider, Row } from './layout';
@@ -71,11 +71,12 @@ export function ListRow({
   selection,
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrow();
+  const hasTile = !useIsVeryNarrow();
   const trailingContent = trailing ?? (!isNarrow && pill);
   const hasChevron = onPress && !trailingContent && !action;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} size={caption ? 40 : 32} />)}
+      {leading ?? (hasTile && icon && <IconTile icon={icon} tone={tone} size={caption ? 40 : 32} />)}
       <Column gap="none" isFlexible>
         <Text variant={titleVariant} numberOfLines={selection ? undefined : 3}>
           {title}

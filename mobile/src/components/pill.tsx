@@ -31,7 +31,7 @@ export function Pill({ label, tone = 'muted', icon, isOnCover }: PillProps): Rea
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon icon={icon} color={tone} size={13} />}
-      <Text variant="pill" color={tone} numberOfLines={2}>
+      <Text variant="pill" color={tone} numberOfLines={4}>
         {label}
       </Text>
     </Row>

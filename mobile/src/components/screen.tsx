@@ -1,55 +1,44 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '@/lib/connectivity';
+import { CompactFontScale } from '@/theme/font-scale';
 import { createStylesHook } from '@/theme/theme-provider';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { Banner } from './banner';
-import { useFocusedInputScroll } from './use-focused-input-scroll';
-import { useRefreshControl } from './use-refresh-control';
+import { ScrollBody, type ScrollBodyProps } from './scroll-body';
 
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   column: { flex: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
   padded: { gap: SPACING.md, paddingHorizontal: SIZE.gutter, paddingTop: SPACING.md },
-  scrollContent: { flexGrow: 1, paddingBottom: SPACING.xl },
   fill: { flex: 1 },
+  footer: { paddingBottom: SPACING.md },
+  scrollEdge: { borderTopWidth: 1, borderTopColor: colors.line },
 }));
 
-interface ScreenProps {
+interface ScreenProps extends ScrollBodyProps {
   /** A header from `header.tsx`. */
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
   /** `scroll` and `fixed` pad and space the children. `list` leaves that to a `VirtualList`. */
   layout?: 'scroll' | 'fixed' | 'list';
-  /** Enables pull to refresh in the `scroll` layout. */
-  onRefresh?(): Promise<unknown>;
-  /** Scrolls back to the top when this value changes. */
-  scrollResetKey?: string | number;
-  children: ReactNode;
 }
 
 export function Screen({
   header,
   footer,
   layout = 'scroll',
-  onRefresh,
-  scrollResetKey,
   children,
+  ...scrollProps
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const refreshControl = useRefreshControl(onRefresh);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const inputScrollProps = useFocusedInputScroll(scrollViewRef);
-  useEffect(() => {
-    if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
   const safeArea = {
     paddingTop: header ? 0 : insets.top,
     paddingBottom: insets.bottom,
@@ -61,27 +50,26 @@ export function Screen({
     // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
       <View style={[styles.column, safeArea]}>
-        {header}
-        {!isOnline && (
-          <View style={styles.padded}>
-            <Banner icon={WifiOff} tone="warning" message={t('common.offlineBanner')} />
-          </View>
-        )}
+        <CompactFontScale>
+          {header}
+          {!isOnline && (
+            <View style={styles.padded}>
+              <Banner icon={WifiOff} tone="warning" message={t('common.offlineBanner')} />
+            </View>
+          )}
+        </CompactFontScale>
         {layout === 'scroll' ? (
-          <ScrollView
-            ref={scrollViewRef}
-            {...inputScrollProps}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.padded, styles.scrollContent]}
-          >
+          <ScrollBody {...scrollProps} contentStyle={styles.padded}>
             {children}
-          </ScrollView>
+          </ScrollBody>
         ) : (
           <View style={[styles.fill, layout === 'fixed' && styles.padded]}>{children}</View>
         )}
-        {footer ? <View style={[styles.padded, { paddingBottom: SPACING.md }]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.padded, styles.footer, layout !== 'fixed' && styles.scrollEdge]}>
+            <CompactFontScale>{footer}</CompactFontScale>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

@@ -8,7 +8,14 @@ import { Text } from './text';
 
 // The heading is as tall as its action's touch target, which supplies most of the spacing around it.
 const styles = StyleSheet.create({
-  heading: { minHeight: SIZE.touchTarget, marginTop: -SPACING.xs, zIndex: 1 },
+  heading: {
+    minHeight: SIZE.touchTarget,
+    marginTop: -SPACING.xs,
+    rowGap: 0,
+    alignContent: 'center',
+    zIndex: 1,
+  },
+  title: { paddingVertical: SPACING.sm },
 });
 
 interface SectionProps {
@@ -22,11 +29,11 @@ interface SectionProps {
 export function Section({ title, variant = 'section', action, children }: SectionProps): ReactNode {
   return (
     <Column gap={variant === 'label' ? 'sm' : 'none'}>
-      <Row justify="space-between" style={variant === 'section' && styles.heading}>
-        <Text role="heading" variant={variant}>
+      <Row justify="space-between" isWrapping style={variant === 'section' && styles.heading}>
+        <Text role="heading" variant={variant} style={variant === 'section' && styles.title}>
           {title}
         </Text>
-        {action && <TextButton {...action} />}
+        {action && <TextButton {...action} align="flex-end" />}
       </Row>
       <Column>{children}</Column>
     </Column>

@@ -28,7 +28,7 @@ export function SelectField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const sheet = useDisclosure();
-  const frameProps = { label, hint, error: fieldState.error?.message };
+  const frameProps = { label, hint, error: fieldState.error?.message, focusRef: field.ref };
   const choiceProps = { label, options, value: field.value, onChange: field.onChange };
 
   if (variant !== 'sheet') {

@@ -12,10 +12,12 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CompactFontScale, useMaxFontScale } from '@/theme/font-scale';
 import type { Tone } from '@/theme/palettes';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { useEntranceAnimation } from '@/theme/use-entrance-animation';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { IconButton } from './button';
 import { type IconComponent, IconTile } from './icon';
 import { Column, Row } from './layout';
@@ -52,6 +54,20 @@ interface SheetProps {
   children: ReactNode;
 }
 
+function SheetTitle({ text, isCentered }: { text: string; isCentered?: boolean }): ReactNode {
+  const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
+  return (
+    <Dialog.Title
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={maxFontScale}
+      style={isCentered ? styles.centeredTitle : styles.title}
+    >
+      {text}
+    </Dialog.Title>
+  );
+}
+
 function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -63,6 +79,7 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
   const isWide = width >= SIZE.wideBreakpoint;
   const paddingTop = insets.top + SPACING.xxxl;
+  const hasTile = !useIsVeryNarrow();
 
   return (
     <KeyboardAvoidingView
@@ -82,17 +99,19 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
           ]}
         >
           <View style={styles.heading}>
-            {icon ? (
-              <Column align="center">
-                <IconTile icon={icon} tone={tone} size={64} />
-                <Dialog.Title style={styles.centeredTitle}>{title}</Dialog.Title>
-              </Column>
-            ) : (
-              <Row justify="space-between">
-                <Dialog.Title style={styles.title}>{title}</Dialog.Title>
-                <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-              </Row>
-            )}
+            <CompactFontScale>
+              {icon ? (
+                <Column align="center">
+                  {hasTile && <IconTile icon={icon} tone={tone} size={64} />}
+                  <SheetTitle text={title} isCentered />
+                </Column>
+              ) : (
+                <Row justify="space-between">
+                  <SheetTitle text={title} />
+                  <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+                </Row>
+              )}
+            </CompactFontScale>
           </View>
           <ScrollView
             ref={scrollViewRef}

@@ -7,12 +7,12 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useMaxFontScale } from '@/theme/font-scale';
 import { createStylesHook, useTheme } from '@/theme/theme-provider';
 import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { IconButton } from './button';
 import { FieldBox, FieldFrame, type FieldFrameProps } from './field-frame';
 import type { IconComponent } from './icon';
-import { MAX_FONT_SCALE } from './text';
 
 const useStyles = createStylesHook(({ colors }) => ({
   // The box's border shows focus, so the input draws no outline of its own.
@@ -47,13 +47,14 @@ interface InputProps extends Omit<TextInputProps, 'maxLength' | 'style' | 'onFoc
 function Input({ icon, trailing, isInvalid, onBlur, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldBox icon={icon} isFocused={isFocused} isInvalid={isInvalid}>
       <TextInput
         placeholderTextColor={colors.muted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
@@ -68,7 +69,8 @@ function Input({ icon, trailing, isInvalid, onBlur, ...inputProps }: InputProps)
 }
 
 /** Binds a control to one field of a react-hook-form form. */
-export interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldFrameProps, 'error'> {
+export interface FormFieldProps<Values extends FieldValues, Output>
+  extends Pick<FieldFrameProps, 'label' | 'hint'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

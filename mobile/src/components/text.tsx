@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { useMaxFontScale } from '@/theme/font-scale';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme-provider';
 import { type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
@@ -11,7 +12,6 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
-export const MAX_FONT_SCALE = 2;
 const MUTED_VARIANTS: TextVariant[] = ['caption', 'label', 'footnote', 'axis'];
 
 const styles = StyleSheet.create({
@@ -22,11 +22,12 @@ const styles = StyleSheet.create({
 
 export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'ink');
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.base,
         styles[variant],

@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 
@@ -9,21 +9,20 @@ import { SPACING } from '@/theme/tokens';
 export function useFocusedInputScroll(scrollViewRef: RefObject<ScrollView | null>): ScrollViewProps {
   const viewport = useRef({ offset: 0, height: 0 });
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const nativeScrollView = scrollViewRef.current?.getNativeScrollRef();
-      if (!nativeScrollView) return;
-      // `top` ignores the scroll offset. The callback is not called for an input outside this scroll view.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        nativeScrollView,
-        (_left, top, _width, height) => {
-          const targetOffset = top + height + SPACING.xl - viewport.current.height;
-          if (targetOffset > viewport.current.offset) scrollViewRef.current?.scrollTo({ y: targetOffset });
-        },
-      );
+  const revealFocusedInput = useCallback((): void => {
+    const nativeScrollView = scrollViewRef.current?.getNativeScrollRef();
+    if (!nativeScrollView) return;
+    // `top` ignores the scroll offset. The callback is not called for an input outside this scroll view.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(nativeScrollView, (_left, top, _width, height) => {
+      const targetOffset = top + height + SPACING.xl - viewport.current.height;
+      if (targetOffset > viewport.current.offset) scrollViewRef.current?.scrollTo({ y: targetOffset });
     });
-    return () => subscription.remove();
   }, [scrollViewRef]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
 
   return {
     scrollEventThrottle: 100,
@@ -32,6 +31,8 @@ export function useFocusedInputScroll(scrollViewRef: RefObject<ScrollView | null
     },
     onLayout({ nativeEvent }) {
       viewport.current.height = nativeEvent.layout.height;
+      // An error banner in the pinned footer shortens the scroll view further.
+      if (Keyboard.isVisible()) revealFocusedInput();
     },
   };
 }

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { CompactFontScale } from '@/theme/font-scale';
 import { useTheme } from '@/theme/theme-provider';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './empty-state';
@@ -100,7 +101,11 @@ export function VirtualList<Item extends { id: string }>({
 
   return (
     <>
-      {toolbar ? <View style={styles.padded}>{toolbar}</View> : null}
+      {toolbar ? (
+        <View style={styles.padded}>
+          <CompactFontScale>{toolbar}</CompactFontScale>
+        </View>
+      ) : null}
       {items && query.error && (
         <View style={styles.padded}>
           <RefreshErrorBanner query={query} />

@@ -11,6 +11,7 @@ export const SIZE = {
   field: 48,
   button: 52,
   maxContentWidth: 640,
+  veryNarrowBreakpoint: 240,
   narrowBreakpoint: 360,
   wideBreakpoint: 600,
 } as const;
@@ -30,7 +31,7 @@ export const TYPOGRAPHY = {
   label: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
   footnote: { fontSize: 12, lineHeight: 16 },
   axis: { fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
-  pill: { fontSize: 12, lineHeight: 18, fontWeight: '700' },
+  pill: { fontSize: 12, lineHeight: 18, fontWeight: '700', fontVariant: ['tabular-nums'] },
   tab: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;

@@ -1,8 +1,17 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from './font-scale';
 import { SIZE } from './tokens';
+
+function useScaledWidth(): number {
+  return useWindowDimensions().width / useFontScale();
+}
 
 /** Whether a line holds little text, on a small phone or at a large text size. Decoration gives way first. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < SIZE.narrowBreakpoint;
+  return useScaledWidth() < SIZE.narrowBreakpoint;
+}
+
+/** Whether text is so large that it needs a whole line, with nothing beside it. */
+export function useIsVeryNarrow(): boolean {
+  return useScaledWidth() < SIZE.veryNarrowBreakpoint;
 }

@@ -89,7 +89,7 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
           autoFocus
         />
         {note.updatedAt && (
-          <Row justify="space-between">
+          <Row justify="space-between" isWrapping>
             <TextButton
               icon={Bookmark}
               label={t('review.mark')}

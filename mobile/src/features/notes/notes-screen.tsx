@@ -73,7 +73,14 @@ export function NotesScreen(): ReactNode {
     <Screen
       layout="list"
       header={<DetailHeader title={t('notes.title')} parentHref="/learn" />}
-      footer={<Button icon={Plus} label={t('notes.new')} onPress={createNote} />}
+      footer={
+        <Button
+          variant={notes.length > 0 ? 'solid' : 'secondary'}
+          icon={Plus}
+          label={t('notes.new')}
+          onPress={createNote}
+        />
+      }
     >
       <VirtualList
         query={{ data: hasPulled || notes.length > 0 ? matchingNotes : undefined, error, refetch }}
