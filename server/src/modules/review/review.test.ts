@@ -5,7 +5,7 @@ import { reviewApi } from '@sonbit/contract/review';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createMember, type TestUser } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
-import { readTestVideo } from '../../../test/files';
+import { createPdf, readTestVideo } from '../../../test/files';
 import {
   buildExam,
   buildMaterial,
@@ -85,16 +85,16 @@ describe('marking for review', () => {
     ]);
   });
 
-  it('keeps one item for a video, at the position marked last', async () => {
-    const ids = await importCatalog(
-      server,
-      { materials: [buildVideo('Clip')] },
-      { 'video.mp4': await readTestVideo() },
-    );
-    await markSource('card', ids.Clip, { position: 30 });
-    await markSource('card', ids.Clip, { position: 125 });
+  it.each([
+    ['video', buildVideo('Lesson')],
+    ['document', buildMaterial('Lesson', { type: 'document', file: 'guide.pdf' })],
+  ])('keeps one item for a %s, at the position marked last', async (_, material) => {
+    const files = { 'video.mp4': await readTestVideo(), 'guide.pdf': await createPdf(3) };
+    const ids = await importCatalog(server, { materials: [material] }, files);
+    await markSource('card', ids.Lesson, { position: 1 });
+    await markSource('card', ids.Lesson, { position: 2 });
     expect(await listDueItems()).toMatchObject([
-      { prompt: 'Clip', material: { id: ids.Clip, position: 125 } },
+      { prompt: 'Lesson', material: { id: ids.Lesson, position: 2 } },
     ]);
   });
 });
@@ -124,6 +124,14 @@ describe('question items', () => {
       details: 'Explanation 1.',
       course: { title: 'Basics' },
     });
+  });
+
+  it('stay as they are when an import replaces the questions', async () => {
+    const { questions } = await completeAttempt([1]);
+    const item = await markSource('question', questions[0].id);
+    const newQuestions = [{ text: 'New?', options: ['Yes', 'No'], answerIndex: 1 }];
+    await importUnlockedExam(server, member, buildExam(0, { questions: newQuestions }));
+    expect(await listDueItems()).toEqual([item]);
   });
 
   it('cannot come from another account’s attempt', async () => {
