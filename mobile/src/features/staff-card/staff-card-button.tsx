@@ -8,13 +8,10 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useAccount } from '@/lib/session/session-provider';
-import { useStaffCard } from './use-staff-card';
 
 export function StaffCardButton(): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useAccount();
-  // Loaded here, so that the card shows offline even the first time it is opened.
-  useStaffCard();
   return (
     <Card variant="solid" onPress={() => router.navigate('/staff-card')}>
       <Row>
