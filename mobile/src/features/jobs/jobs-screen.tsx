@@ -49,6 +49,7 @@ export function JobsScreen(): ReactNode {
             <JobFilterChips filters={filters} onChange={setFilters} />
           </>
         }
+        scrollResetKey={JSON.stringify(query)}
         empty={isFiltered ? noMatchesState : noJobsState}
         renderItem={(job) => <JobCard job={job} />}
       />

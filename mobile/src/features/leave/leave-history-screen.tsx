@@ -71,6 +71,7 @@ export function LeaveHistoryScreen(): ReactNode {
         toolbar={<YearStepper year={year} onChange={setYear} />}
         header={getVisibleData(requestsQuery) && <BalanceCard year={year} query={balanceQuery} />}
         skeleton={['card', 'rows']}
+        scrollResetKey={String(year)}
         renderItem={(request) => <LeaveRequestRow request={request} />}
         empty={{ icon: CalendarPlus, title: t('leave.emptyYear', { year }), action: newRequestAction }}
       />
