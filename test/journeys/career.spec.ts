@@ -139,6 +139,17 @@ test('a current position can be given an end date', async ({ app, server }) => {
   await expect(app.getButton(/Mar 2021 – Jan 2027/)).toBeVisible();
 });
 
+test('a new entry keeps an edit made after a lost response', async ({ app, page, server }) => {
+  await app.open('/skills/new', await createMember(server));
+  await page.route('**/api/skills', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await app.fillFields({ Skill: 'Wound dresing' });
+  await app.pressButton('Save');
+  await app.getButton('Retry').waitFor();
+  await app.fillFields({ Skill: 'Wound dressing' });
+  await app.pressButton('Retry');
+  await expect(app.getButton(/^Wound/)).toHaveText(['Wound dressing']);
+});
+
 test('an entry is deleted after a confirmation', async ({ app, server }) => {
   const member = await createMember(server);
   await member.call(skillsApi.createEntry, { body: { name: 'Wound dressing' } });
