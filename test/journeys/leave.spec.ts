@@ -34,6 +34,7 @@ test('acceptance check 9: a half-day saves as pending with 0.5 days', async ({ a
   await app.getByRole('switch', /^Half day/).click();
   await app.pressButton('Send request');
 
+  await expect(app.getText('Leave request sent')).toBeVisible();
   await expect(app.getButton('Jan 11 Annual · Half day Pending')).toBeVisible();
   await expect(app.getByRole('group', 'Pending: 0.5')).toBeVisible();
   expect((await staff.call(leaveApi.listRequests)).items).toMatchObject([
@@ -63,6 +64,19 @@ test('a refusal clears when the dates change, and the corrected request is sent'
   await expect(app.getByRole('alert')).toBeHidden();
   await app.pressButton('Send request');
 
+  await expect(app.getButton('Jan 11 Annual · 1 day Pending')).toBeVisible();
+});
+
+test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
+  await app.open('/leave-requests/new', await createStaffWithLeave(server));
+  await page.route('**/api/leave-requests', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await pickDate(app, 'Start', '2027-01-11');
+  await app.pressButton('Send request');
+  await app.getButton('Retry').waitFor();
+  await pickDate(app, 'End', '2027-01-12');
+  await app.pressButton('Send request');
+
+  await expect(app.getText(/^Your request had already arrived/)).toBeVisible();
   await expect(app.getButton('Jan 11 Annual · 1 day Pending')).toBeVisible();
 });
 
@@ -126,5 +140,12 @@ test.describe('on a device outside Korea', () => {
   test('the form says that its dates are in KST', async ({ app, server }) => {
     await app.open('/leave-requests/new', await createStaffWithLeave(server));
     await expect(app.getText(/\(KST\)/)).toBeVisible();
+  });
+
+  test('a request shows when it was made in KST', async ({ app, server }) => {
+    const staff = await createStaffWithLeave(server);
+    const { id } = await requestLeave(staff, '2027-01-11');
+    await app.open(`/leave-requests/${id}`, staff);
+    await expect(app.getText(/^Jan 8 · 10:\d\d$/)).toBeVisible();
   });
 });

@@ -20,6 +20,7 @@ import { LEAVE_READS } from './queries';
 import { WorkingDaysCard } from './working-days-card';
 
 const MIN_DATE_FIELD_WIDTH = 150;
+const LEAVE_FIELD_NAMES = ['type', 'start', 'end', 'halfDay', 'reason'] as const;
 
 export function LeaveFormScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +41,12 @@ export function LeaveFormScreen(): ReactNode {
   const createRequest = useApiMutation(leaveApi.createRequest, {
     invalidates: LEAVE_READS,
     hasInlineError: true,
-    onSuccess: () => showToast(t('leave.form.sent')),
+    onSuccess(request, { body }) {
+      // A retry after a lost response returns the first request, without the edits made since.
+      const matchesInput = LEAVE_FIELD_NAMES.every((name) => request[name] === body[name]);
+      if (matchesInput) showToast(t('leave.form.sent'));
+      else showToast(t('leave.form.sentBeforeEdit'), 'danger');
+    },
   });
 
   // A refusal names the days that were sent, so it is cleared when the input changes.

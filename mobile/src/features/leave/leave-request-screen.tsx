@@ -1,3 +1,4 @@
+import { getServiceDate, SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import { type LeaveRequest, leaveApi } from '@sonbit/contract/leave';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -16,22 +17,25 @@ import { TimeZoneNote } from '@/components/time-zone-note';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { CancelRequestSheet } from './cancel-request-sheet';
 import { useLeaveRequestLabels } from './leave-request-row';
 import { LEAVE_STATUS_TONES, LeaveStatusPill } from './leave-status';
 
 function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDay, formatTime } = useFormatter();
+  const { formatDate, formatTime } = useFormatter();
+  const isNarrow = useIsNarrow();
   const { title, caption } = useLeaveRequestLabels(request);
   const { status, daysByYear, reason, decisionReason, createdAt } = request;
+  const requestDate = getServiceDate(new Date(createdAt));
   const yearShares = Object.entries(daysByYear).map(([year, count]) =>
     t('leave.detail.daysInYear', { year, count }),
   );
   return (
     <Card variant="feature">
       <Row>
-        <IconTile icon={CalendarDays} tone={LEAVE_STATUS_TONES[status]} size={48} />
+        {!isNarrow && <IconTile icon={CalendarDays} tone={LEAVE_STATUS_TONES[status]} size={48} />}
         <Column gap="none" isFlexible>
           <Text variant="section">{title}</Text>
           <Text color="muted">{caption}</Text>
@@ -51,7 +55,7 @@ function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
       {reason ? <LabeledText label={t('leave.reason')} text={reason} /> : null}
       <LabeledText
         label={t('leave.detail.requestedAt')}
-        text={joinCaption(formatRelativeDay(createdAt), formatTime(createdAt))}
+        text={joinCaption(formatDate(requestDate), formatTime(createdAt, SERVICE_TIME_ZONE))}
       />
       <TimeZoneNote />
     </Card>

@@ -35,7 +35,8 @@ function CountSummary({ count, type }: { count: WorkingDayCount; type: LeaveType
   const label = t('leave.workingDays');
 
   function describeRange({ start, end, holidayName }: SkippedRange): string {
-    return `${formatDateRange(start, end)} (${holidayName ?? t('leave.form.dayOff')})`;
+    const cause = holidayName ?? t('leave.form.dayOff');
+    return t('leave.form.skippedRange', { dates: formatDateRange(start, end), cause });
   }
 
   return (
@@ -54,7 +55,9 @@ function CountSummary({ count, type }: { count: WorkingDayCount; type: LeaveType
       </Row>
       {skippedRanges.length > 0 && (
         <Text variant="caption">
-          {t('leave.form.notCounted', { dates: skippedRanges.map(describeRange).join(', ') })}
+          {t('leave.form.notCounted', {
+            dates: skippedRanges.map(describeRange).join(t('leave.form.rangeSeparator')),
+          })}
         </Text>
       )}
       {yearWithoutHolidays !== undefined && (
