@@ -21,6 +21,7 @@ test('an uploaded document is listed under its file name and opens in the viewer
   await choosePdf(app);
   await expect(app.getField('Title')).toHaveValue('Contract');
   await app.pressButton('Upload');
+  await expect(app.getText('Document uploaded')).toBeVisible();
   await app.pressButton(/^Contract PDF/);
 
   await expect(app.getText('Page 1 of 2')).toBeVisible();
@@ -33,6 +34,18 @@ test('choosing a file keeps a title that was typed', async ({ app, server }) => 
 
   await expect(app.getButton('Remove file')).toBeVisible();
   await expect(app.getField('Title')).toHaveValue('Employment terms');
+});
+
+test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
+  await app.open('/documents/new', await createStaff(server));
+  await choosePdf(app);
+  await page.route('**/api/documents', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await app.pressButton('Upload');
+  await app.getButton('Retry').waitFor();
+  await app.fillFields({ Title: 'Employment terms' });
+  await app.pressButton('Retry');
+
+  await expect(app.getText(/^Your document had already arrived/)).toBeVisible();
 });
 
 test('deleting a document asks first, then removes its file', async ({ app, server }) => {

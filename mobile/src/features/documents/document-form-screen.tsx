@@ -22,10 +22,16 @@ export function DocumentFormScreen(): ReactNode {
   const { control, formState, getFieldState, handleSubmit, setValue } = useZodForm(formSchema, { title: '' });
   const [upload, setUpload] = useState<PreparedUpload | null>(null);
   const createDocument = useUploadMutation({
-    save: ({ title }: { title: string }, fileUrl = '') =>
-      api.call(documentsApi.createDocument, { body: { id, title, fileUrl } }),
+    async save({ title }: { title: string }, fileUrl = '') {
+      const document = await api.call(documentsApi.createDocument, { body: { id, title, fileUrl } });
+      // A retry after a lost response returns the first document, without the edits made since.
+      return { matchesInput: document.title === title && document.fileUrl === fileUrl };
+    },
     invalidates: [documentsApi.listDocuments],
-    onSuccess: () => showToast(t('documents.form.done')),
+    onSuccess({ matchesInput }) {
+      if (matchesInput) showToast(t('documents.form.done'));
+      else showToast(t('documents.form.sentBeforeEdit'), 'danger');
+    },
   });
 
   function changeUpload(newUpload: PreparedUpload | null): void {
