@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { MutationSheet } from '@/components/mutation-sheet';
 import { Screen } from '@/components/screen';
@@ -57,13 +57,8 @@ export function DocumentsScreen(): ReactNode {
   return (
     <Screen
       layout="list"
-      header={
-        <DetailHeader
-          title={t('documents.title')}
-          parentHref="/work"
-          trailing={<IconButton icon={Plus} {...uploadAction} />}
-        />
-      }
+      header={<DetailHeader title={t('documents.title')} parentHref="/work" />}
+      footer={Boolean(documentsQuery.data?.length) && <Button icon={Plus} {...uploadAction} />}
     >
       <VirtualList
         query={documentsQuery}

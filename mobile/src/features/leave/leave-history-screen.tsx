@@ -6,7 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { Row } from '@/components/layout';
 import { getVisibleData } from '@/components/query-state';
@@ -57,13 +57,8 @@ export function LeaveHistoryScreen(): ReactNode {
   return (
     <Screen
       layout="list"
-      header={
-        <DetailHeader
-          title={t('leave.history')}
-          parentHref="/work"
-          trailing={<IconButton icon={Plus} {...newRequestAction} />}
-        />
-      }
+      header={<DetailHeader title={t('leave.history')} parentHref="/work" />}
+      footer={Boolean(requestsQuery.data?.length) && <Button icon={Plus} {...newRequestAction} />}
     >
       <VirtualList
         query={{ ...requestsQuery, refetch }}
