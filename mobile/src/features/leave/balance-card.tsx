@@ -1,6 +1,9 @@
 import type { LeaveBalance } from '@sonbit/contract/leave';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Column, Divider, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
@@ -9,38 +12,54 @@ import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
 import type { Tone } from '@/theme/palettes';
 
+const THREE_COLUMN_MIN_WIDTH = 280;
+
+const styles = StyleSheet.create({
+  figure: { flex: 1, alignItems: 'center' },
+  stackedFigure: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between' },
+});
+
+/** Whether large text leaves too little room for three figures side by side. */
+function useIsStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < THREE_COLUMN_MIN_WIDTH;
+}
+
 function DayFigure({ days, label, tone }: { days: number; label: string; tone: Tone }): ReactNode {
   const value = useFormatter().formatNumber(days);
+  const style = useIsStacked() ? styles.stackedFigure : styles.figure;
   return (
-    <Column accessible role="group" aria-label={`${label}: ${value}`} gap="none" align="center" isFlexible>
-      <Text variant="number" color={tone} numberOfLines={1} adjustsFontSizeToFit>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
+      <Text variant="number" color={tone}>
         {value}
       </Text>
       <Text variant="caption" isCentered>
         {label}
       </Text>
-    </Column>
+    </View>
   );
 }
 
 function BalanceFigures({ balance }: { balance: LeaveBalance }): ReactNode {
   const { t } = useTranslation();
   const { year, grantedDays, usedDays, pendingDays, remainingDays } = balance;
+  const isStacked = useIsStacked();
+  const Container = isStacked ? Column : Row;
   return (
-    <>
-      <Row gap="xs" align="stretch">
+    <Card>
+      <Container gap="xs" align="stretch">
         <DayFigure days={remainingDays} label={t('leave.balance.remaining')} tone="primary" />
-        <Divider isVertical />
+        <Divider isVertical={!isStacked} />
         <DayFigure days={pendingDays} label={t('leave.statuses.pending')} tone="warning" />
-        <Divider isVertical />
+        <Divider isVertical={!isStacked} />
         <DayFigure days={usedDays} label={t('leave.balance.used')} tone="muted" />
-      </Row>
+      </Container>
       <ProgressBar
         label={t('leave.balance.usedOrPending')}
         fraction={(usedDays + pendingDays) / grantedDays}
       />
       <Text variant="footnote">{t('leave.balance.granted', { year, count: grantedDays })}</Text>
-    </>
+    </Card>
   );
 }
 
@@ -54,13 +73,7 @@ export function BalanceCard({
   const { t } = useTranslation();
   const balance = getVisibleData(query);
   if (balance === undefined) return <QueryFallback query={query} skeleton={['card']} />;
-  return (
-    <Card>
-      {balance ? (
-        <BalanceFigures balance={balance} />
-      ) : (
-        <Text color="muted">{t('leave.balance.none', { year })}</Text>
-      )}
-    </Card>
-  );
+  if (balance === null)
+    return <Banner icon={Info} tone="muted" message={t('leave.balance.none', { year })} />;
+  return <BalanceFigures balance={balance} />;
 }

@@ -23,9 +23,18 @@ const QrCode = lazy(() => import('./qr-code.lazy'));
 const REGULAR_SIZES = { photo: 128, qrCode: 176 };
 const COMPACT_SIZES = { photo: 72, qrCode: 128 };
 const REGULAR_MIN_WINDOW_HEIGHT = 780;
+// The two names are large already. At full scale they would push the code out of view.
+const NAME_MAX_FONT_SCALE = 1.4;
+const MAX_CARD_WIDTH = 440;
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { flexGrow: 1, borderRadius: RADIUS.sheet },
+  card: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CARD_WIDTH,
+    borderRadius: RADIUS.sheet,
+  },
   band: { padding: SPACING.lg, backgroundColor: colors.primary },
   bandExtension: {
     position: 'absolute',
@@ -93,7 +102,7 @@ export function CardFace({ card, photoUri }: { card: StaffCard; photoUri: string
   return (
     <Card variant="flush" style={styles.card}>
       <View style={styles.band}>
-        <Text variant="section" color="onSolid" isCentered>
+        <Text variant="section" color="onSolid" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE} isCentered>
           {organizationName}
         </Text>
       </View>
@@ -105,7 +114,7 @@ export function CardFace({ card, photoUri }: { card: StaffCard; photoUri: string
       </Column>
       <Column style={styles.body}>
         <Column gap="xs" align="center">
-          <Text variant="title" isCentered>
+          <Text variant="title" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE} isCentered>
             {displayName}
           </Text>
           {role ? (

@@ -8,14 +8,16 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useAccount } from '@/lib/session/session-provider';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 
 export function StaffCardButton(): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useAccount();
+  const isNarrow = useIsNarrow();
   return (
     <Card variant="solid" onPress={() => router.navigate('/staff-card')}>
       <Row>
-        <Icon icon={IdCard} color="onSolid" size={32} />
+        {!isNarrow && <Icon icon={IdCard} color="onSolid" size={32} />}
         <Column gap="none" isFlexible>
           <Text variant="section" color="onSolid" numberOfLines={2}>
             {displayName}
