@@ -1,5 +1,5 @@
 import { getServiceDate } from '@sonbit/contract/dates';
-import { jobsApi } from '@sonbit/contract/jobs';
+import { type ApplicationSummary, jobsApi } from '@sonbit/contract/jobs';
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
@@ -12,9 +12,22 @@ import { useFormatter } from '@/lib/format';
 import { ApplicationStatusPill } from './application-status';
 import { JobRow } from './job-row';
 
+function ApplicationRow({ application }: { application: ApplicationSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { id, job, status, createdAt } = application;
+  const date = useFormatter().formatDate(getServiceDate(new Date(createdAt)));
+  return (
+    <JobRow
+      job={job}
+      caption={`${job.employerName}\n${t('jobs.applications.appliedOn', { date })}`}
+      pill={<ApplicationStatusPill status={status} />}
+      onPress={() => router.navigate(`/applications/${id}`)}
+    />
+  );
+}
+
 export function ApplicationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const applicationsQuery = useApiList(jobsApi.listApplications, { query: {} });
   return (
     <Screen layout="list" header={<DetailHeader title={t('jobs.applications.title')} parentHref="/career" />}>
@@ -28,14 +41,7 @@ export function ApplicationsScreen(): ReactNode {
           message: t('jobs.applications.emptyHint'),
           action: { label: t('jobs.browse'), onPress: () => router.navigate('/jobs') },
         }}
-        renderItem={({ id, job, status, createdAt }) => (
-          <JobRow
-            job={job}
-            caption={`${job.employerName}\n${formatDate(getServiceDate(new Date(createdAt)))}`}
-            pill={<ApplicationStatusPill status={status} />}
-            onPress={() => router.navigate(`/applications/${id}`)}
-          />
-        )}
+        renderItem={(application) => <ApplicationRow application={application} />}
       />
     </Screen>
   );

@@ -1,16 +1,22 @@
 import type { PreferredConditions } from '@sonbit/contract/career-conditions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
 import { formatSalary } from './condition-labels';
 
+// A value that wraps under its label stays aligned with the other values.
+const styles = StyleSheet.create({ value: { flexGrow: 1, textAlign: 'right' } });
+
 export function ConditionRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap="xs" justify="space-between" isWrapping>
+    <Row gap="xs" isWrapping>
       <Text color="muted">{label}</Text>
-      <Text variant="strong">{value}</Text>
+      <Text variant="strong" style={styles.value}>
+        {value}
+      </Text>
     </Row>
   );
 }

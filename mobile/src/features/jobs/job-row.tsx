@@ -7,7 +7,7 @@ import { joinCaption } from '@/lib/format';
 
 export function EmployerAvatar({ employerName }: { employerName: string }): ReactNode {
   const [initial = ''] = employerName;
-  return <Avatar name={initial} size={44} />;
+  return <Avatar name={initial} size={40} />;
 }
 
 interface JobRowProps extends Pick<ListRowProps, 'caption' | 'pill' | 'onPress'> {

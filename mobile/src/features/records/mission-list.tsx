@@ -76,7 +76,7 @@ export function MissionList(): ReactNode {
       <RecordList
         query={missionsQuery}
         variant="cards"
-        getGroupTitle={({ status }) => (status === 'done' ? t('common.done') : '')}
+        getGroupTitle={({ status }) => (status === 'done' ? t('records.missions.done') : '')}
         renderItem={(mission) => (
           <MissionCard mission={mission} onMarkDone={() => setMissionToConfirm(mission)} />
         )}

@@ -17,6 +17,7 @@ import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useImageUri } from '@/features/files/queries';
 import { useApiQuery } from '@/lib/api/use-api-query';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { ProfileSummary } from '../profile/profile-summary';
 import { VISIBILITY_ICONS } from '../profile/visibility-icons';
 import { CareerMenu } from './career-menu';
@@ -26,26 +27,25 @@ function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const { displayName, headline, visibility } = profile;
   const photoUri = useImageUri(profile.photoUrl);
+  const isNarrow = useIsNarrow();
+  const editButton = (
+    <IconButton icon={Pencil} label={t('career.profile.edit')} onPress={() => router.navigate('/profile')} />
+  );
   return (
     <Card>
       <ProfileSummary
         displayName={displayName}
         headline={headline || t('career.profile.noHeadline')}
         photoUri={photoUri}
-        trailing={
-          <IconButton
-            icon={Pencil}
-            label={t('career.profile.edit')}
-            onPress={() => router.navigate('/profile')}
-          />
-        }
+        trailing={!isNarrow && editButton}
       />
-      <Row>
+      <Row justify="space-between">
         <Pill
           tone={visibility === 'private' ? 'muted' : 'primary'}
           icon={VISIBILITY_ICONS[visibility]}
           label={t(`career.visibility.${visibility}.label`)}
         />
+        {isNarrow && editButton}
       </Row>
     </Card>
   );

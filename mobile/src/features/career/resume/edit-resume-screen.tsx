@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
+import { Column } from '@/components/layout';
 import { Section } from '@/components/section';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
@@ -61,37 +62,39 @@ function ResumeForm({ resume }: { resume: Resume }): ReactNode {
         multiline
       />
       <Section title={t('career.resume.conditions')}>
-        <SelectField
-          control={control}
-          name="prefRegion"
-          variant="sheet"
-          label={t('jobs.region')}
-          icon={MapPin}
-          options={[noPreferenceOption, ...getRegionOptions()]}
-        />
-        <SelectField
-          control={control}
-          name="prefEmployment"
-          variant="sheet"
-          label={t('jobs.employment')}
-          icon={Briefcase}
-          options={[noPreferenceOption, ...getEmploymentOptions()]}
-        />
-        <SelectField
-          control={control}
-          name="prefShift"
-          variant="segments"
-          label={t('jobs.shift')}
-          options={PREFERRED_SHIFTS.map((value) => ({ value, label: t(`jobs.shifts.${value}`) }))}
-        />
-        <TextField
-          control={control}
-          name="prefMinSalaryKrw"
-          label={t('career.resume.minSalary')}
-          hint={salaryKrw ? formatSalary(formatter, salaryKrw) : t('career.resume.minSalaryHint')}
-          icon={Banknote}
-          inputMode="numeric"
-        />
+        <Column gap="lg">
+          <SelectField
+            control={control}
+            name="prefRegion"
+            variant="sheet"
+            label={t('jobs.region')}
+            icon={MapPin}
+            options={[noPreferenceOption, ...getRegionOptions()]}
+          />
+          <SelectField
+            control={control}
+            name="prefEmployment"
+            variant="sheet"
+            label={t('jobs.employment')}
+            icon={Briefcase}
+            options={[noPreferenceOption, ...getEmploymentOptions()]}
+          />
+          <SelectField
+            control={control}
+            name="prefShift"
+            variant="segments"
+            label={t('jobs.shift')}
+            options={PREFERRED_SHIFTS.map((value) => ({ value, label: t(`jobs.shifts.${value}`) }))}
+          />
+          <TextField
+            control={control}
+            name="prefMinSalaryKrw"
+            label={t('career.resume.minSalary')}
+            hint={salaryKrw ? formatSalary(formatter, salaryKrw) : t('career.resume.minSalaryHint')}
+            icon={Banknote}
+            inputMode="numeric"
+          />
+        </Column>
       </Section>
     </FormScreen>
   );

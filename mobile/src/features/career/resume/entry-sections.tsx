@@ -52,17 +52,17 @@ export function EntrySections({ entries }: { entries: Resume | SharedProfile }):
       {qualifications.length > 0 && (
         <ResumeSection title={t('career.qualifications.title')}>
           {qualifications.map((qualification) => (
-            <Row key={qualification.id} align="flex-start">
-              <Column gap="none" isFlexible>
+            <Column key={qualification.id} gap="none">
+              <Row gap="xs" justify="space-between" isWrapping>
                 <Text variant="strong">{qualification.name}</Text>
-                {'issuer' in qualification && (
-                  <Text variant="caption">
-                    {joinCaption(qualification.issuer, formatMonth(formatter, qualification.issuedOn))}
-                  </Text>
-                )}
-              </Column>
-              <VerifyStatusPill status={qualification.verifyStatus} />
-            </Row>
+                <VerifyStatusPill status={qualification.verifyStatus} />
+              </Row>
+              {'issuer' in qualification && (
+                <Text variant="caption">
+                  {joinCaption(qualification.issuer, formatMonth(formatter, qualification.issuedOn))}
+                </Text>
+              )}
+            </Column>
           ))}
         </ResumeSection>
       )}
