@@ -2,7 +2,7 @@ import type { LeaveBalance } from '@sonbit/contract/leave';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Column, Divider, Row } from '@/components/layout';
@@ -11,26 +11,19 @@ import { getVisibleData, QueryFallback, type QueryResult } from '@/components/qu
 import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
 import type { Tone } from '@/theme/palettes';
-
-const THREE_COLUMN_MIN_WIDTH = 280;
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 
 const styles = StyleSheet.create({
   figure: { flex: 1, alignItems: 'center' },
   stackedFigure: { flexDirection: 'row-reverse', alignItems: 'center', justifyContent: 'space-between' },
 });
 
-/** Whether large text leaves too little room for three figures side by side. */
-function useIsStacked(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < THREE_COLUMN_MIN_WIDTH;
-}
-
 function DayFigure({ days, label, tone }: { days: number; label: string; tone: Tone }): ReactNode {
   const value = useFormatter().formatNumber(days);
-  const style = useIsStacked() ? styles.stackedFigure : styles.figure;
+  const style = useIsVeryNarrow() ? styles.stackedFigure : styles.figure;
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
-      <Text variant="number" color={tone}>
+      <Text variant="number" color={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="caption" isCentered>
@@ -43,7 +36,7 @@ function DayFigure({ days, label, tone }: { days: number; label: string; tone: T
 function BalanceFigures({ balance }: { balance: LeaveBalance }): ReactNode {
   const { t } = useTranslation();
   const { year, grantedDays, usedDays, pendingDays, remainingDays } = balance;
-  const isStacked = useIsStacked();
+  const isStacked = useIsVeryNarrow();
   const Container = isStacked ? Column : Row;
   return (
     <Card>

@@ -12,6 +12,7 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { TimeZoneNote } from '@/components/time-zone-note';
 import { useFormatter } from '@/lib/format';
+import { CompactFontScale } from '@/theme/font-scale';
 import { FIXED_COLORS } from '@/theme/palettes';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -23,8 +24,6 @@ const QrCode = lazy(() => import('./qr-code.lazy'));
 const REGULAR_SIZES = { photo: 128, qrCode: 176 };
 const COMPACT_SIZES = { photo: 72, qrCode: 128 };
 const REGULAR_MIN_WINDOW_HEIGHT = 780;
-// The two names are large already. At full scale they would push the code out of view.
-const NAME_MAX_FONT_SCALE = 1.4;
 const MAX_CARD_WIDTH = 440;
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -94,6 +93,7 @@ function CardStatus({ card, qrCodeSize }: { card: StaffCard; qrCodeSize: number 
   );
 }
 
+/** The two names are large already, and at full font scale would push the code out of view. */
 export function CardFace({ card, photoUri }: { card: StaffCard; photoUri: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -102,9 +102,11 @@ export function CardFace({ card, photoUri }: { card: StaffCard; photoUri: string
   return (
     <Card variant="flush" style={styles.card}>
       <View style={styles.band}>
-        <Text variant="section" color="onSolid" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE} isCentered>
-          {organizationName}
-        </Text>
+        <CompactFontScale>
+          <Text variant="section" color="onSolid" isCentered>
+            {organizationName}
+          </Text>
+        </CompactFontScale>
       </View>
       <Column align="center">
         <View style={styles.bandExtension} />
@@ -114,9 +116,11 @@ export function CardFace({ card, photoUri }: { card: StaffCard; photoUri: string
       </Column>
       <Column style={styles.body}>
         <Column gap="xs" align="center">
-          <Text variant="title" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE} isCentered>
-            {displayName}
-          </Text>
+          <CompactFontScale>
+            <Text variant="title" isCentered>
+              {displayName}
+            </Text>
+          </CompactFontScale>
           {role ? (
             <Text color="muted" isCentered>
               {role}
