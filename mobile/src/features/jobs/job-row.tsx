@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/avatar';
 import { ListRow, type ListRowProps } from '@/components/list-card';
 import { joinCaption } from '@/lib/format';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 
 export function EmployerAvatar({ employerName }: { employerName: string }): ReactNode {
   const [initial = ''] = employerName;
-  return <Avatar name={initial} size={40} />;
+  const isVeryNarrow = useIsVeryNarrow();
+  return !isVeryNarrow && <Avatar name={initial} size={40} />;
 }
 
 interface JobRowProps extends Pick<ListRowProps, 'caption' | 'pill' | 'onPress'> {
