@@ -5,3 +5,11 @@ export interface SeekRequest {
 }
 
 export const SEEK_TO_START: SeekRequest = { position: 0, sequence: 0 };
+
+/** `resumeRequest` holds the position reached since the request with its `sequence`. A newer request wins. */
+export function selectLatestRequest(
+  seekRequest: SeekRequest,
+  resumeRequest: SeekRequest | undefined,
+): SeekRequest {
+  return resumeRequest?.sequence === seekRequest.sequence ? resumeRequest : seekRequest;
+}

@@ -2,6 +2,7 @@ import type { StudyReport } from '@sonbit/contract/learning';
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { getLocalToday } from '@/lib/clock';
 import { useIsAppActive } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
@@ -36,13 +37,20 @@ function startTimer(outbox: Outbox<StudyReport>): () => void {
   };
 }
 
+function useTimer(isRunning: boolean): void {
+  const outbox = getStudyTimeOutbox(useSession());
+  useEffect(() => (isRunning ? startTimer(outbox) : undefined), [isRunning, outbox]);
+}
+
 /** Counts study time while the calling screen is focused and the app is in the foreground. */
 export function useStudyTimer(): void {
-  const outbox = getStudyTimeOutbox(useSession());
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  useEffect(
-    () => (isFocused && isAppActive ? startTimer(outbox) : undefined),
-    [isFocused, isAppActive, outbox],
-  );
+  useTimer(isFocused && isAppActive);
+}
+
+/** Android plays fullscreen video in another activity, where `useStudyTimer` sees the app as inactive. */
+export function useFullscreenStudyTimer(isVideoPlaying: boolean): void {
+  const isAppActive = useIsAppActive();
+  useTimer(Platform.OS === 'android' && isVideoPlaying && !isAppActive);
 }

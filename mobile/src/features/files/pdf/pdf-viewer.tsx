@@ -11,7 +11,7 @@ import { MIN_ZOOM } from '@/lib/zoom';
 import { useTheme } from '@/theme/theme-provider';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import type { FileReference } from '../file-cache';
-import { SEEK_TO_START, type SeekRequest } from '../seek-request';
+import { SEEK_TO_START, type SeekRequest, selectLatestRequest } from '../seek-request';
 import { ViewerFrame } from '../viewer-frame';
 import type { PdfFailure } from './pdf-document.lazy';
 
@@ -58,6 +58,8 @@ export function PdfViewer({
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [pageStatus, setPageStatus] = useState<PageStatus>();
   const [failure, setFailure] = useState<PdfFailure>();
+  // The WebView reloads after the system kills its process, and must then reopen at the current page.
+  const [resumeRequest, setResumeRequest] = useState<SeekRequest>();
 
   if (failure) {
     return (
@@ -89,12 +91,13 @@ export function PdfViewer({
             backgroundColor={colors.surface}
             sizeBytes={storedFile.sizeBytes}
             zoom={zoom}
-            seekRequest={seekRequest}
+            seekRequest={selectLatestRequest(seekRequest, resumeRequest)}
             readBase64={(offset, length) => getDevice().fileStore.readBase64(storedFile, { offset, length })}
             onZoomChange={async (nextZoom) => setZoom(nextZoom)}
             onFailure={async (cause) => setFailure(cause)}
             onPageChange={async (pageIndex, pageCount) => {
               setPageStatus({ page: pageIndex + 1, pageCount });
+              setResumeRequest({ ...seekRequest, position: pageIndex });
               onPageChange?.(pageIndex, pageCount);
             }}
           />

@@ -31,6 +31,7 @@ function openVideo() {
   const handlers = {
     renewUrl: jest.fn(async () => RENEWED_URL),
     onPositionChange: jest.fn(),
+    onPlayingChange: jest.fn(),
     onEnd: jest.fn(),
     onFailure: jest.fn(),
   };
@@ -99,6 +100,15 @@ test('ignores the end event of a source that has not loaded', () => {
   player.emit('playToEnd');
 
   expect(handlers.onEnd).not.toHaveBeenCalled();
+});
+
+test('reports that playback stopped when a playing player is disposed', () => {
+  const { player, handlers, controller } = openVideo();
+  player.emit('playingChange', { isPlaying: true });
+
+  controller.dispose();
+
+  expect(handlers.onPlayingChange.mock.calls).toEqual([[true], [false]]);
 });
 
 describe('when the signed URL expires', () => {

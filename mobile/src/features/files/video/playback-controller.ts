@@ -2,11 +2,15 @@ import type { VideoPlayer } from 'expo-video';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
 
-export interface PlaybackHandlers {
+export interface PlaybackListeners {
+  onPositionChange?(seconds: number): void;
+  onPlayingChange?(isPlaying: boolean): void;
+  onEnd?(): void;
+}
+
+export interface PlaybackHandlers extends PlaybackListeners {
   /** Returns a new signed URL for the same video. */
   renewUrl(): Promise<string>;
-  onPositionChange?(seconds: number): void;
-  onEnd?(): void;
   onFailure(error: unknown, position: number): void;
 }
 
@@ -66,6 +70,7 @@ export function createPlaybackController(
         getHandlers().onPositionChange?.(Math.floor(currentTime));
       position = currentTime;
     }),
+    player.addListener('playingChange', ({ isPlaying }) => getHandlers().onPlayingChange?.(isPlaying)),
     player.addListener('playToEnd', () => {
       if (isLoaded) getHandlers().onEnd?.();
     }),
@@ -79,6 +84,7 @@ export function createPlaybackController(
     },
     dispose() {
       for (const subscription of subscriptions) subscription.remove();
+      getHandlers().onPlayingChange?.(false);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -36,7 +37,9 @@ interface VideoPlayerProps extends PlaybackHandlers {
 
 export function VideoPlayer({ initialUrl, seekRequest, children, ...handlers }: VideoPlayerProps): ReactNode {
   const { t } = useTranslation();
-  const player = useVideoPlayer(initialUrl);
+  const player = useVideoPlayer(initialUrl, (newPlayer) => {
+    newPlayer.preservesPitch = true;
+  });
   const isFocused = useIsFocused();
   const controller = useRef<PlaybackController>(null);
   const [playbackRate, setPlaybackRate] = useState(1);
@@ -50,10 +53,11 @@ export function VideoPlayer({ initialUrl, seekRequest, children, ...handlers }: 
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);
+  // The native controls have a speed menu of their own.
+  useEventListener(player, 'playbackRateChange', (event) => setPlaybackRate(event.playbackRate));
 
   function changeRate(rate: number): void {
     const wasPlaying = player.playing;
-    player.preservesPitch = true;
     player.playbackRate = rate;
     // On iOS, setting the rate also starts playback.
     if (!wasPlaying) player.pause();

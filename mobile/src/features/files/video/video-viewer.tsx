@@ -10,23 +10,22 @@ import { RequestError } from '@/lib/api/request-error';
 import { getCurrentTime } from '@/lib/clock';
 import { useIsOnline } from '@/lib/connectivity';
 import { LocalizedError } from '@/lib/error-message';
-import { SEEK_TO_START, type SeekRequest } from '../seek-request';
+import { SEEK_TO_START, type SeekRequest, selectLatestRequest } from '../seek-request';
+import type { PlaybackListeners } from './playback-controller';
 import { VideoPlayer } from './video-player';
 
-interface VideoViewerProps {
+interface VideoViewerProps extends PlaybackListeners {
   fileId: string;
   /** Saves a round trip, unless it has expired. */
   signedUrl?: SignedUrl;
   seekRequest?: SeekRequest;
-  onPositionChange?(seconds: number): void;
-  onEnd?(): void;
   children?: ReactNode;
 }
 
 interface Failure {
   error: unknown;
   isRetried: boolean;
-  /** Where playback stopped. It replaces the seek request with the same `sequence`. */
+  /** Where playback stopped. */
   resumeRequest: SeekRequest;
 }
 
@@ -85,9 +84,7 @@ export function VideoViewer({
       key={urlQuery.data}
       {...playerProps}
       initialUrl={urlQuery.data}
-      seekRequest={
-        failure?.resumeRequest.sequence === seekRequest.sequence ? failure.resumeRequest : seekRequest
-      }
+      seekRequest={selectLatestRequest(seekRequest, failure?.resumeRequest)}
       renewUrl={renewUrl}
       onFailure={(error, position) =>
         setFailure({ error, isRetried: false, resumeRequest: { ...seekRequest, position } })

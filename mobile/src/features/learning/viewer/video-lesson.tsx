@@ -1,11 +1,12 @@
 import type { Material } from '@sonbit/contract/learning';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/banner';
 import { Section } from '@/components/section';
 import { VideoViewer } from '@/features/files/video/video-viewer';
 import { formatDuration } from '@/lib/format';
+import { useFullscreenStudyTimer } from '../use-study-timer';
 import { LessonFrame } from './lesson-frame';
 import { LessonNotes, useLessonNotes } from './lesson-notes';
 import { LessonStatus } from './lesson-status';
@@ -18,6 +19,8 @@ export function VideoLesson({ material }: { material: Material<'video'> }): Reac
   const lessonPosition = useLessonPosition(material);
   const { seekRequest, seekTo, reportPosition } = lessonPosition;
   const notes = useLessonNotes(material.id);
+  const [isPlaying, setIsPlaying] = useState(false);
+  useFullscreenStudyTimer(isPlaying);
 
   return (
     <LessonFrame
@@ -30,6 +33,7 @@ export function VideoLesson({ material }: { material: Material<'video'> }): Reac
         signedUrl={{ url: videoUrl, expiresAt: videoUrlExpiresAt }}
         seekRequest={seekRequest}
         onPositionChange={reportPosition}
+        onPlayingChange={setIsPlaying}
         onEnd={() => reportPosition(material.length)}
       >
         {seekRequest.position > 0 && (
