@@ -115,6 +115,30 @@ test('an exam submits itself when its time runs out', async ({ app, page, server
   await expect(app.getText('50')).toBeVisible();
 });
 
+test('an exam that expired while the app was closed is not offered on Learn home', async ({
+  app,
+  server,
+}) => {
+  await startExam(app, server, buildExam(1, { timeLimitMin: 10 }));
+
+  server.clock.advanceTime({ minutes: 11 });
+  await app.relaunch();
+
+  await expect(app.getButton(/^Basics/)).toBeVisible();
+  await expect(app.getText('Unfinished exam: Test exam')).toBeHidden();
+});
+
+test('a failed exam can be retaken from its result', async ({ app, server }) => {
+  await startExam(app, server, buildExam(1));
+  await chooseOption(app, 'Wrong');
+  await app.pressButton('Submit');
+
+  await app.pressButton('Retake the exam');
+  await app.pressButton('Start the exam');
+
+  await expect(app.getByRole('img', '0 of 1 answered')).toBeVisible();
+});
+
 test('moving the phone clock past the deadline does not end an exam', async ({ app, page, server }) => {
   await page.clock.setFixedTime(server.clock.now());
   await startExam(app, server, buildExam(2, { timeLimitMin: 10 }));

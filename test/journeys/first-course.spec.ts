@@ -2,7 +2,7 @@ import { getLatestCode } from '@sonbit/server/test/smtp-server';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
 
-test('a new member signs up, finishes a course, sits its exam, reviews and writes a note', async ({
+test('a new member signs up, finishes a course, takes its exam, reviews and writes a note', async ({
   app,
   page,
   server,
@@ -52,7 +52,7 @@ test('a new member signs up, finishes a course, sits its exam, reviews and write
     await app.pressButton(/^Take the exam/);
   });
 
-  await test.step('sit the exam', async () => {
+  await test.step('take the exam', async () => {
     await app.pressButton('Start the exam');
     await app.getByRole('radio', /Right option/).click();
     await app.pressButton('Next');

@@ -3,6 +3,7 @@ import { learningApi } from '@sonbit/contract/learning';
 import { notifyManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
+import { useApiQuery } from '@/lib/api/use-api-query';
 
 /** Also updates the attempt's course, so that it offers Resume after a relaunch without a connection. */
 export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
@@ -14,14 +15,20 @@ export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
   );
 }
 
-/** Returns an attempt that was open when this device last read it. */
+/** Returns an attempt that was open when this device last read it, and refetches it in case it has ended. */
 export function useCachedOpenAttempt(): Attempt | undefined {
   const queryClient = useQueryClient();
   const subscribeToCache = useCallback(
     (onChange: () => void) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
     [queryClient],
   );
-  return useSyncExternalStore(subscribeToCache, () =>
+  const attempt = useSyncExternalStore(subscribeToCache, () =>
     listCachedResponses(queryClient, examsApi.getAttempt).findLast(({ status }) => status === 'open'),
   );
+  useApiQuery(
+    examsApi.getAttempt,
+    { params: { id: attempt?.id ?? '' } },
+    { isEnabled: attempt !== undefined },
+  );
+  return attempt;
 }

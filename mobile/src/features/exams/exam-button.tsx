@@ -21,11 +21,12 @@ export function ExamButton({ course }: { course: Course }): ReactNode {
     exam.timeLimitMin !== null && t('common.minutes', { count: exam.timeLimitMin }),
     t('exams.passAt', { score: exam.passScore }),
   );
+  const startLabel = t(course.examPassed ? 'exams.retake' : 'exams.take');
   return (
     <Column gap="sm">
       <Button
         icon={isAvailable ? Award : Lock}
-        label={t(exam.openAttemptId ? 'exams.resume' : 'exams.take')}
+        label={exam.openAttemptId ? t('exams.resume') : startLabel}
         isDisabled={!isAvailable}
         onPress={() =>
           router.navigate(

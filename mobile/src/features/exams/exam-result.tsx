@@ -3,6 +3,7 @@ import { reviewApi } from '@sonbit/contract/review';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { router } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '@/components/button';
@@ -81,6 +82,13 @@ export function ExamResult({ attempt }: { attempt: GradedAttempt }): ReactNode {
           <Text variant="caption" isCentered>
             {summary}
           </Text>
+          {!passed && (
+            <TextButton
+              icon={RotateCcw}
+              label={t('exams.retake')}
+              onPress={() => router.dismissTo(`/courses/${attempt.courseId}/exam`)}
+            />
+          )}
         </Column>
       </Column>
       <Section

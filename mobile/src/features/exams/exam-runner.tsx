@@ -22,6 +22,9 @@ import { Countdown } from './countdown';
 import { AnswerProgress, countAnswered, QuestionOverviewSheet } from './question-overview';
 import { useSubmitAttempt } from './use-submit-attempt';
 
+// The footer's labels are short enough to share a row at large text sizes.
+const MIN_BUTTON_WIDTH = 72;
+
 function SaveStatus({ isSaved }: { isSaved: boolean }): ReactNode {
   const { t } = useTranslation();
   return isSaved ? (
@@ -81,17 +84,17 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={submitError} />
-      <ButtonRow>
+      <ButtonRow minWidth={MIN_BUTTON_WIDTH}>
         <Button
           variant="secondary"
-          label={t('common.previous')}
+          label={t('exams.previousQuestion')}
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
         {index === questions.length - 1 || isTimeUp ? (
           <DoubleTapGuard>{submitButton}</DoubleTapGuard>
         ) : (
-          <Button label={t('common.next')} onPress={() => setIndex(index + 1)} />
+          <Button label={t('exams.nextQuestion')} onPress={() => setIndex(index + 1)} />
         )}
       </ButtonRow>
     </>
@@ -132,10 +135,10 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
         <ConfirmSheet
           tone="primary"
           isIrreversible
-          title={t('exams.blanks.title', { count: unansweredCount })}
-          message={t('exams.blanks.message')}
-          confirmLabel={t('exams.blanks.confirm')}
-          cancelLabel={t('exams.blanks.cancel')}
+          title={t('exams.unanswered.title', { count: unansweredCount })}
+          message={t('exams.unanswered.message')}
+          confirmLabel={t('exams.unanswered.confirm')}
+          cancelLabel={t('exams.unanswered.cancel')}
           onConfirm={submitWithoutConfirmation}
           onClose={() => showQuestion(firstUnansweredIndex)}
         />

@@ -35,7 +35,7 @@ function PastAttempts({ examId }: { examId: string }): ReactNode {
               <ListRow
                 key={attempt.id}
                 title={joinCaption(formatRelativeDay(attempt.startedAt), formatTime(attempt.startedAt))}
-                trailing={<ScorePill result={attempt} />}
+                pill={<ScorePill result={attempt} />}
                 onPress={() => router.navigate(`/attempts/${attempt.id}`)}
               />
             ))}

@@ -1,7 +1,7 @@
 import { UNANSWERED } from '@sonbit/contract/exams';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
@@ -11,8 +11,12 @@ import { SPACING } from '@/theme/tokens';
 
 const MAX_SEGMENTS = 30;
 const QUESTIONS_PER_RANGE = 100;
+const LARGE_FONT_SCALE = 1.3;
 
-const styles = StyleSheet.create({ cell: { minWidth: '20%', paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -SPACING.xs, rowGap: SPACING.xs },
+  cell: { paddingHorizontal: SPACING.xs },
+});
 
 function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {
   return answers.map((answer, index) => ({ index, isAnswered: answer !== UNANSWERED }));
@@ -58,6 +62,7 @@ export function QuestionOverviewSheet({
 }: QuestionOverviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const [rangeStart, setRangeStart] = useState(currentIndex - (currentIndex % QUESTIONS_PER_RANGE));
+  const minWidth = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '25%' : '20%';
   const questions = toQuestionStates(answers);
   const ranges = questions
     .filter(({ index }) => index % QUESTIONS_PER_RANGE === 0)
@@ -79,9 +84,9 @@ export function QuestionOverviewSheet({
           onChange={setRangeStart}
         />
       )}
-      <Row gap="none" isWrapping>
+      <Row gap="none" isWrapping style={styles.grid}>
         {questions.slice(rangeStart, rangeStart + QUESTIONS_PER_RANGE).map(({ index, isAnswered }) => (
-          <View key={index} style={styles.cell}>
+          <View key={index} style={[styles.cell, { minWidth }]}>
             <Chip
               label={String(index + 1)}
               accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
