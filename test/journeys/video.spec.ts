@@ -58,7 +58,7 @@ test('leaving a video saves the second that was reached', async ({ app, page, se
   await expect.poll(() => getServerProgress(member, id)).toMatchObject({ positionSec: 127 });
 });
 
-test('an expired video URL is renewed unseen, at the same position and speed', async ({
+test('an expired video URL is renewed, and playback keeps the same position and speed', async ({
   app,
   page,
   server,

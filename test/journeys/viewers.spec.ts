@@ -54,6 +54,21 @@ test('a document reopens at the page where it was left', async ({ app, page, ser
     .toMatchObject({ pageIndex: 6, completed: false });
 });
 
+test('on a narrow screen, a document marked complete links to the next lesson', async ({
+  app,
+  page,
+  server,
+}) => {
+  const ids = await importBasicsCourse(server);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open(`/materials/${ids.Handbook}`, await createMember(server));
+
+  await app.pressButton('Mark complete');
+  await app.pressButton('Up next');
+
+  await expect(app.getByRole('heading', 'Clip')).toBeVisible();
+});
+
 test('a password-protected PDF says so, and can still be marked complete', async ({ app, server }) => {
   const materials = [buildMaterial('Manual', { type: 'document', file: 'manual.pdf' })];
   const ids = await importCatalog(

@@ -38,7 +38,7 @@ export function FileScreen(): ReactNode {
 
   return (
     <Screen
-      layout="fixed"
+      layout={file && file.mime !== 'video/mp4' ? 'fixed' : 'scroll'}
       header={
         <DetailHeader
           title={title ?? (file ? removeExtension(file.name) : t('files.file'))}

@@ -13,6 +13,7 @@ import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import type { FileReference } from './file-cache';
 import { useDownloadedFile, useDownloadProgress } from './queries';
+import { ViewerFallback } from './viewer-fallback';
 
 const useStyles = createStylesHook(({ shadows }) => ({
   frame: { flex: 1, padding: SPACING.sm, borderRadius: RADIUS.card, boxShadow: shadows.sunken },
@@ -37,10 +38,10 @@ export function ViewerFrame({ file, zoom, onZoomChange, status, children }: View
 
   if (!download.data) {
     return (
-      <>
+      <ViewerFallback>
         {progress !== undefined && <ProgressBar label={t('files.downloading')} fraction={progress} />}
         <QueryFallback query={download} skeleton={['page']} />
-      </>
+      </ViewerFallback>
     );
   }
   return (

@@ -12,6 +12,7 @@ import { useTheme } from '@/theme/theme-provider';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import type { FileReference } from '../file-cache';
 import { SEEK_TO_START, type SeekRequest, selectLatestRequest } from '../seek-request';
+import { ViewerFallback } from '../viewer-fallback';
 import { ViewerFrame } from '../viewer-frame';
 import type { PdfFailure } from './pdf-document.lazy';
 
@@ -63,7 +64,7 @@ export function PdfViewer({
 
   if (failure) {
     return (
-      <>
+      <ViewerFallback>
         <EmptyState
           icon={failure === 'passwordProtected' ? FileLock : FileX}
           tone="warning"
@@ -71,7 +72,7 @@ export function PdfViewer({
           message={t(`files.${failure}.message`)}
         />
         {action}
-      </>
+      </ViewerFallback>
     );
   }
   const status = (

@@ -7,7 +7,7 @@ import { PdfViewer } from '@/features/files/pdf/pdf-viewer';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { LessonFrame } from './lesson-frame';
 import { LessonStatus } from './lesson-status';
-import { UpNext } from './up-next';
+import { UpNext, UpNextButton } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
 
 export function DocumentLesson({ material }: { material: Material<'document'> }): ReactNode {
@@ -24,6 +24,18 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
     if (material.length === 0 && pageIndex === pageCount - 1) markComplete();
   }
 
+  function renderAction(): ReactNode {
+    // On a narrow screen, the `UpNext` card would leave the document no room.
+    if (isCompleted) return isNarrow && <UpNextButton material={material} />;
+    return (
+      <TextButton
+        icon={isNarrow ? undefined : Check}
+        label={t('learning.markComplete')}
+        onPress={markComplete}
+      />
+    );
+  }
+
   return (
     <LessonFrame
       material={material}
@@ -34,17 +46,9 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
         file={file}
         seekRequest={seekRequest}
         onPageChange={handlePageChange}
-        action={
-          !isCompleted && (
-            <TextButton
-              icon={isNarrow ? undefined : Check}
-              label={t('learning.markComplete')}
-              onPress={markComplete}
-            />
-          )
-        }
+        action={renderAction()}
       />
-      {isCompleted && <UpNext material={material} />}
+      {isCompleted && !isNarrow && <UpNext material={material} />}
     </LessonFrame>
   );
 }

@@ -3,14 +3,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard, ListRow } from '@/components/list-card';
+import { TextButton } from '@/components/button';
+import { DoubleTapGuard } from '@/components/double-tap-guard';
+import { ListCard, ListRow, type ListRowProps } from '@/components/list-card';
+import { Section } from '@/components/section';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption } from '@/lib/format';
 import { describeLength, MATERIAL_ICONS } from '../material-labels';
 import { getMaterialHref } from '../material-links';
 
+type NextLink = Required<Pick<ListRowProps, 'icon' | 'tone' | 'title' | 'caption' | 'onPress'>>;
+
 /** Links to the course's next lesson. After the last one, links to a skipped lesson, or else to the exam. */
-export function UpNext({ material }: { material: Material }): ReactNode {
+function useNextLink(material: Material): NextLink | null {
   const { t } = useTranslation();
   const courseId = useLocalSearchParams<{ courseId?: string }>().courseId ?? material.courseId ?? '';
   const course = useApiQuery(
@@ -23,27 +28,57 @@ export function UpNext({ material }: { material: Material }): ReactNode {
     course?.lessons.find(({ id, progress }) => id !== material.id && !progress?.completed);
 
   if (nextLesson) {
-    return (
-      <ListCard>
-        <ListRow
-          icon={MATERIAL_ICONS[nextLesson.type]}
-          title={nextLesson.title}
-          caption={joinCaption(t('learning.upNext'), describeLength(t, nextLesson))}
-          onPress={() => router.replace(getMaterialHref(nextLesson.id, { courseId }))}
-        />
-      </ListCard>
-    );
+    return {
+      icon: MATERIAL_ICONS[nextLesson.type],
+      tone: 'primary',
+      title: nextLesson.title,
+      caption: describeLength(t, nextLesson),
+      onPress: () => router.replace(getMaterialHref(nextLesson.id, { courseId })),
+    };
   }
   if (!course?.exam?.unlocked || course.examPassed) return null;
+  return {
+    icon: Award,
+    tone: 'success',
+    title: t('exams.take'),
+    caption: course.exam.title,
+    onPress: () => router.replace(`/courses/${courseId}/exam`),
+  };
+}
+
+export function UpNext({ material }: { material: Material }): ReactNode {
+  const { t } = useTranslation();
+  const link = useNextLink(material);
+  if (!link) return null;
   return (
     <ListCard>
-      <ListRow
-        icon={Award}
-        tone="success"
-        title={t('exams.take')}
-        caption={joinCaption(t('learning.upNext'), course.exam.title)}
-        onPress={() => router.replace(`/courses/${courseId}/exam`)}
-      />
+      <ListRow {...link} caption={joinCaption(t('learning.upNext'), link.caption)} />
     </ListCard>
+  );
+}
+
+/** `UpNext` under a heading, for a viewer that scrolls. */
+export function UpNextSection({ material }: { material: Material }): ReactNode {
+  const { t } = useTranslation();
+  const link = useNextLink(material);
+  if (!link) return null;
+  return (
+    <Section title={t('learning.upNext')}>
+      <ListCard>
+        <ListRow {...link} />
+      </ListCard>
+    </Section>
+  );
+}
+
+/** `UpNext` for a viewer's control row, where it replaces the button that completed the lesson. */
+export function UpNextButton({ material }: { material: Material }): ReactNode {
+  const { t } = useTranslation();
+  const link = useNextLink(material);
+  if (!link) return null;
+  return (
+    <DoubleTapGuard>
+      <TextButton icon={link.icon} label={t('learning.upNext')} onPress={link.onPress} />
+    </DoubleTapGuard>
   );
 }

@@ -10,7 +10,7 @@ import { useFullscreenStudyTimer } from '../use-study-timer';
 import { LessonFrame } from './lesson-frame';
 import { LessonNotes, useLessonNotes } from './lesson-notes';
 import { LessonStatus } from './lesson-status';
-import { UpNext } from './up-next';
+import { UpNextSection } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
 
 export function VideoLesson({ material }: { material: Material<'video'> }): ReactNode {
@@ -48,7 +48,7 @@ export function VideoLesson({ material }: { material: Material<'video'> }): Reac
           <LessonNotes material={material} notes={notes} onSelect={seekTo} />
         </Section>
       )}
-      <UpNext material={material} />
+      <UpNextSection material={material} />
     </LessonFrame>
   );
 }
