@@ -48,6 +48,17 @@ test('the last lesson of a course offers an earlier lesson that is still unfinis
   await expect(app.getText('Second card 1')).toBeVisible();
 });
 
+test('a started lesson shows how much of it is left', async ({ app, server }) => {
+  const ids = await importCatalog(server, { materials, courses: [buildCourse('Basics', LESSONS)] });
+  await app.open(`/courses/${ids.Basics}`, await createMember(server));
+
+  await app.pressButton('Start the course');
+  await app.pressButton('Next card');
+  await app.pressButton('Back');
+
+  await expect(app.getButton(/^1\. First/)).toContainText('2 cards left');
+});
+
 test('a search in a scrolled list shows its first result', async ({ app, server }) => {
   await importCatalog(server, {
     materials: Array.from({ length: 25 }, (_, index) => buildMaterial(`Deck-${index}`)),

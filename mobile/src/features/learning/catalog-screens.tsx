@@ -37,7 +37,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
   }
 
   const empty: EmptyStateProps =
-    q || type
+    q || (catalog === 'materials' && type)
       ? {
           icon: SearchX,
           title: t('common.noMatches'),

@@ -16,34 +16,39 @@ import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { SPACING } from '@/theme/tokens';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
+import { useIsCoverVisible } from './use-is-cover-visible';
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   cover: { width: 84 },
   body: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  // As wide as "100%", so that the bars of all cards end at the same point.
+  percent: { minWidth: 36, textAlign: 'right' },
 });
 
 export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
   const { t } = useTranslation();
   const { id, title, completedLessonCount, completionPercent, examId, examPassed } = course;
   const coverUri = useImageUri(course.coverUrl);
+  const isCoverVisible = useIsCoverVisible();
   const isOnline = useIsOnline();
   const isCached =
     useQueryClient().getQueryData(getQueryKey(learningApi.getCourse, { params: { id } })) !== undefined;
   const assignmentStatus = useAssignmentStatus(getOpenAssignment(course));
   const count = course.lessonIds.length;
   const isComplete = completionPercent === 100;
+  const pendingExamLabel = t(isComplete ? 'exams.ready' : 'exams.exam');
   const caption = joinCaption(
     completedLessonCount > 0 && !isComplete
       ? t('learning.lessonProgress', { completed: completedLessonCount, count })
       : t('learning.lessonCount', { count }),
-    examId && t(examPassed ? 'exams.passed' : 'exams.exam'),
+    examId && (examPassed ? t('exams.passed') : pendingExamLabel),
     !isOnline && t(isCached ? 'common.savedOffline' : 'common.needsConnection'),
   );
 
   return (
     <Card variant="flush" style={styles.card} onPress={() => router.navigate(`/courses/${id}`)}>
-      <Cover fieldTag={course.fieldTag} uri={coverUri} style={styles.cover} />
+      {isCoverVisible && <Cover fieldTag={course.fieldTag} uri={coverUri} style={styles.cover} />}
       <Column gap="xs" isFlexible style={styles.body}>
         <Column gap="none">
           <Text variant="strong" numberOfLines={3}>
@@ -64,7 +69,9 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
               tone={isComplete ? 'success' : 'primary'}
             />
           </Column>
-          <Text variant="label">{completionPercent}%</Text>
+          <Text variant="label" style={styles.percent}>
+            {completionPercent}%
+          </Text>
         </Row>
       </Column>
     </Card>

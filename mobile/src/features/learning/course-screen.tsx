@@ -11,7 +11,7 @@ import { Card } from '@/components/card';
 import { FIELD_STYLES } from '@/components/cover';
 import { CoverHeader, DetailHeader } from '@/components/header';
 import { IconCaption } from '@/components/icon-caption';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ListCard } from '@/components/list-card';
 import { Markdown } from '@/components/markdown';
 import { Pill } from '@/components/pill';
@@ -52,19 +52,23 @@ function CourseContent({ course }: { course: Course }): ReactNode {
       <Row isWrapping>
         <Pill tone={FIELD_STYLES[fieldTag].tone} label={t(`common.fields.${fieldTag}`)} />
         <IconCaption icon={BookOpen} text={t('learning.lessonCount', { count: lessons.length })} />
-        <IconCaption
-          icon={Clock}
-          text={t('learning.aboutMinutes', { count: Math.ceil(totalSeconds / 60) })}
-        />
+        {totalSeconds > 0 && (
+          <IconCaption
+            icon={Clock}
+            text={t('learning.aboutMinutes', { count: Math.ceil(totalSeconds / 60) })}
+          />
+        )}
         {course.examPassed && <Pill tone="success" icon={Award} label={t('exams.passed')} />}
         {assignmentStatus && <Pill {...assignmentStatus} />}
       </Row>
       {course.description ? <Markdown text={course.description} /> : null}
       <Card>
-        <Row justify="space-between">
-          <Text variant="strong">
-            {t('learning.lessonsDone', { completed: course.completedLessonCount, count: lessons.length })}
-          </Text>
+        <Row>
+          <Column isFlexible>
+            <Text variant="strong">
+              {t('learning.lessonsDone', { completed: course.completedLessonCount, count: lessons.length })}
+            </Text>
+          </Column>
           <Text variant="section" color={tone}>
             {completionPercent}%
           </Text>
@@ -109,6 +113,7 @@ export function CourseScreen(): ReactNode {
   const courseQuery = useApiQuery(learningApi.getCourse, { params: { id } });
   const course = getVisibleData(courseQuery);
   const coverUri = useImageUri(course?.coverUrl);
+  const hasMainAction = course && (course.exam !== null || course.completionPercent < 100);
   return (
     <Screen
       header={
@@ -118,7 +123,7 @@ export function CourseScreen(): ReactNode {
           <DetailHeader title={t('learning.course')} parentHref="/learn" />
         )
       }
-      footer={course && <MainAction course={course} />}
+      footer={hasMainAction && <MainAction course={course} />}
       onRefresh={courseQuery.refetch}
     >
       <QueryState query={courseQuery} skeleton={['coverCard', 'card', 'heading', 'rows']}>

@@ -20,6 +20,18 @@ export function describeLength(t: TFunction, { type, length }: MaterialSummary):
   return joinCaption(t(`learning.types.${type}`), length > 0 && lengthText);
 }
 
+/** "8 cards left", "Document · 4 pages left" or "Video · 2:10 left". */
+export function describeRemainingLength(t: TFunction, material: MaterialSummary): string {
+  const { type, length } = material;
+  const count = length - getResumePosition(material);
+  if (type === 'card') return t('learning.cardsLeft', { count });
+  const remainingText =
+    type === 'video'
+      ? t('learning.timeLeft', { time: formatDuration(count) })
+      : t('learning.pagesLeft', { count });
+  return joinCaption(t(`learning.types.${type}`), length > 0 && remainingText);
+}
+
 /** "card 4", "p. 2" or "1:12". */
 export function describePosition(t: TFunction, type: MaterialType, position: number): string {
   return type === 'video'
@@ -30,10 +42,7 @@ export function describePosition(t: TFunction, type: MaterialType, position: num
 /** "Cards · 4 / 12" or "Video · 2:10 left". */
 export function describeProgress(t: TFunction, material: MaterialSummary): string {
   const { type, length } = material;
-  const position = getResumePosition(material);
-  const progressText =
-    type === 'video'
-      ? t('learning.timeLeft', { time: formatDuration(length - position) })
-      : `${position + 1} / ${length}`;
+  if (type === 'video') return describeRemainingLength(t, material);
+  const progressText = `${getResumePosition(material) + 1} / ${length}`;
   return joinCaption(t(`learning.types.${type}`), length > 0 && progressText);
 }

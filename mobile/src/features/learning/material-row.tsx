@@ -1,12 +1,11 @@
 import { isContentLocked } from '@sonbit/contract/access';
 import { learningApi, type MaterialSummary } from '@sonbit/contract/learning';
 import { useQueryClient } from '@tanstack/react-query';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, IconTile, LabeledIcon } from '@/components/icon';
+import { IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
 import { Pill } from '@/components/pill';
 import { useStoredFile } from '@/features/files/queries';
@@ -14,9 +13,8 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { useAccount } from '@/lib/session/session-provider';
-import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useAssignmentStatus } from './assignment-status';
-import { describeLength, MATERIAL_ICONS } from './material-labels';
+import { describeLength, describeRemainingLength, MATERIAL_ICONS } from './material-labels';
 import { openMaterial } from './material-links';
 
 function useIsAvailableOffline(id: string): boolean {
@@ -38,8 +36,8 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   const isAvailableOffline = useIsAvailableOffline(material.id);
   const isCompleted = material.progress?.completed;
   const assignmentStatus = useAssignmentStatus(isCompleted ? null : material.assignment);
-  // On a narrow screen, a pill would leave the title a few characters per line.
-  const isDueDateInCaption = useIsNarrow();
+  const isInProgress = material.progress !== null && !isCompleted;
+  const lengthText = isInProgress ? describeRemainingLength(t, material) : describeLength(t, material);
 
   function getDetail(): string | undefined {
     if (isLocked) return t('learning.verifyToOpen');
@@ -47,17 +45,17 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
     return lesson ? undefined : t(`common.fields.${material.fieldTag}`);
   }
 
-  function renderStatus(): ReactNode {
+  function renderStatusIcon(): ReactNode {
     if (isLocked) return <LabeledIcon icon={Lock} size={18} label={t('common.notAvailable')} />;
     if (isCompleted)
       return <LabeledIcon icon={CircleCheck} color="success" size={22} label={t('learning.completed')} />;
-    if (lesson?.isNext) return <Pill tone="primary" label={t('common.next')} />;
-    if (!assignmentStatus) return null;
-    return isDueDateInCaption ? (
-      <Icon icon={CalendarClock} color={assignmentStatus.tone} />
-    ) : (
-      <Pill {...assignmentStatus} />
-    );
+    return null;
+  }
+
+  function renderPill(): ReactNode {
+    if (isLocked) return null;
+    if (lesson?.isNext) return <Pill tone="primary" label={t('learning.nextLesson')} />;
+    return assignmentStatus && <Pill {...assignmentStatus} />;
   }
 
   return (
@@ -70,12 +68,9 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
         />
       }
       title={lesson ? `${lesson.number}. ${material.title}` : material.title}
-      caption={joinCaption(
-        isDueDateInCaption && assignmentStatus?.label,
-        describeLength(t, material),
-        getDetail(),
-      )}
-      trailing={renderStatus()}
+      caption={joinCaption(lengthText, getDetail())}
+      trailing={renderStatusIcon()}
+      pill={renderPill()}
       onPress={() => openMaterial(material.id, { courseId: lesson?.courseId })}
     />
   );

@@ -17,15 +17,18 @@ async function saveCardImages(session: Session, cards: Card[]): Promise<void> {
   }
 }
 
+/** Saves the text of every lesson first, so that a slow or failed image cannot leave a lesson unsaved. */
 async function saveCardLessons(session: Session, lessons: MaterialSummary[]): Promise<void> {
+  const decks: Card[][] = [];
   for (const { id } of lessons) {
     const queryOptions = buildQueryOptions(session.api, learningApi.getMaterial, { params: { id } });
     const material = await session.queryClient.fetchQuery({
       ...queryOptions,
       staleTime: PREFETCH_STALE_TIME_MS,
     });
-    if (material.type === 'card') await saveCardImages(session, material.body.cards);
+    if (material.type === 'card') decks.push(material.body.cards);
   }
+  await saveCardImages(session, decks.flat());
 }
 
 /** Saves a course's card lessons and their images for offline reading. */

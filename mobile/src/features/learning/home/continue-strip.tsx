@@ -2,7 +2,7 @@ import type { MaterialSummary } from '@sonbit/contract/learning';
 import { getResumePosition } from '@sonbit/contract/learning-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '@/components/card';
 import { Cover } from '@/components/cover';
 import { HorizontalScroll } from '@/components/horizontal-scroll';
@@ -12,28 +12,29 @@ import { Text } from '@/components/text';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { describeProgress, MATERIAL_ICONS } from '../material-labels';
 import { openMaterial } from '../material-links';
+import { useIsCoverVisible } from '../use-is-cover-visible';
+
+const MAX_CARD_WIDTH = 272;
+// Part of the next card stays visible, to show that the strip scrolls.
+const MAX_WINDOW_FRACTION = 0.78;
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
-  fixedWidth: { width: 272 },
   cover: { width: 56, height: 56, borderRadius: RADIUS.tile },
 });
 
-function ContinueCard({
-  material,
-  hasFixedWidth,
-}: {
-  material: MaterialSummary;
-  hasFixedWidth: boolean;
-}): ReactNode {
+function ContinueCard({ material, width }: { material: MaterialSummary; width?: number }): ReactNode {
   const { t } = useTranslation();
+  const isCoverVisible = useIsCoverVisible();
   const fraction = material.length > 0 ? (getResumePosition(material) + 1) / material.length : 0;
   return (
-    <Card style={[styles.card, hasFixedWidth && styles.fixedWidth]} onPress={() => openMaterial(material.id)}>
+    <Card style={[styles.card, { width }]} onPress={() => openMaterial(material.id)}>
       <Row>
-        <Cover fieldTag={material.fieldTag} icon={MATERIAL_ICONS[material.type]} style={styles.cover} />
+        {isCoverVisible && (
+          <Cover fieldTag={material.fieldTag} icon={MATERIAL_ICONS[material.type]} style={styles.cover} />
+        )}
         <Column gap="xs" isFlexible>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" numberOfLines={isCoverVisible ? 1 : 2}>
             {material.title}
           </Text>
           <Text variant="caption">{describeProgress(t, material)}</Text>
@@ -46,8 +47,9 @@ function ContinueCard({
 
 export function ContinueStrip({ materials }: { materials: MaterialSummary[] }): ReactNode {
   const isScrollable = materials.length > 1;
+  const cardWidth = Math.min(MAX_CARD_WIDTH, useWindowDimensions().width * MAX_WINDOW_FRACTION);
   const cards = materials.map((material) => (
-    <ContinueCard key={material.id} material={material} hasFixedWidth={isScrollable} />
+    <ContinueCard key={material.id} material={material} width={isScrollable ? cardWidth : undefined} />
   ));
   return isScrollable ? <HorizontalScroll hasCards>{cards}</HorizontalScroll> : cards;
 }

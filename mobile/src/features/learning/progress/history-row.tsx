@@ -28,7 +28,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       tone={entry.passed ? 'success' : 'danger'}
       title={entry.title}
       caption={joinCaption(t('exams.exam'), day)}
-      trailing={<ScorePill result={entry} />}
+      pill={<ScorePill result={entry} />}
       onPress={() => router.navigate(`/attempts/${entry.id}`)}
     />
   );

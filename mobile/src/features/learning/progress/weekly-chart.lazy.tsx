@@ -2,7 +2,7 @@ import type { IsoDate } from '@sonbit/contract/dates';
 import type { StudyProgress } from '@sonbit/contract/learning';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
 import { Column, Row } from '@/components/layout';
@@ -16,6 +16,11 @@ const BAR_WIDTH = 22;
 const LABEL_HEIGHT = 22;
 // A week with no study still shows a thin bar, so that the axis reads as continuous.
 const MIN_BAR_FRACTION = 0.025;
+
+const styles = StyleSheet.create({
+  plot: { height: CHART_HEIGHT },
+  emptyHint: { ...StyleSheet.absoluteFill, bottom: LABEL_HEIGHT },
+});
 
 // Victory clones these three with its computed props. Its own primitives pass props that the web rejects.
 
@@ -88,7 +93,7 @@ export default function WeeklyChart({ weeks }: Pick<StudyProgress, 'weeks'>): Re
       aria-label={textEquivalent}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View style={{ height: CHART_HEIGHT }}>
+      <View style={styles.plot}>
         {width > 0 && (
           <Svg width={width} height={CHART_HEIGHT}>
             <VictoryBar
@@ -103,6 +108,13 @@ export default function WeeklyChart({ weeks }: Pick<StudyProgress, 'weeks'>): Re
               labelComponent={<ChartLabel />}
             />
           </Svg>
+        )}
+        {weeks.every(({ minutes }) => minutes === 0) && (
+          <Column justify="center" style={styles.emptyHint}>
+            <Text variant="caption" isCentered>
+              {t('learning.progress.emptyChart')}
+            </Text>
+          </Column>
         )}
       </View>
       <Row gap="none">
