@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { useIsFocused } from 'expo-router';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useVideoPlayer, VideoView, type VideoViewProps } from 'expo-video';
+import { memo, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/chip';
@@ -26,6 +26,21 @@ const styles = StyleSheet.create({
     backgroundColor: FIXED_COLORS.video,
   },
   video: { width: '100%', height: '100%' },
+});
+
+// Memoized, because the lesson renders every second, and on the web a render reloads a replaced source.
+const VideoSurface = memo(function VideoSurface({ player }: Pick<VideoViewProps, 'player'>): ReactNode {
+  return (
+    <View style={styles.frame}>
+      <VideoView
+        player={player}
+        nativeControls
+        playsInline
+        fullscreenOptions={{ enable: true, orientation: 'landscape' }}
+        style={styles.video}
+      />
+    </View>
+  );
 });
 
 interface VideoPlayerProps extends PlaybackHandlers {
@@ -66,15 +81,7 @@ export function VideoPlayer({ initialUrl, seekRequest, children, ...handlers }: 
 
   return (
     <>
-      <View style={styles.frame}>
-        <VideoView
-          player={player}
-          nativeControls
-          playsInline
-          fullscreenOptions={{ enable: true, orientation: 'landscape' }}
-          style={styles.video}
-        />
-      </View>
+      <VideoSurface player={player} />
       {children}
       <Row role="radiogroup" aria-label={t('files.speed')} gap="sm" isWrapping>
         <Text variant="label">{t('files.speed')}</Text>
