@@ -14,8 +14,8 @@ const QUESTIONS_PER_RANGE = 100;
 const LARGE_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -SPACING.xs, rowGap: SPACING.xs },
-  cell: { paddingHorizontal: SPACING.xs },
+  grid: { marginHorizontal: -SPACING.xs },
+  cell: { padding: SPACING.xs },
 });
 
 function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {

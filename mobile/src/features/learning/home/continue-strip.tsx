@@ -19,7 +19,7 @@ const MAX_CARD_WIDTH = 272;
 const MAX_WINDOW_FRACTION = 0.78;
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
+  card: { justifyContent: 'center', padding: SPACING.md },
   cover: { width: 56, height: 56, borderRadius: RADIUS.tile },
 });
 
