@@ -22,9 +22,6 @@ import { Countdown } from './countdown';
 import { AnswerProgress, countAnswered, QuestionOverviewSheet } from './question-overview';
 import { useSubmitAttempt } from './use-submit-attempt';
 
-// The footer's labels are short enough to share a row at large text sizes.
-const MIN_BUTTON_WIDTH = 72;
-
 function SaveStatus({ isSaved }: { isSaved: boolean }): ReactNode {
   const { t } = useTranslation();
   return isSaved ? (
@@ -84,7 +81,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   const footer = (
     <>
       <ErrorBanner error={submitError} />
-      <ButtonRow minWidth={MIN_BUTTON_WIDTH}>
+      <ButtonRow>
         <Button
           variant="secondary"
           label={t('exams.previousQuestion')}

@@ -1,21 +1,21 @@
 import { UNANSWERED } from '@sonbit/contract/exams';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '@/components/chip';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { CompactFontScale } from '@/theme/font-scale';
 import { SPACING } from '@/theme/tokens';
 
 const MAX_SEGMENTS = 30;
 const QUESTIONS_PER_RANGE = 100;
-const LARGE_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -SPACING.xs },
-  cell: { padding: SPACING.xs },
+  cell: { minWidth: '20%', padding: SPACING.xs },
 });
 
 function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {
@@ -62,7 +62,6 @@ export function QuestionOverviewSheet({
 }: QuestionOverviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const [rangeStart, setRangeStart] = useState(currentIndex - (currentIndex % QUESTIONS_PER_RANGE));
-  const minWidth = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '25%' : '20%';
   const questions = toQuestionStates(answers);
   const ranges = questions
     .filter(({ index }) => index % QUESTIONS_PER_RANGE === 0)
@@ -84,20 +83,22 @@ export function QuestionOverviewSheet({
           onChange={setRangeStart}
         />
       )}
-      <Row gap="none" isWrapping style={styles.grid}>
-        {questions.slice(rangeStart, rangeStart + QUESTIONS_PER_RANGE).map(({ index, isAnswered }) => (
-          <View key={index} style={[styles.cell, { minWidth }]}>
-            <Chip
-              label={String(index + 1)}
-              accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
-                number: index + 1,
-              })}
-              isSelected={isAnswered}
-              onPress={() => onSelect(index)}
-            />
-          </View>
-        ))}
-      </Row>
+      <CompactFontScale>
+        <Row gap="none" isWrapping style={styles.grid}>
+          {questions.slice(rangeStart, rangeStart + QUESTIONS_PER_RANGE).map(({ index, isAnswered }) => (
+            <View key={index} style={styles.cell}>
+              <Chip
+                label={String(index + 1)}
+                accessibleName={t(isAnswered ? 'exams.questionAnswered' : 'exams.questionUnanswered', {
+                  number: index + 1,
+                })}
+                isSelected={isAnswered}
+                onPress={() => onSelect(index)}
+              />
+            </View>
+          ))}
+        </Row>
+      </CompactFontScale>
       {children}
     </Sheet>
   );

@@ -9,6 +9,7 @@ import { ProgressBar } from '@/components/progress';
 import { QueryFallback } from '@/components/query-state';
 import type { StoredFile } from '@/lib/device';
 import { clampZoom, MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from '@/lib/zoom';
+import { CompactFontScale } from '@/theme/font-scale';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import type { FileReference } from './file-cache';
@@ -49,23 +50,25 @@ export function ViewerFrame({ file, zoom, onZoomChange, status, children }: View
       <View style={styles.frame}>
         <View style={styles.viewport}>{children(download.data)}</View>
       </View>
-      <Row gap="none">
-        <IconButton
-          icon={ZoomOut}
-          label={t('files.zoomOut')}
-          isDisabled={zoom <= MIN_ZOOM}
-          onPress={() => onZoomChange(clampZoom(zoom - ZOOM_STEP))}
-        />
-        <Row gap="xs" justify="space-evenly" isFlexible isWrapping>
-          {status}
+      <CompactFontScale>
+        <Row gap="none">
+          <IconButton
+            icon={ZoomOut}
+            label={t('files.zoomOut')}
+            isDisabled={zoom <= MIN_ZOOM}
+            onPress={() => onZoomChange(clampZoom(zoom - ZOOM_STEP))}
+          />
+          <Row gap="xs" justify="space-evenly" isFlexible isWrapping>
+            {status}
+          </Row>
+          <IconButton
+            icon={ZoomIn}
+            label={t('files.zoomIn')}
+            isDisabled={zoom >= MAX_ZOOM}
+            onPress={() => onZoomChange(clampZoom(zoom + ZOOM_STEP))}
+          />
         </Row>
-        <IconButton
-          icon={ZoomIn}
-          label={t('files.zoomIn')}
-          isDisabled={zoom >= MAX_ZOOM}
-          onPress={() => onZoomChange(clampZoom(zoom + ZOOM_STEP))}
-        />
-      </Row>
+      </CompactFontScale>
     </>
   );
 }

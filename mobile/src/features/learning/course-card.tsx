@@ -15,8 +15,8 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { SPACING } from '@/theme/tokens';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
-import { useIsCoverVisible } from './use-is-cover-visible';
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
@@ -30,7 +30,7 @@ export function CourseCard({ course }: { course: CourseSummary }): ReactNode {
   const { t } = useTranslation();
   const { id, title, completedLessonCount, completionPercent, examId, examPassed } = course;
   const coverUri = useImageUri(course.coverUrl);
-  const isCoverVisible = useIsCoverVisible();
+  const isCoverVisible = !useIsVeryNarrow();
   const isOnline = useIsOnline();
   const isCached =
     useQueryClient().getQueryData(getQueryKey(learningApi.getCourse, { params: { id } })) !== undefined;

@@ -13,6 +13,7 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { useAccount } from '@/lib/session/session-provider';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { useAssignmentStatus } from './assignment-status';
 import { describeLength, describeRemainingLength, MATERIAL_ICONS } from './material-labels';
 import { openMaterial } from './material-links';
@@ -32,6 +33,7 @@ interface MaterialRowProps {
 export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = isContentLocked(useAccount(), material);
+  const hasTile = !useIsVeryNarrow();
   const isOnline = useIsOnline();
   const isAvailableOffline = useIsAvailableOffline(material.id);
   const isCompleted = material.progress?.completed;
@@ -61,11 +63,13 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   return (
     <ListRow
       leading={
-        <IconTile
-          icon={MATERIAL_ICONS[material.type]}
-          tone={isLocked ? 'muted' : 'primary'}
-          isSolid={lesson?.isNext}
-        />
+        hasTile && (
+          <IconTile
+            icon={MATERIAL_ICONS[material.type]}
+            tone={isLocked ? 'muted' : 'primary'}
+            isSolid={lesson?.isNext}
+          />
+        )
       }
       title={lesson ? `${lesson.number}. ${material.title}` : material.title}
       caption={joinCaption(lengthText, getDetail())}

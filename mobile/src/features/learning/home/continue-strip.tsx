@@ -10,9 +10,9 @@ import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
 import { RADIUS, SPACING } from '@/theme/tokens';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { describeProgress, MATERIAL_ICONS } from '../material-labels';
 import { openMaterial } from '../material-links';
-import { useIsCoverVisible } from '../use-is-cover-visible';
 
 const MAX_CARD_WIDTH = 272;
 // Part of the next card stays visible, to show that the strip scrolls.
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 
 function ContinueCard({ material, width }: { material: MaterialSummary; width?: number }): ReactNode {
   const { t } = useTranslation();
-  const isCoverVisible = useIsCoverVisible();
+  const isCoverVisible = !useIsVeryNarrow();
   const fraction = material.length > 0 ? (getResumePosition(material) + 1) / material.length : 0;
   return (
     <Card style={[styles.card, { width }]} onPress={() => openMaterial(material.id)}>
