@@ -33,6 +33,31 @@ test('a wrong password shows its reason on the filled form, and is not an expire
   await expect(app.getText(/You were signed out/)).toBeHidden();
 });
 
+test('the reason for a refused sign-in is in the viewport on a small screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await app.open('/');
+  await app.getByRole('radio', 'Staff').click();
+
+  await app.getField('Organization code').focus();
+  await page.keyboard.type('unknown\n');
+  await expect(app.getField('Staff ID')).toBeFocused();
+  await page.keyboard.type('n-017\n');
+  await expect(app.getField('Password')).toBeFocused();
+  await page.keyboard.type('not the password\n');
+
+  await expect(app.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
+test('Sign-in keeps its input while the other account type is selected', async ({ app }) => {
+  await app.open('/');
+  await app.fillFields({ 'E-mail': EMAIL });
+
+  await app.getByRole('radio', 'Staff').click();
+  await app.getByRole('radio', 'Member').click();
+
+  await expect(app.getField('E-mail')).toHaveValue(EMAIL);
+});
+
 test('validation errors follow a language change on Sign-in', async ({ app }) => {
   await app.open('/');
   await app.fillFields({ 'E-mail': EMAIL });

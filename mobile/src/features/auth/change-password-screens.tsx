@@ -13,6 +13,7 @@ import { useAccount, useSession } from '@/lib/session/session-provider';
 import { setSessionAccount } from '@/lib/session/session-store';
 import { showToast } from '@/lib/toast';
 import { useZodForm } from '@/lib/use-zod-form';
+import { INTERMEDIATE_FIELD } from './field-presets';
 import { SignOutButton } from './sign-out-button';
 
 interface PasswordForm {
@@ -26,7 +27,7 @@ function usePasswordForm(currentPasswordLabel: string): PasswordForm {
   const { t } = useTranslation();
   const session = useSession();
   const account = useAccount();
-  const { control, handleSubmit, formState } = useZodForm(authApi.changePassword.body, {
+  const { control, handleSubmit, setFocus, formState } = useZodForm(authApi.changePassword.body, {
     currentPassword: '',
     newPassword: '',
   });
@@ -37,13 +38,16 @@ function usePasswordForm(currentPasswordLabel: string): PasswordForm {
       showToast(t('auth.change.done'));
     },
   });
+  const onSubmit = handleSubmit((body) => mutation.mutate({ body }));
   const fields = (
     <Column gap="lg">
       <PasswordField
+        {...INTERMEDIATE_FIELD}
         control={control}
         name="currentPassword"
         label={currentPasswordLabel}
         autoComplete="current-password"
+        onSubmitEditing={() => setFocus('newPassword')}
       />
       <PasswordField
         control={control}
@@ -51,15 +55,11 @@ function usePasswordForm(currentPasswordLabel: string): PasswordForm {
         label={t('auth.newPassword')}
         hint={t('auth.passwordHint', PASSWORD_LIMITS)}
         autoComplete="new-password"
+        onSubmitEditing={onSubmit}
       />
     </Column>
   );
-  return {
-    fields,
-    mutation,
-    isDirty: formState.isDirty,
-    onSubmit: handleSubmit((body) => mutation.mutate({ body })),
-  };
+  return { fields, mutation, isDirty: formState.isDirty, onSubmit };
 }
 
 export function ChangePasswordScreen(): ReactNode {

@@ -51,12 +51,13 @@ function NewPasswordStep({ email }: { email: string }): ReactNode {
     hasInlineError: true,
     onSuccess: () => showToast(t('auth.reset.done')),
   });
+  const submitForm = handleSubmit((body) => resetPassword.mutate({ body }));
   return (
     <FormScreen
       title={t('auth.reset.title')}
       parentHref="/sign-in"
       submitLabel={t('auth.reset.submit')}
-      onSubmit={handleSubmit((body) => resetPassword.mutate({ body }))}
+      onSubmit={submitForm}
       mutation={resetPassword}
       isDirty={formState.isDirty}
     >
@@ -68,6 +69,7 @@ function NewPasswordStep({ email }: { email: string }): ReactNode {
         label={t('auth.newPassword')}
         hint={t('auth.passwordHint', PASSWORD_LIMITS)}
         autoComplete="new-password"
+        onSubmitEditing={submitForm}
       />
       <TextButton
         label={t('auth.resendCode')}

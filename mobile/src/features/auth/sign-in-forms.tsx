@@ -5,79 +5,85 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
-import { SubmitFooter } from '@/components/form-screen';
+import type { MutationState } from '@/components/form-screen';
 import { Column, Row } from '@/components/layout';
 import { PasswordField, TextField } from '@/components/text-field';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { beginSession } from '@/lib/session/session-store';
 import { useZodForm } from '@/lib/use-zod-form';
-import { EMAIL_FIELD, LOGIN_NAME_FIELD } from './field-presets';
+import { SPACING } from '@/theme/tokens';
+import { EMAIL_FIELD, INTERMEDIATE_FIELD, LOGIN_NAME_FIELD } from './field-presets';
 
-export function MemberSignInForm(): ReactNode {
+interface SignInForm {
+  fields: ReactNode;
+  mutation: MutationState;
+  onSubmit(): void;
+}
+
+export function useMemberSignInForm(): SignInForm {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useZodForm(authApi.signInMember.body, {
     email: '',
     password: '',
   });
-  const signIn = useApiMutation(authApi.signInMember, { hasInlineError: true, onSuccess: beginSession });
-  const submitForm = handleSubmit((body) => signIn.mutate({ body }));
-  return (
+  const mutation = useApiMutation(authApi.signInMember, { hasInlineError: true, onSuccess: beginSession });
+  const onSubmit = handleSubmit((body) => mutation.mutate({ body }));
+  const fields = (
     <>
       <TextField
         {...EMAIL_FIELD}
+        {...INTERMEDIATE_FIELD}
         control={control}
         name="email"
         label={t('auth.email')}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
-      <Column gap="xs">
+      {/* The link's touch target supplies most of the spacing below it. */}
+      <Column gap="xs" style={{ marginBottom: -SPACING.md }}>
         <PasswordField
           control={control}
           name="password"
           label={t('auth.password')}
           autoComplete="current-password"
-          onSubmitEditing={submitForm}
+          onSubmitEditing={onSubmit}
         />
         <Row justify="flex-end">
           <TextButton label={t('auth.forgotPassword')} onPress={() => router.navigate('/forgot-password')} />
         </Row>
-        <Column>
-          <SubmitFooter label={t('auth.signIn')} mutation={signIn} onPress={submitForm} />
-        </Column>
       </Column>
     </>
   );
+  return { fields, mutation, onSubmit };
 }
 
-export function StaffSignInForm(): ReactNode {
+export function useStaffSignInForm(): SignInForm {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useZodForm(authApi.signInStaff.body, {
     organizationCode: '',
     staffId: '',
     password: '',
   });
-  const signIn = useApiMutation(authApi.signInStaff, { hasInlineError: true, onSuccess: beginSession });
-  const submitForm = handleSubmit((body) => signIn.mutate({ body }));
-  return (
+  const mutation = useApiMutation(authApi.signInStaff, { hasInlineError: true, onSuccess: beginSession });
+  const onSubmit = handleSubmit((body) => mutation.mutate({ body }));
+  const fields = (
     <>
       <TextField
         {...LOGIN_NAME_FIELD}
+        {...INTERMEDIATE_FIELD}
         control={control}
         name="organizationCode"
         label={t('auth.organizationCode')}
         icon={Hospital}
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('staffId')}
       />
       <TextField
         {...LOGIN_NAME_FIELD}
+        {...INTERMEDIATE_FIELD}
         control={control}
         name="staffId"
         label={t('auth.staffId')}
         icon={IdCard}
         autoComplete="username"
-        enterKeyHint="next"
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField
@@ -85,9 +91,9 @@ export function StaffSignInForm(): ReactNode {
         name="password"
         label={t('auth.password')}
         autoComplete="current-password"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={onSubmit}
       />
-      <SubmitFooter label={t('auth.signIn')} mutation={signIn} onPress={submitForm} />
     </>
   );
+  return { fields, mutation, onSubmit };
 }

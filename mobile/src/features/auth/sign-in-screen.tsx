@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/banner';
-import { TextButton } from '@/components/button';
+import { Banner, ErrorBanner } from '@/components/banner';
+import { Button, TextButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
+import { isConnectionFailure } from '@/lib/api/request-error';
 import { useSessionStore } from '@/lib/session/session-store';
 import { SPACING } from '@/theme/tokens';
 import { LanguageButton } from './language-button';
-import { MemberSignInForm, StaffSignInForm } from './sign-in-forms';
+import { useMemberSignInForm, useStaffSignInForm } from './sign-in-forms';
 
 const SIGN_IN_TYPES = ['member', 'staff'] as const;
 
@@ -22,9 +23,19 @@ export function SignInScreen(): ReactNode {
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const [signInType, setSignInType] = useState<(typeof SIGN_IN_TYPES)[number]>('member');
   const options = SIGN_IN_TYPES.map((value) => ({ value, label: t(`auth.accountTypes.${value}`) }));
+  const forms = { member: useMemberSignInForm(), staff: useStaffSignInForm() };
+  const { fields, mutation, onSubmit } = forms[signInType];
 
+  const retryAction = { label: t('common.retry'), onPress: onSubmit };
+  // Pinned, because a small screen or the keyboard can hide the end of the form.
+  const errorBanner = mutation.error && (
+    <ErrorBanner
+      error={mutation.error}
+      action={isConnectionFailure(mutation.error) ? retryAction : undefined}
+    />
+  );
   return (
-    <Screen>
+    <Screen footer={errorBanner}>
       <LanguageButton />
       <Column align="center" gap="lg" style={{ paddingVertical: SPACING.xl }}>
         <Logo />
@@ -45,7 +56,14 @@ export function SignInScreen(): ReactNode {
           value={signInType}
           onChange={setSignInType}
         />
-        {signInType === 'member' ? <MemberSignInForm /> : <StaffSignInForm />}
+        <Column key={signInType} gap="lg">
+          {fields}
+        </Column>
+        <Button
+          label={t('auth.signIn')}
+          isBusy={mutation.isPending || mutation.isSuccess}
+          onPress={onSubmit}
+        />
       </Card>
       {signInType === 'member' ? (
         <Row gap="sm" justify="center" isWrapping>

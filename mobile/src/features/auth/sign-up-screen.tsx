@@ -9,11 +9,11 @@ import { setPendingLink } from '@/features/shell/pending-link';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { beginSession } from '@/lib/session/session-store';
 import { useZodForm } from '@/lib/use-zod-form';
-import { EMAIL_FIELD } from './field-presets';
+import { EMAIL_FIELD, INTERMEDIATE_FIELD } from './field-presets';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState } = useZodForm(authApi.signUp.body, {
+  const { control, handleSubmit, setFocus, formState } = useZodForm(authApi.signUp.body, {
     displayName: '',
     email: '',
     password: '',
@@ -38,13 +38,22 @@ export function SignUpScreen(): ReactNode {
     >
       <Text color="muted">{t('auth.signUpIntro')}</Text>
       <TextField
+        {...INTERMEDIATE_FIELD}
         control={control}
         name="displayName"
         label={t('auth.name')}
         icon={User}
         autoComplete="name"
+        onSubmitEditing={() => setFocus('email')}
       />
-      <TextField {...EMAIL_FIELD} control={control} name="email" label={t('auth.email')} />
+      <TextField
+        {...EMAIL_FIELD}
+        {...INTERMEDIATE_FIELD}
+        control={control}
+        name="email"
+        label={t('auth.email')}
+        onSubmitEditing={() => setFocus('password')}
+      />
       <PasswordField
         control={control}
         name="password"

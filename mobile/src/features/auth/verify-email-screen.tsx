@@ -28,13 +28,14 @@ export function VerifyEmailScreen(): ReactNode {
       showToast(t('auth.verify.done'));
     },
   });
+  const submitForm = handleSubmit((body) => verifyEmail.mutate({ body }));
 
   return (
     <FormScreen
       title={t('auth.verify.title')}
       parentHref="/me"
       submitLabel={t('auth.verify.submit')}
-      onSubmit={handleSubmit((body) => verifyEmail.mutate({ body }))}
+      onSubmit={submitForm}
       mutation={verifyEmail}
       isDirty={false}
     >
@@ -43,7 +44,13 @@ export function VerifyEmailScreen(): ReactNode {
         title={t('auth.verify.heading')}
         message={t('auth.verify.message', { email })}
       />
-      <TextField {...CODE_FIELD} control={control} name="code" label={t('auth.code')} />
+      <TextField
+        {...CODE_FIELD}
+        control={control}
+        name="code"
+        label={t('auth.code')}
+        onSubmitEditing={submitForm}
+      />
       <TextButton
         label={t('auth.resendCode')}
         isBusy={resendCode.isPending}
