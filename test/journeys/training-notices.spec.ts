@@ -129,6 +129,21 @@ test('reading a notice offline clears the unread counts', async ({ app, server }
   await expect(app.getButton('My bookings Next: Sat, Feb 13')).toBeVisible();
 });
 
+test('clearing offline data while online keeps the notices of an upcoming booking stored', async ({
+  app,
+  server,
+}) => {
+  const { member } = await createBookingWithNotice(server);
+  await app.open('/me', member);
+  await expect.poll(() => app.readStoredData()).toContain('room 402');
+
+  await app.pressButton(/^Offline data/);
+  await app.pressButton('Clear');
+  await expect(app.getByRole('dialog')).toBeHidden();
+
+  await expect.poll(() => app.readStoredData()).toContain('room 402');
+});
+
 test('the Past segment marks an unread notice, and lists its booking offline', async ({ app, server }) => {
   const member = await createMember(server);
   const notices = [{ key: 'thanks', title: 'Thank you', body: 'Certificates follow by post.' }];

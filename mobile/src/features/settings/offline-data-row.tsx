@@ -25,6 +25,8 @@ async function measureOfflineData(session: Session): Promise<number> {
 async function clearOfflineData(session: Session): Promise<void> {
   session.queryClient.removeQueries({ type: 'inactive' });
   await Promise.all([session.storage.cache.clear(QUERY_KEY_PREFIX), getFileCache(session).removeAllFiles()]);
+  // Stores the ID card and the upcoming bookings again, now or on reconnect.
+  void session.queryClient.invalidateQueries({ type: 'active' });
 }
 
 export function OfflineDataRow(): ReactNode {
