@@ -105,6 +105,19 @@ test.describe('with location allowed', () => {
     expect(await getProgramCards(app).count()).toBeLessThan(20);
     expect(sentRequests.join()).not.toMatch(/35\.12|129\.12/);
   });
+
+  test('revoking the permission turns Near me off', async ({ app, context, server }) => {
+    await importWorkshop(server);
+    await app.open('/training', await createMember(server));
+    await app.getByRole('switch', 'Near me').click();
+    await expect(app.getText(/ km$/)).toBeVisible();
+
+    await context.clearPermissions();
+    await context.grantPermissions([]);
+    await app.returnToForeground();
+
+    await expect(app.getByRole('switch', 'Near me')).not.toBeChecked();
+  });
 });
 
 test.describe('on a device outside Korea', () => {

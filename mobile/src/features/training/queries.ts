@@ -1,4 +1,3 @@
-import { canUseFeature } from '@sonbit/contract/access';
 import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
 import {
   type Booking,
@@ -9,7 +8,7 @@ import {
 import type { QueryClient, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiList } from '@/lib/api/use-api-query';
-import { useAccount } from '@/lib/session/session-provider';
+import { useCanUseFeature } from '@/lib/session/session-provider';
 
 const { listPrograms, getProgram, listBookings, getOverview, getBooking } = trainingApi;
 
@@ -22,6 +21,6 @@ export function cacheBooking(queryClient: QueryClient, booking: Booking): void {
 
 /** Pages are as large as possible, because reminders and offline copies come from the first one. */
 export function useBookingList(period: BookingPeriod): UseInfiniteQueryResult<BookingSummary[]> {
-  const isEnabled = canUseFeature(useAccount(), 'training');
+  const isEnabled = useCanUseFeature('training');
   return useApiList(listBookings, { query: { period, limit: MAX_PAGE_SIZE } }, { isEnabled });
 }

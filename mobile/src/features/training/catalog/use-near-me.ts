@@ -51,11 +51,14 @@ export function useNearMe(): NearMe {
     onGranted: () => locateDevice.mutate(),
   });
 
+  const isDenied = permissionQuery.data?.status === Location.PermissionStatus.DENIED;
+  // The permission can be revoked in Settings while the list is sorted by distance.
+  const origin = isDenied ? undefined : locateDevice.data;
   return {
-    origin: locateDevice.data,
+    origin,
     isLocating: locateDevice.isPending,
-    isDenied: permissionQuery.data?.status === Location.PermissionStatus.DENIED,
-    toggleSort: locateDevice.isPending || locateDevice.isSuccess ? locateDevice.reset : ensurePermission,
+    isDenied,
+    toggleSort: locateDevice.isPending || origin ? locateDevice.reset : ensurePermission,
     sheet,
   };
 }
