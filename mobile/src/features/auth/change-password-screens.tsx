@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { FormScreen, type MutationState, SubmitFooter } from '@/components/form-screen';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { PasswordField } from '@/components/text-field';
@@ -84,14 +84,16 @@ export function RequiredPasswordScreen(): ReactNode {
   const { fields, mutation, onSubmit } = usePasswordForm(t('auth.change.temporaryPassword'));
   return (
     <Screen footer={<SubmitFooter label={t('auth.change.title')} mutation={mutation} onPress={onSubmit} />}>
-      <Column gap="xl">
+      <Column gap="none">
+        <Row justify="flex-end">
+          <SignOutButton variant="text" />
+        </Row>
         <EmptyState
           icon={KeyRound}
           title={t('auth.change.requiredTitle')}
           message={t('auth.change.requiredMessage')}
         />
         {fields}
-        <SignOutButton variant="secondary" />
       </Column>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
 import { FormScreen, SubmitFooter } from '@/components/form-screen';
 import { DetailHeader } from '@/components/header';
+import { Column } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { PasswordField, TextField } from '@/components/text-field';
@@ -25,14 +26,16 @@ function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }): ReactNo
       header={<DetailHeader title={t('auth.reset.title')} parentHref="/sign-in" isModal />}
       footer={<SubmitFooter label={t('auth.reset.sendCode')} mutation={requestCode} onPress={submitForm} />}
     >
-      <Text color="muted">{t('auth.reset.emailIntro')}</Text>
-      <TextField
-        {...EMAIL_FIELD}
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        onSubmitEditing={submitForm}
-      />
+      <Column gap="lg">
+        <Text color="muted">{t('auth.reset.emailIntro')}</Text>
+        <TextField
+          {...EMAIL_FIELD}
+          control={control}
+          name="email"
+          label={t('auth.email')}
+          onSubmitEditing={submitForm}
+        />
+      </Column>
     </Screen>
   );
 }

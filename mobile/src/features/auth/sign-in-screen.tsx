@@ -6,13 +6,13 @@ import { Banner, ErrorBanner } from '@/components/banner';
 import { Button, TextButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
-import { Logo } from '@/components/logo';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
 import { isConnectionFailure } from '@/lib/api/request-error';
 import { useSessionStore } from '@/lib/session/session-store';
 import { SPACING } from '@/theme/tokens';
+import { BrandHeading } from './brand-heading';
 import { LanguageButton } from './language-button';
 import { useMemberSignInForm, useStaffSignInForm } from './sign-in-forms';
 
@@ -37,17 +37,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen footer={errorBanner}>
       <LanguageButton />
-      <Column align="center" gap="lg" style={{ paddingVertical: SPACING.xl }}>
-        <Logo />
-        <Column align="center" gap="xs">
-          <Text role="heading" variant="number">
-            Sonbit
-          </Text>
-          <Text variant="caption" isCentered>
-            {t('auth.tagline')}
-          </Text>
-        </Column>
-      </Column>
+      <BrandHeading />
       {hasExpired && <Banner icon={Clock} tone="warning" message={t('auth.sessionExpired')} />}
       <Card variant="feature">
         <Segments

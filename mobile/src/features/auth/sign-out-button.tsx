@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
+import { Button, TextButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { getNoteStore } from '@/features/notes/queries';
 import { sendPendingWrites } from '@/features/shell/pending-writes';
@@ -36,22 +36,25 @@ async function signOutIfSynced(session: Session): Promise<number> {
   return unsentCount;
 }
 
-export function SignOutButton({ variant }: { variant: 'solid' | 'secondary' }): ReactNode {
+export function SignOutButton({ variant }: { variant: 'solid' | 'secondary' | 'text' }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const safeSignOut = useMutation({ mutationFn: signOutIfSynced, onError: showErrorToast });
   const forcedSignOut = useMutation({ mutationFn: signOut, onError: showErrorToast });
   const unsentCount = safeSignOut.data ?? 0;
+  const buttonProps = {
+    icon: LogOut,
+    label: t('auth.signOut'),
+    isBusy: safeSignOut.isPending,
+    onPress: () => safeSignOut.mutate(session),
+  };
   return (
     <>
-      <Button
-        variant={variant}
-        tone={variant === 'solid' ? 'primary' : 'danger'}
-        icon={LogOut}
-        label={t('auth.signOut')}
-        isBusy={safeSignOut.isPending}
-        onPress={() => safeSignOut.mutate(session)}
-      />
+      {variant === 'text' ? (
+        <TextButton {...buttonProps} />
+      ) : (
+        <Button {...buttonProps} variant={variant} tone={variant === 'solid' ? 'primary' : 'danger'} />
+      )}
       {unsentCount > 0 && (
         <ConfirmSheet
           title={t('auth.unsent.title')}
