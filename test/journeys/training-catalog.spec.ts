@@ -110,7 +110,7 @@ test.describe('with location allowed', () => {
     await importWorkshop(server);
     await app.open('/training', await createMember(server));
     await app.getByRole('switch', 'Near me').click();
-    await expect(app.getText(/ km$/)).toBeVisible();
+    await expect(app.getText(/ km · /)).toBeVisible();
 
     await context.clearPermissions();
     await context.grantPermissions([]);

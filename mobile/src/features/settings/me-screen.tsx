@@ -33,14 +33,14 @@ export function MeScreen(): ReactNode {
         <ListRow
           icon={Globe}
           title={t('settings.language')}
-          trailing={<Text variant="caption">{LANGUAGE_NAMES[locale]}</Text>}
+          pill={<Text variant="caption">{LANGUAGE_NAMES[locale]}</Text>}
           onPress={languageSheet.open}
         />
         <ListRow
           icon={Moon}
           tone="violet"
           title={t('settings.appearance')}
-          trailing={<Text variant="caption">{t(`settings.appearances.${appearance}`)}</Text>}
+          pill={<Text variant="caption">{t(`settings.appearances.${appearance}`)}</Text>}
           onPress={appearanceSheet.open}
         />
         <OfflineDataRow />

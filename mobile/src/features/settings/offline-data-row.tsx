@@ -52,7 +52,7 @@ export function OfflineDataRow(): ReactNode {
         icon={HardDrive}
         tone="warning"
         title={t('settings.offlineData.title')}
-        trailing={<Text variant="caption">{formatBytes(sizeQuery.data ?? 0)}</Text>}
+        pill={<Text variant="caption">{formatBytes(sizeQuery.data ?? 0)}</Text>}
         onPress={sheet.open}
       />
       {sheet.isOpen && (

@@ -30,7 +30,7 @@ const TAB_ICONS: Record<Tab, IconComponent> = {
 
 const MAX_BADGE_COUNT = 99;
 // Five labels must fit across the narrowest phone.
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SCALE = 1.15;
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   bar: { backgroundColor: colors.surface, boxShadow: shadows.bar },

@@ -11,6 +11,7 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { FormLoader } from '@/components/form-loader';
 import { FormScreen } from '@/components/form-screen';
+import { Column } from '@/components/layout';
 import { SelectField } from '@/components/select-field';
 import { Text } from '@/components/text';
 import { TextField } from '@/components/text-field';
@@ -110,8 +111,13 @@ function ApplyForm({
       isDirty={Boolean(formState.dirtyFields.answers)}
     >
       <Card>
-        <Text variant="section">{program.title}</Text>
-        <Text variant="caption">{joinCaption(program.venueName, formatCost(program.costKrw))}</Text>
+        <Column gap="xs">
+          <Text variant="section">{program.title}</Text>
+          <Text variant="caption">{program.venueName}</Text>
+          <Text variant="strong" color="primary">
+            {formatCost(program.costKrw)}
+          </Text>
+        </Column>
       </Card>
       <Banner icon={Info} message={t('training.apply.noCharge')} />
       <SelectField

@@ -63,7 +63,7 @@ function ProgramContent({ program }: { program: Program }): ReactNode {
         <Pill label={t(`training.kinds.${program.kind}`)} />
       </Row>
       <Card>
-        <Row justify="space-between">
+        <Row gap="xs" justify="space-between" isWrapping>
           <Text variant="label">{t('training.cost')}</Text>
           <Text variant="section" color="primary">
             {formatCost(program.costKrw)}

@@ -46,6 +46,7 @@ export function BookingsScreen(): ReactNode {
       <VirtualList
         query={bookingsQuery}
         variant="cards"
+        scrollResetKey={period}
         toolbar={<Segments label={title} options={periodOptions} value={period} onChange={setPeriod} />}
         renderItem={(booking) => <BookingListItem booking={booking} />}
         empty={{

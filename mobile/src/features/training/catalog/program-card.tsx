@@ -54,7 +54,7 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
         {laterDates.length > 0 && (
           <IconCaption icon={Repeat} text={t('training.laterDates', { dates: joinCaption(...laterDates) })} />
         )}
-        <IconCaption icon={MapPin} text={joinCaption(program.venueName, distance)} />
+        <IconCaption icon={MapPin} text={joinCaption(distance, program.venueName)} />
         <Row gap="sm" justify="space-between" isWrapping>
           <Text variant="section" color="primary">
             {formatCost(program.costKrw)}

@@ -14,11 +14,13 @@ import { Touchable } from '@/components/touchable';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { useSession } from '@/lib/session/session-provider';
 import { SPACING } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { AttachmentRow } from './attachment-row';
 import { recordNoticeRead } from './notice-read-outbox';
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  stackedPill: { marginTop: SPACING.xs },
   body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
 
@@ -27,6 +29,7 @@ export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLink
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormatter();
   const session = useSession();
+  const isNarrow = useIsNarrow();
   const [expandedByUser, setExpandedByUser] = useState<boolean>();
   const isExpanded = expandedByUser ?? isLinked;
   const { id, read, body, publishedAt, attachments } = notice;
@@ -40,6 +43,7 @@ export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLink
     formatTime(publishedAt),
     attachments.length > 0 && t('training.notices.fileCount', { count: attachments.length }),
   );
+  const unreadPill = !read && <Pill tone="primary" label={t('training.notices.new')} />;
   return (
     <ListCard>
       <View>
@@ -52,8 +56,9 @@ export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLink
             <Column gap="none" isFlexible>
               <Text variant="strong">{notice.title}</Text>
               <Text variant="caption">{caption}</Text>
+              {isNarrow && unreadPill && <Row style={styles.stackedPill}>{unreadPill}</Row>}
             </Column>
-            {!read && <Pill tone="primary" label={t('training.notices.new')} />}
+            {!isNarrow && unreadPill}
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
           </Row>
         </Touchable>
