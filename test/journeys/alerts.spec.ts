@@ -7,8 +7,8 @@ import { expect, test } from '../support/fixtures';
 import { pauseRequests } from '../support/network';
 import { markNewNoteForReview } from '../support/notes';
 
-async function createAlert(server: TestServer, user: TestUser, kind: NewAlert['kind']) {
-  const alert = { accountId: user.account.id, kind, body: 'Subject', targetRoute: '/progress' };
+async function createAlert(server: TestServer, user: TestUser, kind: NewAlert['kind'], body = 'Subject') {
+  const alert = { accountId: user.account.id, kind, body, targetRoute: '/progress' };
   await createAlerts(server.context.db, server.clock.now(), [alert]);
   return (await user.call(alertsApi.listAlerts)).items[0];
 }
@@ -97,6 +97,15 @@ test('a muted category shows no notification, and the inbox keeps its alert', as
 
   await expect(app.getText('New course assigned')).toBeVisible();
   expect(await page.getByTestId('system-notification').count()).toBe(0);
+});
+
+test('a leave alert shows its dates in the format of the language', async ({ app, server }) => {
+  const staff = await createStaff(server);
+  await createAlert(server, staff, 'leave_approved', '2027-02-03 – 2027-02-04');
+
+  await app.open('/alerts', staff);
+
+  await expect(app.getButton(/^Leave approved Your Feb 3 – Feb 4 request/)).toBeVisible();
 });
 
 test('the review reminder moves to the next day with items due', async ({ app, server }) => {
