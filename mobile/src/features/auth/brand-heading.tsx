@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Logo } from '@/components/logo';
 import { Text } from '@/components/text';
+import { useFontScale } from '@/theme/font-scale';
 import { SPACING } from '@/theme/tokens';
 
 // In a shorter window, the stacked layout pushes the Sign in button out of the viewport.
@@ -11,14 +12,14 @@ const MIN_STACKED_WINDOW_HEIGHT = 760;
 
 export function BrandHeading(): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const scaledHeight = useWindowDimensions().height / useFontScale();
   const wordmark = (
     <Text role="heading" variant="number" allowFontScaling={false}>
       Sonbit
     </Text>
   );
 
-  if (height / fontScale < MIN_STACKED_WINDOW_HEIGHT) {
+  if (scaledHeight < MIN_STACKED_WINDOW_HEIGHT) {
     return (
       <Row gap="lg">
         <Logo />

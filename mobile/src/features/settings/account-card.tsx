@@ -4,7 +4,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Avatar } from '@/components/avatar';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
@@ -15,21 +14,19 @@ import { useImageUri } from '@/features/files/queries';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption } from '@/lib/format';
 import { useAccount, useCanUseFeature } from '@/lib/session/session-provider';
-
-// With less room than this, the details wrap below the avatar.
-const MIN_DETAILS_WIDTH = 160;
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, organizationName, staffId, verified } = useAccount();
   const profileQuery = useApiQuery(careerApi.getProfile, {}, { isEnabled: useCanUseFeature('career') });
   const photoUri = useImageUri(profileQuery.data?.photoUrl);
-  const { fontScale } = useWindowDimensions();
+  const isVeryNarrow = useIsVeryNarrow();
   return (
     <Card>
-      <Row isWrapping>
-        <Avatar name={displayName} uri={photoUri} />
-        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAILS_WIDTH * fontScale }}>
+      <Row>
+        {!isVeryNarrow && <Avatar name={displayName} uri={photoUri} />}
+        <Column gap="xs" isFlexible>
           <Row gap="xs" justify="space-between" isWrapping>
             <Text variant="strong">{displayName}</Text>
             {verified && <Pill icon={CircleCheck} tone="success" label={t('settings.verified')} />}

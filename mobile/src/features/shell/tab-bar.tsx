@@ -9,12 +9,13 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Hospital from 'lucide-react-native/icons/hospital';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useUnreadAlertCount } from '@/features/alerts/queries';
 import { useAccount } from '@/lib/session/session-provider';
+import { useMaxFontScale } from '@/theme/font-scale';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 
@@ -29,8 +30,8 @@ const TAB_ICONS: Record<Tab, IconComponent> = {
 };
 
 const MAX_BADGE_COUNT = 99;
-// Five labels must fit across the narrowest phone.
-const MAX_LABEL_SCALE = 1.15;
+// The width at which five tabs fit the longest label, unscaled.
+const MIN_BAR_WIDTH = 300;
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   bar: { backgroundColor: colors.surface, boxShadow: shadows.bar },
@@ -52,6 +53,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   const visibleTabs = getVisibleTabs(useAccount());
   const unreadCount = useUnreadAlertCount();
+  const { width } = useWindowDimensions();
+  const maxLabelScale = Math.min(Math.max(width / MIN_BAR_WIDTH, 1), useMaxFontScale());
 
   function renderTab(tab: Tab): ReactNode {
     const isSelected = state.routes[state.index]?.name === tab;
@@ -69,7 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         style={styles.tab}
       >
         <Icon icon={TAB_ICONS[tab]} color={color} size={23} />
-        <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        <Text variant="tab" color={color} numberOfLines={1} maxFontSizeMultiplier={maxLabelScale}>
           {label}
         </Text>
         {hasBadge && (

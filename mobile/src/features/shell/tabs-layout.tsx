@@ -5,6 +5,7 @@ import { type ReactNode, useMemo } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshUnreadAlertCount } from '@/features/alerts/queries';
 import { useAccount, useSession } from '@/lib/session/session-provider';
+import { CompactFontScale } from '@/theme/font-scale';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
@@ -18,7 +19,11 @@ export function TabsLayout(): ReactNode {
         backBehavior="history"
         screenOptions={{ headerShown: false }}
         screenListeners={{ focus: () => refreshUnreadAlertCount(session) }}
-        tabBar={(props) => <TabBar {...props} insets={insets} />}
+        tabBar={(props) => (
+          <CompactFontScale>
+            <TabBar {...props} insets={insets} />
+          </CompactFontScale>
+        )}
       />
     </SafeAreaInsetsContext>
   );

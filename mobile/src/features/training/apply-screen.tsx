@@ -105,7 +105,7 @@ function ApplyForm({
       title={t('training.apply.title')}
       parentHref={`/programs/${program.id}`}
       submitLabel={t('training.apply.submit')}
-      onSubmit={handleSubmit(submitBooking, () => showToast(t('training.apply.incomplete'), 'danger'))}
+      onSubmit={handleSubmit(submitBooking)}
       mutation={createBooking}
       successHref={`/bookings/${id}`}
       isDirty={Boolean(formState.dirtyFields.answers)}

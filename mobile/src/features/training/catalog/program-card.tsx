@@ -15,6 +15,7 @@ import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { getCurrentTime } from '@/lib/clock';
 import { joinCaption, useFormatter } from '@/lib/format';
+import { CompactFontScale } from '@/theme/font-scale';
 import { SPACING } from '@/theme/tokens';
 import { describeAvailability } from '../availability';
 import { useTrainingFormatter } from '../use-training-formatter';
@@ -63,11 +64,13 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
         </Row>
       </Column>
       <Row style={styles.kind}>
-        <Pill
-          label={t(`training.kinds.${program.kind}`)}
-          tone={FIELD_STYLES[program.fieldTag].tone}
-          isOnCover
-        />
+        <CompactFontScale>
+          <Pill
+            label={t(`training.kinds.${program.kind}`)}
+            tone={FIELD_STYLES[program.fieldTag].tone}
+            isOnCover
+          />
+        </CompactFontScale>
       </Row>
     </Card>
   );
