@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -60,7 +60,7 @@ interface BackButtonProps {
   isModal?: boolean;
 }
 
-function BackButton({ parentHref, isModal }: BackButtonProps): ReactNode {
+const BackButton = memo(function BackButton({ parentHref, isModal }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <IconButton
@@ -69,7 +69,7 @@ function BackButton({ parentHref, isModal }: BackButtonProps): ReactNode {
       onPress={() => navigateBack(parentHref)}
     />
   );
-}
+});
 
 export function DetailHeader({
   title,

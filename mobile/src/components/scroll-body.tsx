@@ -1,8 +1,9 @@
-import { createContext, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, useCallback, useRef } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
 import { useRefreshControl } from './use-refresh-control';
+import { useScrollReset } from './use-scroll-reset';
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
@@ -28,20 +29,19 @@ export function ScrollBody({
   children,
 }: ScrollBodyProps & { contentStyle: StyleProp<ViewStyle> }): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useScrollReset(scrollResetKey);
   const contentRef = useRef<View>(null);
   const inputScrollProps = useFocusedInputScroll(scrollViewRef);
 
-  useEffect(() => {
-    if (scrollResetKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
-
-  const scrollToView = useCallback((view: View | null): void => {
-    if (!contentRef.current) return;
-    view?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - SPACING.md }),
-    );
-  }, []);
+  const scrollToView = useCallback(
+    (view: View | null): void => {
+      if (!contentRef.current) return;
+      view?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: top - SPACING.md }),
+      );
+    },
+    [scrollViewRef],
+  );
 
   return (
     <ScrollView

@@ -71,24 +71,24 @@ function ItemAnswer({ item: { prompt, answer, details, imageUrl } }: { item: Rev
 
 export function ReviewCard({ item, onRemove }: { item: ReviewItem; onRemove(): void }): ReactNode {
   const { t } = useTranslation();
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [revealedItemId, setRevealedItemId] = useState<string>();
   const hasAnswer = item.details !== null;
   return (
-    <PageCard>
+    <PageCard pageId={item.id}>
       <Row>
         <Pill icon={SOURCE_ICONS[item.sourceType]} label={t(`review.sources.${item.sourceType}`)} />
       </Row>
       <Column gap="lg" style={{ flexGrow: 1 }}>
         <Text variant={item.sourceType === 'note' ? 'reading' : 'question'}>{item.prompt}</Text>
         {hasAnswer &&
-          (isRevealed ? (
+          (revealedItemId === item.id ? (
             <ItemAnswer item={item} />
           ) : (
             <Button
               variant="secondary"
               icon={Eye}
               label={t('review.showAnswer')}
-              onPress={() => setIsRevealed(true)}
+              onPress={() => setRevealedItemId(item.id)}
             />
           ))}
         {!hasAnswer && item.sourceType === 'card' && (

@@ -1,68 +1,27 @@
 import { addDaysToDate } from '@sonbit/contract/dates';
-import { computeNextInterval, type ReviewItem, type ReviewResult, reviewApi } from '@sonbit/contract/review';
+import { type ReviewResult, reviewApi } from '@sonbit/contract/review';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { EmptyState } from '@/components/empty-state';
 import { DetailHeader } from '@/components/header';
-import { Column } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { ProgressBar } from '@/components/progress';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { NotificationPermissionBanner } from '@/features/alerts/notification-permission-banner';
-import { useStudyTimer } from '@/features/learning/use-study-timer';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getLocalToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { useStableCallback } from '@/lib/use-stable-callback';
+import { GradeButtons } from './grade-buttons';
 import { ReviewCard } from './review-card';
 import { useReviewQueue } from './use-review-queue';
-
-const GRADE_BUTTONS = [
-  { result: 'again', icon: RotateCcw, variant: 'secondary', tone: 'warning' },
-  { result: 'got-it', icon: Check, variant: 'solid', tone: 'primary' },
-] as const;
-
-function GradeButtons({
-  item,
-  onGrade,
-}: {
-  item: ReviewItem;
-  onGrade(item: ReviewItem, result: ReviewResult): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  useStudyTimer();
-  return (
-    <DoubleTapGuard resetKey={item.id}>
-      <ButtonRow>
-        {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
-          const count = computeNextInterval(item.intervalDays, result);
-          return (
-            <Column key={result} gap="sm">
-              <Button
-                {...buttonProps}
-                label={t(`review.results.${result}`)}
-                onPress={() => onGrade(item, result)}
-              />
-              <Text variant="caption" isCentered>
-                {count === 1 ? t('common.tomorrow') : t('review.inDays', { count })}
-              </Text>
-            </Column>
-          );
-        })}
-      </ButtonRow>
-    </DoubleTapGuard>
-  );
-}
 
 function FinishedState(): ReactNode {
   const { t } = useTranslation();
@@ -97,6 +56,7 @@ export function ReviewScreen(): ReactNode {
   const { query, remainingCount, finishedCount, gradeItem, removeItem } = useReviewQueue();
   const removeSheet = useDisclosure();
   const item = getVisibleData(query)?.[0];
+  const gradeShownItem = useStableCallback((result: ReviewResult) => item && gradeItem(item, result));
 
   function confirmRemoval(): void {
     removeSheet.close();
@@ -114,7 +74,13 @@ export function ReviewScreen(): ReactNode {
           isModal
         />
       }
-      footer={item && <GradeButtons item={item} onGrade={gradeItem} />}
+      footer={
+        item && (
+          <DoubleTapGuard resetKey={item.id}>
+            <GradeButtons intervalDays={item.intervalDays} onGrade={gradeShownItem} />
+          </DoubleTapGuard>
+        )
+      }
     >
       {item && (
         <ProgressBar
@@ -124,9 +90,7 @@ export function ReviewScreen(): ReactNode {
         />
       )}
       <QueryState query={query} skeleton={['page']}>
-        {() =>
-          item ? <ReviewCard key={item.id} item={item} onRemove={removeSheet.open} /> : <FinishedState />
-        }
+        {() => (item ? <ReviewCard item={item} onRemove={removeSheet.open} /> : <FinishedState />)}
       </QueryState>
       {removeSheet.isOpen && (
         <ConfirmSheet

@@ -33,8 +33,8 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
   useCardImagePrefetch(cards);
 
   const page = card && (
-    <PageCard key={card.id}>
-      {card.imageUrl && <CardImage url={card.imageUrl} label={card.title} />}
+    <PageCard pageId={card.id}>
+      {card.imageUrl && <CardImage key={card.id} url={card.imageUrl} label={card.title} />}
       <Text role="heading" variant="question">
         {card.title}
       </Text>

@@ -1,18 +1,17 @@
 import type { Material } from '@sonbit/contract/learning';
-import Bookmark from 'lucide-react-native/icons/bookmark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, IconButton } from '@/components/button';
+import { IconButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
-import { HealthDisclaimer } from '@/features/files/health-disclaimer';
 import { useNoteEditor } from '@/features/notes/use-note-editor';
 import { useMarkForReview } from '@/features/review/queries';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { useStudyTimer } from '../use-study-timer';
+import { LessonFooter } from './lesson-footer';
 import { LessonNotes, useLessonNotes } from './lesson-notes';
 import type { LessonPosition } from './use-lesson-position';
 
@@ -28,7 +27,7 @@ interface LessonFrameProps {
 /** The common layout of the three viewers. It also runs the study timer. */
 export function LessonFrame({
   material,
-  lessonPosition: { position, seekTo },
+  lessonPosition: { position, seekRequest, seekTo },
   cardId,
   headerStatus,
   children,
@@ -51,29 +50,11 @@ export function LessonFrame({
       )}
     </>
   );
-  const footer = (
-    <>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon={SquarePen}
-          label={t('notes.add')}
-          onPress={() =>
-            editor.createNote({ materialId: id, material: { title, type }, position, cardId: cardId ?? null })
-          }
-        />
-        <Button
-          variant="secondary"
-          icon={Bookmark}
-          label={t('review.mark')}
-          isBusy={markForReview.isPending}
-          onPress={() =>
-            markForReview.mutate({ body: { sourceType: 'card', sourceId: cardId ?? id, position } })
-          }
-        />
-      </ButtonRow>
-      <HealthDisclaimer />
-    </>
+  const addNote = useStableCallback(() =>
+    editor.createNote({ materialId: id, material: { title, type }, position, cardId: cardId ?? null }),
+  );
+  const markPosition = useStableCallback(() =>
+    markForReview.mutate({ body: { sourceType: 'card', sourceId: cardId ?? id, position } }),
   );
 
   function selectPosition(notePosition: number): void {
@@ -85,7 +66,15 @@ export function LessonFrame({
     <Screen
       layout={isVideo ? 'scroll' : 'fixed'}
       header={<DetailHeader title={title} parentHref="/learn" trailing={trailing} />}
-      footer={footer}
+      footer={
+        <LessonFooter
+          isMarking={markForReview.isPending}
+          onAddNote={addNote}
+          onMarkForReview={markPosition}
+        />
+      }
+      // A note below the player seeks the video, which must then be in view.
+      scrollResetKey={seekRequest.sequence}
     >
       {children}
       {editor.sheet}
