@@ -1,6 +1,7 @@
 import DataLoader from 'dataloader';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { Database } from './connection';
+import { hideFromPlanner } from './planner';
 import { definePreparedQuery } from './queries';
 
 interface KeyedQuery<Row> {
@@ -15,9 +16,8 @@ export function defineBatchedLookup<Row extends { key: unknown }>(
   keyColumn: Column,
   buildQuery: (db: Database, matchesKeys: SQL) => KeyedQuery<Row>,
 ): (db: Database, key: string) => Promise<Row | undefined> {
-  const arrayType = sql.raw(`${keyColumn.getSQLType()}[]`);
-  // The subquery hides the number of keys from the planner, which then reuses one plan.
-  const matchesKeys = sql`${keyColumn} = any((select ${sql.placeholder('keys')}::${arrayType})::${arrayType})`;
+  const keyArray = hideFromPlanner(sql.placeholder('keys'), `${keyColumn.getSQLType()}[]`);
+  const matchesKeys = sql`${keyColumn} = any(${keyArray})`;
 
   const getLoader = definePreparedQuery((db) => {
     const query = buildQuery(db, matchesKeys);

@@ -1,4 +1,3 @@
-import { normalizeSearchText } from '@sonbit/contract/text';
 import { type Column, fillPlaceholders, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database, Executor } from './connection';
@@ -44,9 +43,4 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 /** Like `inArray`, but binds one array parameter, so `values` can be of any length. */
 export function equalsAny(column: Column, values: readonly unknown[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
-}
-
-/** Returns a `LIKE` pattern that matches `query` literally in a column of normalized search text. */
-export function buildSearchPattern(query: string): string {
-  return `%${normalizeSearchText(query).replace(/[\\%_]/g, '\\$&')}%`;
 }

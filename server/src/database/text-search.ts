@@ -2,7 +2,6 @@ import { normalizeSearchText } from '@sonbit/contract/text';
 import { type SQL, sql } from 'drizzle-orm';
 import { type IndexBuilder, index } from 'drizzle-orm/pg-core';
 import { hideFromPlanner } from './planner';
-import { buildSearchPattern } from './queries';
 
 // Substring search over a table's `search_text` column.
 // pg_trgm is not used because it cannot look up one or two characters, and depends on the database's locale.
@@ -36,6 +35,11 @@ export function createSearchIndex(tableName: string): IndexBuilder {
   return index(`${tableName}_search_index`)
     .using('gin', INDEXED_NGRAMS)
     .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB });
+}
+
+/** Returns a `LIKE` pattern that matches `query` literally in a column of normalized search text. */
+export function buildSearchPattern(query: string): string {
+  return `%${normalizeSearchText(query).replace(/[\\%_]/g, '\\$&')}%`;
 }
 
 /** Returns the bigrams of `term`, or its only character. */

@@ -2,7 +2,7 @@ import type { NoteChanges, StoredNote } from '@sonbit/contract/notes';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, asc, desc, eq, gt, like, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { buildSearchPattern } from '../../database/queries';
+import { buildSearchPattern } from '../../database/text-search';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { materials } from '../learning/tables';
 import { notes } from './tables';
