@@ -23,10 +23,11 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
+  // Projects run at the same time, and each run empties its output directory.
   projects: [
     { name: 'journeys', testMatch: ['journeys/**/*.spec.ts', 'screens/accessibility.spec.ts'] },
     { name: 'screenshots', testMatch: 'screens/screenshots.spec.ts' },
     { name: 'bundle-export', testMatch: 'bundles/export.setup.ts' },
     { name: 'bundles', testMatch: 'bundles/*.spec.ts', dependencies: ['bundle-export'] },
-  ],
+  ].map((project) => ({ ...project, outputDir: `test-results/${project.name}` })),
 });

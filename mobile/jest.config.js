@@ -22,9 +22,15 @@ function createProject(platform) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     clearMocks: true,
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // Most of a first run is spent transforming libraries, which every further worker would repeat.
+  maxWorkers: 1,
+  testTimeout: 120_000,
+};

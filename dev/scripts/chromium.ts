@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+// In order of preference. The headless shell has no browser interface, and runs the tests a fifth faster.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 const DISABLED_FEATURES = [
   // Each new window would load hidden browser pages, which cost about as much as a short test.
@@ -21,9 +22,10 @@ const DISABLED_FEATURES = [
 ];
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM ?? candidates.find(existsSync);
   if (!executablePath)
     throw new Error('Chromium was not found on PATH. Install it, or set CHROMIUM to its executable.');

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -46,4 +47,7 @@ const pack = {
     ...(await packDirectory('standard_fonts', /Symbol|Dingbats/)),
   },
 };
-await writeFile(OUTPUT_FILE, JSON.stringify(pack));
+const json = JSON.stringify(pack);
+// An unchanged file is not rewritten, because another build may be reading it.
+const isCurrent = existsSync(OUTPUT_FILE) && (await readFile(OUTPUT_FILE, 'utf8')) === json;
+if (!isCurrent) await writeFile(OUTPUT_FILE, json);
