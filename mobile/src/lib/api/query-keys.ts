@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@sonbit/contract/endpoint';
-import type { DataTag, InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { DataTag, InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 /** The key of `useApiQuery`. It carries the response type into `getQueryData` and `setQueryData`. */
 export function getQueryKey<E extends Endpoint>(
@@ -41,5 +41,8 @@ export function listCachedPages<E extends Endpoint>(
 
 /** Refetches the visible queries of `endpoints`. Other screens refetch when they regain focus. */
 export async function invalidateEndpoints(queryClient: QueryClient, endpoints: Endpoint[]): Promise<void> {
-  await Promise.all(endpoints.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+  const predicate = ({ queryKey }: Query): boolean => endpoints.some(({ path }) => path === queryKey[0]);
+  // Invalidation alone would join a query's first request, whose response can predate the change.
+  await queryClient.cancelQueries({ predicate, type: 'active' });
+  await queryClient.invalidateQueries({ predicate });
 }
