@@ -111,6 +111,8 @@ export class AppDriver {
   /** Resolves once the app has detected the change. */
   private async setOnline(isOnline: boolean): Promise<void> {
     await this.page.context().setOffline(!isOnline);
+    // The headless shell omits this event in a page that was loaded offline.
+    await this.page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
     await expect.poll(() => this.page.evaluate('sonbitPreview.isDeviceOnline()')).toBe(isOnline);
   }
 
