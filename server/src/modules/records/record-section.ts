@@ -11,6 +11,8 @@ import { alerts } from '../alerts/tables';
 import type { RecordTable } from './tables';
 
 const MAX_EXCERPT_LENGTH = 60;
+// Bounded, because Chinese and Japanese have no spaces between words.
+const TRAILING_WORD = / \S{0,15}$/u;
 
 /** The fields that every kind of record has in an import. */
 export const recordRowSchema = z.strictObject({
@@ -37,8 +39,8 @@ interface RecordKind<Table extends RecordTable, Value> {
 
 function createExcerpt(text: string): string {
   const characters = Array.from(text.replace(/\s+/g, ' '));
-  const ellipsis = characters.length > MAX_EXCERPT_LENGTH ? '…' : '';
-  return characters.slice(0, MAX_EXCERPT_LENGTH).join('').trimEnd() + ellipsis;
+  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
+  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(TRAILING_WORD, '')}…` : excerpt;
 }
 
 /** An import section that upserts one kind of record by key, and alerts the staff member of each new row. */

@@ -101,6 +101,12 @@ describe('keys and alerts', () => {
     expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: expectedBody }]);
   });
 
+  it('ends a shortened note at a whole word', async () => {
+    const staff = await createStaffWithRecords('conductRecords', [{ note: 'patient '.repeat(10) }]);
+    const [alert] = await listAllItems(staff, alertsApi.listAlerts);
+    expect(alert.body).toMatch(/ patient…$/);
+  });
+
   it('shortens a long note in its alert', async () => {
     const staff = await createStaffWithRecords('conductRecords', [{ note: '👍'.repeat(61) }]);
     expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: `${'👍'.repeat(60)}…` }]);
