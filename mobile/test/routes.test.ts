@@ -112,9 +112,13 @@ describe('a sheet', () => {
       expect(screen.queryByText('한국어')).toBeNull();
       expect(screen).toHavePathname('/me');
     });
-  } else {
-    test('hides the screen behind it from VoiceOver', () => {
-      expect(getTabLabels()).toEqual([]);
-    });
   }
+
+  test('hides the screen behind it from screen readers while it is open', async () => {
+    expect(getTabLabels()).toEqual([]);
+
+    await pressButton('Close');
+
+    expect(getTabLabels()).toContain('Me');
+  });
 });

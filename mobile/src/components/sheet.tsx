@@ -21,6 +21,7 @@ import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { IconButton } from './button';
 import { type IconComponent, IconTile } from './icon';
 import { Column, Row } from './layout';
+import { useSheetRegistration } from './sheet-host';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 const DIALOG_WIDTH = 440;
@@ -136,6 +137,7 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
  */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
+  useSheetRegistration();
   // A keyboard that is already open would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (

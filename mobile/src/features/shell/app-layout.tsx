@@ -1,6 +1,6 @@
-import { PortalHost } from '@rn-primitives/portal';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SheetHost } from '@/components/sheet-host';
 import { RequiredPasswordScreen } from '@/features/auth/change-password-screens';
 import { OperatorNoticeScreen } from '@/features/auth/operator-notice-screen';
 import { useAccountRefresh } from '@/features/auth/use-account-refresh';
@@ -27,8 +27,9 @@ function AccountNavigator(): ReactNode {
 export function AppLayout(): ReactNode {
   return (
     <SessionProvider>
-      <AccountNavigator />
-      <PortalHost />
+      <SheetHost>
+        <AccountNavigator />
+      </SheetHost>
     </SessionProvider>
   );
 }
