@@ -12,11 +12,12 @@ import { Markdown } from '@/components/markdown';
 import { PageCard } from '@/components/page-card';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
+import { CompactFontScale } from '@/theme/font-scale';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useCardImagePrefetch } from '../offline-prefetch';
 import { CardImage } from './card-image';
 import { LessonFrame } from './lesson-frame';
-import { UpNext } from './up-next';
+import { UpNext, UpNextButton } from './up-next';
 import { useLessonPosition } from './use-lesson-position';
 
 export function CardLesson({ material }: { material: Material<'card'> }): ReactNode {
@@ -27,9 +28,8 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
   const index = Math.min(lessonPosition.position, cards.length - 1);
   const card = cards[index];
   const isLast = index === cards.length - 1;
-  const upNext = isLast && <UpNext material={material} />;
-  // On a small screen the link scrolls with the card, which would otherwise have no room left.
-  const isUpNextInCard = useIsNarrow();
+  // On a narrow screen, the `UpNext` card would leave the lesson no room.
+  const isNarrow = useIsNarrow();
   useCardImagePrefetch(cards);
 
   const page = card && (
@@ -39,7 +39,6 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
         {card.title}
       </Text>
       <Markdown variant="reading" text={card.text} />
-      {isUpNextInCard && upNext}
     </PageCard>
   );
 
@@ -56,28 +55,34 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
           {page}
         </SwipePager>
       </Suspense>
-      {!isUpNextInCard && upNext}
-      <Row justify="space-between">
-        <IconButton
-          icon={ChevronLeft}
-          label={t('learning.previousCard')}
-          isDisabled={index === 0}
-          onPress={() => reportPosition(index - 1)}
-        />
-        {isLast ? (
-          <IconCaption icon={CircleCheck} color="success" text={t('learning.lessonComplete')} />
-        ) : (
-          <Text variant="caption" isCentered>
-            {t('learning.swipeHint')}
-          </Text>
-        )}
-        <IconButton
-          icon={ChevronRight}
-          label={t('learning.nextCard')}
-          isDisabled={isLast}
-          onPress={() => reportPosition(index + 1)}
-        />
-      </Row>
+      {isLast && !isNarrow && <UpNext material={material} />}
+      <CompactFontScale>
+        <Row justify="space-between">
+          <IconButton
+            icon={ChevronLeft}
+            label={t('learning.previousCard')}
+            isDisabled={index === 0}
+            onPress={() => reportPosition(index - 1)}
+          />
+          {isLast ? (
+            <IconCaption icon={CircleCheck} color="success" text={t('learning.lessonComplete')} />
+          ) : (
+            <Text variant="caption" isCentered>
+              {t('learning.swipeHint')}
+            </Text>
+          )}
+          {isLast && isNarrow ? (
+            <UpNextButton material={material} />
+          ) : (
+            <IconButton
+              icon={ChevronRight}
+              label={t('learning.nextCard')}
+              isDisabled={isLast}
+              onPress={() => reportPosition(index + 1)}
+            />
+          )}
+        </Row>
+      </CompactFontScale>
     </LessonFrame>
   );
 }

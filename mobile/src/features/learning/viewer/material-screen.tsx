@@ -2,7 +2,6 @@ import { learningApi } from '@sonbit/contract/learning';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { DetailHeader } from '@/components/header';
 import { getVisibleData, QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -18,7 +17,8 @@ export function MaterialScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const materialQuery = useApiQuery(learningApi.getMaterial, { params: { id } });
-  const unsentProgress = useStore(getProgressOutbox(useSession()).store, (entries) => entries[id]);
+  // No subscription is needed, because queuing and sending progress both update the cached material.
+  const unsentProgress = getProgressOutbox(useSession()).store.getState()[id];
   const fetchedMaterial = getVisibleData(materialQuery);
   // A refresh must not hide progress that the server has not received yet.
   const material =
