@@ -7,6 +7,7 @@ import { buildJob, createApplicant, importJobs, POSITION_FIELDS } from '@sonbit/
 import { createPdf } from '@sonbit/server/test/files';
 import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
 
 test('a member goes from an empty profile to an application, a status alert and a withdrawal', async ({
   app,
@@ -141,7 +142,7 @@ test('a current position can be given an end date', async ({ app, server }) => {
 
 test('a new entry keeps an edit made after a lost response', async ({ app, page, server }) => {
   await app.open('/skills/new', await createMember(server));
-  await page.route('**/api/skills', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '/skills');
   await app.fillFields({ Skill: 'Wound dresing' });
   await app.pressButton('Save');
   await app.getButton('Retry').waitFor();
@@ -223,4 +224,14 @@ test('a job past its closing date disables Apply', async ({ app, server }) => {
   const jobIds = await importJobs(server, [buildJob('Nurse', { closesOn: '2027-01-07' })]);
   await app.open(`/jobs/${jobIds.Nurse}`, await createApplicant(server));
   await expect(app.getButton('Apply')).toBeDisabled();
+});
+
+test.describe('on a device outside Korea', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('a job says that its closing date is in KST', async ({ app, server }) => {
+    const ids = await importJobs(server, [buildJob('Nurse')]);
+    await app.open(`/jobs/${ids.Nurse}`, await createMember(server));
+    await expect(app.getText(/\(KST\)/)).toBeVisible();
+  });
 });

@@ -2,6 +2,7 @@ import { createStaff } from '@sonbit/server/test/accounts';
 import { countMediaFiles, createPdf } from '@sonbit/server/test/files';
 import { uploadDocument } from '@sonbit/server/test/work';
 import { expect, test } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
 
 async function choosePdf(app) {
   await app.pressButton('Choose a file');
@@ -39,7 +40,7 @@ test('choosing a file keeps a title that was typed', async ({ app, server }) => 
 test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
   await app.open('/documents/new', await createStaff(server));
   await choosePdf(app);
-  await page.route('**/api/documents', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '/documents');
   await app.pressButton('Upload');
   await app.getButton('Retry').waitFor();
   await app.fillFields({ Title: 'Employment terms' });

@@ -3,6 +3,7 @@ import { runAdmin } from '@sonbit/server/test/admin';
 import { createStaffWithLeave, requestLeave } from '@sonbit/server/test/work';
 import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
 
 test('acceptance check 8: leave over the balance is refused, and the form keeps its input', async ({
   app,
@@ -69,7 +70,7 @@ test('a refusal clears when the dates change, and the corrected request is sent'
 
 test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
   await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await page.route('**/api/leave-requests', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '/leave-requests');
   await pickDate(app, 'Start', '2027-01-11');
   await app.pressButton('Send request');
   await app.getButton('Retry').waitFor();

@@ -77,6 +77,18 @@ test('a note deleted offline leaves the list at once and the server on reconnect
   await expect.poll(() => listServerNoteTexts(member)).toEqual([]);
 });
 
+test('saving a note without changing it queues no edit', async ({ app, server }) => {
+  const member = await createMember(server);
+  await saveServerNote(member, { text: 'Original' });
+  await app.open('/notes', member);
+  await expect(app.getText('Original')).toBeVisible();
+  await app.goOffline();
+
+  await writeNote(app, 'Edit note', 'Original');
+
+  await expect(app.getButton('Original Today')).toBeVisible();
+});
+
 test('a draft survives the app being killed', async ({ app, server }) => {
   const ids = await importBasicsCourse(server);
   await app.open(`/materials/${ids.Deck}`, await createMember(server));

@@ -4,6 +4,7 @@ import { createMember } from '@sonbit/server/test/accounts';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import { bookSession, buildSession, decideBooking, importWorkshop } from '@sonbit/server/test/training';
 import { expect, test } from '../support/fixtures';
+import { dropNextResponse } from '../support/network';
 
 async function createConfirmedBooking(server: TestServer) {
   const member = await createMember(server);
@@ -29,6 +30,30 @@ test('acceptance check 6: applying for a session with 20 of 20 seats taken is re
   await expect(app.getByRole('alert')).toHaveText('Session full');
   await expect(app.getField('Workplace (optional)')).toHaveValue('Ward 3');
   expect((await member.call(trainingApi.listBookings)).items).toEqual([]);
+});
+
+test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
+  const program = await importWorkshop(server, { questions: [{ text: 'Workplace' }] });
+  await app.open(`/programs/${program.id}/apply`, await createMember(server));
+  await dropNextResponse(page, '/bookings');
+  await app.pressButton('Apply');
+  await app.getButton('Retry').waitFor();
+
+  await app.fillFields({ 'Workplace (optional)': 'Ward 3' });
+  await app.pressButton('Retry');
+
+  await expect(app.getText(/^Your application had already arrived/)).toBeVisible();
+});
+
+test('applying scrolls to a required choice that has no answer', async ({ app, server }) => {
+  const choice = { text: 'Level', options: ['Basic', 'Advanced'], required: true };
+  const questions = [{ text: 'Workplace' }, { text: 'Goals' }, { text: 'Allergies' }, choice];
+  const program = await importWorkshop(server, { questions });
+  await app.open(`/programs/${program.id}/apply`, await createMember(server));
+
+  await app.pressButton('Apply');
+
+  await expect(app.getByRole('alert')).toBeInViewport();
 });
 
 test('acceptance check 12: tapping a booking alert opens the booking and marks the alert read', async ({

@@ -12,7 +12,7 @@ import {
 } from '@sonbit/server/test/files';
 import { createSidewaysPhoto, createUncompressedPng, readImageMetadata } from '@sonbit/server/test/photos';
 import { expect, test } from '../support/fixtures';
-import { pauseRequests } from '../support/network';
+import { dropNextResponse, pauseRequests } from '../support/network';
 
 const FORMAT_MESSAGE = 'Only JPG, PNG and PDF files are accepted';
 const SIZE_MESSAGE = 'A file may be at most 10 MB';
@@ -117,14 +117,7 @@ test('a form that is rejected after its upload stays filled and leaves no file',
 
 test('a retry after a lost response does not upload the file again', async ({ app, page, server }) => {
   await openQualificationForm(app, server);
-  await page.route(
-    '**/api/qualifications/*',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, '/qualifications/*');
   await saveWithProof(app, pdfFile);
   await app.pressButton('Retry');
   await expect(app.getText('Pending')).toBeVisible();

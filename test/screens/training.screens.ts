@@ -26,7 +26,10 @@ export default [
       await app.page.context().grantPermissions(['geolocation']);
       await app.page.context().setGeolocation({ latitude: 37.48, longitude: 127.01 });
       await app.getByRole('switch', t('training.location.nearMe')).click();
-      await app.getText(/ km · /).first().waitFor();
+      await app
+        .getText(/ km · /)
+        .first()
+        .waitFor();
     },
   },
   {

@@ -24,3 +24,8 @@ export async function pauseRequests(
   );
   return { routes, resume: () => resumption.abort() };
 }
+
+/** Lets the next request for `path` reach the server, and discards its response. */
+export async function dropNextResponse(page: Page, path: string): Promise<void> {
+  await page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}

@@ -42,17 +42,19 @@ interface SubmitFooterProps {
   onPress(): void;
 }
 
+/** The reason that a submission failed. It offers Retry when the server was not reached. */
+export function SubmitErrorBanner({ error, onRetry }: { error: Error | null; onRetry(): void }): ReactNode {
+  const { t } = useTranslation();
+  const retryAction = { label: t('common.retry'), onPress: onRetry };
+  return <ErrorBanner error={error} action={isConnectionFailure(error) ? retryAction : undefined} />;
+}
+
 /** A submit button under the reason for its last failure. It stays busy after success, as the screen closes. */
 export function SubmitFooter({ mutation, ...buttonProps }: SubmitFooterProps): ReactNode {
-  const { t } = useTranslation();
   const isInputPending = useIsMutating({ mutationKey: FORM_INPUT_MUTATION_KEY }) > 0;
-  const retryAction = { label: t('common.retry'), onPress: buttonProps.onPress };
   return (
     <>
-      <ErrorBanner
-        error={mutation.error}
-        action={isConnectionFailure(mutation.error) ? retryAction : undefined}
-      />
+      <SubmitErrorBanner error={mutation.error} onRetry={buttonProps.onPress} />
       <Button {...buttonProps} isBusy={isInputPending || mutation.isPending || mutation.isSuccess} />
     </>
   );

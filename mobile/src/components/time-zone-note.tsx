@@ -8,5 +8,5 @@ import { Text } from './text';
 export function TimeZoneNote(): ReactNode {
   const { t } = useTranslation();
   if (getDeviceTimeZone() === SERVICE_TIME_ZONE) return null;
-  return <Text variant="caption">{t('work.timeZoneNote')}</Text>;
+  return <Text variant="caption">{t('common.timeZoneNote')}</Text>;
 }

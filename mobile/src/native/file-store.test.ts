@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
+import { StorageFullError } from '@/lib/storage/account-storage';
 import { nativeFileStore } from './file-store';
 
 // expo-file-system ships an in-memory mock of its native module, which jest-expo loads.
@@ -45,6 +46,13 @@ test('reports progress as a fraction', async () => {
   await downloadFile('account-1', { onProgress });
 
   expect(onProgress).toHaveBeenLastCalledWith(1);
+});
+
+test('reports a download that failed on a full disk', async () => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Write failed'));
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(0);
+
+  await expect(downloadFile('account-1')).rejects.toBeInstanceOf(StorageFullError);
 });
 
 test('lists nothing after a download that left a partial file', async () => {

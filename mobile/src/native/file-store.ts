@@ -3,7 +3,9 @@ import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileStore, StoredFile } from '@/lib/device';
+import { StorageFullError } from '@/lib/storage/account-storage';
 
+const LARGEST_DOWNLOAD_BYTES = 50 * 1024 ** 2;
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // The pickers and the image manipulator keep their copies in these cache subdirectories.
 const TEMPORARY_DIRECTORY_NAMES = [
@@ -66,6 +68,9 @@ export const nativeFileStore: FileStore = {
       idempotent: true,
       onProgress: ({ bytesWritten, totalBytes }) =>
         onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    }).catch((cause: unknown) => {
+      const isDiskFull = Paths.availableDiskSpace < LARGEST_DOWNLOAD_BYTES;
+      throw isDiskFull ? new StorageFullError(`No disk space for file ${id}`, { cause }) : cause;
     });
     const destination = new File(createDirectory(getDirectory(accountId, id)), toSafeFileName(name));
     await file.move(destination, { overwrite: true });

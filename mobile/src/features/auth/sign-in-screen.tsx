@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ErrorBanner } from '@/components/banner';
+import { Banner } from '@/components/banner';
 import { Button, TextButton } from '@/components/button';
 import { Card } from '@/components/card';
+import { SubmitErrorBanner } from '@/components/form-screen';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
-import { isConnectionFailure } from '@/lib/api/request-error';
 import { useSessionStore } from '@/lib/session/session-store';
 import { SPACING } from '@/theme/tokens';
 import { BrandHeading } from './brand-heading';
@@ -26,14 +26,8 @@ export function SignInScreen(): ReactNode {
   const forms = { member: useMemberSignInForm(), staff: useStaffSignInForm() };
   const { fields, mutation, onSubmit } = forms[signInType];
 
-  const retryAction = { label: t('common.retry'), onPress: onSubmit };
   // Pinned, because a small screen or the keyboard can hide the end of the form.
-  const errorBanner = mutation.error && (
-    <ErrorBanner
-      error={mutation.error}
-      action={isConnectionFailure(mutation.error) ? retryAction : undefined}
-    />
-  );
+  const errorBanner = mutation.error && <SubmitErrorBanner error={mutation.error} onRetry={onSubmit} />;
   return (
     <Screen footer={errorBanner}>
       <LanguageButton />

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '@/components/form-screen';
 import { TextField } from '@/components/text-field';
-import { removeExtension } from '@/features/files/file-row';
+import { removeExtension } from '@/features/files/file-name';
 import { FileField } from '@/features/files/upload/file-field';
 import type { PreparedUpload } from '@/features/files/upload/prepare-upload';
 import { useUploadMutation } from '@/features/files/upload/use-upload-mutation';

@@ -1,11 +1,14 @@
 import { getFilePath } from '@sonbit/contract/files';
+import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { RequestError } from '@/lib/api/request-error';
 import { runWithStallTimeout } from '@/lib/api/stall-timeout';
 import { isDeviceOnline } from '@/lib/connectivity';
 import { getDevice, type StoredFile } from '@/lib/device';
+import { LocalizedError } from '@/lib/error-message';
 import { logFailure } from '@/lib/log';
 import { defineSessionService, type Session } from '@/lib/session/session';
+import { StorageFullError } from '@/lib/storage/account-storage';
 
 const BUDGET_BYTES = 500 * 1024 ** 2;
 
@@ -72,7 +75,9 @@ function createFileCache({ accountId, api, signal: sessionSignal }: Session): Fi
       }
       return fileStore.downloadFile(accountId, { ...request, signal, onProgress }).catch((error: unknown) => {
         logFailure(`Download of file ${id}`)(error);
-        throw new RequestError('network');
+        throw error instanceof StorageFullError
+          ? new LocalizedError(t('files.noSpace'))
+          : new RequestError('network');
       });
     });
     store.setState(({ files }) => ({ files: [...files, file] }));

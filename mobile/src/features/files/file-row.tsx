@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '@/components/list-card';
 import { joinCaption, useFormatter } from '@/lib/format';
+import { removeExtension } from './file-name';
 
 const FILE_STYLES: Record<FileMimeType, Pick<ListRowProps, 'icon' | 'tone'>> = {
   'application/pdf': { icon: FileText, tone: 'danger' },
@@ -12,10 +13,6 @@ const FILE_STYLES: Record<FileMimeType, Pick<ListRowProps, 'icon' | 'tone'>> = {
   'image/png': { icon: ImageIcon, tone: 'teal' },
   'video/mp4': { icon: Play, tone: 'violet' },
 };
-
-export function removeExtension(fileName: string): string {
-  return fileName.replace(/(.)\.\w{2,4}$/, '$1');
-}
 
 interface FileRowProps extends Partial<Pick<ListRowProps, 'title' | 'trailing' | 'action' | 'onPress'>> {
   file: Pick<FileDetails, 'name' | 'mime' | 'sizeBytes'>;

@@ -10,7 +10,7 @@ import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getDevice } from '@/lib/device';
 import { showErrorToast } from '@/lib/toast';
-import { removeExtension } from './file-row';
+import { removeExtension } from './file-name';
 import { HealthDisclaimer } from './health-disclaimer';
 import { ImageViewer } from './image-viewer';
 import { PdfViewer } from './pdf/pdf-viewer';

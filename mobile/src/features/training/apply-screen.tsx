@@ -1,4 +1,10 @@
-import { newBookingSchema, type Program, type ProgramQuestion, trainingApi } from '@sonbit/contract/training';
+import {
+  type BookingSummary,
+  newBookingSchema,
+  type Program,
+  type ProgramQuestion,
+  trainingApi,
+} from '@sonbit/contract/training';
 import { createAnswerSchema } from '@sonbit/contract/training-rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -38,6 +44,15 @@ function createFormSchema(questions: ProgramQuestion[]): z.ZodType<FormOutput, F
     questions.map((question) => [question.id, createAnswerSchema(question)]),
   );
   return z.object({ sessionId: newBookingSchema.shape.sessionId, answers: z.object(answerSchemas) });
+}
+
+/** A retry after a lost response returns the first booking, without the edits made since. */
+function matchesInput(booking: BookingSummary, { sessionId, answers = {} }: Partial<FormOutput>): boolean {
+  const storedAnswers = new Map(booking.answers.map(({ questionId, answer }) => [questionId, answer]));
+  return (
+    booking.sessionId === sessionId &&
+    Object.entries(answers).every(([questionId, answer]) => (storedAnswers.get(questionId) ?? '') === answer)
+  );
 }
 
 interface QuestionFieldProps {
@@ -82,9 +97,10 @@ function ApplyForm({
   const createBooking = useApiMutation(trainingApi.createBooking, {
     invalidates: SEAT_READS,
     hasInlineError: true,
-    onSuccess(booking) {
+    onSuccess(booking, { body }) {
       cacheBooking(queryClient, booking);
-      showToast(t('training.apply.sent'));
+      if (matchesInput(booking, body)) showToast(t('training.apply.sent'));
+      else showToast(t('training.apply.sentBeforeEdit'), 'danger');
     },
   });
 

@@ -14,7 +14,6 @@ import review from './review.json';
 import settings from './settings.json';
 import staffCard from './staff-card.json';
 import training from './training.json';
-import work from './work.json';
 
 export const translation = {
   alerts,
@@ -33,5 +32,4 @@ export const translation = {
   settings,
   staffCard,
   training,
-  work,
 };

@@ -8,7 +8,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getDevice, type LocalFile } from '@/lib/device';
 import { LocalizedError } from '@/lib/error-message';
 import { getLocale } from '@/lib/i18n';
-import { removeExtension } from '../file-row';
+import { removeExtension } from '../file-name';
 
 const JPEG_QUALITY = 0.85;
 

@@ -7,7 +7,7 @@ import { Button, IconButton } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { getFileCache } from '@/features/files/file-cache';
-import { removeExtension } from '@/features/files/file-row';
+import { removeExtension } from '@/features/files/file-name';
 import { getDevice, type StoredFile } from '@/lib/device';
 import { useSession } from '@/lib/session/session-provider';
 import { showErrorToast } from '@/lib/toast';

@@ -1,0 +1,3 @@
+export function removeExtension(fileName: string): string {
+  return fileName.replace(/(.)\.\w{2,4}$/, '$1');
+}
