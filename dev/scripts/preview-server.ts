@@ -11,11 +11,14 @@ const API_PREFIX = '/api';
 
 export interface PreviewServer {
   url: string;
+  /** Passes later requests for `/api/*` to `handler`. */
+  setApiHandler(handler: RequestListener): void;
   stop(): Promise<void>;
 }
 
-/** Serves the web build on a free loopback port, and passes `/api/*` to `handleApiRequest`. */
-export async function startPreviewServer(handleApiRequest: RequestListener): Promise<PreviewServer> {
+/** Serves the web build on a free loopback port. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  let handleApiRequest: RequestListener = (_request, response) => response.writeHead(502).end();
   const serveBuild = sirv(WEB_BUILD_DIRECTORY, { single: true, maxAge: 3600 });
   const server = createServer((request, response) => {
     if (!request.url?.startsWith(`${API_PREFIX}/`)) return serveBuild(request, response);
@@ -25,6 +28,9 @@ export async function startPreviewServer(handleApiRequest: RequestListener): Pro
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    setApiHandler(handler) {
+      handleApiRequest = handler;
+    },
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

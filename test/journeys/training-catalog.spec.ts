@@ -68,7 +68,10 @@ test('the list filters by kind, field and date', async ({ app, server }) => {
 });
 
 test.describe('with location allowed', () => {
-  test.use({ permissions: ['geolocation'], geolocation: { latitude: 35.123, longitude: 129.123 } });
+  test.beforeEach(async ({ context }) => {
+    await context.grantPermissions(['geolocation']);
+    await context.setGeolocation({ latitude: 35.123, longitude: 129.123 });
+  });
 
   test('Near me sorts over 1,000 programs on the device and mounts only the nearby rows', async ({
     app,

@@ -1,13 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Locale } from '@sonbit/contract/locale';
 import { type ApiClient, createApiClient } from '@sonbit/server/test/api-client';
 import { startTestServer, type TestServer } from '@sonbit/server/test/test-server';
 import { loadSamples } from '../../dev/samples/load-samples';
 import type { SampleLogin } from '../../dev/samples/logins';
 import { createSampleSession } from '../../dev/samples/sample-context';
-import { startPreviewServer } from '../../dev/scripts/preview-server';
-import { AppDriver } from '../support/app-driver';
+import type { AppDriver } from '../support/app-driver';
+import { test as baseTest, expect } from '../support/fixtures';
 
 export interface ScreenContext {
   app: AppDriver;
@@ -26,27 +25,23 @@ export interface ScreenSpec {
   prepare?(context: ScreenContext): Promise<unknown>;
 }
 
-type SampleServer = TestServer & { url: string };
-
 const specFileNames = readdirSync(new URL('.', import.meta.url)).filter((name) =>
   name.endsWith('.screens.ts'),
 );
 const specModules = await Promise.all(specFileNames.map((name) => import(`./${name}`)));
 export const SCREENS: ScreenSpec[] = specModules.flatMap((module) => module.default);
 
-export const test = baseTest.extend<object, { sampleServer: SampleServer }>({
+export const test = baseTest.extend<object, { sampleServer: TestServer }>({
   sampleServer: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern
     async ({}, use) => {
       const server = await startTestServer();
       await loadSamples(server.context);
-      const previewServer = await startPreviewServer(server.app.routing);
-      await use({ ...server, url: previewServer.url });
-      await previewServer.stop();
+      await use(server);
       await server.stop();
     },
     { scope: 'worker', timeout: 180_000 },
   ],
+  server: ({ sampleServer }, use) => use(sampleServer),
 });
 
 function translate(locale: Locale, key: string): string {
@@ -59,12 +54,12 @@ function translate(locale: Locale, key: string): string {
 }
 
 export async function openScreen(
-  page: Page,
-  server: SampleServer,
+  app: AppDriver,
+  server: TestServer,
   screen: ScreenSpec,
   locale: Locale,
-): Promise<AppDriver> {
-  const app = new AppDriver(page, server.url);
+): Promise<void> {
+  const { page } = app;
   const user = screen.login && (await createSampleSession(server.context, screen.login));
   const context = {
     app,
@@ -78,5 +73,4 @@ export async function openScreen(
   await expect(page.getByRole('progressbar', { name: context.t('common.loading'), exact: true })).toHaveCount(
     0,
   );
-  return app;
 }

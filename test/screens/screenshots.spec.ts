@@ -1,41 +1,28 @@
-import { expect } from '@playwright/test';
-import { LOCALES, type Locale } from '@sonbit/contract/locale';
+import { LOCALES } from '@sonbit/contract/locale';
 import { openScreen, SCREENS, test } from './catalog';
 
 const SETTLE_DELAY_MS = 300;
-
-type Variant = [colorScheme: 'light' | 'dark', width: number, height: number];
-
-const VARIANTS: Record<Locale, Variant[]> = {
-  en: [
-    ['light', 390, 844],
-    ['dark', 390, 844],
-    ['light', 320, 640],
-    ['light', 1280, 844],
-  ],
-  ko: [
-    ['light', 390, 844],
-    ['dark', 390, 844],
-    ['light', 320, 640],
-  ],
-  ja: [['light', 320, 640]],
-  'zh-Hans': [['light', 390, 844]],
-  'zh-Hant': [['dark', 390, 844]],
-};
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 640 },
+  { width: 1280, height: 844 },
+];
 
 for (const locale of LOCALES) {
   test.describe(() => {
     test.use({ locale });
     for (const screen of SCREENS) {
-      test(`${locale}/${screen.name}`, async ({ page, sampleServer }) => {
-        const app = await openScreen(page, sampleServer, screen, locale);
-        for (const [colorScheme, width, height] of VARIANTS[locale]) {
-          await page.emulateMedia({ colorScheme });
-          await page.setViewportSize({ width, height });
-          await page.waitForTimeout(SETTLE_DELAY_MS);
-          await page.screenshot({ path: `screenshots/${locale}-${colorScheme}-${width}/${screen.name}.png` });
+      test(`${locale}/${screen.name}`, async ({ app, page, server }) => {
+        await openScreen(app, server, screen, locale);
+        for (const viewport of VIEWPORTS) {
+          await page.setViewportSize(viewport);
+          for (const colorScheme of ['light', 'dark'] as const) {
+            await page.emulateMedia({ colorScheme });
+            await page.waitForTimeout(SETTLE_DELAY_MS);
+            const directory = `screenshots/${locale}-${colorScheme}-${viewport.width}`;
+            await page.screenshot({ path: `${directory}/${screen.name}.png` });
+          }
         }
-        expect(app.problems).toEqual([]);
       });
     }
   });
