@@ -1,4 +1,4 @@
-import { type Column, fillPlaceholders, type SQL, sql } from 'drizzle-orm';
+import { type Column, fillPlaceholders, type Query, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database, Executor } from './connection';
 
@@ -12,12 +12,16 @@ export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query):
   };
 }
 
+export function compileStatement(statement: SQL): Query {
+  return new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+}
+
 /** A prepared statement written in SQL, for reads that the query builder cannot express in one round trip. */
 export function defineSqlQuery<Row>(
   name: string,
   statement: SQL,
 ): (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
-  const { sql: text, params } = new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+  const { sql: text, params } = compileStatement(statement);
   return async (db, placeholderValues) => {
     const { rows } = await db.$client.query({
       name,

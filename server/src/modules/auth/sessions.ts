@@ -4,7 +4,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
-import { defineBatchedLookup } from '../../database/batched-lookup';
+import { defineBatchedLookup } from '../../database/batched-queries';
 import type { Executor } from '../../database/connection';
 import { accountColumns, getAccount, toAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';

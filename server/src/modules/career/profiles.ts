@@ -2,7 +2,7 @@ import type { Account } from '@sonbit/contract/auth';
 import type { Profile, ProfileFields } from '@sonbit/contract/career';
 import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { defineBatchedLookup } from '../../database/batched-lookup';
+import { defineBatchedLookup } from '../../database/batched-queries';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import type { Settings } from '../../settings';

@@ -4,7 +4,7 @@ import type { LearnHome, MaterialSummary } from '@sonbit/contract/learning';
 import { toStudyMinutes } from '@sonbit/contract/learning-rules';
 import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { defineSqlQuery, getOnlyRow } from '../../database/queries';
+import { defineBatchedSqlQuery } from '../../database/batched-queries';
 import { selectAssignedFirst } from './catalog-order';
 import { ACCOUNT_ID, getViewerValues, IS_ITEM_VISIBLE } from './catalog-sql';
 import { COURSE_CATALOG, COURSE_SUMMARY_JSON, type CourseSummaryRow, toCourseSummary } from './courses';
@@ -25,8 +25,9 @@ interface HomeRow {
   examsPassed: number;
 }
 
-const selectHome = defineSqlQuery<HomeRow>(
+const selectHome = defineBatchedSqlQuery<HomeRow>(
   'learn_home',
+  { accountId: 'uuid', orgId: 'uuid', now: 'timestamptz', today: 'date', weekStart: 'date' },
   sql`select
     (
       select json_agg(${MATERIAL_SUMMARY_JSON} order by last_read_at desc)
@@ -62,9 +63,8 @@ export async function getLearnHome(
   account: Account,
   today: IsoDate,
 ): Promise<LearnHome> {
-  const row = getOnlyRow(
-    await selectHome(db, { ...getViewerValues(account, clock.now()), today, weekStart: getWeekStart(today) }),
-  );
+  const weekStart = getWeekStart(today);
+  const row = await selectHome(db, { ...getViewerValues(account, clock.now()), today, weekStart });
   return {
     summary: {
       reviewDueCount: row.reviewDueCount,
