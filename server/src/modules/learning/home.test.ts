@@ -1,12 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { createMember, createStaff } from '../../../test/accounts';
+import { createMember, createStaff, type TestUser } from '../../../test/accounts';
 import { buildCourse, buildMaterial, completeLessons, importCatalog } from '../../../test/learning';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { getLearnHome } from './home';
 
 const server = setUpTestServer();
-let users;
+let users: TestUser[];
 
 const getHome = ({ account }) => getLearnHome(server.context, account, '2027-01-08');
 
