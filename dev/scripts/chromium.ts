@@ -35,6 +35,11 @@ function findChromium(): string {
 export function getLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: [...extraArgs, '--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    args: [
+      ...extraArgs,
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }

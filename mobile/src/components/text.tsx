@@ -17,7 +17,7 @@ const MUTED_VARIANTS: TextVariant[] = ['caption', 'label', 'footnote', 'axis'];
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,
   base: { flexShrink: 1 },
-  centered: { textAlign: 'center' },
+  centered: { maxWidth: '100%', textAlign: 'center' },
 });
 
 export function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps): ReactNode {

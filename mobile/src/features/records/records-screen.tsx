@@ -9,6 +9,7 @@ import { TabHeader } from '@/components/header';
 import { GatedState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useAccount } from '@/lib/session/session-provider';
+import { CompactFontScale } from '@/theme/font-scale';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { ConductList } from './conduct-list';
 import { FeedbackList } from './feedback-list';
@@ -40,12 +41,14 @@ export function RecordsScreen(): ReactNode {
       header={<TabHeader overline={account.organizationName ?? ''} title={t('common.tabs.records')} />}
     >
       <View style={styles.segments}>
-        <ChipGroup
-          label={t('common.tabs.records')}
-          options={availableSegments.map((value) => ({ value, label: t(`records.segments.${value}`) }))}
-          value={segment}
-          onChange={(value) => router.setParams({ segment: value })}
-        />
+        <CompactFontScale>
+          <ChipGroup
+            label={t('common.tabs.records')}
+            options={availableSegments.map((value) => ({ value, label: t(`records.segments.${value}`) }))}
+            value={segment}
+            onChange={(value) => router.setParams({ segment: value })}
+          />
+        </CompactFontScale>
       </View>
       <Content />
     </Screen>
