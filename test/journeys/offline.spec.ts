@@ -1,6 +1,8 @@
 import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
 import { createMember } from '@sonbit/server/test/accounts';
+import { createImage } from '@sonbit/server/test/files';
+import { buildCourse, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
@@ -57,6 +59,22 @@ test('a lesson and its minutes read offline count on reconnect, after a kill too
   await expect
     .poll(async () => (await member.call(learningApi.getHome)).summary.minutesThisWeek)
     .toBeGreaterThanOrEqual(5);
+});
+
+test('a picture that fails to download does not keep a later lesson from being saved', async ({
+  app,
+  page,
+  server,
+}) => {
+  const cards = [{ title: 'Layers', text: 'Three layers', picture: 'layers.png' }];
+  const materials = [buildMaterial('First', { cards }), buildMaterial('Second')];
+  const courses = [buildCourse('Basics', ['First', 'Second'])];
+  const ids = await importCatalog(server, { materials, courses }, { 'layers.png': await createImage() });
+  await page.route('**/api/files/**', (route) => route.abort());
+
+  await app.open(`/courses/${ids.Basics}`, await createMember(server));
+
+  await expect.poll(() => app.readStoredData()).toContain('Second text 3');
 });
 
 test('Learn home follows what is read offline', async ({ app, server }) => {
