@@ -4,29 +4,32 @@ import { type PreviewServer, startPreviewServer } from '../../dev/scripts/previe
 import { AppDriver } from './app-driver';
 import { test as baseTest } from './reused-page';
 
+interface TestFixtures {
+  server: TestServer;
+  app: AppDriver;
+}
+
 /** Gives each test its own server and database, and fails it on a console error or a request to another host. */
-export const test = baseTest.extend<{ server: TestServer; app: AppDriver }, { previewServer: PreviewServer }>(
-  {
-    previewServer: [
-      async ({}, use) => {
-        const previewServer = await startPreviewServer();
-        await use(previewServer);
-        await previewServer.stop();
-      },
-      { scope: 'worker' },
-    ],
-    async server({}, use) {
-      const server = await startTestServer();
-      await use(server);
-      await server.stop();
+export const test = baseTest.extend<TestFixtures, { previewServer: PreviewServer }>({
+  previewServer: [
+    async ({}, use) => {
+      const previewServer = await startPreviewServer();
+      await use(previewServer);
+      await previewServer.stop();
     },
-    async app({ server, previewServer, page }, use) {
-      previewServer.setApiHandler(server.app.routing);
-      const app = new AppDriver(page, previewServer.url);
-      await use(app);
-      expect(app.problems).toEqual([]);
-    },
+    { scope: 'worker' },
+  ],
+  async server({}, use) {
+    const server = await startTestServer();
+    await use(server);
+    await server.stop();
   },
-);
+  async app({ server, previewServer, page }, use) {
+    previewServer.setApiHandler(server.app.routing);
+    const app = new AppDriver(page, previewServer.url);
+    await use(app);
+    expect(app.problems).toEqual([]);
+  },
+});
 
 export { expect };

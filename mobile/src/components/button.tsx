@@ -132,7 +132,7 @@ export function IconButton({
 
 interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'isDisabled'> {
   /** Positions a label that is narrower than the touch target. */
-  align?: 'flex-start' | 'center' | 'flex-end';
+  align?: 'center' | 'flex-end';
 }
 
 export function TextButton({
