@@ -72,5 +72,10 @@ export async function createMigratedDatabase(): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await queryServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // `with (force)` would also terminate autovacuum workers, which only a superuser may do.
+  await queryServer(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await queryServer(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
