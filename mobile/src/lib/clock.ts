@@ -28,9 +28,13 @@ export function getDeviceTimeZone(): string {
   return timeZoneCache.timeZone;
 }
 
+export function getLocalDate(time: Date): IsoDate {
+  return getDateInTimeZone(time, getDeviceTimeZone());
+}
+
 /** The learner's calendar date, which review and study time use. */
 export function getLocalToday(): IsoDate {
-  return getDateInTimeZone(getCurrentTime(), getDeviceTimeZone());
+  return getLocalDate(getCurrentTime());
 }
 
 /** The date in Seoul, which training, jobs, leave and ID cards use. */

@@ -1,7 +1,7 @@
-import { countDaysBetween, getDateInTimeZone, type IsoDate } from '@sonbit/contract/dates';
+import { countDaysBetween, type IsoDate } from '@sonbit/contract/dates';
 import type { Locale } from '@sonbit/contract/locale';
 import i18next from 'i18next';
-import { getCurrentTime, getDeviceTimeZone, getLocalToday } from './clock';
+import { getCurrentTime, getDeviceTimeZone, getLocalDate, getLocalToday } from './clock';
 import { useLocale } from './i18n';
 
 const BYTES_PER_KB = 1024;
@@ -70,7 +70,7 @@ function createFormatter(locale: Locale): Formatter {
     formatTime: (timestamp, timeZone = getDeviceTimeZone()) =>
       formatInstant(locale, timestamp, { hour: '2-digit', minute: '2-digit', hourCycle: 'h23', timeZone }),
     formatRelativeDay(timestamp) {
-      const date = getDateInTimeZone(new Date(timestamp), getDeviceTimeZone());
+      const date = getLocalDate(new Date(timestamp));
       const ageInDays = countDaysBetween(date, getLocalToday());
       if (ageInDays === 0) return t('common.today');
       return ageInDays === 1 ? t('common.yesterday') : formatShortDate(date);

@@ -1,5 +1,4 @@
 import type { Alert } from '@sonbit/contract/alerts';
-import { getDateInTimeZone } from '@sonbit/contract/dates';
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -14,7 +13,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type IconComponent, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
-import { getDeviceTimeZone, getLocalToday } from '@/lib/clock';
+import { getLocalDate, getLocalToday } from '@/lib/clock';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { useSession } from '@/lib/session/session-provider';
 import { CATEGORY_STYLES } from './category-styles';
@@ -36,7 +35,7 @@ const KIND_ICONS: Record<string, IconComponent> = {
 };
 
 export function isCreatedToday({ createdAt }: Alert): boolean {
-  return getDateInTimeZone(new Date(createdAt), getDeviceTimeZone()) === getLocalToday();
+  return getLocalDate(new Date(createdAt)) === getLocalToday();
 }
 
 export function AlertRow({ alert }: { alert: Alert }): ReactNode {
