@@ -2,6 +2,8 @@ import { type Column, fillPlaceholders, type Query, type SQL, sql } from 'drizzl
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Database, Executor } from './connection';
 
+const DIALECT = new PgDialect({ casing: 'snake_case' });
+
 /** Builds a prepared query once per pool. Building and planning on each call halves throughput. */
 export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query): (db: Database) => Query {
   const queriesByDatabase = new WeakMap<Database, Query>();
@@ -13,7 +15,7 @@ export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query):
 }
 
 export function compileStatement(statement: SQL): Query {
-  return new PgDialect({ casing: 'snake_case' }).sqlToQuery(statement);
+  return DIALECT.sqlToQuery(statement);
 }
 
 /** A prepared statement written in SQL, for reads that the query builder cannot express in one round trip. */
