@@ -5,6 +5,8 @@ import { defineEndpoint } from './endpoint';
 import type { LocalizedText } from './locale';
 
 export const MAX_UPLOAD_BYTES = 10 * 1024 ** 2;
+/** The limit for an imported PDF or image, and so the largest file that the app downloads. */
+export const MAX_DOCUMENT_MEGABYTES = 50;
 export const MAX_IMAGE_DIMENSION = 1600;
 
 export const IMAGE_MIME_TYPES = ['image/jpeg', 'image/png'] as const;

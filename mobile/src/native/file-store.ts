@@ -1,3 +1,4 @@
+import { MAX_DOCUMENT_MEGABYTES } from '@sonbit/contract/files';
 import { Directory, File, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
@@ -5,7 +6,7 @@ import { Platform } from 'react-native';
 import type { FileStore, StoredFile } from '@/lib/device';
 import { StorageFullError } from '@/lib/storage/account-storage';
 
-const LARGEST_DOWNLOAD_BYTES = 50 * 1024 ** 2;
+const LARGEST_DOWNLOAD_BYTES = MAX_DOCUMENT_MEGABYTES * 1024 ** 2;
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // The pickers and the image manipulator keep their copies in these cache subdirectories.
 const TEMPORARY_DIRECTORY_NAMES = [

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { createReadStream, existsSync } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { FILE_FORMAT_NAMES, type FileMimeType } from '@sonbit/contract/files';
+import { FILE_FORMAT_NAMES, type FileMimeType, MAX_DOCUMENT_MEGABYTES } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
@@ -15,9 +15,9 @@ import { detectMimeType, normalizeFileName, storeFile } from './store-file';
 import { type FileRow, files } from './tables';
 
 const MAX_MEGABYTES: Record<FileMimeType, number> = {
-  'image/jpeg': 50,
-  'image/png': 50,
-  'application/pdf': 50,
+  'image/jpeg': MAX_DOCUMENT_MEGABYTES,
+  'image/png': MAX_DOCUMENT_MEGABYTES,
+  'application/pdf': MAX_DOCUMENT_MEGABYTES,
   'video/mp4': 1024,
 };
 
