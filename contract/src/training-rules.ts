@@ -1,25 +1,18 @@
 import * as z from 'zod';
 import { createTextSchema } from './text';
-import type { ProgramQuestion, SessionTime } from './training';
-
-export const BOOKING_STATUSES = ['applied', 'confirmed', 'rejected', 'cancelled', 'attended'] as const;
-export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+import {
+  answerTextSchema,
+  type BookingStatus,
+  MAX_ANSWER_LENGTH,
+  type ProgramQuestion,
+  type SessionTime,
+} from './training';
 
 /** These statuses also give access to the program's notices. */
 export const SEAT_HOLDING_STATUSES: BookingStatus[] = ['applied', 'confirmed', 'attended'];
 
-const NEXT_STATUSES: Record<BookingStatus, BookingStatus[]> = {
-  applied: ['confirmed', 'rejected', 'cancelled'],
-  confirmed: ['attended', 'rejected', 'cancelled'],
-  rejected: [],
-  cancelled: [],
-  attended: [],
-};
-
-const MAX_ANSWER_LENGTH = 1000;
 const EARTH_RADIUS_KM = 6371;
 
-export const answerTextSchema = createTextSchema({ max: MAX_ANSWER_LENGTH });
 const requiredAnswerTextSchema = createTextSchema({ min: 1, max: MAX_ANSWER_LENGTH });
 
 export interface Coordinates {
@@ -29,10 +22,6 @@ export interface Coordinates {
 
 export function holdsSeat(status: BookingStatus): boolean {
   return SEAT_HOLDING_STATUSES.includes(status);
-}
-
-export function canChangeStatus(current: BookingStatus, next: BookingStatus): boolean {
-  return NEXT_STATUSES[current].includes(next);
 }
 
 export function hasSessionStarted({ start }: SessionTime, now: Date): boolean {
@@ -47,7 +36,8 @@ export function canCancelBooking(
   booking: { status: BookingStatus; session: SessionTime },
   now: Date,
 ): boolean {
-  return canChangeStatus(booking.status, 'cancelled') && !hasSessionStarted(booking.session, now);
+  const isOpen = booking.status === 'applied' || booking.status === 'confirmed';
+  return isOpen && !hasSessionStarted(booking.session, now);
 }
 
 /** An empty string is an unanswered question. */

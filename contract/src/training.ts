@@ -4,14 +4,19 @@ import { dateSchema, timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
 import { fileDetailsSchema } from './files';
 import { createPageSchema, DEFAULT_PAGE_SIZE, pageQuerySchema } from './pagination';
-import { answerTextSchema, BOOKING_STATUSES } from './training-rules';
+import { createTextSchema } from './text';
 
 /** Larger than other pages, so that a client can sort every program by distance. */
 export const MAX_PROGRAM_PAGE_SIZE = 1000;
 
 export const PROGRAM_KINDS = ['program', 'tour'] as const;
 
+export const BOOKING_STATUSES = ['applied', 'confirmed', 'rejected', 'cancelled', 'attended'] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 const bookingStatusSchema = z.enum(BOOKING_STATUSES);
+
+export const MAX_ANSWER_LENGTH = 1000;
+export const answerTextSchema = createTextSchema({ max: MAX_ANSWER_LENGTH });
 
 const sessionTimeSchema = z.object({ start: timestampSchema, end: timestampSchema });
 export type SessionTime = z.infer<typeof sessionTimeSchema>;

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { stringify as stringifyYaml } from 'yaml';
-import { runAdminCommand } from '../src/admin/program';
+import { runAdminCommand } from '../src/admin/command/program';
 import type { TestServer } from './test-server';
 
 interface CommandResult {

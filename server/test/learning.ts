@@ -1,7 +1,7 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
+import { courses, materials } from '../src/modules/catalog/tables';
 import { exams } from '../src/modules/exams/tables';
-import { courses, materials } from '../src/modules/learning/tables';
 import { type ImportFiles, importContent } from './admin';
 import type { ApiClient } from './api-client';
 import { TEST_VIDEO_DURATION_SEC } from './files';

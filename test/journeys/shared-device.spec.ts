@@ -105,7 +105,9 @@ test('sign-out asks before it discards a note that it cannot send', async ({ app
   await queueNoteOffline(app, await createMember(server));
 
   await signOut(app);
-  await expect(app.getText('1 note is only on this device. Signing out discards it.')).toBeVisible();
+  await expect(
+    app.getText('1 note is only on this device. Signing out discards it, with any unsent progress.'),
+  ).toBeVisible();
   await app.pressButton('Stay signed in');
   expect(await app.readStoredData()).toContain('Unsent note');
 

@@ -1,5 +1,4 @@
-import { trainingApi } from '@sonbit/contract/training';
-import type { BookingStatus } from '@sonbit/contract/training-rules';
+import { type BookingStatus, trainingApi } from '@sonbit/contract/training';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
 function buildProgramPath(title: string, suffix = '') {

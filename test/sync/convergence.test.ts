@@ -87,7 +87,7 @@ async function runSteps(steps, { takesTurns = false } = {}) {
 
 function expectConvergence({ devices, serverTexts }) {
   for (const device of devices) {
-    expect(device.noteStore.queue.getState()).toEqual({});
+    expect(device.getQueuedEdits()).toEqual({});
     expect(device.getVisibleTexts()).toEqual(serverTexts);
   }
 }

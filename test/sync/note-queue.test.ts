@@ -30,11 +30,11 @@ describe('the note queue', () => {
   it('makes one note when the response is lost three times', async () => {
     await phone.editNote(noteId, { text: 'Once' });
     phone.onResponse = dropResponse;
-    for (let attempt = 0; attempt < 3; attempt++) await phone.noteStore.flush();
+    for (let attempt = 0; attempt < 3; attempt++) await phone.outbox.flush();
     expect(await phone.noteStore.countUnsent()).toBe(1);
 
     phone.onResponse = undefined;
-    await phone.noteStore.flush();
+    await phone.outbox.flush();
     expect(await phone.noteStore.countUnsent()).toBe(0);
     expect(await getServerTexts(member)).toEqual({ [noteId]: 'Once' });
   });
@@ -42,7 +42,7 @@ describe('the note queue', () => {
   it('shares one attempt among flushes that wait for the same failing connection', async () => {
     await phone.editNote(noteId, { text: 'Once' });
     phone.onResponse = vi.fn(dropResponse);
-    await Promise.all([phone.noteStore.flush(), phone.noteStore.flush(), phone.noteStore.flush()]);
+    await Promise.all([phone.outbox.flush(), phone.outbox.flush(), phone.outbox.flush()]);
     expect(phone.onResponse).toHaveBeenCalledOnce();
   });
 
@@ -73,7 +73,7 @@ describe('the note queue', () => {
     phone.clockErrorMs = -60_000;
     await phone.editNote(noteId, { text: 'Second' });
     const expectedTimestamp = new Date(server.clock.now().getTime() + 1).toISOString();
-    expect(phone.noteStore.queue.getState()).toMatchObject({ [noteId]: { updatedAt: expectedTimestamp } });
+    expect(phone.getQueuedEdits()).toMatchObject({ [noteId]: { payload: { updatedAt: expectedTimestamp } } });
   });
 
   it('sends the remaining edits after one is rejected', async () => {
@@ -86,16 +86,16 @@ describe('the note queue', () => {
   it('keeps a rejected edit with the server’s reason', async () => {
     await phone.editNote(noteId, { text: 'Rejected', materialId: randomUUID() });
     await phone.syncNotes();
-    expect(phone.noteStore.queue.getState()).toMatchObject({
-      [noteId]: { text: 'Rejected', rejectionReason: 'This item was not found' },
+    expect(phone.getQueuedEdits()).toMatchObject({
+      [noteId]: { payload: { text: 'Rejected' }, rejectionReason: 'This item was not found' },
     });
   });
 
   it('keeps an edit made while the previous version is in flight', async () => {
     await phone.editNote(noteId, { text: 'First' });
     phone.onResponse = () => phone.editNote(noteId, { text: 'Second' });
-    await phone.noteStore.flush();
-    expect(phone.noteStore.queue.getState()).toMatchObject({ [noteId]: { text: 'Second' } });
+    await phone.outbox.flush();
+    expect(phone.getQueuedEdits()).toMatchObject({ [noteId]: { payload: { text: 'Second' } } });
   });
 
   it.each([{ text: 'Remote' }, { deleted: true }])(
@@ -155,9 +155,9 @@ describe('450 notes of 5,000 Hangul characters, in a store of 2 MB a key and 6 M
     await phone.restartApp();
     expect(await phone.noteStore.countUnsent()).toBe(noteIds.length - rejectedIds.length);
 
-    await phone.noteStore.flush();
+    await phone.outbox.flush();
     expect(await queueNotes(rejectedIds)).toEqual([]);
-    await phone.noteStore.flush();
+    await phone.outbox.flush();
     await tablet.syncNotes();
     expect(Object.values(tablet.getVisibleTexts())).toEqual(Array(noteIds.length).fill(text));
 

@@ -1,15 +1,29 @@
 import type { Credentials } from '@sonbit/contract/auth';
 import type { Endpoint } from '@sonbit/contract/endpoint';
 import { type Note, notesApi } from '@sonbit/contract/notes';
-import { applyNoteChanges } from '../../mobile/src/features/notes/note-snapshot';
-import { createNoteStore, type NoteInput, type NoteStore } from '../../mobile/src/features/notes/note-store';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  applyQueuedEdits,
+  getNoteStore,
+  type NoteInput,
+  type NoteStore,
+  noteEditKind,
+} from '../../mobile/src/features/notes/note-store';
 import { type ApiClient, createApiClient } from '../../mobile/src/lib/api/client';
 import { isConnectionFailure, RequestError } from '../../mobile/src/lib/api/request-error';
+import {
+  getOutbox,
+  type Outbox,
+  registerOutboxKinds,
+  selectEntries,
+} from '../../mobile/src/lib/outbox/outbox';
 import { createAccountStorage } from '../../mobile/src/lib/storage/account-storage';
 import type { TestUser } from '../../server/test/accounts';
 import { listAllPages } from '../../server/test/pages';
 import type { TestServer } from '../../server/test/test-server';
 import { createMemoryStore } from './memory-store';
+
+registerOutboxKinds([noteEditKind]);
 
 type TextsById = Record<string, string>;
 
@@ -31,6 +45,7 @@ export function dropResponse(): never {
 /** The app's note store, API client and account storage, with a controllable network and clock. */
 export class TestDevice {
   noteStore: NoteStore;
+  outbox: Outbox;
   /** How far the app's time is from the server's. As in the app, the next response corrects it. */
   clockErrorMs = 0;
   /** Runs after the server has handled a request, before the note store sees the response. */
@@ -44,7 +59,7 @@ export class TestDevice {
     private readonly server: TestServer,
     private credentials: Credentials,
   ) {
-    this.noteStore = this.openNoteStore();
+    this.openSession();
   }
 
   /** Kills the app and starts it again. Only the key-value store is kept. */
@@ -52,19 +67,14 @@ export class TestDevice {
     this.abortController.abort();
     this.abortController = new AbortController();
     this.credentials = credentials;
-    this.noteStore = this.openNoteStore();
+    this.openSession();
     // Resolves once the stored entries have loaded.
     await this.noteStore.countUnsent();
   }
 
   editNote(id: string, changes: Partial<NoteInput>): Promise<void> {
-    return this.noteStore.queueEdit({
-      id,
-      text: '',
-      ...NO_ANCHOR,
-      ...this.getVisibleNotes()[id],
-      ...changes,
-    });
+    const input = { id, text: '', ...NO_ANCHOR, ...this.getVisibleNotes()[id], ...changes };
+    return this.noteStore.queueEdit(input, new Date(this.server.clock.now().getTime() + this.clockErrorMs));
   }
 
   /** Syncs, and tolerates a connection failure as the app does. */
@@ -78,18 +88,23 @@ export class TestDevice {
     return toTextsById(Object.values(this.getVisibleNotes()));
   }
 
-  private getVisibleNotes(): Record<string, Note> {
-    const { snapshot, queue } = this.noteStore;
-    return applyNoteChanges(snapshot.getState().notes, Object.values(queue.getState()));
+  getQueuedEdits() {
+    return selectEntries(this.outbox.store.getState(), noteEditKind);
   }
 
-  private openNoteStore(): NoteStore {
+  private getVisibleNotes(): Record<string, Note> {
+    return applyQueuedEdits(this.noteStore.snapshot.getState().notes, this.getQueuedEdits());
+  }
+
+  private openSession(): void {
     const { signal } = this.abortController;
-    return createNoteStore({
+    const session = {
       api: this.createApi(signal),
+      queryClient: new QueryClient(),
       storage: createAccountStorage(this.keyValueStore, this.credentials.account.id, signal),
-      getCurrentTime: () => new Date(this.server.clock.now().getTime() + this.clockErrorMs),
-    });
+    };
+    this.outbox = getOutbox(session);
+    this.noteStore = getNoteStore(session);
   }
 
   private createApi(signal: AbortSignal): ApiClient {

@@ -2,7 +2,7 @@ import { type AppContext, closeContext, createContext } from '../context';
 import { createLogger } from '../logger';
 import { migrateDatabase } from '../migrate';
 import { parseSettings } from '../settings';
-import { runAdminCommand } from './program';
+import { runAdminCommand } from './command/program';
 
 const logger = createLogger(process.stderr);
 let context: AppContext | undefined;

@@ -1,35 +1,18 @@
-import { accessSync, constants, existsSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { dirname, resolve } from 'node:path';
+import { type FileSource, InputFileError } from './file-source';
 import type { ImportSource } from './section';
 
 // YAML files and spreadsheets are parsed in memory.
 const MAX_MEGABYTES = 20;
 
-/** A file that cannot be used at all. The message gives the cause, without the file name. */
-export class InputFileError extends Error {}
-
-export function createFileSource(path: string, location: string = path): ImportSource {
+/** Returns the source of the values at `location`, which is a file, a line or a spreadsheet row. */
+export function createImportSource(files: FileSource, location: string): ImportSource {
   return {
-    directory: dirname(path),
+    files,
     describeLocation: ([column]) =>
       column === undefined ? location : `${location}, column ${String(column)}`,
   };
-}
-
-/** Returns the absolute path of an existing, readable file. */
-export function locateFile(directory: string, path: string): string {
-  // A name typed in NFC also matches a file copied from macOS, whose name is NFD. Windows uses backslashes.
-  const absolutePath = [path, path.normalize('NFC'), path.normalize('NFD')]
-    .map((variant) => resolve(directory, variant.replaceAll('\\', '/')))
-    .find(existsSync);
-  if (!absolutePath || !statSync(absolutePath).isFile()) throw new InputFileError('File not found');
-  try {
-    accessSync(absolutePath, constants.R_OK);
-  } catch (cause) {
-    throw new InputFileError('No permission to read the file', { cause });
-  }
-  return absolutePath;
 }
 
 export function readInputBytes(path: string): Promise<Buffer> {

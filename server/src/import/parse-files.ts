@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { coerceValue } from './coerce';
-import { catchFileError, createFileSource, locateFile } from './input-files';
+import type { FileSource } from './file-source';
+import { catchFileError, createImportSource } from './input-files';
 import { parseRow } from './parse-row';
 import { RejectedRows } from './rejected-rows';
 import { getNestedSource, type ImportDiagnostics, type ImportRow, type ImportSection } from './section';
@@ -47,20 +48,21 @@ async function readSectionRows(
 
 async function readImportFile(
   diagnostics: ImportDiagnostics,
+  files: FileSource,
   filePath: string,
 ): Promise<ImportRow<Record<string, unknown>> | undefined> {
-  const source = createFileSource(filePath);
+  const source = createImportSource(files, filePath);
   const file = await catchFileError(
-    () => readYamlFile(diagnostics, locateFile(source.directory, filePath)),
+    () => readYamlFile(diagnostics, files.locateFile(filePath)),
     (message) => diagnostics.reportError(source, [], message),
   );
   return file && validateRow(diagnostics, file, fileSchema);
 }
 
-/** Reads every file and validates every row, reporting all errors. `filePaths` are absolute. */
+/** Reads every file and validates every row, reporting all errors. */
 export async function parseImportFiles(
   diagnostics: ImportDiagnostics,
-  filePaths: string[],
+  { files, filePaths }: { files: FileSource; filePaths: string[] },
   sections: ImportSection[],
 ): Promise<ParsedFiles> {
   const sectionNames = sections.map(({ name }) => name);
@@ -88,7 +90,7 @@ export async function parseImportFiles(
   }
 
   for (const filePath of filePaths) {
-    const file = await readImportFile(diagnostics, filePath);
+    const file = await readImportFile(diagnostics, files, filePath);
     if (!file) {
       rejectAllSections();
       continue;

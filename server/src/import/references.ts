@@ -1,17 +1,24 @@
 import { and, eq } from 'drizzle-orm';
 import { equalsAny } from '../database/queries';
 import { buildStaffSubject } from '../modules/auth/accounts';
+import { buildScopeCondition, isInScope } from '../modules/auth/actor';
 import { accounts, organizations } from '../modules/auth/tables';
 import { PUBLIC_AUDIENCE } from './field-schemas';
 import type { ImportRow, ImportRun } from './section';
 
-/** Adds `orgId` for the organization code in `field`. A row with an unknown code is reported and dropped. */
+/**
+ * Adds `orgId` for the organization code in `field`.
+ * A row whose code is unknown, or outside the actor's scope, is reported and dropped.
+ */
 export async function resolveOrganizations<
   Field extends string,
   Row extends ImportRow<Record<Field, string>>,
 >(run: ImportRun, rows: Row[], field: Field): Promise<(Row & { orgId: string })[]> {
   const codes = rows.map((row) => row.value[field]);
-  const storedRows = await run.tx.select().from(organizations).where(equalsAny(organizations.code, codes));
+  const storedRows = await run.tx
+    .select()
+    .from(organizations)
+    .where(and(equalsAny(organizations.code, codes), buildScopeCondition(run.actor, organizations.id)));
   const idsByCode = new Map(storedRows.map(({ code, id }) => [code, id]));
   return rows.flatMap((row) => {
     const orgId = idsByCode.get(row.value[field]);
@@ -28,10 +35,15 @@ export async function resolveAudiences<Row extends ImportRow<{ audience: string 
   rows: Row[],
 ): Promise<(Row & { orgId: string | null })[]> {
   const publicRows = rows.filter((row) => row.value.audience === PUBLIC_AUDIENCE);
+  const canPublish = isInScope(run.actor, null);
+  if (!canPublish) {
+    for (const row of publicRows)
+      run.reportError(row, ['audience'], 'Only a publisher may import public content');
+  }
   const organizationRows = rows.filter((row) => row.value.audience !== PUBLIC_AUDIENCE);
   return [
     ...(await resolveOrganizations(run, organizationRows, 'audience')),
-    ...publicRows.map((row) => ({ ...row, orgId: null })),
+    ...(canPublish ? publicRows.map((row) => ({ ...row, orgId: null })) : []),
   ];
 }
 

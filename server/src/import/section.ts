@@ -1,14 +1,16 @@
 import type * as z from 'zod';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
+import type { Actor, OperatorRole } from '../modules/auth/actor';
+import type { FileSource } from './file-source';
 import type { RowReference } from './rejected-rows';
 
 export type FieldPath = readonly PropertyKey[];
 
 /** Where an imported value came from. */
 export interface ImportSource {
-  /** The base directory of relative file paths. */
-  directory: string;
+  /** Resolves the file paths in the value. */
+  files: FileSource;
   /** Returns the file, line and field of `fieldPath`, which is relative to this value. */
   describeLocation(fieldPath: FieldPath): string;
 }
@@ -35,6 +37,7 @@ export interface ImportDiagnostics {
 /** One execution of the import. The transaction commits only if no error was reported. */
 export interface ImportRun extends ImportDiagnostics {
   tx: Executor;
+  actor: Actor;
   settings: AppContext['settings'];
   now: Date;
   isDryRun: boolean;
@@ -63,6 +66,8 @@ interface SpreadsheetField {
 /** One top-level key of an import file. Sections run in module order, each over the rows of all files. */
 export interface ImportSection<Value = unknown> {
   name: string;
+  /** The operators that may import the section. `references.ts` keeps their rows inside their scope. */
+  roles: readonly OperatorRole[];
   rowSchema: z.ZodType<Value>;
   spreadsheetField?: SpreadsheetField;
   importRows(run: ImportRun, rows: ImportRow<Value>[]): Promise<void>;
@@ -71,7 +76,7 @@ export interface ImportSection<Value = unknown> {
 /** Returns the source of the value nested at `basePath` in `parent`. */
 export function getNestedSource(parent: ImportSource, basePath: FieldPath): ImportSource {
   return {
-    directory: parent.directory,
+    files: parent.files,
     describeLocation: (fieldPath) => parent.describeLocation([...basePath, ...fieldPath]),
   };
 }

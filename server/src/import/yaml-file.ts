@@ -1,7 +1,7 @@
-import { dirname } from 'node:path';
 import { type Document, isNode, isScalar, LineCounter, parseDocument, visit } from 'yaml';
 import * as z from 'zod';
-import { createFileSource, InputFileError, readInputText } from './input-files';
+import { type InputFile, InputFileError } from './file-source';
+import { createImportSource, readInputText } from './input-files';
 import type { FieldPath, ImportDiagnostics, ImportRow } from './section';
 
 interface SyntaxIssue {
@@ -66,9 +66,9 @@ function resolveDocument(document: Document): unknown {
 /** Every scalar but null is read as text. Reports syntax errors, and then returns `undefined`. */
 export async function readYamlFile(
   diagnostics: ImportDiagnostics,
-  filePath: string,
+  { name, path, files }: InputFile,
 ): Promise<ImportRow<unknown> | undefined> {
-  const text = await readInputText(filePath, 'UTF-8');
+  const text = await readInputText(path, 'UTF-8');
   const lineCounter = new LineCounter();
   const document = parseDocument(text, {
     lineCounter,
@@ -80,7 +80,7 @@ export async function readYamlFile(
   const syntaxIssues = [...listParserErrors(document), ...findUnquotedText(document, text)];
   for (const { offset, message } of syntaxIssues)
     diagnostics.reportError(
-      createFileSource(filePath, `${filePath}:${lineCounter.linePos(offset).line}`),
+      createImportSource(files, `${name}:${lineCounter.linePos(offset).line}`),
       [],
       message,
     );
@@ -95,8 +95,8 @@ export async function readYamlFile(
 
   return {
     value: resolveDocument(document) ?? {},
-    directory: dirname(filePath),
+    files,
     describeLocation: (fieldPath) =>
-      `${filePath}:${findLineNumber(fieldPath)} ${z.core.toDotPath(fieldPath)}`.trimEnd(),
+      `${name}:${findLineNumber(fieldPath)} ${z.core.toDotPath(fieldPath)}`.trimEnd(),
   };
 }

@@ -1,21 +1,29 @@
+import type { Page, PageQuery } from '@sonbit/contract/pagination';
+import type { SQL } from 'drizzle-orm';
 import type { AppContext } from '../context';
+import type { Executor } from '../database/connection';
 
-/** A kind of request that waits for an administrator: the KIND of `admin list`, `show` and `decide`. */
-export interface DecisionKind<Status extends string = string> {
+/** For each status that a decision can give, the statuses that it can follow. */
+type StatusTransitions<Status extends string, Decision extends Status> = Record<Decision, readonly Status[]>;
+
+/** A kind of request that waits for an administrator. `admin/services/decisions.ts` adds scope and audit. */
+export interface DecisionKind<
+  Request extends { status: string } = { status: string },
+  Decision extends Request['status'] = Request['status'],
+> {
   name: string;
-  /** The statuses that `admin decide` accepts. */
-  statuses: readonly Status[];
-  listPending(context: AppContext): Promise<Record<string, string | number | null>[]>;
+  transitions: StatusTransitions<Request['status'], Decision>;
+  /** Returns the id of the account that made the request, or throws `not_found`. */
+  getOwnerId(db: Executor, id: string): Promise<string>;
+  /** `scope` is a condition on `accounts`, which the query must join. */
+  listPending(context: AppContext, scope: SQL | undefined, page: PageQuery): Promise<Page<object>>;
   getDetails(context: AppContext, id: string): Promise<object>;
+  /** The owner's account is already locked. */
+  lockRequest(tx: Executor, id: string): Promise<Request>;
+  /** Stores a decision that `transitions` allows, and alerts the owner. */
   applyDecision(
-    context: AppContext,
-    decision: { id: string; status: Status; reason?: string },
+    tx: Executor,
+    request: Request,
+    decision: { status: Decision; reason: string | null; now: Date },
   ): Promise<void>;
-}
-
-/** Thrown by `applyDecision` when `currentStatus` cannot change to `nextStatus`. */
-export class StatusTransitionError extends Error {
-  constructor(currentStatus: string, nextStatus: string) {
-    super(`The status cannot change from ${currentStatus} to ${nextStatus}`);
-  }
 }

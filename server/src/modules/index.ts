@@ -1,6 +1,9 @@
+import { accountDeletionModule } from './account-deletion';
 import { alertsModule } from './alerts';
 import { authModule } from './auth';
 import { careerModule } from './career';
+import { careerHomeModule } from './career-home';
+import { catalogModule } from './catalog';
 import { documentsModule } from './documents';
 import { examsModule } from './exams';
 import { filesModule } from './files';
@@ -10,6 +13,7 @@ import { learningModule } from './learning';
 import { leaveModule } from './leave';
 import { notesModule } from './notes';
 import { organizationsModule } from './organizations';
+import { profileVisibilityModule } from './profile-visibility';
 import { recordsModule } from './records';
 import { reviewModule } from './review';
 import type { ServerModule } from './server-module';
@@ -23,6 +27,7 @@ export const MODULES: readonly ServerModule[] = [
   organizationsModule,
   filesModule,
   alertsModule,
+  catalogModule,
   learningModule,
   examsModule,
   notesModule,
@@ -30,8 +35,11 @@ export const MODULES: readonly ServerModule[] = [
   trainingModule,
   careerModule,
   jobsModule,
+  careerHomeModule,
+  profileVisibilityModule,
   leaveModule,
   documentsModule,
   staffCardModule,
   recordsModule,
+  accountDeletionModule,
 ];

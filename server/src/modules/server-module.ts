@@ -18,4 +18,6 @@ export interface ServerModule {
   canReadFile?(context: AppContext, account: Account, fileId: string): Promise<boolean>;
   /** Undoes what `ON DELETE CASCADE` cannot, in the transaction that deletes the account. */
   beforeAccountDelete?(tx: Executor, accountId: string): Promise<void>;
+  /** Removes what refers to a note, in the transaction that replaces the note with a tombstone. */
+  afterNoteDelete?(tx: Executor, accountId: string, noteId: string): Promise<void>;
 }

@@ -16,8 +16,8 @@ import { ListRow } from '@/components/list-card';
 import { getLocalDate, getLocalToday } from '@/lib/clock';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { useSession } from '@/lib/session/session-provider';
+import { markAlertRead } from './alert-read-outbox';
 import { CATEGORY_STYLES } from './category-styles';
-import { markAlertRead } from './queries';
 
 const ISO_DATE_PATTERN = /\d{4}-\d{2}-\d{2}/g;
 

@@ -1,9 +1,7 @@
 import { alertsApi } from '@sonbit/contract/alerts';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { invalidateEndpoints } from '@/lib/api/query-keys';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getDevice } from '@/lib/device';
-import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 
 export const ALERT_READS = [alertsApi.listAlerts, alertsApi.getUnreadCount];
@@ -14,13 +12,6 @@ export function useUnreadAlertCount(): number {
 
 export function refreshUnreadAlertCount({ queryClient }: Session): Promise<void> {
   return queryClient.refetchQueries({ queryKey: [alertsApi.getUnreadCount.path] }, { cancelRefetch: false });
-}
-
-/** Runs in the background: the alert's target opens even when this fails. */
-export function markAlertRead({ api, queryClient }: Session, id: string): void {
-  api
-    .call(alertsApi.markRead, { params: { id } })
-    .then(() => invalidateEndpoints(queryClient, ALERT_READS), logFailure('Marking an alert read'));
 }
 
 /** Whether notifications are allowed. Checked again when the app returns from Settings. */

@@ -2,10 +2,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { Chip } from '@/components/chip';
 import { Row } from '@/components/layout';
-import { LanguageSheet } from '@/features/settings/language-sheet';
 import { useLocale } from '@/lib/i18n';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { LANGUAGE_NAMES } from '@/locales';
+import { LanguageSheet } from './language-sheet';
 
 export function LanguageButton(): ReactNode {
   const sheet = useDisclosure();

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, TextButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
-import { getNoteStore } from '@/features/notes/queries';
-import { sendPendingWrites } from '@/features/shell/pending-writes';
+import { getNoteStore } from '@/features/notes/note-store';
 import { logFailure } from '@/lib/log';
+import { getOutbox } from '@/lib/outbox/outbox';
 import type { Session } from '@/lib/session/session';
 import { useSession } from '@/lib/session/session-provider';
 import { endSession } from '@/lib/session/session-store';
@@ -25,15 +25,18 @@ async function signOut(session: Session): Promise<void> {
   await endSession(session, 'signed-out');
 }
 
-/** Signs out unless that would discard notes. Returns the number of such notes. */
-async function signOutIfSynced(session: Session): Promise<number> {
-  await Promise.race([
-    sendPendingWrites(session),
-    new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS)),
-  ]);
-  const unsentCount = await getNoteStore(session).countUnsent();
-  if (unsentCount === 0) await signOut(session);
-  return unsentCount;
+interface UnsentWork {
+  noteCount: number;
+}
+
+/** Signs out unless that would discard something. Returns what is unsent, or null after signing out. */
+async function signOutIfSynced(session: Session): Promise<UnsentWork | null> {
+  const outbox = getOutbox(session);
+  await Promise.race([outbox.flush(), new Promise((resolve) => setTimeout(resolve, SYNC_TIMEOUT_MS))]);
+  const noteCount = await getNoteStore(session).countUnsent();
+  if (noteCount > 0 || Object.keys(await outbox.getEntries()).length > 0) return { noteCount };
+  await signOut(session);
+  return null;
 }
 
 export function SignOutButton({ variant }: { variant: 'solid' | 'secondary' | 'text' }): ReactNode {
@@ -41,7 +44,7 @@ export function SignOutButton({ variant }: { variant: 'solid' | 'secondary' | 't
   const session = useSession();
   const safeSignOut = useMutation({ mutationFn: signOutIfSynced, onError: showErrorToast });
   const forcedSignOut = useMutation({ mutationFn: signOut, onError: showErrorToast });
-  const unsentCount = safeSignOut.data ?? 0;
+  const unsentWork = safeSignOut.data;
   const buttonProps = {
     icon: LogOut,
     label: t('auth.signOut'),
@@ -55,10 +58,14 @@ export function SignOutButton({ variant }: { variant: 'solid' | 'secondary' | 't
       ) : (
         <Button {...buttonProps} variant={variant} tone={variant === 'solid' ? 'primary' : 'danger'} />
       )}
-      {unsentCount > 0 && (
+      {unsentWork && (
         <ConfirmSheet
           title={t('auth.unsent.title')}
-          message={t('auth.unsent.message', { count: unsentCount })}
+          message={
+            unsentWork.noteCount > 0
+              ? t('auth.unsent.notes', { count: unsentWork.noteCount })
+              : t('auth.unsent.progress')
+          }
           confirmLabel={t('auth.unsent.confirm')}
           cancelLabel={t('auth.unsent.cancel')}
           isBusy={forcedSignOut.isPending}

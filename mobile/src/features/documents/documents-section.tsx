@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PreviewList } from '@/components/preview-list';
 import { QueryState } from '@/components/query-state';
 import { Section } from '@/components/section';
-import { PreviewList } from '@/features/work/preview-list';
 import { useApiList } from '@/lib/api/use-api-query';
 import { DocumentRow } from './document-row';
 

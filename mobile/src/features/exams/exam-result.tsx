@@ -13,7 +13,7 @@ import { ProgressRing } from '@/components/progress';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { REVIEW_READS } from '@/features/review/queries';
+import { REVIEW_READS } from '@/features/study/review-marks';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { joinCaption } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';

@@ -13,7 +13,7 @@ import { IconCaption } from '@/components/icon-caption';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useStudyTimer } from '@/features/learning/use-study-timer';
+import { useStudyTimer } from '@/features/study/use-study-timer';
 import { useIsOnline } from '@/lib/connectivity';
 import { SPACING } from '@/theme/tokens';
 import { AnswerOptions } from './answer-options';

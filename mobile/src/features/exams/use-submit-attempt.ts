@@ -3,8 +3,9 @@ import { type UseMutationResult, useMutation } from '@tanstack/react-query';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { RequestError } from '@/lib/api/request-error';
 import { isDeviceOnline } from '@/lib/connectivity';
+import { findEntry, getOutbox } from '@/lib/outbox/outbox';
 import { useSession } from '@/lib/session/session-provider';
-import { getAnswerOutbox } from './answer-outbox';
+import { answersKind } from './answer-outbox';
 import { cacheAttempt } from './attempt-cache';
 import { getSecondsLeft } from './countdown';
 
@@ -12,10 +13,11 @@ export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 
   const session = useSession();
   return useMutation({
     async mutationFn(cause) {
-      const outbox = getAnswerOutbox(session);
+      const outbox = getOutbox(session);
       await outbox.flush();
       // Submitting now would grade the attempt without the answers that are still on this device.
-      if (id in (await outbox.getEntries())) throw new RequestError(isDeviceOnline() ? 'network' : 'offline');
+      if (findEntry(await outbox.getEntries(), answersKind, id))
+        throw new RequestError(isDeviceOnline() ? 'network' : 'offline');
       if (cause === 'time-up') {
         // This response corrects the clock offset, so a changed device clock cannot end the exam early.
         const attempt = await session.api.call(examsApi.getAttempt, { params: { id } });

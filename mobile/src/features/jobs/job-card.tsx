@@ -6,8 +6,8 @@ import { Card } from '@/components/card';
 import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { formatSalary } from '@/features/career/resume/condition-labels';
 import { useFormatter } from '@/lib/format';
-import { formatSalary } from './condition-labels';
 import { EmployerAvatar } from './job-row';
 import { JobStatus } from './job-status';
 

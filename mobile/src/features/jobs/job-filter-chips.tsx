@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChip } from '@/components/chip';
 import { HorizontalScroll } from '@/components/horizontal-scroll';
+import { getEmploymentOptions, getRegionOptions } from '@/features/career/resume/condition-labels';
 import { useFormatter } from '@/lib/format';
-import { getEmploymentOptions, getRegionOptions } from './condition-labels';
 
 const SALARY_STEPS_KRW = [30_000_000, 35_000_000, 40_000_000, 45_000_000, 50_000_000, 60_000_000];
 

@@ -18,10 +18,10 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { TimeZoneNote } from '@/components/time-zone-note';
+import { ConditionRow, ConditionRows } from '@/features/career/resume/condition-rows';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
-import { ConditionRow, ConditionRows } from './condition-rows';
 import { JobStatus } from './job-status';
 
 function JobHeader({ job }: { job: Job | undefined }): ReactNode {

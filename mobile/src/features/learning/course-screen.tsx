@@ -22,9 +22,9 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ExamButton } from '@/features/exams/exam-button';
 import { useImageUri } from '@/features/files/queries';
+import { openMaterial } from '@/features/study/material-links';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
-import { openMaterial } from './material-links';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
 

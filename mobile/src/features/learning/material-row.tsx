@@ -9,14 +9,14 @@ import { IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
 import { Pill } from '@/components/pill';
 import { useStoredFile } from '@/features/files/queries';
+import { describeLength, describeRemainingLength, MATERIAL_ICONS } from '@/features/study/material-labels';
+import { openMaterial } from '@/features/study/material-links';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { useIsOnline } from '@/lib/connectivity';
 import { joinCaption } from '@/lib/format';
 import { useAccount } from '@/lib/session/session-provider';
 import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { useAssignmentStatus } from './assignment-status';
-import { describeLength, describeRemainingLength, MATERIAL_ICONS } from './material-labels';
-import { openMaterial } from './material-links';
 
 function useIsAvailableOffline(id: string): boolean {
   const material = useQueryClient().getQueryData(getQueryKey(learningApi.getMaterial, { params: { id } }));

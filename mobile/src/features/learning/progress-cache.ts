@@ -12,7 +12,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { getCurrentTime } from '@/lib/clock';
 
-export function applyProgress(material: Material, update: ProgressUpdate): Material {
+function applyProgress(material: Material, update: ProgressUpdate): Material {
   const initialProgress = {
     completed: false,
     pageIndex: 0,

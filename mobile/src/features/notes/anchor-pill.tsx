@@ -2,7 +2,7 @@ import type { Note } from '@sonbit/contract/notes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '@/components/pill';
-import { describePosition, MATERIAL_ICONS } from '@/features/learning/material-labels';
+import { describePosition, MATERIAL_ICONS } from '@/features/study/material-labels';
 import { joinCaption } from '@/lib/format';
 
 /** Names the material and the card, page or second that a note belongs to. */

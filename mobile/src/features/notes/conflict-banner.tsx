@@ -9,19 +9,23 @@ import { Button, ButtonRow } from '@/components/button';
 import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
+import { getCurrentTime } from '@/lib/clock';
+import { getOutbox } from '@/lib/outbox/outbox';
+import { useSession } from '@/lib/session/session-provider';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { useNoteStore } from './queries';
 
 /** Reports an offline edit that a later version superseded, and offers to keep its text as a new note. */
 export function NoteConflictBanner(): ReactNode {
   const { t } = useTranslation();
-  const { conflicts, queueEdit, flush } = useNoteStore();
+  const { conflicts, queueEdit } = useNoteStore();
+  const { flush } = getOutbox(useSession());
   const sheet = useDisclosure();
   const [conflictKey, supersededEdit] = Object.entries(useStore(conflicts.store))[0] ?? [];
   const resolveConflict = useMutation({
     async mutationFn(resolution: 'keep' | 'discard') {
       if (!conflictKey || !supersededEdit) return;
-      if (resolution === 'keep') await queueEdit({ ...supersededEdit, id: randomUUID() });
+      if (resolution === 'keep') await queueEdit({ ...supersededEdit, id: randomUUID() }, getCurrentTime());
       await conflicts.updateEntry(conflictKey, () => undefined);
       void flush();
     },

@@ -10,10 +10,12 @@ import { Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { openMaterial } from '@/features/learning/material-links';
+import { openMaterial } from '@/features/study/material-links';
 import { useFormatter } from '@/lib/format';
+import { useOutboxEntry } from '@/lib/outbox/use-outbox';
 import { SPACING } from '@/theme/tokens';
 import { AnchorPill } from './anchor-pill';
+import { noteEditKind } from './note-store';
 import { useNoteStore } from './queries';
 
 // Enough for four lines. Laying out a whole 5,000-character note for each row would slow the list.
@@ -29,8 +31,8 @@ const styles = StyleSheet.create({
 function SyncStatus({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormatter();
-  const { queue, drafts } = useNoteStore();
-  const queuedNote = useStore(queue, (entries) => entries[note.id]);
+  const { drafts } = useNoteStore();
+  const queuedNote = useOutboxEntry(noteEditKind, note.id);
   const hasDraft = useStore(drafts.store, (entries) => note.id in entries);
   if (hasDraft) return <Pill tone="violet" label={t('notes.hasDraft')} />;
   if (queuedNote?.rejectionReason)

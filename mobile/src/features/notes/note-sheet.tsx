@@ -13,13 +13,17 @@ import { DiscardChangesSheet, SubmitFooter } from '@/components/form-screen';
 import { Row } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { useMarkForReview } from '@/features/review/queries';
+import { useMarkForReview } from '@/features/study/review-marks';
+import { getCurrentTime } from '@/lib/clock';
 import { logFailure } from '@/lib/log';
+import { getOutbox } from '@/lib/outbox/outbox';
+import { useOutboxEntry } from '@/lib/outbox/use-outbox';
+import { useSession } from '@/lib/session/session-provider';
 import { showToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { useZodForm } from '@/lib/use-zod-form';
 import { AnchorPill } from './anchor-pill';
-import type { NoteInput } from './note-store';
+import { type NoteInput, noteEditKind } from './note-store';
 import { useNoteStore } from './queries';
 
 const formSchema = z.object({ text: noteTextSchema });
@@ -32,7 +36,10 @@ interface NoteSheetProps {
 
 export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { drafts, queueEdit, flush } = useNoteStore();
+  const { drafts, queueEdit } = useNoteStore();
+  const { flush } = getOutbox(useSession());
+  // Saving is how a rejected note is sent again.
+  const isRejected = useOutboxEntry(noteEditKind, note.id)?.rejectionReason !== undefined;
   const discardSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const markForReview = useMarkForReview();
@@ -51,7 +58,7 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
   /** Queues `edit`, if there is one, and closes the sheet without a draft. */
   const finishEditing = useMutation({
     async mutationFn(edit: NoteInput | undefined) {
-      if (edit) await queueEdit(edit);
+      if (edit) await queueEdit(edit, getCurrentTime());
       await drafts.updateEntry(note.id, () => undefined);
     },
     onSuccess(_, edit) {
@@ -103,7 +110,9 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
           label={t('common.save')}
           mutation={finishEditing}
           onPress={handleSubmit((values) =>
-            finishEditing.mutate(values.text === note.text ? undefined : { ...note, ...values }),
+            finishEditing.mutate(
+              values.text === note.text && !isRejected ? undefined : { ...note, ...values },
+            ),
           )}
         />
       </Sheet>

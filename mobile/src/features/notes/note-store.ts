@@ -1,11 +1,10 @@
 import { type Note, notesApi } from '@sonbit/contract/notes';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ApiClient } from '@/lib/api/client';
-import { getRejection } from '@/lib/api/request-error';
 import { logFailure } from '@/lib/log';
-import type { AccountStorage } from '@/lib/storage/account-storage';
-import { createOutbox } from '@/lib/storage/outbox';
+import { getOutbox, selectEntries } from '@/lib/outbox/outbox';
+import type { OutboxEntry, OutboxKind } from '@/lib/outbox/outbox-kind';
+import { defineSessionService, type Session } from '@/lib/session/session';
 import { createPersistentMap, type Entries, type PersistentMap } from '@/lib/storage/persistent-map';
 import { applyNoteChanges, limitSnapshot, type NoteSnapshot } from './note-snapshot';
 
@@ -16,40 +15,66 @@ const SNAPSHOT_KEY = 'notes';
 /** A note's content and anchor. `updatedAt` is that of the version being edited, and is absent for a new note. */
 export type NoteInput = Omit<Note, 'updatedAt' | 'deleted'> & Partial<Pick<Note, 'updatedAt' | 'deleted'>>;
 
-type QueuedNote = Note & { rejectionReason?: string };
-
 export interface NoteStore {
   snapshot: StoreApi<NoteSnapshot>;
-  queue: StoreApi<Entries<QueuedNote>>;
   /** Offline edits that a later version superseded. They stay until the user keeps or discards them. */
   conflicts: PersistentMap<Note>;
   drafts: PersistentMap<NoteInput>;
   /** Queues a create, an edit or a deletion. Resolves once it is stored on the device. */
-  queueEdit(input: NoteInput): Promise<void>;
-  /** Sends the queue. Never rejects. */
-  flush(): Promise<void>;
-  /** Sends the queue, then pulls the server's changes. */
+  queueEdit(input: NoteInput, now: Date): Promise<void>;
+  /** Sends one queued edit. Only the outbox calls this. */
+  sendEdit(edit: Note): Promise<void>;
+  /** Flushes the outbox, then pulls the server's changes. */
   sync(): Promise<void>;
   /** Counts the notes that have text only on this device. */
   countUnsent(): Promise<number>;
 }
 
-interface NoteStoreOptions {
-  api: ApiClient;
-  storage: AccountStorage;
-  getCurrentTime(): Date;
+/** An edit always postdates the version that it replaces, even when the clock is behind. */
+function postdateEdit(edit: Note, replacedAt: string | undefined): Note {
+  if (!replacedAt || Date.parse(edit.updatedAt) > Date.parse(replacedAt)) return edit;
+  return { ...edit, updatedAt: new Date(Date.parse(replacedAt) + 1).toISOString() };
 }
 
-export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptions): NoteStore {
+function createEdit(input: NoteInput, now: Date): Note {
+  const { id, text, deleted = false, materialId, material, position, cardId } = input;
+  return {
+    id,
+    text: deleted ? '' : text,
+    deleted,
+    materialId,
+    material,
+    position,
+    cardId,
+    updatedAt: now.toISOString(),
+  };
+}
+
+export const noteEditKind: OutboxKind<Note> = {
+  name: 'note',
+  version: 1,
+  keepsRejected: true,
+  mergePayloads: (queued, next) => postdateEdit(next, queued.updatedAt),
+  sendPayload: (session, _id, edit) => getNoteStore(session).sendEdit(edit),
+};
+
+/** Queued edits take precedence over what the server reported. */
+export function applyQueuedEdits(
+  notes: NoteSnapshot['notes'],
+  entries: Entries<OutboxEntry<Note>>,
+): NoteSnapshot['notes'] {
+  return applyNoteChanges(
+    notes,
+    Object.values(entries).map(({ payload }) => payload),
+  );
+}
+
+function createNoteStore(session: Session): NoteStore {
+  const { api, storage } = session;
+  const outbox = getOutbox(session);
   const snapshot = createStore<NoteSnapshot>(() => ({ notes: {}, revision: null }));
   const conflicts = createPersistentMap<Note>(storage.unsent, 'note-conflict/');
   const drafts = createPersistentMap<NoteInput>(storage.unsent, 'note-draft/');
-  const outbox = createOutbox<QueuedNote>({
-    storage: storage.unsent,
-    keyPrefix: 'note/',
-    sendEntry: (id, edit) => enqueueRequest(() => sendEdit(id, edit)),
-    keepRejected: (edit, error) => ({ ...edit, rejectionReason: getRejection(error)?.reason }),
-  });
   const enqueueTask = pLimit(1);
   const snapshotLoad = storage.cache
     .readItem<NoteSnapshot>(SNAPSHOT_KEY)
@@ -62,7 +87,8 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
       .catch(logFailure('Note cache write'));
   }
 
-  async function sendEdit(id: string, edit: Note): Promise<void> {
+  async function sendEdit(edit: Note): Promise<void> {
+    const { id } = edit;
     const { superseded, ...storedNote } = edit.deleted
       ? await api.call(notesApi.deleteNote, { params: { id }, query: { updatedAt: edit.updatedAt } })
       : await api.call(notesApi.saveNote, { params: { id }, body: edit });
@@ -89,41 +115,25 @@ export function createNoteStore({ api, storage, getCurrentTime }: NoteStoreOptio
     });
   }
 
-  /** An edit always postdates the version that it replaces, even when the clock is behind. */
-  function addEditTimestamp(input: NoteInput, queued: Note | undefined): Note {
-    const { id, text, deleted = false, materialId, material, position, cardId } = input;
-    const replacedAt = (queued ?? snapshot.getState().notes[id] ?? input).updatedAt;
-    const updatedAtMs = Math.max(getCurrentTime().getTime(), replacedAt ? Date.parse(replacedAt) + 1 : 0);
-    return {
-      id,
-      text: deleted ? '' : text,
-      deleted,
-      materialId,
-      material,
-      position,
-      cardId,
-      updatedAt: new Date(updatedAtMs).toISOString(),
-    };
-  }
-
   return {
     snapshot,
-    queue: outbox.store,
     conflicts,
     drafts,
-    async queueEdit(input) {
+    async queueEdit(input, now) {
       await snapshotLoad;
-      await outbox.updateEntry(input.id, (queued) => addEditTimestamp(input, queued));
+      const replacedAt = (snapshot.getState().notes[input.id] ?? input).updatedAt;
+      await outbox.enqueue(noteEditKind, input.id, postdateEdit(createEdit(input, now), replacedAt));
     },
-    flush: outbox.flush,
+    sendEdit: (edit) => enqueueRequest(() => sendEdit(edit)),
     sync: () => outbox.flush().then(() => enqueueRequest(pullChanges)),
     async countUnsent() {
-      const entryGroups = await Promise.all([
-        outbox.getEntries(),
-        conflicts.getEntries(),
-        drafts.getEntries(),
-      ]);
-      return new Set(entryGroups.flatMap((entries) => Object.values(entries).map(({ id }) => id))).size;
+      const queuedIds = Object.keys(selectEntries(await outbox.getEntries(), noteEditKind));
+      const keptNotes = [await conflicts.getEntries(), await drafts.getEntries()].flatMap((entries) =>
+        Object.values(entries),
+      );
+      return new Set([...queuedIds, ...keptNotes.map(({ id }) => id)]).size;
     },
   };
 }
+
+export const getNoteStore = defineSessionService(createNoteStore);

@@ -4,15 +4,10 @@ import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getCurrentTime } from '@/lib/clock';
-import { defineSessionService } from '@/lib/session/session';
+import { useOutboxEntries } from '@/lib/outbox/use-outbox';
 import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
-import { applyNoteChanges, compareNewestFirst } from './note-snapshot';
-import { createNoteStore, type NoteStore } from './note-store';
-
-export const getNoteStore = defineSessionService(({ api, storage }) =>
-  createNoteStore({ api, storage, getCurrentTime }),
-);
+import { compareNewestFirst } from './note-snapshot';
+import { applyQueuedEdits, getNoteStore, type NoteStore, noteEditKind } from './note-store';
 
 export function useNoteStore(): NoteStore {
   return getNoteStore(useSession());
@@ -30,14 +25,14 @@ export function useNoteSync(): UseQueryResult<null> {
   });
 }
 
-/** Every note, newest first. Queued edits take precedence over what the server reported. */
+/** Every note, newest first. */
 export function useNotes(): Note[] {
   const noteStore = useNoteStore();
   const syncedNotes = useStore(noteStore.snapshot, (snapshot) => snapshot.notes);
-  const queuedNotes = useStore(noteStore.queue);
+  const queuedEdits = useOutboxEntries(noteEditKind);
   return useMemo(
-    () => Object.values(applyNoteChanges(syncedNotes, Object.values(queuedNotes))).sort(compareNewestFirst),
-    [syncedNotes, queuedNotes],
+    () => Object.values(applyQueuedEdits(syncedNotes, queuedEdits)).sort(compareNewestFirst),
+    [syncedNotes, queuedEdits],
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/button';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
-import { useStudyTimer } from '@/features/learning/use-study-timer';
+import { useStudyTimer } from '@/features/study/use-study-timer';
 
 const GRADE_BUTTONS = [
   { result: 'again', icon: RotateCcw, variant: 'secondary', tone: 'warning' },

@@ -16,9 +16,9 @@ import { Markdown } from '@/components/markdown';
 import { PageCard } from '@/components/page-card';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { describePosition, MATERIAL_ICONS } from '@/features/learning/material-labels';
-import { openMaterial } from '@/features/learning/material-links';
-import { CardImage } from '@/features/learning/viewer/card-image';
+import { CardImage } from '@/features/study/card-image';
+import { describePosition, MATERIAL_ICONS } from '@/features/study/material-labels';
+import { openMaterial } from '@/features/study/material-links';
 import { joinCaption } from '@/lib/format';
 
 const SOURCE_ICONS = { question: CircleQuestionMark, card: Bookmark, note: NotebookPen };

@@ -10,13 +10,13 @@ import { OptionSheet } from '@/components/option-sheet';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { NotificationSettings } from '@/features/alerts/notification-settings';
+import { LanguageSheet } from '@/features/auth/language-sheet';
 import { SignOutButton } from '@/features/auth/sign-out-button';
 import { useLocale } from '@/lib/i18n';
 import { APPEARANCES, usePreferences } from '@/lib/preferences';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { LANGUAGE_NAMES } from '@/locales';
 import { AccountCard } from './account-card';
-import { LanguageSheet } from './language-sheet';
 import { OfflineDataRow } from './offline-data-row';
 
 export function MeScreen(): ReactNode {

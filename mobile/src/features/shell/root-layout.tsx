@@ -6,7 +6,7 @@ import { ToastHost } from '@/components/toast-host';
 import { logFailure } from '@/lib/log';
 import { useSessionStore } from '@/lib/session/session-store';
 import { ThemeProvider, useTheme } from '@/theme/theme-provider';
-import { useLinkCapture } from './pending-link';
+import { useLinkCapture } from './link-navigation';
 import { useStackOptions } from './use-stack-options';
 import { useStartup } from './use-startup';
 

@@ -2,11 +2,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { initializeI18n } from '@/lib/i18n';
 import { logFailure } from '@/lib/log';
+import { registerOutboxKinds } from '@/lib/outbox/outbox';
 import { usePreferences } from '@/lib/preferences';
 import { restoreSession } from '@/lib/session/session-store';
-import { captureInitialLink } from './pending-link';
+import { captureInitialLink } from './link-navigation';
+import { OUTBOX_KINDS } from './outbox-kinds';
 
 async function loadStoredState(): Promise<void> {
+  registerOutboxKinds(OUTBOX_KINDS);
   await usePreferences.persist.rehydrate();
   await initializeI18n();
   await restoreSession();

@@ -1,4 +1,4 @@
-import type { BookingStatus } from '@sonbit/contract/training-rules';
+import type { BookingStatus } from '@sonbit/contract/training';
 import Award from 'lucide-react-native/icons/award';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';

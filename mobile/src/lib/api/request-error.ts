@@ -7,6 +7,7 @@ interface Rejection {
   reason: string;
 }
 
+const UNANSWERED_KINDS: RequestErrorKind[] = ['offline', 'timeout', 'network'];
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 export class RequestError extends Error {
@@ -27,7 +28,12 @@ export function getRejection(error: unknown): Rejection | undefined {
   return error instanceof RequestError ? error.rejection : undefined;
 }
 
-/** Whether the API was not reached, so that further requests would fail too. */
+/** Whether no response arrived, so that further requests would fail too. */
+export function isUnanswered(error: unknown): boolean {
+  return error instanceof RequestError && UNANSWERED_KINDS.includes(error.kind);
+}
+
+/** Whether the API gave no usable response, as behind a captive portal. */
 export function isConnectionFailure(error: unknown): boolean {
   return error instanceof RequestError && error.kind !== 'rejected';
 }

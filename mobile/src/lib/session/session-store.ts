@@ -7,6 +7,7 @@ import { createQueryClient } from '../api/api-provider';
 import { createAppClient } from '../api/app-client';
 import { getDevice } from '../device';
 import { logFailure } from '../log';
+import { migrateStateQueues } from '../outbox/stored-entries';
 import { createAccountStorage, removeSessionData } from '../storage/account-storage';
 import { persistQueries } from '../storage/query-persistence';
 import type { Session } from './session';
@@ -42,6 +43,7 @@ async function openSession({ token, account }: Credentials): Promise<void> {
     storage: createAccountStorage(AsyncStorage, account.id, signal),
   };
   abortControllers.set(session, abortController);
+  await migrateStateQueues(session.storage).catch(logFailure('Queue migration'));
   const appVersion = Constants.expoConfig?.version ?? '';
   await persistQueries(session.queryClient, session.storage.cache, appVersion).catch(
     logFailure('Query cache restore'),
@@ -87,7 +89,7 @@ export function beginSession(credentials: Credentials): Promise<void> {
   });
 }
 
-/** An expired session keeps its unsent notes and drafts. A sign-out removes them, even if it met a 401. */
+/** An expired session keeps its outbox and drafts. A sign-out removes them, even if it met a 401. */
 export async function endSession(session: Session, cause: 'signed-out' | 'expired'): Promise<void> {
   if (session.signal.aborted && cause === 'expired') return;
   abortControllers.get(session)?.abort();

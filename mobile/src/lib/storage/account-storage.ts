@@ -5,7 +5,7 @@ export interface AccountStorage {
   cache: StorageArea;
   /** Never evicted. Removed when the session ends. */
   state: StorageArea;
-  /** Note edits and drafts. They outlive an expired session, and wait for the same account. */
+  /** The outbox and drafts. They outlive an expired session, and wait for the same account. */
   unsent: StorageArea;
 }
 

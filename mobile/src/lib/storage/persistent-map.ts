@@ -13,12 +13,19 @@ export interface PersistentMap<Value> {
   updateEntry(key: string, getValue: (current: Value | undefined) => Value | undefined): Promise<void>;
 }
 
-export function createPersistentMap<Value>(storage: StorageArea, keyPrefix: string): PersistentMap<Value> {
+async function readPrefixedEntries<Value>(storage: StorageArea, keyPrefix: string): Promise<Entries<Value>> {
+  const entries = await storage.readEntries<Value>(keyPrefix);
+  return Object.fromEntries(entries.map(({ key, value }) => [key.slice(keyPrefix.length), value]));
+}
+
+export function createPersistentMap<Value>(
+  storage: StorageArea,
+  keyPrefix: string,
+  readEntries: () => Promise<Entries<Value>> = () => readPrefixedEntries(storage, keyPrefix),
+): PersistentMap<Value> {
   const store = createStore<Entries<Value>>(() => ({}));
   const enqueueTask = pLimit(1);
-  const loading = storage.readEntries<Value>(keyPrefix).then((entries) => {
-    store.setState(Object.fromEntries(entries.map(({ key, value }) => [key.slice(keyPrefix.length), value])));
-  });
+  const loading = readEntries().then((entries) => store.setState(entries));
 
   return {
     store,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { getBaseSchema } from '../coerce';
-import { InputFileError } from '../input-files';
+import { InputFileError } from '../file-source';
 import { findName } from '../text-values';
 import { type Cell, getCellText } from './table';
 

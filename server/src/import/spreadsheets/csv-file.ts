@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { InputFileError, readInputText } from '../input-files';
+import { InputFileError } from '../file-source';
+import { readInputText } from '../input-files';
 import { findBestTable, MAX_HEADER_ROW_COUNT, type Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { catchFileError, createFileSource, InputFileError, locateFile } from '../input-files';
+import { type InputFile, InputFileError } from '../file-source';
+import { catchFileError, createImportSource } from '../input-files';
 import type { ImportDiagnostics, ImportRow, ImportSource } from '../section';
 import { findConversionError, formatCell } from './cells';
 import { type Column, listFields, listHeaderErrors, matchColumns } from './columns';
@@ -10,9 +11,13 @@ import { readXlsxFile } from './xlsx-file';
 /** Cell text by field name. An empty cell is null. */
 type SpreadsheetRow = ImportRow<Record<string, string | null>>;
 
-function readTable(path: string, requiredColumns: string[], sheetName: string | undefined): Promise<Table> {
-  if (/\.xls[xm]$/i.test(path)) return readXlsxFile(path, requiredColumns, sheetName);
-  if (/\.(csv|tsv|txt)$/i.test(path)) return readCsvFile(path, requiredColumns);
+function readTable(
+  { name, path }: InputFile,
+  requiredColumns: string[],
+  sheetName: string | undefined,
+): Promise<Table> {
+  if (/\.xls[xm]$/i.test(name)) return readXlsxFile(path, requiredColumns, sheetName);
+  if (/\.(csv|tsv|txt)$/i.test(name)) return readCsvFile(path, requiredColumns);
   throw new InputFileError('Save the file as CSV UTF-8 or .xlsx');
 }
 
@@ -67,12 +72,12 @@ async function readRows(
   const fields = listFields(rowSchema);
   const requiredColumns = fields.filter(({ isRequired }) => isRequired).map(({ name }) => name);
   const [relativePath = '', sheetName] = reference.value.trim().split(/(?<=\.xls[xm])#/i);
-  const path = locateFile(reference.directory, relativePath);
-  const table = await readTable(path, requiredColumns, sheetName);
+  const file = reference.files.locateFile(relativePath);
+  const table = await readTable(file, requiredColumns, sheetName);
 
-  const location = sheetName ? `${path}#${sheetName}` : path;
+  const location = sheetName ? `${file.name}#${sheetName}` : file.name;
   const rows = table.rows.map((value, index) => ({
-    ...createFileSource(path, `${location} row ${index + 1}`),
+    ...createImportSource(file.files, `${location} row ${index + 1}`),
     value,
   }));
   const { headerIndex, missingColumns } = findHeader(table, requiredColumns);

@@ -1,4 +1,5 @@
-import { InputFileError, readInputBytes } from '../input-files';
+import { InputFileError } from '../file-source';
+import { readInputBytes } from '../input-files';
 import { findBestTable, findHeader, type Table } from './table';
 
 interface Worksheet extends Table {

@@ -2,6 +2,7 @@ import type { FeatureFlags } from '@sonbit/contract/access';
 import type { Account } from '@sonbit/contract/auth';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import type { OwnedTable } from '../../database/idempotency';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { accounts, organizations } from './tables';
 
@@ -47,6 +48,11 @@ export async function getAccount(db: Executor, accountId: string): Promise<Accou
     .leftJoin(organizations, eq(organizations.id, accounts.orgId))
     .where(eq(accounts.id, accountId));
   return toAccount(requireFound(row));
+}
+
+export async function getRowOwnerId(db: Executor, table: OwnedTable, id: string): Promise<string> {
+  const [row] = await db.select({ accountId: table.accountId }).from(table).where(eq(table.id, id));
+  return String(requireFound(row).accountId);
 }
 
 /** Serializes transactions per account. `NO KEY UPDATE` does not block inserts that reference the row. */

@@ -4,8 +4,6 @@ import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
 import { getLocale } from '../../http/request-headers';
 import { addRoute } from '../../http/route';
-import type { ServerModule } from '../server-module';
-import { deleteAccount } from './account-deletion';
 import { updateAccount } from './accounts';
 import { authErrors } from './errors';
 import { changePassword, requestPasswordReset, resetPassword } from './password-changes';
@@ -38,20 +36,13 @@ async function registerPublicRoutes(app: FastifyInstance, context: AppContext): 
   addRoute(app, authApi.resetPassword, ({ body }) => resetPassword(context, body));
 }
 
-export function registerAuthRoutes(
-  app: FastifyInstance,
-  context: AppContext,
-  modules: readonly ServerModule[],
-): void {
+export function registerAuthRoutes(app: FastifyInstance, context: AppContext): void {
   app.register((scope) => registerPublicRoutes(scope, context));
   addRoute(app, authApi.signOut, ({ sessionId }) => revokeSession(context.db, sessionId));
   addRoute(app, authApi.verifyEmail, ({ account, body }) => verifyEmail(context, account, body.code));
   addRoute(app, authApi.resendVerificationCode, ({ account }) => resendVerificationCode(context, account));
   addRoute(app, authApi.getAccount, async ({ account }) => account);
   addRoute(app, authApi.updateAccount, ({ account, body }) => updateAccount(context.db, account, body));
-  addRoute(app, authApi.deleteAccount, ({ account, body }) =>
-    deleteAccount(context, modules, account, body.password),
-  );
   addRoute(app, authApi.changePassword, ({ account, body, sessionId }) =>
     changePassword(context, account, { ...body, sessionId }),
   );

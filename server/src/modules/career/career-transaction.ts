@@ -1,9 +1,6 @@
 import { parseFileId } from '@sonbit/contract/files';
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import type { OwnedTable } from '../../database/idempotency';
-import { requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
 import { attachUpload, runFileTransaction } from '../files/attachments';
 
@@ -19,11 +16,6 @@ export interface CareerTransaction {
     url: string | null | undefined,
     options?: { requiresImage: boolean },
   ): Promise<string | null>;
-}
-
-export async function getOwnerId(db: Executor, table: OwnedTable, id: string): Promise<string> {
-  const [row] = await db.select({ accountId: table.accountId }).from(table).where(eq(table.id, id));
-  return String(requireFound(row).accountId);
 }
 
 /** Holds the account's lock, so that a member's writes and the decisions on them run one at a time. */

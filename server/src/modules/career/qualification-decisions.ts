@@ -1,12 +1,20 @@
-import { eq } from 'drizzle-orm';
+import type { VerifyStatus } from '@sonbit/contract/career-entries';
+import { and, eq } from 'drizzle-orm';
 import { requireFound } from '../../http/common-errors';
+import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { createAlerts } from '../alerts/alerts';
+import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
-import { type DecisionKind, StatusTransitionError } from '../decision-kind';
-import { getMediaPath } from '../files/media-directory';
+import type { DecisionKind } from '../decision-kind';
 import { files } from '../files/tables';
-import { getOwnerId, runCareerTransaction } from './career-transaction';
 import { qualifications } from './tables';
+
+interface VerificationRequest {
+  id: string;
+  accountId: string;
+  name: string;
+  status: VerifyStatus;
+}
 
 const summaryColumns = {
   id: qualifications.id,
@@ -18,41 +26,55 @@ const summaryColumns = {
   verifyStatus: qualifications.verifyStatus,
 };
 
-export const qualificationDecisions: DecisionKind<'verified' | 'rejected'> = {
+export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified' | 'rejected'> = {
   name: 'qualification',
-  statuses: ['verified', 'rejected'],
+  transitions: { verified: ['pending'], rejected: ['pending'] },
+  getOwnerId: (db, id) => getRowOwnerId(db, qualifications, id),
 
-  listPending: ({ db }) =>
-    db
-      .select(summaryColumns)
+  async listPending({ db }, scope, { cursor, limit }) {
+    const { id, editedAt } = qualifications;
+    const afterCursor = buildCursorCondition(cursor, { columns: [editedAt, id], direction: 'asc' });
+    const rows = await db
+      .select({ summary: summaryColumns, editedAt })
       .from(qualifications)
       .innerJoin(accounts, eq(accounts.id, qualifications.accountId))
-      .where(eq(qualifications.verifyStatus, 'pending'))
-      .orderBy(qualifications.editedAt),
+      .where(and(eq(qualifications.verifyStatus, 'pending'), scope, afterCursor))
+      .orderBy(editedAt, id)
+      .limit(limit + 1);
+    return buildPage(rows, {
+      limit,
+      getSortKey: (row) => [row.editedAt, row.summary.id],
+      toItem: (row) => row.summary,
+    });
+  },
 
-  async getDetails({ db, settings }, id) {
+  async getDetails({ db }, id) {
     const [row] = await db
-      .select({ ...summaryColumns, decisionReason: qualifications.decisionReason, file: files })
+      .select({
+        ...summaryColumns,
+        decisionReason: qualifications.decisionReason,
+        proof: { id: files.id, name: files.name, mime: files.mime },
+      })
       .from(qualifications)
       .innerJoin(accounts, eq(accounts.id, qualifications.accountId))
       .leftJoin(files, eq(files.id, qualifications.proofFileId))
       .where(eq(qualifications.id, id));
-    const { file, ...details } = requireFound(row);
-    const proof = file && { name: file.name, mime: file.mime, path: getMediaPath(settings, file.id) };
-    return { ...details, proof };
+    return requireFound(row);
   },
 
-  async applyDecision(context, { id, status, reason = null }) {
-    const accountId = await getOwnerId(context.db, qualifications, id);
-    await runCareerTransaction(context, accountId, async ({ tx, now }) => {
-      const hasId = eq(qualifications.id, id);
-      const [row] = await tx.select().from(qualifications).where(hasId);
-      const { name, verifyStatus } = requireFound(row);
-      if (verifyStatus !== 'pending') throw new StatusTransitionError(verifyStatus, status);
-      await tx.update(qualifications).set({ verifyStatus: status, decisionReason: reason }).where(hasId);
-      await createAlerts(tx, now, [
-        { accountId, kind: `qualification_${status}`, body: name, targetRoute: `/qualifications/${id}` },
-      ]);
-    });
+  async lockRequest(tx, id) {
+    const [row] = await tx.select().from(qualifications).where(eq(qualifications.id, id)).for('update');
+    const { accountId, name, verifyStatus } = requireFound(row);
+    return { id, accountId, name, status: verifyStatus };
+  },
+
+  async applyDecision(tx, { id, accountId, name }, { status, reason, now }) {
+    await tx
+      .update(qualifications)
+      .set({ verifyStatus: status, decisionReason: reason })
+      .where(eq(qualifications.id, id));
+    await createAlerts(tx, now, [
+      { accountId, kind: `qualification_${status}`, body: name, targetRoute: `/qualifications/${id}` },
+    ]);
   },
 };

@@ -1,22 +1,15 @@
 import { careerApi } from '@sonbit/contract/career';
-import { careerHomeApi } from '@sonbit/contract/career-home';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
 import { addRoute } from '../../http/route';
 import { positionKind, qualificationKind, skillKind } from './entry-kinds';
 import { addEntryRoutes } from './entry-routes';
-import { getCareerHome } from './home';
 import { getOwnProfile, updateProfile } from './profiles';
 import { EMPTY_RESUME_FIELDS, getResume, saveResume } from './resumes';
-import { getSharedProfile } from './visibility';
 
 export function registerCareerRoutes(app: FastifyInstance, context: AppContext): void {
-  addRoute(app, careerHomeApi.getHome, ({ account }) => getCareerHome(context, account));
   addRoute(app, careerApi.getProfile, ({ account }) => getOwnProfile(context, account));
   addRoute(app, careerApi.updateProfile, ({ account, body }) => updateProfile(context, account.id, body));
-  addRoute(app, careerApi.getSharedProfile, ({ account, params }) =>
-    getSharedProfile(context, account.id, params.accountId),
-  );
   addRoute(app, careerApi.getResume, ({ account }) => getResume(context.db, account));
   addRoute(app, careerApi.replaceResume, ({ account, body }) =>
     saveResume(context, account, { ...EMPTY_RESUME_FIELDS, ...body }),

@@ -7,7 +7,7 @@ import type { Executor } from '../../database/connection';
 import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
-import { getCourse } from '../learning/courses';
+import { hasCompletedAllLessons } from '../catalog/course-progress';
 import { getAttempt, isOwnAttempt, toAttempt } from './attempt-reads';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
 import { examErrors } from './errors';
@@ -50,7 +50,7 @@ export async function startAttempt(context: AppContext, account: Account, examId
     .from(exams)
     .where(and(eq(exams.id, examId), not(exams.archived)));
   const exam = requireFound(examRow);
-  const course = await getCourse(context, account, exam.courseId);
+  const isUnlocked = await hasCompletedAllLessons(context.db, account, exam.courseId);
 
   return context.db.transaction(async (tx) => {
     await lockAccount(tx, account.id);
@@ -65,7 +65,7 @@ export async function startAttempt(context: AppContext, account: Account, examId
           not(buildGradedCondition(now)),
         ),
       );
-    if (!openAttempt && !course.exam?.unlocked) throw examErrors.create('exam_locked');
+    if (!openAttempt && !isUnlocked) throw examErrors.create('exam_locked');
     return toAttempt(openAttempt ?? (await insertAttempt(tx, exam, account.id, now)), now);
   });
 }

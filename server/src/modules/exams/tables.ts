@@ -2,7 +2,7 @@ import type { GradedQuestion } from '@sonbit/contract/exams';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
 import { createAccountIdColumn } from '../auth/tables';
-import { courses } from '../learning/tables';
+import { courses } from '../catalog/tables';
 
 export const exams = pgTable('exams', {
   id: createIdColumn(),

@@ -5,7 +5,7 @@ import { tryImport } from '../../../test/admin';
 import { countMediaFiles, createImage, createPdf, readTestVideo } from '../../../test/files';
 import { buildMaterial } from '../../../test/learning';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { materials } from '../learning/tables';
+import { materials } from '../catalog/tables';
 import { files } from './tables';
 
 const server = setUpTestServer();

@@ -6,7 +6,8 @@ import { FILE_FORMAT_NAMES, type FileMimeType, MAX_DOCUMENT_MEGABYTES } from '@s
 import { createTextSchema } from '@sonbit/contract/text';
 import { and, eq } from 'drizzle-orm';
 import { ApiError } from '../../http/api-error';
-import { catchFileError, InputFileError, locateFile } from '../../import/input-files';
+import { InputFileError } from '../../import/file-source';
+import { catchFileError } from '../../import/input-files';
 import type { FieldPath, ImportRun, ImportSource } from '../../import/section';
 import { getMediaPath, removeMediaFiles } from './media-directory';
 import { findUnsupportedVideoCodec } from './mp4-codecs';
@@ -62,10 +63,10 @@ async function findOrStoreFile(
   run: ImportRun,
   { source, path, allowedTypes }: FileReference,
 ): Promise<FileRow> {
-  const absolutePath = locateFile(source.directory, path);
-  const mime = await validateFile(absolutePath, allowedTypes);
-  const name = normalizeFileName(basename(absolutePath), mime);
-  const sourceHash = await hashFile(absolutePath);
+  const inputFile = source.files.locateFile(path);
+  const mime = await validateFile(inputFile.path, allowedTypes);
+  const name = normalizeFileName(basename(inputFile.name), mime);
+  const sourceHash = await hashFile(inputFile.path);
   const matchingFiles = await run.tx
     .select()
     .from(files)
@@ -74,9 +75,9 @@ async function findOrStoreFile(
   const storedFile = matchingFiles.find(({ id }) => existsSync(getMediaPath(run.settings, id)));
   if (storedFile) return storedFile;
 
-  const pageCount = mime === 'application/pdf' ? await countPdfPages(absolutePath) : null;
+  const pageCount = mime === 'application/pdf' ? await countPdfPages(inputFile.path) : null;
   const values = { name, mime, sourceHash, pageCount, isAttached: true, createdAt: run.now };
-  const file = await storeFile(run.tx, run.settings, absolutePath, values).catch(rethrowAsFileError);
+  const file = await storeFile(run.tx, run.settings, inputFile.path, values).catch(rethrowAsFileError);
   run.onRollback(() => removeMediaFiles(run.settings, [file.id]));
   return file;
 }

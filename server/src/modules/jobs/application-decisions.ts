@@ -1,63 +1,65 @@
-import type { ApplicationStatus } from '@sonbit/contract/jobs';
-import { eq } from 'drizzle-orm';
-
-import { equalsAny } from '../../database/queries';
+import type { Application, ApplicationStatus } from '@sonbit/contract/jobs';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Executor } from '../../database/connection';
+import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { createAlerts } from '../alerts/alerts';
+import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
-import { getOwnerId, runCareerTransaction } from '../career/career-transaction';
-import { type DecisionKind, StatusTransitionError } from '../decision-kind';
+import type { DecisionKind } from '../decision-kind';
 import { getApplication } from './applications';
 import { applications, jobs } from './tables';
 
-const DECISIONS = ['viewed', 'interview', 'offered', 'declined'] as const;
-type Decision = (typeof DECISIONS)[number];
-
 const PENDING_STATUSES: ApplicationStatus[] = ['submitted', 'viewed', 'interview'];
 
-/** An application only moves forward, and may skip steps. */
-const SOURCE_STATUSES: Record<Decision, ApplicationStatus[]> = {
-  viewed: ['submitted'],
-  interview: ['submitted', 'viewed'],
-  offered: PENDING_STATUSES,
-  declined: PENDING_STATUSES,
-};
+async function getApplicationById(db: Executor, id: string): Promise<Application> {
+  return getApplication(db, await getRowOwnerId(db, applications, id), id);
+}
 
-export const applicationDecisions: DecisionKind<Decision> = {
+export const applicationDecisions: DecisionKind<
+  Application,
+  'viewed' | 'interview' | 'offered' | 'declined'
+> = {
   name: 'application',
-  statuses: DECISIONS,
+  // An application only moves forward, and may skip steps.
+  transitions: {
+    viewed: ['submitted'],
+    interview: ['submitted', 'viewed'],
+    offered: PENDING_STATUSES,
+    declined: PENDING_STATUSES,
+  },
+  getOwnerId: (db, id) => getRowOwnerId(db, applications, id),
 
-  async listPending({ db }) {
+  async listPending({ db }, scope, { cursor, limit }) {
+    const { id, status, createdAt } = applications;
+    const afterCursor = buildCursorCondition(cursor, { columns: [createdAt, id], direction: 'asc' });
     const rows = await db
       .select({
-        id: applications.id,
+        id,
         member: accounts.displayName,
         email: accounts.email,
         job: jobs.title,
         employerName: jobs.employerName,
-        status: applications.status,
-        createdAt: applications.createdAt,
+        status,
+        createdAt,
       })
       .from(applications)
       .innerJoin(accounts, eq(accounts.id, applications.accountId))
       .innerJoin(jobs, eq(jobs.id, applications.jobId))
-      .where(equalsAny(applications.status, PENDING_STATUSES))
-      .orderBy(applications.createdAt);
-    return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+      .where(and(inArray(status, PENDING_STATUSES), scope, afterCursor))
+      .orderBy(createdAt, id)
+      .limit(limit + 1);
+    return buildPage(rows, { limit, getSortKey: (row) => [row.createdAt, row.id], toItem: (row) => row });
   },
 
-  getDetails: async ({ db }, id) => getApplication(db, await getOwnerId(db, applications, id), id),
+  getDetails: ({ db }, id) => getApplicationById(db, id),
+  // Every write to an application holds its account's lock.
+  lockRequest: getApplicationById,
 
-  async applyDecision(context, { id, status, reason = null }) {
-    const accountId = await getOwnerId(context.db, applications, id);
-    await runCareerTransaction(context, accountId, async ({ tx, now }) => {
-      const { job, status: currentStatus } = await getApplication(tx, accountId, id);
-      if (!SOURCE_STATUSES[status].includes(currentStatus))
-        throw new StatusTransitionError(currentStatus, status);
-      await tx.update(applications).set({ status, decisionReason: reason }).where(eq(applications.id, id));
-      const body = `${job.title} · ${job.employerName}`;
-      await createAlerts(tx, now, [
-        { accountId, kind: `application_${status}`, body, targetRoute: `/applications/${id}` },
-      ]);
-    });
+  async applyDecision(tx, { id, accountId, job }, { status, reason, now }) {
+    await tx.update(applications).set({ status, decisionReason: reason }).where(eq(applications.id, id));
+    const body = `${job.title} · ${job.employerName}`;
+    await createAlerts(tx, now, [
+      { accountId, kind: `application_${status}`, body, targetRoute: `/applications/${id}` },
+    ]);
   },
 };

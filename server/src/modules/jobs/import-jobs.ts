@@ -58,6 +58,7 @@ async function refreshJobCounts({ tx }: ImportRun): Promise<void> {
 
 export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'jobs',
+  roles: ['publisher'],
   rowSchema,
   async importRows(run, rows) {
     const ownerSubjects = rows.flatMap((row) => row.value.owner ?? []);

@@ -1,7 +1,7 @@
 import type { Account } from '@sonbit/contract/auth';
 import { type SQL, sql } from 'drizzle-orm';
 import { hideFromPlanner } from '../../database/planner';
-import { isVisibleTo } from './access';
+import { isVisibleTo } from '../catalog/access';
 
 // Fragments shared by the list, detail and home queries of materials and courses.
 // In all of them, `item` is the alias of the material or course row.

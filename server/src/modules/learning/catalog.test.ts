@@ -14,7 +14,7 @@ import {
 import { listAllPages } from '../../../test/pages';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
-import { lessonProgress } from './tables';
+import { lessonProgress } from '../catalog/tables';
 
 const server = setUpTestServer();
 let staff: Awaited<ReturnType<typeof createStaff>>;

@@ -3,9 +3,9 @@ import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
+import { lessonProgress, materials } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
-import { lessonProgress, materials } from './tables';
 
 export async function listHistory(
   { db, clock }: AppContext,

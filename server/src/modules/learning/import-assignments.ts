@@ -5,8 +5,8 @@ import { resolveStaff } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { createAlerts, type NewAlert } from '../alerts/alerts';
-import { createKeyResolver } from './import-catalog';
-import { assignments, courses, materials } from './tables';
+import { createKeyResolver } from '../catalog/import-catalog';
+import { assignments, courses, materials } from '../catalog/tables';
 
 const rowSchema = z
   .strictObject({
@@ -21,6 +21,7 @@ const rowSchema = z
 
 export const assignmentsSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'assignments',
+  roles: ['organization'],
   rowSchema,
   async importRows(run, rows) {
     const resolvers = {

@@ -6,17 +6,17 @@ import { keySchema } from '../../import/field-schemas';
 import { resolveAudiences } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
-import { examRowSchema, importExams } from '../exams/import-exams';
-import { spreadsheetQuestionSchema } from '../exams/import-questions';
-import { filePathSchema, importOptionalFile } from '../files/import-file';
 import {
   catalogRowSchema,
   createKeyResolver,
   refreshActiveLessons,
   reserveSortIndexes,
   toCatalogValues,
-} from './import-catalog';
-import { courses, materials } from './tables';
+} from '../catalog/import-catalog';
+import { courses, materials } from '../catalog/tables';
+import { examRowSchema, importExams } from '../exams/import-exams';
+import { spreadsheetQuestionSchema } from '../exams/import-questions';
+import { filePathSchema, importOptionalFile } from '../files/import-file';
 
 const MAX_LESSONS = 500;
 
@@ -34,6 +34,7 @@ const rowSchema = catalogRowSchema.extend({
 
 export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'courses',
+  roles: ['organization', 'publisher'],
   rowSchema,
   spreadsheetField: { parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema },
   async importRows(run, rows) {

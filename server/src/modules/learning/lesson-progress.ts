@@ -5,8 +5,8 @@ import { min as getEarliestDate } from 'date-fns/min';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { getOnlyRow } from '../../database/queries';
-import { getReadableMaterial } from './access';
-import { lessonProgress } from './tables';
+import { getReadableMaterial } from '../catalog/access';
+import { lessonProgress } from '../catalog/tables';
 
 function selectLatestValue(column: Column, reportedValue: number | undefined): SQL {
   return sql`case when excluded.updated_at >= ${lessonProgress.updatedAt}

@@ -8,8 +8,8 @@ import { hideFromPlanner } from '../../database/planner';
 import { defineSqlQuery } from '../../database/queries';
 import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
+import { assertUnlocked } from '../catalog/access';
 import { createSignedUrl, getFileUrl, toFileDetails } from '../files/urls';
-import { assertUnlocked } from './access';
 import { defineCatalogList } from './catalog-list';
 import { ACCOUNT_ID, type Catalog, getViewerValues, IS_ITEM_VISIBLE, selectAssignment } from './catalog-sql';
 

@@ -6,10 +6,10 @@ import { sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { defineSqlQuery, getOnlyRow } from '../../database/queries';
+import { studySessions } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { ACCOUNT_ID, getViewerValues, IS_ITEM_VISIBLE, NOW } from './catalog-sql';
 import { learningErrors } from './errors';
-import { studySessions } from './tables';
 
 const CHART_WEEK_COUNT = 8;
 

@@ -1,64 +1,60 @@
-import type { LeaveRequest } from '@sonbit/contract/leave';
-import { eq, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
+import { dateSchema } from '@sonbit/contract/dates';
+import { and, eq } from 'drizzle-orm';
 import { requireFound } from '../../http/common-errors';
+import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { createAlerts } from '../alerts/alerts';
+import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
-import { type DecisionKind, StatusTransitionError } from '../decision-kind';
+import type { DecisionKind } from '../decision-kind';
 import { selectChargedBalances } from './balances';
 import { toLeaveRequest } from './request-reads';
-import { closePendingRequest } from './request-writes';
 import { leaveRequests } from './tables';
 
-type RequestWithStaff = LeaveRequest & { staff: string; name: string };
+const staffColumns = { staff: accounts.authSubject, name: accounts.displayName };
 
-async function selectRequestsWithStaff(db: Executor, condition: SQL): Promise<RequestWithStaff[]> {
-  const rows = await db
-    .select({ staff: accounts.authSubject, name: accounts.displayName, request: leaveRequests })
-    .from(leaveRequests)
-    .innerJoin(accounts, eq(accounts.id, leaveRequests.accountId))
-    .where(condition)
-    .orderBy(leaveRequests.start, leaveRequests.id);
-  return rows.map(({ staff, name, request }) => ({ staff, name, ...toLeaveRequest(request) }));
-}
-
-async function getRequestWithStaff(db: Executor, requestId: string): Promise<RequestWithStaff> {
-  const [request] = await selectRequestsWithStaff(db, eq(leaveRequests.id, requestId));
-  return requireFound(request);
-}
-
-export const leaveDecisions: DecisionKind<'approved' | 'rejected'> = {
+export const leaveDecisions: DecisionKind<typeof leaveRequests.$inferSelect, 'approved' | 'rejected'> = {
   name: 'leave',
-  statuses: ['approved', 'rejected'],
+  transitions: { approved: ['pending'], rejected: ['pending'] },
+  getOwnerId: (db, id) => getRowOwnerId(db, leaveRequests, id),
 
-  async listPending({ db }) {
-    const requests = await selectRequestsWithStaff(db, eq(leaveRequests.status, 'pending'));
-    return requests.map(({ id, staff, name, type, start, end, days }) => ({
-      id,
-      staff,
-      name,
-      type,
-      start,
-      end,
-      days,
-    }));
+  async listPending({ db }, scope, { cursor, limit }) {
+    const { id, type, start, end, days } = leaveRequests;
+    const afterCursor = buildCursorCondition(cursor, {
+      columns: [start, id],
+      direction: 'asc',
+      valueSchema: dateSchema,
+    });
+    const rows = await db
+      .select({ id, ...staffColumns, type, start, end, days })
+      .from(leaveRequests)
+      .innerJoin(accounts, eq(accounts.id, leaveRequests.accountId))
+      .where(and(eq(leaveRequests.status, 'pending'), scope, afterCursor))
+      .orderBy(start, id)
+      .limit(limit + 1);
+    return buildPage(rows, { limit, getSortKey: (row) => [row.start, row.id], toItem: (row) => row });
   },
 
   async getDetails({ db }, id) {
-    const request = await getRequestWithStaff(db, id);
+    const [row] = await db
+      .select({ ...staffColumns, request: leaveRequests })
+      .from(leaveRequests)
+      .innerJoin(accounts, eq(accounts.id, leaveRequests.accountId))
+      .where(eq(leaveRequests.id, id));
+    const { staff, name, request } = requireFound(row);
     const balances = await selectChargedBalances(db, request.accountId, request.daysByYear);
-    return { ...request, balances };
+    return { staff, name, ...toLeaveRequest(request), balances };
   },
 
-  applyDecision({ db, clock }, { id, status, reason }) {
-    return db.transaction(async (tx) => {
-      const wasPending = await closePendingRequest(tx, id, { status, decisionReason: reason });
-      const { accountId, start, end, status: currentStatus } = await getRequestWithStaff(tx, id);
-      if (!wasPending) throw new StatusTransitionError(currentStatus, status);
-      const body = start === end ? start : `${start} – ${end}`;
-      await createAlerts(tx, clock.now(), [
-        { accountId, kind: `leave_${status}`, body, targetRoute: `/leave-requests/${id}` },
-      ]);
-    });
+  async lockRequest(tx, id) {
+    const [row] = await tx.select().from(leaveRequests).where(eq(leaveRequests.id, id)).for('update');
+    return requireFound(row);
+  },
+
+  async applyDecision(tx, { id, accountId, start, end }, { status, reason, now }) {
+    await tx.update(leaveRequests).set({ status, decisionReason: reason }).where(eq(leaveRequests.id, id));
+    const body = start === end ? start : `${start} – ${end}`;
+    await createAlerts(tx, now, [
+      { accountId, kind: `leave_${status}`, body, targetRoute: `/leave-requests/${id}` },
+    ]);
   },
 };

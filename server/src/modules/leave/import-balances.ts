@@ -22,6 +22,7 @@ const rowSchema = z.strictObject({
 
 export const leaveBalancesSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'leaveBalances',
+  roles: ['organization'],
   rowSchema,
   async importRows(run, rows) {
     const records = (await resolveStaff(run, rows)).map((row) => {

@@ -17,6 +17,7 @@ const rowSchema = z.strictObject({
 
 export const holidaysSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'holidays',
+  roles: ['organization'],
   rowSchema,
   async importRows(run, rows) {
     const records = (await resolveAudiences(run, rows)).map((row) => {

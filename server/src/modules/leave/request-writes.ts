@@ -1,5 +1,5 @@
 import type { Account } from '@sonbit/contract/auth';
-import type { LeaveRequest, LeaveStatus, NewLeaveRequest } from '@sonbit/contract/leave';
+import type { LeaveRequest, NewLeaveRequest } from '@sonbit/contract/leave';
 import { countWorkingDays, getYearOfDate, type LeavePeriod } from '@sonbit/contract/leave-rules';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context';
@@ -72,26 +72,17 @@ export function createLeaveRequest(
   });
 }
 
-/** Returns whether the request was pending. Of a cancellation and a decision that race, only one finds it so. */
-export async function closePendingRequest(
-  db: Executor,
-  requestId: string,
-  changes: { status: LeaveStatus; decisionReason?: string },
-): Promise<boolean> {
-  const { rowCount } = await db
-    .update(leaveRequests)
-    .set(changes)
-    .where(and(eq(leaveRequests.id, requestId), eq(leaveRequests.status, 'pending')));
-  return rowCount === 1;
-}
-
 export async function cancelLeaveRequest(
   db: Executor,
   accountId: string,
   requestId: string,
 ): Promise<LeaveRequest> {
   const ownRequest = await getLeaveRequest(db, accountId, requestId);
-  await closePendingRequest(db, ownRequest.id, { status: 'cancelled' });
+  // Of a cancellation and a decision that race, only one finds the request pending.
+  await db
+    .update(leaveRequests)
+    .set({ status: 'cancelled' })
+    .where(and(eq(leaveRequests.id, ownRequest.id), eq(leaveRequests.status, 'pending')));
   const closedRequest = await getLeaveRequest(db, accountId, requestId);
   if (closedRequest.status !== 'cancelled') throw leaveErrors.create('leave_not_pending');
   return closedRequest;

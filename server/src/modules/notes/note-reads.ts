@@ -4,7 +4,7 @@ import { and, asc, desc, eq, gt, like, not, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
 import { buildSearchPattern } from '../../database/text-search';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { materials } from '../learning/tables';
+import { materials } from '../catalog/tables';
 import { notes } from './tables';
 
 const CHANGES_PAGE_SIZE = 200;

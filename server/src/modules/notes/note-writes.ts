@@ -7,9 +7,9 @@ import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
-import { isInAudience } from '../learning/access';
-import { materials } from '../learning/tables';
-import { reviewItems } from '../review/tables';
+import { isInAudience } from '../catalog/access';
+import { materials } from '../catalog/tables';
+import type { ServerModule } from '../server-module';
 import { noteErrors } from './errors';
 import { findNote } from './note-reads';
 import { appliedNoteEdits, notes } from './tables';
@@ -72,21 +72,11 @@ async function storeNote(tx: Executor, accountId: string, write: NoteWrite, upda
     .insert(notes)
     .values({ ...values, accountId })
     .onConflictDoUpdate({ target: [notes.accountId, notes.id], set: values });
-  if (write.deleted) {
-    await tx
-      .delete(reviewItems)
-      .where(
-        and(
-          eq(reviewItems.accountId, accountId),
-          eq(reviewItems.sourceType, 'note'),
-          eq(reviewItems.sourceId, write.id),
-        ),
-      );
-  }
 }
 
 export function writeNote(
   { db, clock }: AppContext,
+  modules: readonly ServerModule[],
   account: Account,
   write: NoteWrite,
 ): Promise<NoteWriteResult> {
@@ -105,6 +95,9 @@ export function writeNote(
     }
     await assertWriteAllowed(tx, account, write, stored);
     await storeNote(tx, accountId, write, clampTimestamp(write, stored, clock.now()));
+    if (write.deleted) {
+      for (const module of modules) await module.afterNoteDelete?.(tx, accountId, write.id);
+    }
     await tx.insert(appliedNoteEdits).values({ accountId, fingerprint });
     return { ...requireFound(await findNote(tx, accountId, write.id)), superseded: false };
   });

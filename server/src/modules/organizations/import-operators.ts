@@ -34,6 +34,8 @@ function isAdministrator(
 
 export const operatorsSection: ImportSection<Operator> = {
   name: 'operators',
+  // Otherwise an operator could give anyone its own rights.
+  roles: [],
   rowSchema,
   async importRows(run, rows) {
     const publishers = rows

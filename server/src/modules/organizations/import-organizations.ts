@@ -5,6 +5,7 @@ import { titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
 import { PUBLIC_AUDIENCE } from '../../import/field-schemas';
+import { resolveOrganizations } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { organizations } from '../auth/tables';
@@ -20,8 +21,11 @@ const rowSchema = z.strictObject({
 
 export const organizationsSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'organizations',
+  roles: ['organization'],
   rowSchema,
-  async importRows(run, rows) {
+  async importRows(run, allRows) {
+    // An operator may change its own organization, and add none.
+    const rows = run.actor.role === 'system' ? allRows : await resolveOrganizations(run, allRows, 'code');
     const codes = rows.map((row) => row.value.code);
     const storedRows = await run.tx.select().from(organizations).where(equalsAny(organizations.code, codes));
     const storedFlagsByCode = new Map(storedRows.map(({ code, featureFlags }) => [code, featureFlags]));

@@ -16,6 +16,7 @@ const rowSchema = z.strictObject({
 
 export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'staff',
+  roles: ['organization'],
   rowSchema,
   async importRows(run, rows) {
     const organizationRows = await resolveOrganizations(run, rows, 'organization');

@@ -82,5 +82,5 @@ export function createRecordSection<Table extends RecordTable, Value extends z.i
     await updateInBatches(run.tx, alerts, alertUpdates);
   }
 
-  return { name: kind.name, rowSchema: kind.rowSchema, importRows };
+  return { name: kind.name, roles: ['organization'], rowSchema: kind.rowSchema, importRows };
 }

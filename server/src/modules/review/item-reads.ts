@@ -3,8 +3,8 @@ import { and, eq, not, or, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { accounts } from '../auth/tables';
+import { cards, courses, materials } from '../catalog/tables';
 import { getFileUrl } from '../files/urls';
-import { cards, courses, materials } from '../learning/tables';
 import { notes } from '../notes/tables';
 import { reviewItems } from './tables';
 

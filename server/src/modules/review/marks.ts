@@ -10,12 +10,12 @@ import { findPreviousCreate } from '../../database/idempotency';
 import { getOnlyRow } from '../../database/queries';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
+import { getReadableMaterial } from '../catalog/access';
+import { cards } from '../catalog/tables';
 import { getAttempt } from '../exams/attempt-reads';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { examErrors } from '../exams/errors';
 import { examAttempts } from '../exams/tables';
-import { getReadableMaterial } from '../learning/access';
-import { cards } from '../learning/tables';
 import { findNote } from '../notes/note-reads';
 import { getReviewItem } from './item-reads';
 import { reviewItems } from './tables';
@@ -129,4 +129,16 @@ export async function addWrongAnswers(
     .map((question) => toQuestionSource(question, attempt.courseId));
   for (const batch of splitIntoBatches(sources)) await upsertItems(context.db, accountId, batch, today);
   return { itemCount: sources.length };
+}
+
+export async function removeNoteMark(tx: Executor, accountId: string, noteId: string): Promise<void> {
+  await tx
+    .delete(reviewItems)
+    .where(
+      and(
+        eq(reviewItems.accountId, accountId),
+        eq(reviewItems.sourceType, 'note'),
+        eq(reviewItems.sourceId, noteId),
+      ),
+    );
 }

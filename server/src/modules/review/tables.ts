@@ -3,7 +3,7 @@ import { REVIEW_SOURCE_TYPES } from '@sonbit/contract/review';
 import { date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn } from '../../database/columns';
 import { createAccountIdColumn } from '../auth/tables';
-import { courses, materials } from '../learning/tables';
+import { courses, materials } from '../catalog/tables';
 
 export const reviewItems = pgTable(
   'review_items',

@@ -1,12 +1,12 @@
 import type {
   Booking,
   BookingAnswer,
+  BookingStatus,
   NewBooking,
   ProgramQuestion,
   SessionTime,
 } from '@sonbit/contract/training';
 import {
-  type BookingStatus,
   canCancelBooking,
   createAnswerSchema,
   hasSessionStarted,
@@ -23,7 +23,7 @@ import { listQuestions, toSessionTime } from './programs';
 import { releaseSeat, takeSeat } from './seats';
 import { bookings, programSessions, programs } from './tables';
 
-type LockedBooking = typeof bookings.$inferSelect & { session: SessionTime; programTitle: string };
+export type LockedBooking = typeof bookings.$inferSelect & { session: SessionTime; programTitle: string };
 
 function parseAnswers(questions: ProgramQuestion[], answersById: NewBooking['answers']): BookingAnswer[] {
   const questionIds = new Set(questions.map(({ id }) => id));

@@ -108,6 +108,7 @@ async function checkChildCount(
 
 export const programsSection: ImportSection<ProgramRow> = {
   name: 'programs',
+  roles: ['publisher'],
   rowSchema,
   async importRows(run, rows) {
     const importedPrograms = await upsertPrograms(run, rows);

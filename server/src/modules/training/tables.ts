@@ -1,6 +1,5 @@
 import { FIELD_TAGS } from '@sonbit/contract/common';
-import { type BookingAnswer, PROGRAM_KINDS } from '@sonbit/contract/training';
-import { BOOKING_STATUSES } from '@sonbit/contract/training-rules';
+import { BOOKING_STATUSES, type BookingAnswer, PROGRAM_KINDS } from '@sonbit/contract/training';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

@@ -1,4 +1,4 @@
 import { withFeatureGate } from '@/components/feature-gate';
-import { CareerScreen } from '@/features/career/home/career-screen';
+import { CareerScreen } from '@/features/career-home/career-screen';
 
 export default withFeatureGate('career', CareerScreen);

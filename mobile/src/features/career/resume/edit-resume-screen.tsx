@@ -14,12 +14,12 @@ import { Column } from '@/components/layout';
 import { Section } from '@/components/section';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
-import { formatSalary, getEmploymentOptions, getRegionOptions } from '@/features/jobs/condition-labels';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
 import { useEditForm } from '../use-edit-form';
+import { formatSalary, getEmploymentOptions, getRegionOptions } from './condition-labels';
 
 const salaryTextSchema = z
   .string()

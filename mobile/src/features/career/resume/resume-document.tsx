@@ -6,7 +6,7 @@ import { Card } from '@/components/card';
 import { IconCaption } from '@/components/icon-caption';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
-import { ConditionRows } from '@/features/jobs/condition-rows';
+import { ConditionRows } from './condition-rows';
 import { EntrySections, ResumeSection } from './entry-sections';
 
 /** Draws everything that an application sends, and nothing else. */

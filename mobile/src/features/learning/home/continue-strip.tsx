@@ -9,10 +9,10 @@ import { HorizontalScroll } from '@/components/horizontal-scroll';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
+import { describeProgress, MATERIAL_ICONS } from '@/features/study/material-labels';
+import { openMaterial } from '@/features/study/material-links';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { useIsVeryNarrow } from '@/theme/use-is-narrow';
-import { describeProgress, MATERIAL_ICONS } from '../material-labels';
-import { openMaterial } from '../material-links';
 
 const MAX_CARD_WIDTH = 272;
 // Part of the next card stays visible, to show that the strip scrolls.

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/list-card';
 import { ScorePill } from '@/features/exams/score-pill';
+import { MATERIAL_ICONS } from '@/features/study/material-labels';
+import { openMaterial } from '@/features/study/material-links';
 import { joinCaption, useFormatter } from '@/lib/format';
-import { MATERIAL_ICONS } from '../material-labels';
-import { openMaterial } from '../material-links';
 
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();

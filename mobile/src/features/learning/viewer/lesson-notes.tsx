@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, ListRow } from '@/components/list-card';
 import { Pill } from '@/components/pill';
 import { useNotes } from '@/features/notes/queries';
-import { describePosition } from '../material-labels';
+import { describePosition } from '@/features/study/material-labels';
 import { resolveAnchor } from './use-lesson-position';
 
 export function useLessonNotes(materialId: string): Note[] {

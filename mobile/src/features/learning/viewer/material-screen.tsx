@@ -6,9 +6,6 @@ import { DetailHeader } from '@/components/header';
 import { getVisibleData, QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/lib/api/use-api-query';
-import { useSession } from '@/lib/session/session-provider';
-import { applyProgress } from '../progress-cache';
-import { getProgressOutbox } from '../progress-outbox';
 import { CardLesson } from './card-lesson';
 import { DocumentLesson } from './document-lesson';
 import { VideoLesson } from './video-lesson';
@@ -17,12 +14,7 @@ export function MaterialScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const materialQuery = useApiQuery(learningApi.getMaterial, { params: { id } });
-  // No subscription is needed, because queuing and sending progress both update the cached material.
-  const unsentProgress = getProgressOutbox(useSession()).store.getState()[id];
-  const fetchedMaterial = getVisibleData(materialQuery);
-  // A refresh must not hide progress that the server has not received yet.
-  const material =
-    fetchedMaterial && unsentProgress ? applyProgress(fetchedMaterial, unsentProgress) : fetchedMaterial;
+  const material = getVisibleData(materialQuery);
 
   switch (material?.type) {
     case 'card':

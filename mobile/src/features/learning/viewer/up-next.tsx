@@ -7,10 +7,10 @@ import { TextButton } from '@/components/button';
 import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { ListCard, ListRow, type ListRowProps } from '@/components/list-card';
 import { Section } from '@/components/section';
+import { describeLength, MATERIAL_ICONS } from '@/features/study/material-labels';
+import { getMaterialHref } from '@/features/study/material-links';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption } from '@/lib/format';
-import { describeLength, MATERIAL_ICONS } from '../material-labels';
-import { getMaterialHref } from '../material-links';
 
 type NextLink = Required<Pick<ListRowProps, 'icon' | 'tone' | 'title' | 'caption' | 'onPress'>>;
 

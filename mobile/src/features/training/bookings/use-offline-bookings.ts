@@ -8,12 +8,9 @@ import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 import { useSession } from '@/lib/session/session-provider';
 import { listTrackedBookingIds, trackAttachmentAccess } from '../notices/attachment-access';
-import { getNoticeReadOutbox } from '../notices/notice-read-outbox';
 import { useBookingList } from '../queries';
 
 async function refreshOfflineCopies(session: Session, upcomingBookings: BookingSummary[]): Promise<void> {
-  // Otherwise the fresh copies would show as unread the notices that were read offline.
-  await getNoticeReadOutbox(session).flush();
   // A tracked booking that is no longer upcoming may have been rejected, or cancelled on another device.
   const bookingIds = new Set([
     ...upcomingBookings.map(({ id }) => id),

@@ -1,0 +1,12 @@
+import { learningApi, type StudyReport } from '@sonbit/contract/learning';
+import { invalidateEndpoints } from '@/lib/api/query-keys';
+import type { OutboxKind } from '@/lib/outbox/outbox-kind';
+
+export const studyTimeKind: OutboxKind<StudyReport> = {
+  name: 'study-time',
+  version: 1,
+  async sendPayload({ api, queryClient }, id, report) {
+    await api.call(learningApi.reportStudyTime, { body: { ...report, id } });
+    void invalidateEndpoints(queryClient, [learningApi.getHome, learningApi.getStudyProgress]);
+  },
+};

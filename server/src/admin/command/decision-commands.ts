@@ -1,0 +1,80 @@
+import { idSchema } from '@sonbit/contract/common';
+import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
+import { createTextSchema } from '@sonbit/contract/text';
+import type { Command } from 'commander';
+import { stringify as stringifyYaml } from 'yaml';
+import type * as z from 'zod';
+import type { AppContext } from '../../context';
+import { SYSTEM_ACTOR } from '../../modules/auth/actor';
+import type { DecisionKind } from '../../modules/decision-kind';
+import { DECISION_KINDS, decideRequests, getRequest, listRequests } from '../services/decisions';
+import { type CommandContext, CommandError } from './command-context';
+import { formatRequest } from './format-request';
+
+const KIND_NAMES = DECISION_KINDS.map(({ name }) => name).join(', ');
+const reasonSchema = createTextSchema({ min: 1, max: 500 });
+
+function parseKind(argument: string): DecisionKind {
+  const kind = DECISION_KINDS.find(({ name }) => argument === name || argument === `${name}s`);
+  if (!kind) throw new CommandError(`Unknown kind "${argument}". Use one of: ${KIND_NAMES}`);
+  return kind;
+}
+
+function parseArgument<Value>(name: string, schema: z.ZodType<Value>, argument: string): Value {
+  const result = schema.safeParse(argument);
+  if (!result.success) throw new CommandError(`Invalid ${name}: ${result.error.issues[0]?.message}`);
+  return result.data;
+}
+
+const parseId = (argument: string): string => parseArgument('id', idSchema, argument);
+const parseIds = (argument: string): string[] => argument.split(',').map((id) => parseId(id.trim()));
+const parseReason = (argument: string): string => parseArgument('reason', reasonSchema, argument);
+
+async function listAllRequests(context: AppContext, kind: DecisionKind): Promise<object[]> {
+  const requests: object[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await listRequests(context, SYSTEM_ACTOR, { kind, cursor, limit: MAX_PAGE_SIZE });
+    requests.push(...page.items.map((request) => formatRequest(context.settings, request)));
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return requests;
+}
+
+export function addDecisionCommands(program: Command, { getAppContext, console }: CommandContext): void {
+  program
+    .command('list')
+    .description('list what waits for a decision')
+    .argument('<kind>', KIND_NAMES, parseKind)
+    .option('--json', 'print JSON')
+    .action(async (kind: DecisionKind, { json }: { json?: boolean }) => {
+      const rows = await listAllRequests(await getAppContext(), kind);
+      if (json) console.log(JSON.stringify(rows, null, 2));
+      else if (rows.length === 0) console.log('Nothing waits for a decision.');
+      else console.table(rows);
+    });
+
+  program
+    .command('show')
+    .description('print what a decision needs')
+    .argument('<kind>', KIND_NAMES, parseKind)
+    .argument('<id>', 'an id from list', parseId)
+    .option('--json', 'print JSON')
+    .action(async (kind: DecisionKind, id: string, { json }: { json?: boolean }) => {
+      const context = await getAppContext();
+      const details = formatRequest(context.settings, await getRequest(context, SYSTEM_ACTOR, { kind, id }));
+      console.log(json ? JSON.stringify(details, null, 2) : stringifyYaml(details).trimEnd());
+    });
+
+  program
+    .command('decide')
+    .description('change a status and alert the person')
+    .argument('<kind>', KIND_NAMES, parseKind)
+    .argument('<ids>', 'an id from list, or several with commas between them', parseIds)
+    .argument('<status>')
+    .option('--reason <text>', 'shown to the person', parseReason)
+    .action(async (kind: DecisionKind, ids: string[], status: string, { reason }: { reason?: string }) => {
+      await decideRequests(await getAppContext(), SYSTEM_ACTOR, { kind, ids, status, reason });
+      for (const id of new Set(ids)) console.log(`${kind.name} ${id}: ${status}`);
+    });
+}

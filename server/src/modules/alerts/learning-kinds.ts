@@ -1,0 +1,22 @@
+import type { AlertDefinition } from './alert-definition';
+
+export const LEARNING_ALERT_KINDS = {
+  course_assigned: {
+    category: 'learning',
+    feature: 'learning',
+    en: 'New course assigned',
+    ko: '새 과정이 배정되었어요',
+    ja: '新しいコースが割り当てられました',
+    'zh-Hans': '有新指派的课程',
+    'zh-Hant': '有新指派的課程',
+  },
+  material_assigned: {
+    category: 'learning',
+    feature: 'learning',
+    en: 'New material assigned',
+    ko: '새 학습 자료가 배정되었어요',
+    ja: '新しい教材が割り当てられました',
+    'zh-Hans': '有新指派的学习资料',
+    'zh-Hant': '有新指派的教材',
+  },
+} satisfies Record<string, AlertDefinition>;

@@ -1,0 +1,58 @@
+import type { AlertDefinition } from './alert-definition';
+
+export const WORK_ALERT_KINDS = {
+  leave_approved: {
+    category: 'work',
+    feature: 'leave',
+    en: 'Leave approved',
+    ko: '휴가가 승인되었어요',
+    ja: '休暇が承認されました',
+    'zh-Hans': '请假已批准',
+    'zh-Hant': '請假已核准',
+  },
+  leave_rejected: {
+    category: 'work',
+    feature: 'leave',
+    en: 'Leave rejected',
+    ko: '휴가가 반려되었어요',
+    ja: '休暇は承認されませんでした',
+    'zh-Hans': '请假未批准',
+    'zh-Hant': '請假未核准',
+  },
+  conduct_recorded: {
+    category: 'work',
+    feature: 'records',
+    en: 'New record',
+    ko: '새 기록이 등록되었어요',
+    ja: '新しい記録があります',
+    'zh-Hans': '有新的记录',
+    'zh-Hant': '有新的紀錄',
+  },
+  mission_assigned: {
+    category: 'work',
+    feature: 'missions',
+    en: 'New mission',
+    ko: '새 미션이 있어요',
+    ja: '新しいミッションがあります',
+    'zh-Hans': '有新的任务',
+    'zh-Hant': '有新的任務',
+  },
+  feedback_received: {
+    category: 'work',
+    feature: 'feedback',
+    en: 'New customer feedback',
+    ko: '새 고객 피드백이 있어요',
+    ja: '新しいお客様の声があります',
+    'zh-Hans': '有新的顾客反馈',
+    'zh-Hant': '有新的顧客回饋',
+  },
+  report_published: {
+    category: 'work',
+    feature: 'reports',
+    en: 'New report',
+    ko: '새 리포트가 발행되었어요',
+    ja: '新しいレポートがあります',
+    'zh-Hans': '有新的报告',
+    'zh-Hant': '有新的報告',
+  },
+} satisfies Record<string, AlertDefinition>;

@@ -1,0 +1,88 @@
+import { positionSchema } from '@sonbit/contract/learning';
+import * as z from 'zod';
+import { updateStatistics } from '../../database/planner';
+import { isActiveChild } from '../../import/child-rows';
+import { resolveAudiences } from '../../import/references';
+import { getItemRows, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
+import { upsertRecords } from '../../import/upsert';
+import { filePathSchema, importFile } from '../files/import-file';
+import { cardListSchema, cardRowSchema, importCards } from './import-cards';
+import {
+  catalogRowSchema,
+  refreshActiveLessons,
+  reserveSortIndexes,
+  toCatalogValues,
+} from './import-catalog';
+import { materials } from './tables';
+
+// Body fields are optional so that a later import can omit them. A new material requires them.
+const BODY_FIELDS = { card: ['cards'], document: ['file'], video: ['file', 'durationSec'] };
+
+const baseSchema = catalogRowSchema.extend({ requiresVerified: z.boolean().optional() });
+const rowSchema = z.discriminatedUnion('type', [
+  baseSchema.extend({ type: z.literal('card'), cards: cardListSchema.optional() }),
+  baseSchema.extend({ type: z.literal('document'), file: filePathSchema.optional() }),
+  baseSchema.extend({
+    type: z.literal('video'),
+    file: filePathSchema.optional(),
+    durationSec: positionSchema.min(1).optional(),
+  }),
+]);
+type MaterialRow = z.infer<typeof rowSchema>;
+
+async function importBody(
+  run: ImportRun,
+  row: ImportRow<MaterialRow>,
+): Promise<{ fileId?: string | null; length?: number }> {
+  const { value } = row;
+  if (value.type === 'card') return { fileId: null, length: value.cards?.filter(isActiveChild).length };
+  const allowedTypes = [value.type === 'video' ? 'video/mp4' : 'application/pdf'] as const;
+  const file = value.file
+    ? await importFile(run, { source: row, fieldPath: ['file'], path: value.file, allowedTypes })
+    : undefined;
+  return {
+    fileId: file?.id,
+    length: value.type === 'video' ? value.durationSec : file && (file.pageCount ?? 0),
+  };
+}
+
+export const materialsSection: ImportSection<MaterialRow> = {
+  name: 'materials',
+  roles: ['organization', 'publisher'],
+  rowSchema,
+  spreadsheetField: { name: 'cards', rowSchema: cardRowSchema },
+  async importRows(run, rows) {
+    const firstSortIndex = await reserveSortIndexes(run, materials, rows.length);
+    const records = [];
+    for (const [index, row] of (await resolveAudiences(run, rows)).entries()) {
+      const { type, requiresVerified } = row.value;
+      const values = {
+        ...toCatalogValues(row.value, row.orgId),
+        type,
+        requiresVerified,
+        ...(await importBody(run, row)),
+      };
+      records.push({ source: row, values, initialValues: { sortIndex: firstSortIndex + index } });
+    }
+    const results = await upsertRecords(run, materials, {
+      label: 'materials',
+      keyColumns: ['key', 'orgId'],
+      records,
+    });
+
+    for (const { source, previous } of results) {
+      if (previous?.type === source.value.type) continue;
+      const missingFields = BODY_FIELDS[source.value.type].filter((field) => !(field in source.value));
+      for (const field of missingFields)
+        run.reportError(source, [field], `Required for a new ${source.value.type} material`);
+    }
+    const decks = results.flatMap(({ id, source }) =>
+      source.value.type === 'card' && source.value.cards
+        ? [{ parentId: id, rows: getItemRows(source, ['cards'], source.value.cards) }]
+        : [],
+    );
+    await importCards(run, decks);
+    await refreshActiveLessons(run);
+    await updateStatistics(run.tx, materials, ['archived', 'org_id', 'type']);
+  },
+};

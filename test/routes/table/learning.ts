@@ -1,0 +1,13 @@
+import { LEARNERS } from './callers';
+
+export const LEARNING_ROUTES = {
+  'GET /learn': LEARNERS,
+  'GET /materials': LEARNERS,
+  'GET /materials/:id': { ...LEARNERS, row: 'material' },
+  'PUT /materials/:id/progress': { ...LEARNERS, row: 'material', body: { pageIndex: 1 } },
+  'GET /courses': LEARNERS,
+  'GET /courses/:id': { ...LEARNERS, row: 'course' },
+  'POST /study-sessions': { ...LEARNERS, body: { seconds: 60 } },
+  'GET /progress': LEARNERS,
+  'GET /progress/history': LEARNERS,
+};

@@ -1,0 +1,20 @@
+export const WORK_ROUTES = {
+  'GET /leave-balances': { staff: 'leave' },
+  'GET /leave-calendar': { staff: 'leave', query: { startYear: 2027 } },
+  'GET /leave-requests': { staff: 'leave' },
+  'GET /leave-requests/:id': { staff: 'leave', row: 'leaveRequest' },
+  'POST /leave-requests': { staff: 'leave', body: { type: 'sick', start: '2027-03-03', end: '2027-03-04' } },
+  'POST /leave-requests/:id/cancel': { staff: 'leave', row: 'leaveRequest' },
+  'GET /documents': { staff: 'documents' },
+  'POST /documents': {
+    staff: 'documents',
+    body: ({ staffUpload }) => ({ title: 'Title', fileUrl: staffUpload.url }),
+  },
+  'DELETE /documents/:id': { staff: 'documents', row: 'document' },
+  'GET /staff-card': { staff: 'idCard' },
+  'GET /conduct-records': { staff: 'records' },
+  'GET /missions': { staff: 'missions' },
+  'POST /missions/:id/done': { staff: 'missions', row: 'mission' },
+  'GET /feedback': { staff: 'feedback' },
+  'GET /reports': { staff: 'reports' },
+};
