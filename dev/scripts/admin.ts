@@ -1,4 +1,4 @@
-import { runAdminCommand } from '@sonbit/server/admin/program';
+import { runAdminCommand } from '@sonbit/server/admin/command/program';
 import { closeContext } from '@sonbit/server/context';
 import { exitWithError, openDevContext } from './dev-context';
 

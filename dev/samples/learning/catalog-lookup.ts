@@ -1,7 +1,7 @@
 import type { AppContext } from '@sonbit/server/context';
 import { getOnlyRow } from '@sonbit/server/database/queries';
+import { cards, courses, materials } from '@sonbit/server/modules/catalog/tables';
 import { examQuestions, exams } from '@sonbit/server/modules/exams/tables';
-import { cards, courses, materials } from '@sonbit/server/modules/learning/tables';
 import { and, eq } from 'drizzle-orm';
 import type { MaterialPosition } from './histories';
 
