@@ -49,6 +49,8 @@ export interface ImportRun extends ImportDiagnostics {
     target: RowReference,
   ): void;
   countOutcome(label: string, outcome: ImportOutcome): void;
+  /** Adds `count` to a consequence for people, such as "people told". A dry run reports it too. */
+  reportEffect(label: string, count: number): void;
   reportPassword(authSubject: string, password: string): void;
   /** Registers file-system cleanup to run if the transaction rolls back. */
   onRollback(callback: () => Promise<void>): void;

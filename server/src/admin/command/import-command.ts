@@ -20,11 +20,12 @@ function createProgressReporter(console: Console, clock: Clock): ImportDiagnosti
   };
 }
 
-function printSummary(console: Console, { counts, passwords }: ImportReport): void {
+function printSummary(console: Console, { counts, effects, passwords }: ImportReport): void {
   if (Object.keys(counts).length === 0) console.log('The files have no rows.');
   for (const [label, { added, changed, unchanged }] of Object.entries(counts)) {
     console.log(`${label}: ${added} added, ${changed} changed, ${unchanged} unchanged`);
   }
+  for (const [label, count] of Object.entries(effects)) console.log(`${label}: ${count}`);
   const passwordLines = Object.entries(passwords).map(
     ([authSubject, password]) => `${authSubject}\t${password}`,
   );

@@ -13,6 +13,8 @@ export interface ImportReport {
   errors: string[];
   warnings: string[];
   counts: Record<string, Record<ImportOutcome, number>>;
+  /** Consequences for people, by label. No count is zero. */
+  effects: Record<string, number>;
   /** Temporary passwords of new accounts, by login name. */
   passwords: Record<string, string>;
 }
@@ -40,7 +42,7 @@ export async function runImport(
   actor: Actor,
   { files, filePaths, isDryRun, reportProgress }: ImportInput,
 ): Promise<ImportReport> {
-  const report: ImportReport = { errors: [], warnings: [], counts: {}, passwords: {} };
+  const report: ImportReport = { errors: [], warnings: [], counts: {}, effects: {}, passwords: {} };
   const diagnostics: ImportDiagnostics = {
     reportError: createMessageCollector(report.errors),
     reportWarning: createMessageCollector(report.warnings),
@@ -65,6 +67,9 @@ export async function runImport(
     countOutcome(label, outcome) {
       report.counts[label] ??= { added: 0, changed: 0, unchanged: 0 };
       report.counts[label][outcome] += 1;
+    },
+    reportEffect(label, count) {
+      if (count > 0) report.effects[label] = (report.effects[label] ?? 0) + count;
     },
     reportPassword(authSubject, password) {
       report.passwords[authSubject] = password;
