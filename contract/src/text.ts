@@ -42,7 +42,3 @@ export function createUntrimmedTextSchema(limits: TextLimits): z.ZodString {
 
 export const titleSchema = createTextSchema({ min: 1, max: 200 });
 export const searchQuerySchema = createTextSchema({ max: 100 });
-
-export function normalizeSearchText(text: string): string {
-  return text.normalize('NFKC').toLowerCase();
-}

@@ -1,7 +1,7 @@
 import { addDaysToDate } from '@sonbit/contract/dates';
 import { jobsApi } from '@sonbit/contract/jobs';
 import { learningApi } from '@sonbit/contract/learning';
-import { normalizeSearchText } from '@sonbit/contract/text';
+import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contract/search';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../test/accounts';
@@ -35,7 +35,7 @@ describe.each([
   ['jobs', jobsApi.listJobs, buildJobRow],
   ['materials', learningApi.listMaterials, buildMaterialRow],
 ])('a search of %s', (tableName, endpoint, buildRow) => {
-  it('lists the same rows as a substring filter over the whole list', async () => {
+  it('lists the same rows as the search rule applied to the whole list', async () => {
     const titles = generateTexts(700, { minLength: 3, maxLength: 6 });
     await importContent(server, { [tableName]: titles.map(buildRow) });
     const member = await createMember(server);
@@ -46,10 +46,23 @@ describe.each([
 
     for (const q of [...CHARACTERS, ...generateTexts(30, { minLength: 2, maxLength: 3 })]) {
       const expectedTitles = orderedTitles.filter((title) =>
-        normalizeSearchText(title).includes(normalizeSearchText(q)),
+        matchesSearch(buildSearchText(title), splitSearchWords(q)),
       );
       expect(await listTitles({ q }), `q=${q}`).toEqual(expectedTitles);
     }
+  });
+
+  it.each([
+    ['환자 안전', '환자 확인과 안전'],
+    ['손위생', '손 위생 기본'],
+    ['masks gloves', 'Gloves and masks'],
+  ])('finds %j in %j', async (q, title) => {
+    await importContent(server, { [tableName]: [title, '환자 gloves'].map(buildRow) });
+    const member = await createMember(server);
+
+    const items = await listAllPages(member, endpoint, { query: { q } });
+
+    expect(items).toMatchObject([{ title }]);
   });
 
   it('reads less than half of 2,500 rows for a common, a rare, an absent or an empty term', async () => {

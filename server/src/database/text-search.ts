@@ -1,9 +1,9 @@
-import { normalizeSearchText } from '@sonbit/contract/text';
-import { type SQL, sql } from 'drizzle-orm';
+import { splitSearchWords } from '@sonbit/contract/search';
+import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { type IndexBuilder, index } from 'drizzle-orm/pg-core';
 import { hideFromPlanner } from './planner';
 
-// Substring search over a table's `search_text` column.
+// The contract's search rule, over a table's `search_text` column.
 // pg_trgm is not used because it cannot look up one or two characters, and depends on the database's locale.
 
 /** Every character of `search_text`, and every adjacent pair. A migration defines `split_bigrams`. */
@@ -18,7 +18,7 @@ export interface TextSearch {
   ngrams: string[];
 }
 
-export const MATCHES_SEARCH = sql`search_text like all(${hideFromPlanner(sql.placeholder('patterns'), 'text[]')})`;
+export const MATCHES_SEARCH = buildSearchCondition(sql`search_text`);
 const HAS_SEARCH_NGRAMS = sql`${INDEXED_NGRAMS} @> ${hideFromPlanner(sql.placeholder('ngrams'), 'text[]')}`;
 
 interface RowSelection {
@@ -37,21 +37,32 @@ export function createSearchIndex(tableName: string): IndexBuilder {
     .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB });
 }
 
-/** Returns a `LIKE` pattern that matches `query` literally in a column of normalized search text. */
-export function buildSearchPattern(query: string): string {
-  return `%${normalizeSearchText(query).replace(/[\\%_]/g, '\\$&')}%`;
+/**
+ * Returns the condition that `searchText`, a result of `buildSearchText`, contains every word of `search`.
+ * Without `search`, the statement takes a `TextSearch` as placeholder values.
+ */
+export function buildSearchCondition(searchText: SQLWrapper, search?: TextSearch): SQL {
+  const patterns = search ? sql.param(search.patterns) : sql.placeholder('patterns');
+  return sql`${searchText} like all(${hideFromPlanner(patterns, 'text[]')})`;
 }
 
-/** Returns the bigrams of `term`, or its only character. */
-function splitNgrams(term: string): string[] {
-  const characters = [...normalizeSearchText(term)];
+/** Returns a `LIKE` pattern that matches `word` literally. */
+function buildLikePattern(word: string): string {
+  return `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+}
+
+/** Returns the bigrams of `word`, or its only character. */
+function splitNgrams(word: string): string[] {
+  const characters = [...word];
   if (characters.length === 1) return characters;
   return characters.slice(1).map((character, previousIndex) => characters[previousIndex] + character);
 }
 
-/** Returns a search for the rows that contain every one of `terms`. */
-export function createTextSearch(terms: string[]): TextSearch {
-  return { patterns: terms.map(buildSearchPattern), ngrams: terms.flatMap(splitNgrams) };
+/** Returns undefined if `query` has no word. */
+export function parseTextSearch(query = ''): TextSearch | undefined {
+  const words = splitSearchWords(query);
+  if (words.length === 0) return undefined;
+  return { patterns: words.map(buildLikePattern), ngrams: words.flatMap(splitNgrams) };
 }
 
 /**

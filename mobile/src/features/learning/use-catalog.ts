@@ -4,7 +4,7 @@ import {
   type MaterialSummary,
   type MaterialType,
 } from '@sonbit/contract/learning';
-import { normalizeSearchText } from '@sonbit/contract/text';
+import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contract/search';
 import { useQueryClient } from '@tanstack/react-query';
 import type { QueryResult } from '@/components/query-state';
 import { listCachedPages, listCachedResponses } from '@/lib/api/query-keys';
@@ -19,9 +19,9 @@ function searchByTitle<Item extends { id: string; title: string }>(
   q = '',
 ): Item[] | undefined {
   if (items.length === 0) return undefined;
-  const searchText = normalizeSearchText(q);
+  const words = splitSearchWords(q);
   const itemsById = new Map(items.map((item) => [item.id, item]));
-  return [...itemsById.values()].filter(({ title }) => normalizeSearchText(title).includes(searchText));
+  return [...itemsById.values()].filter(({ title }) => matchesSearch(buildSearchText(title), words));
 }
 
 /** Lists the server's materials, or offline, those in any cached response. */

@@ -1,5 +1,5 @@
 import type { Note } from '@sonbit/contract/notes';
-import { normalizeSearchText } from '@sonbit/contract/text';
+import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contract/search';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
@@ -38,9 +38,12 @@ export function useNotes(): Note[] {
 
 export function useNoteSearch(notes: Note[], query: string): Note[] {
   // Normalized once per change of the notes, not once per keystroke.
-  const searchTexts = useMemo(() => notes.map(({ text }) => normalizeSearchText(text)), [notes]);
+  const searchTexts = useMemo(
+    () => notes.map(({ text, material }) => buildSearchText(text, material?.title ?? '')),
+    [notes],
+  );
   return useMemo(() => {
-    const normalizedQuery = normalizeSearchText(query).trim();
-    return notes.filter((_, index) => searchTexts[index]?.includes(normalizedQuery));
+    const words = splitSearchWords(query);
+    return notes.filter((_, index) => matchesSearch(searchTexts[index] ?? '', words));
   }, [notes, searchTexts, query]);
 }

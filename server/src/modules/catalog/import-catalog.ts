@@ -1,5 +1,6 @@
 import { fieldTagSchema } from '@sonbit/contract/common';
-import { normalizeSearchText, titleSchema } from '@sonbit/contract/text';
+import { buildSearchText } from '@sonbit/contract/search';
+import { titleSchema } from '@sonbit/contract/text';
 import { min, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny, getOnlyRow } from '../../database/queries';
@@ -21,7 +22,7 @@ export function toCatalogValues(
   { key, title, fieldTag, archived }: CatalogRow,
   orgId: string | null,
 ): Omit<CatalogRow, 'audience'> & { orgId: string | null; searchText: string } {
-  return { orgId, key, title, fieldTag, archived, searchText: normalizeSearchText(title) };
+  return { orgId, key, title, fieldTag, archived, searchText: buildSearchText(title) };
 }
 
 /** Returns the first of `rowCount` consecutive sort indexes that precede every stored row. */

@@ -7,10 +7,10 @@ import * as z from 'zod';
 import type { Database } from '../../database/connection';
 import { hideFromPlanner } from '../../database/planner';
 import { defineSqlQuery } from '../../database/queries';
-import { selectFirstRows, type TextSearch } from '../../database/text-search';
+import { parseTextSearch, selectFirstRows, type TextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import { buildSummaryColumns, hasApplicationOf } from './jobs';
-import { buildFilterCondition, parseJobSearch } from './search';
+import { buildFilterCondition } from './search';
 
 const MATCHING_JOB_COUNT = 3;
 // With today's date, this id sorts after every closed job and before every open one.
@@ -70,12 +70,12 @@ function selectJobRange(db: Database, accountId: string, range: JobRange): Promi
 export async function listJobs(
   db: Database,
   accountId: string,
-  { cursor, limit, q = '', ...filters }: JobQuery,
+  { cursor, limit, q, ...filters }: JobQuery,
   today: IsoDate,
 ): Promise<Page<JobSummary>> {
   const [listDate, closesOn, id] = cursor ? decodeCursor(cursor, cursorSchema) : [today, today, MIN_ID];
   const startsAtOpenJob = isJobOpen({ closesOn }, listDate);
-  const criteria = { filters, search: parseJobSearch(q) };
+  const criteria = { filters, search: parseTextSearch(q) };
 
   const rows = await selectJobRange(db, accountId, {
     ...criteria,

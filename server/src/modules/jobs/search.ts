@@ -1,20 +1,11 @@
 import type { JobFilters } from '@sonbit/contract/jobs';
-import { normalizeSearchText } from '@sonbit/contract/text';
+import { buildSearchText } from '@sonbit/contract/search';
 import { and, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
 import { hideFromPlanner } from '../../database/planner';
-import { createTextSearch, type TextSearch } from '../../database/text-search';
 import { jobs } from './tables';
 
-/** Drops spaces, because Korean compounds are written both ways: "피부 관리사" and "피부관리사". */
 export function buildJobSearchText({ title, employerName }: { title: string; employerName: string }): string {
-  return [title, employerName].map((text) => normalizeSearchText(text).replace(/\s/g, '')).join('\n');
-}
-
-/** Every word of `query` must occur in the title or in the employer's name. */
-export function parseJobSearch(query: string): TextSearch | undefined {
-  // Normalizing comes first because it can add a space: "´" becomes a space and a combining accent.
-  const words = normalizeSearchText(query).match(/\S+/g);
-  return words ? createTextSearch(words) : undefined;
+  return buildSearchText(title, employerName);
 }
 
 export function buildFilterCondition({

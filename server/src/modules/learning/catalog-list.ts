@@ -5,7 +5,7 @@ import * as z from 'zod';
 import type { AppContext } from '../../context';
 import { hideFromPlanner } from '../../database/planner';
 import { defineSqlQuery } from '../../database/queries';
-import { createTextSearch } from '../../database/text-search';
+import { parseTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import { selectAssignedFirst } from './catalog-order';
 import { type Catalog, getViewerValues } from './catalog-sql';
@@ -63,9 +63,8 @@ export function defineCatalogList<Summary>(name: string, options: CatalogListOpt
     const [sortDate, sortIndex] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
     const rangeValues = { sortDate, sortIndex, rowLimit: limit + 1 };
     const values = { ...filterValues, ...rangeValues, ...getViewerValues(account, clock.now()) };
-    const rows = q
-      ? await selectSearchPage(db, { ...values, ...createTextSearch([q]) })
-      : await selectPage(db, values);
+    const search = parseTextSearch(q);
+    const rows = search ? await selectSearchPage(db, { ...values, ...search }) : await selectPage(db, values);
     return buildPage(rows, { limit, getSortKey: (row) => row.sortKey, toItem: (row) => row.summary });
   };
 }

@@ -1,13 +1,14 @@
 import type { NoteChanges, StoredNote } from '@sonbit/contract/notes';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
-import { and, asc, desc, eq, gt, like, not, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { buildSearchPattern } from '../../database/text-search';
+import { buildSearchCondition, parseTextSearch } from '../../database/text-search';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { materials } from '../catalog/tables';
 import { notes } from './tables';
 
 const CHANGES_PAGE_SIZE = 200;
+const NOTE_AND_LESSON_SEARCH_TEXT = sql`concat_ws(chr(10), ${notes.searchText}, ${materials.searchText})`;
 
 interface NoteSelection {
   condition: SQL | undefined;
@@ -56,9 +57,10 @@ export async function listNotes(
   accountId: string,
   { cursor, limit, q, materialId }: PageQuery & { q?: string; materialId?: string },
 ): Promise<Page<StoredNote>> {
+  const search = parseTextSearch(q);
   const condition = and(
     not(notes.deleted),
-    q ? like(notes.searchText, buildSearchPattern(q)) : undefined,
+    search && buildSearchCondition(NOTE_AND_LESSON_SEARCH_TEXT, search),
     materialId ? eq(notes.materialId, materialId) : undefined,
     buildCursorCondition(cursor, { columns: [notes.updatedAt, notes.id], direction: 'desc' }),
   );

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Account } from '@sonbit/contract/auth';
 import type { Note, NoteEdit, NoteWriteResult } from '@sonbit/contract/notes';
-import { normalizeSearchText } from '@sonbit/contract/text';
+import { buildSearchText } from '@sonbit/contract/search';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
@@ -67,7 +67,7 @@ async function storeNote(tx: Executor, accountId: string, write: NoteWrite, upda
     (select max(revision) + 1 from notes latest where latest.account_id = ${accountId}),
     (extract(epoch from clock_timestamp()) * 1000)::bigint
   )`;
-  const values = { ...write, updatedAt, revision, searchText: normalizeSearchText(write.text) };
+  const values = { ...write, updatedAt, revision, searchText: buildSearchText(write.text) };
   await tx
     .insert(notes)
     .values({ ...values, accountId })
