@@ -1,4 +1,4 @@
-import { and, getTableColumns, not } from 'drizzle-orm';
+import { and, getTableColumns, not, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
 import { createKeyMatcher } from './generated-keys';
@@ -13,7 +13,7 @@ interface ChildItem {
   archived?: boolean;
 }
 
-/** The cards of one material, or the questions of one exam. */
+/** The cards of one material, or the exam or practice questions of one course. */
 export interface ChildList<Item> {
   parentId: string;
   rows: ImportRow<Item>[];
@@ -30,17 +30,25 @@ interface ArchiveOptions {
   parentColumn: PgColumn;
   parentIds: string[];
   listedIds: string[];
+  scope?: SQL;
 }
 
 /** A list of cards or questions is imported whole, so the stored rows that it omits are archived. */
 export async function archiveUnlistedChildren(
   run: ImportRun,
-  { label, table, parentColumn, parentIds, listedIds }: ArchiveOptions,
+  { label, table, parentColumn, parentIds, listedIds, scope }: ArchiveOptions,
 ): Promise<void> {
   const archivedRows = await run.tx
     .update<PgTable>(table)
     .set({ archived: true })
-    .where(and(equalsAny(parentColumn, parentIds), not(equalsAny(table.id, listedIds)), not(table.archived)))
+    .where(
+      and(
+        equalsAny(parentColumn, parentIds),
+        scope,
+        not(equalsAny(table.id, listedIds)),
+        not(table.archived),
+      ),
+    )
     .returning({ id: table.id });
   for (const _row of archivedRows) run.countOutcome(label, 'changed');
 }
@@ -49,6 +57,8 @@ interface ChildImportOptions<Table extends ChildTable, Item> {
   label: string;
   parentColumnName: keyof Table['$inferSelect'] & string;
   lists: ChildList<Item>[];
+  /** Selects the rows that `lists` replace, if a parent has more than one list in the table. */
+  scope?: SQL;
   /** Returns what distinguishes two items that have the same text and no key. */
   getVariant(item: Item | Table['$inferSelect']): string;
   toValues(row: ImportRow<Item>): Promise<Partial<Table['$inferInsert']>>;
@@ -61,7 +71,7 @@ export async function importChildLists<
 >(
   run: ImportRun,
   table: Table,
-  { label, parentColumnName, lists, getVariant, toValues }: ChildImportOptions<Table, Item>,
+  { label, parentColumnName, lists, scope, getVariant, toValues }: ChildImportOptions<Table, Item>,
 ): Promise<void> {
   const parentColumn = getTableColumns(table)[parentColumnName] as PgColumn;
   const parentIds = lists.map(({ parentId }) => parentId);
@@ -79,7 +89,7 @@ export async function importChildLists<
   const storedRows = (await run.tx
     .select()
     .from<PgTable>(table)
-    .where(equalsAny(parentColumn, parentIds))) as Table['$inferSelect'][];
+    .where(and(equalsAny(parentColumn, parentIds), scope))) as Table['$inferSelect'][];
   const getKey = createKeyMatcher<{ parentId: string; text: string; variant: string }>({
     listedRows,
     storedRows: storedRows.map((row) => ({
@@ -103,5 +113,5 @@ export async function importChildLists<
     storedRows,
   });
   const listedIds = results.map(({ id }) => id);
-  await archiveUnlistedChildren(run, { label, table, parentColumn, parentIds, listedIds });
+  await archiveUnlistedChildren(run, { label, table, parentColumn, parentIds, listedIds, scope });
 }

@@ -1,36 +1,37 @@
 import { coerceValue, isMapping } from './coerce';
-import { getNestedSource, type ImportDiagnostics, type ImportRow, type ImportSection } from './section';
+import {
+  getNestedSource,
+  type ImportDiagnostics,
+  type ImportRow,
+  type ImportSection,
+  type ImportSource,
+} from './section';
 import { readSpreadsheet } from './spreadsheets/read-spreadsheet';
 import { validateRow } from './validate-row';
 
 /**
- * Validates a row of `section`. If its `spreadsheetField` names a file, the file's valid rows take the
- * name's place, so that the later checks still run on them when others are invalid.
+ * Validates a row of `section`. Where one of its `spreadsheetFields` names a file, the file's valid rows take
+ * the name's place, so that the later checks still run on them when others are invalid.
  */
 export async function parseRow(
   diagnostics: ImportDiagnostics,
   row: ImportRow<unknown>,
   section: ImportSection,
 ): Promise<ImportRow<unknown> | undefined> {
-  if (!section.spreadsheetField) return validateRow(diagnostics, row, section.rowSchema);
-  const { parentName, name, rowSchema } = section.spreadsheetField;
+  if (!section.spreadsheetFields) return validateRow(diagnostics, row, section.rowSchema);
   const value = coerceValue(section.rowSchema, row.value);
-  const parent = parentName && isMapping(value) ? value[parentName] : value;
-  if (!isMapping(parent) || typeof parent[name] !== 'string')
-    return validateRow(diagnostics, row, section.rowSchema);
+  const spreadsheetSources: Record<string, ImportSource[]> = {};
+  for (const { parentName, name, rowSchema } of section.spreadsheetFields) {
+    const parent = parentName && isMapping(value) ? value[parentName] : value;
+    if (!isMapping(parent) || typeof parent[name] !== 'string') continue;
 
-  const reference = {
-    ...getNestedSource(row, parentName ? [parentName, name] : [name]),
-    value: parent[name],
-  };
-  const sheetRows = (await readSpreadsheet(diagnostics, reference, rowSchema)) ?? [];
-  const validRows = sheetRows.flatMap((sheetRow) => validateRow(diagnostics, sheetRow, rowSchema) ?? []);
-  const hasValidRows = validRows.length > 0;
-  parent[name] = hasValidRows ? validRows.map((validRow) => validRow.value) : undefined;
-  const parsedRow = validateRow(
-    diagnostics,
-    { ...row, value, spreadsheetSources: validRows },
-    section.rowSchema,
-  );
-  return hasValidRows ? parsedRow : undefined;
+    const listPath = parentName ? [parentName, name] : [name];
+    const reference = { ...getNestedSource(row, listPath), value: parent[name] };
+    const sheetRows = (await readSpreadsheet(diagnostics, reference, rowSchema)) ?? [];
+    const validRows = sheetRows.flatMap((sheetRow) => validateRow(diagnostics, sheetRow, rowSchema) ?? []);
+    parent[name] = validRows.length > 0 ? validRows.map((validRow) => validRow.value) : undefined;
+    spreadsheetSources[listPath.join('.')] = validRows;
+  }
+  const parsedRow = validateRow(diagnostics, { ...row, value, spreadsheetSources }, section.rowSchema);
+  return Object.values(spreadsheetSources).every((sources) => sources.length > 0) ? parsedRow : undefined;
 }

@@ -17,8 +17,8 @@ export interface ImportSource {
 
 export interface ImportRow<Value> extends ImportSource {
   value: Value;
-  /** The source of each item in the section's `spreadsheetField`, if that field named a spreadsheet. */
-  spreadsheetSources?: ImportSource[];
+  /** The source of each item in the lists that named a spreadsheet, by the list's dotted field path. */
+  spreadsheetSources?: Record<string, ImportSource[]>;
   /** Set once the row's structure has been reported as wrong, so that its fields are not validated. */
   isMalformed?: boolean;
 }
@@ -71,7 +71,7 @@ export interface ImportSection<Value = unknown> {
   /** The operators that may import the section. `references.ts` keeps their rows inside their scope. */
   roles: readonly OperatorRole[];
   rowSchema: z.ZodType<Value>;
-  spreadsheetField?: SpreadsheetField;
+  spreadsheetFields?: SpreadsheetField[];
   importRows(run: ImportRun, rows: ImportRow<Value>[]): Promise<void>;
 }
 
@@ -83,14 +83,15 @@ export function getNestedSource(parent: ImportSource, basePath: FieldPath): Impo
   };
 }
 
-/** Pairs each item of the `spreadsheetField` at `listPath` with its YAML or spreadsheet source. */
+/** Pairs each item of the list at `listPath` with its YAML or spreadsheet source. */
 export function getItemRows<Item>(
   parent: ImportRow<unknown>,
   listPath: FieldPath,
   items: Item[],
 ): ImportRow<Item>[] {
   return items.map((value, index) => ({
-    ...(parent.spreadsheetSources?.[index] ?? getNestedSource(parent, [...listPath, index])),
+    ...(parent.spreadsheetSources?.[listPath.join('.')]?.[index] ??
+      getNestedSource(parent, [...listPath, index])),
     value,
   }));
 }

@@ -50,7 +50,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
   name: 'materials',
   roles: ['organization', 'publisher'],
   rowSchema,
-  spreadsheetField: { name: 'cards', rowSchema: cardRowSchema },
+  spreadsheetFields: [{ name: 'cards', rowSchema: cardRowSchema }],
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, materials, rows.length);
     const records = [];

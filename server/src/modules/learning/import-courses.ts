@@ -36,7 +36,7 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'courses',
   roles: ['organization', 'publisher'],
   rowSchema,
-  spreadsheetField: { parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema },
+  spreadsheetFields: [{ parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema }],
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, courses, rows.length);
     const resolveMaterial = await createKeyResolver(
