@@ -1,11 +1,19 @@
 import * as z from 'zod';
 import { idParamsSchema, idSchema, noContentSchema } from './common';
-import { timestampSchema } from './dates';
+import { dateSchema, timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
 export const alertCategorySchema = z.enum(['learning', 'training', 'application', 'work']);
 export type AlertCategory = z.infer<typeof alertCategorySchema>;
+
+/** The dates that an alert is about, which the app formats for its reader. */
+const alertDatesSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('leave'), start: dateSchema, end: dateSchema }),
+  z.object({ type: z.literal('due'), date: dateSchema }),
+  z.object({ type: z.literal('session'), start: timestampSchema, end: timestampSchema }),
+]);
+export type AlertDates = z.infer<typeof alertDatesSchema>;
 
 const alertSchema = z.object({
   id: idSchema,
@@ -15,6 +23,8 @@ const alertSchema = z.object({
   kind: z.string(),
   title: z.string(),
   body: z.string(),
+  /** An installed app reads a type that it does not know as null. */
+  dates: alertDatesSchema.nullable().catch(null),
   targetRoute: z.string(),
   read: z.boolean(),
   createdAt: timestampSchema,

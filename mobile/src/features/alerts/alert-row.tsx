@@ -15,11 +15,10 @@ import { type IconComponent, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
 import { getLocalDate, getLocalToday } from '@/lib/clock';
 import { joinCaption, useFormatter } from '@/lib/format';
+import { createSessionTimeFormatter } from '@/lib/format-session-time';
 import { useSession } from '@/lib/session/session-provider';
 import { markAlertRead } from './alert-read-outbox';
 import { CATEGORY_STYLES } from './category-styles';
-
-const ISO_DATE_PATTERN = /\d{4}-\d{2}-\d{2}/g;
 
 /** Other kinds have the icon of their category. */
 const KIND_ICONS: Record<string, IconComponent> = {
@@ -40,7 +39,7 @@ export function isCreatedToday({ createdAt }: Alert): boolean {
 
 export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatRelativeDay, formatTime } = useFormatter();
+  const formatter = useFormatter();
   const session = useSession();
   const { icon, tone } = CATEGORY_STYLES[alert.category];
 
@@ -49,16 +48,22 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
     router.navigate(alert.targetRoute);
   }
 
-  /** The body of a leave alert is the request's date or date range, in ISO format. */
-  function formatBody(): string {
-    const [start, end] = alert.body.match(ISO_DATE_PATTERN) ?? [];
-    if (!alert.kind.startsWith('leave_') || !start) return alert.body;
-    return t('alerts.leaveRequest', { dates: formatDateRange(start, end ?? start) });
+  function describeSubject({ body, dates }: Alert): string {
+    switch (dates?.type) {
+      case 'leave':
+        return t('alerts.leaveRequest', { dates: formatter.formatDateRange(dates.start, dates.end) });
+      case 'due':
+        return joinCaption(body, t('alerts.due', { date: formatter.formatDate(dates.date) }));
+      case 'session':
+        return joinCaption(body, createSessionTimeFormatter(formatter).formatSession(dates));
+      default:
+        return body;
+    }
   }
 
   const createdAtText = isCreatedToday(alert)
-    ? formatTime(alert.createdAt)
-    : formatRelativeDay(alert.createdAt);
+    ? formatter.formatTime(alert.createdAt)
+    : formatter.formatRelativeDay(alert.createdAt);
   const unreadMark = (
     <LabeledIcon icon={Circle} label={t('alerts.unread')} color="primary" size={10} isFilled />
   );
@@ -67,7 +72,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       icon={KIND_ICONS[alert.kind] ?? icon}
       tone={tone}
       title={alert.title}
-      caption={joinCaption(formatBody(), createdAtText)}
+      caption={joinCaption(describeSubject(alert), createdAtText)}
       trailing={!alert.read && unreadMark}
       onPress={openAlert}
     />

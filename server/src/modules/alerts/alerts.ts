@@ -1,5 +1,5 @@
 import { canUseFeature } from '@sonbit/contract/access';
-import type { Alert } from '@sonbit/contract/alerts';
+import type { Alert, AlertDates } from '@sonbit/contract/alerts';
 import type { Account } from '@sonbit/contract/auth';
 import type { Locale } from '@sonbit/contract/locale';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
@@ -19,6 +19,7 @@ export interface NewAlert {
   kind: AlertKind;
   /** The subject's name. It is shown as it is in every language. */
   body: string;
+  dates?: AlertDates;
   targetRoute: string;
 }
 

@@ -1,5 +1,6 @@
+import type { AlertDates } from '@sonbit/contract/alerts';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
 import { createAccountIdColumn } from '../auth/tables';
 import type { AlertKind } from './kinds';
@@ -11,6 +12,7 @@ export const alerts = pgTable(
     accountId: createAccountIdColumn(),
     kind: text().$type<AlertKind>().notNull(),
     body: text().notNull(),
+    dates: jsonb().$type<AlertDates>(),
     targetRoute: text().notNull(),
     read: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),

@@ -2,43 +2,59 @@ import type { Account } from '@sonbit/contract/auth';
 import type { CareerHome } from '@sonbit/contract/career-home';
 import { getServiceDate } from '@sonbit/contract/dates';
 import { toJobFilters } from '@sonbit/contract/jobs';
-import { sql } from 'drizzle-orm';
+import { and, count, eq, gte, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { defineSqlQuery, getOnlyRow } from '../../database/queries';
-import { getOwnProfile } from '../career/profiles';
+import { definePreparedQuery } from '../../database/queries';
+import { requireFound } from '../../http/common-errors';
+import { accounts } from '../auth/tables';
+import { buildProfileRow, toProfile } from '../career/profiles';
+import { profiles, qualifications, resumes, skills, workPositions } from '../career/tables';
 import { listMatchingJobs } from '../jobs/job-list';
+import { applications, jobs } from '../jobs/tables';
 
-const IS_OWN_ROW = sql`account_id = ${sql.placeholder('accountId')}`;
+const ACCOUNT_ID = sql.placeholder('accountId');
 
-const selectSummary = defineSqlQuery<Omit<CareerHome, 'profile' | 'matchingJobs'>>(
-  'career_home',
-  sql`select
-    (
-      select json_build_object(
-        'prefRegion', pref_region, 'prefEmployment', pref_employment,
-        'prefMinSalaryKrw', pref_min_salary_krw, 'prefShift', pref_shift
-      )
-      from resumes where ${IS_OWN_ROW}
-    ) as "preferredConditions",
-    (select count(*)::int from work_positions where ${IS_OWN_ROW}) as "positionCount",
-    (select count(*)::int from skills where ${IS_OWN_ROW}) as "skillCount",
-    (
-      select coalesce(json_object_agg(verify_status, row_count), '{}')
-      from (select verify_status, count(*) as row_count from qualifications where ${IS_OWN_ROW} group by 1) statuses
-    ) as "qualificationCounts",
-    (select count(*)::int from applications where ${IS_OWN_ROW}) as "applicationCount",
-    (
-      select coalesce(sum(job_count), 0)::int from job_counts where closes_on >= ${sql.placeholder('today')}
-    ) as "openJobCount"`,
+const getSummaryQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      storedProfile: profiles,
+      preferredConditions: resumes,
+      positionCount: db.$count(workPositions, eq(workPositions.accountId, ACCOUNT_ID)),
+      skillCount: db.$count(skills, eq(skills.accountId, ACCOUNT_ID)),
+      applicationCount: db.$count(applications, eq(applications.accountId, ACCOUNT_ID)),
+      openJobCount: db.$count(jobs, and(not(jobs.archived), gte(jobs.closesOn, sql.placeholder('today')))),
+    })
+    .from(accounts)
+    .leftJoin(profiles, eq(profiles.accountId, accounts.id))
+    .leftJoin(resumes, eq(resumes.accountId, accounts.id))
+    .where(eq(accounts.id, ACCOUNT_ID))
+    .prepare('career_summary'),
 );
 
-export async function getCareerHome(context: AppContext, account: Account): Promise<CareerHome> {
-  const { db, clock } = context;
+const getQualificationCountsQuery = definePreparedQuery((db) =>
+  db
+    .select({ status: qualifications.verifyStatus, rowCount: count() })
+    .from(qualifications)
+    .where(eq(qualifications.accountId, ACCOUNT_ID))
+    .groupBy(qualifications.verifyStatus)
+    .prepare('qualification_counts'),
+);
+
+export async function getCareerHome(
+  { db, clock, settings }: AppContext,
+  account: Account,
+): Promise<CareerHome> {
   const today = getServiceDate(clock.now());
-  const summary = getOnlyRow(await selectSummary(db, { accountId: account.id, today }));
-  const [profile, matchingJobs] = await Promise.all([
-    getOwnProfile(context, account),
-    listMatchingJobs(db, account.id, toJobFilters(summary.preferredConditions), today),
+  const [[summary], statusCounts] = await Promise.all([
+    getSummaryQuery(db).execute({ accountId: account.id, today }),
+    getQualificationCountsQuery(db).execute({ accountId: account.id }),
   ]);
-  return { ...summary, profile, matchingJobs };
+  const { storedProfile, preferredConditions, ...counts } = requireFound(summary);
+  return {
+    ...counts,
+    preferredConditions,
+    profile: toProfile(settings, buildProfileRow(account, storedProfile)),
+    qualificationCounts: Object.fromEntries(statusCounts.map(({ status, rowCount }) => [status, rowCount])),
+    matchingJobs: await listMatchingJobs(db, account.id, toJobFilters(preferredConditions), today),
+  };
 }

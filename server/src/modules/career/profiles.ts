@@ -1,9 +1,9 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { Profile, ProfileFields } from '@sonbit/contract/career';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { defineBatchedLookup } from '../../database/batched-queries';
 import type { Executor } from '../../database/connection';
+import { definePreparedQuery } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import type { Settings } from '../../settings';
 import { accounts } from '../auth/tables';
@@ -13,15 +13,7 @@ import { profiles } from './tables';
 
 const INITIAL_PROFILE = { photoFileId: null, headline: '', visibility: 'private' } as const;
 
-type StoredProfile = typeof profiles.$inferSelect;
-export type ProfileRow = StoredProfile & { displayName: string };
-
-function buildProfileRow(
-  { id, displayName }: Pick<Account, 'id' | 'displayName'>,
-  storedProfile?: StoredProfile | null,
-): ProfileRow {
-  return { ...(storedProfile ?? INITIAL_PROFILE), accountId: id, displayName };
-}
+export type ProfileRow = typeof profiles.$inferSelect & { displayName: string };
 
 /** Only an enabled member has a profile. */
 export async function findProfileRow(db: Executor, accountId: string): Promise<ProfileRow | undefined> {
@@ -33,21 +25,28 @@ export async function findProfileRow(db: Executor, accountId: string): Promise<P
   return row && buildProfileRow(row, row.profile);
 }
 
+export function buildProfileRow(
+  { id, displayName }: Pick<Account, 'id' | 'displayName'>,
+  storedProfile?: typeof profiles.$inferSelect | null,
+): ProfileRow {
+  return { ...(storedProfile ?? INITIAL_PROFILE), accountId: id, displayName };
+}
+
 export function toProfile(settings: Settings, { photoFileId, ...fields }: ProfileRow): Profile {
   return { ...fields, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
 }
 
-const findStoredProfile = defineBatchedLookup(profiles.accountId, (db, matchesKeys) =>
+const getProfileQuery = definePreparedQuery((db) =>
   db
-    .select({ key: profiles.accountId, profile: profiles })
+    .select()
     .from(profiles)
-    .where(matchesKeys)
+    .where(eq(profiles.accountId, sql.placeholder('accountId')))
     .prepare('profile'),
 );
 
 export async function getOwnProfile({ db, settings }: AppContext, account: Account): Promise<Profile> {
-  const row = await findStoredProfile(db, account.id);
-  return toProfile(settings, buildProfileRow(account, row?.profile));
+  const [storedProfile] = await getProfileQuery(db).execute({ accountId: account.id });
+  return toProfile(settings, buildProfileRow(account, storedProfile));
 }
 
 export function updateProfile(

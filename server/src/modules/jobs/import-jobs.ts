@@ -8,17 +8,17 @@ import {
 import { fieldTagSchema } from '@sonbit/contract/common';
 import { dateSchema } from '@sonbit/contract/dates';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
-import { and, count, eq, not } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { updateStatistics } from '../../database/planner';
 import { equalsAny } from '../../database/queries';
 import { keySchema, PUBLIC_AUDIENCE, staffReferenceShape } from '../../import/field-schemas';
-import type { ImportRun, ImportSection } from '../../import/section';
+import type { ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { buildStaffSubject } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import { buildJobSearchText } from './search';
-import { jobCounts, jobs } from './tables';
+import { jobs } from './tables';
 
 /** Parses to the operator's `authSubject`. */
 const ownerSchema = z
@@ -46,16 +46,6 @@ const rowSchema = z.strictObject({
   archived: z.boolean().optional(),
 });
 
-async function refreshJobCounts({ tx }: ImportRun): Promise<void> {
-  const counts = tx
-    .select({ closesOn: jobs.closesOn, jobCount: count().as('job_count') })
-    .from(jobs)
-    .where(not(jobs.archived))
-    .groupBy(jobs.closesOn);
-  await tx.delete(jobCounts);
-  await tx.insert(jobCounts).select(counts);
-}
-
 export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'jobs',
   roles: ['publisher'],
@@ -82,7 +72,6 @@ export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
       return [{ source: row, values: { ...fields, ownerId, searchText: buildJobSearchText(fields) } }];
     });
     await upsertRecords(run, jobs, { label: 'jobs', keyColumns: ['key'], records });
-    await refreshJobCounts(run);
     await updateStatistics(run.tx, jobs, ['archived', 'region', 'employment', 'shift', 'salary_krw']);
   },
 };

@@ -38,12 +38,6 @@ export const jobs = pgTable(
   ],
 );
 
-/** The number of unarchived jobs per closing date. The import maintains it, so that no read counts every job. */
-export const jobCounts = pgTable('job_counts', {
-  closesOn: date().primaryKey(),
-  jobCount: integer().notNull(),
-});
-
 export const applications = pgTable(
   'applications',
   {

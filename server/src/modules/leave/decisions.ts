@@ -53,8 +53,9 @@ export const leaveDecisions: DecisionKind<typeof leaveRequests.$inferSelect, 'ap
   async applyDecision(tx, { id, accountId, start, end }, { status, reason, now }) {
     await tx.update(leaveRequests).set({ status, decisionReason: reason }).where(eq(leaveRequests.id, id));
     const body = start === end ? start : `${start} – ${end}`;
+    const dates = { type: 'leave', start, end } as const;
     await createAlerts(tx, now, [
-      { accountId, kind: `leave_${status}`, body, targetRoute: `/leave-requests/${id}` },
+      { accountId, kind: `leave_${status}`, body, dates, targetRoute: `/leave-requests/${id}` },
     ]);
   },
 };
