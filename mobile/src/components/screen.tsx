@@ -26,12 +26,15 @@ interface ScreenProps extends ScrollBodyProps {
   footer?: ReactNode;
   /** `scroll` and `fixed` pad and space the children. `list` leaves that to a `VirtualList`. */
   layout?: 'scroll' | 'fixed' | 'list';
+  /** Replaces the text of the offline banner, to say what being offline means on this screen. */
+  offlineMessage?: string;
 }
 
 export function Screen({
   header,
   footer,
   layout = 'scroll',
+  offlineMessage,
   children,
   ...scrollProps
 }: ScreenProps): ReactNode {
@@ -54,7 +57,7 @@ export function Screen({
           {header}
           {!isOnline && (
             <View style={styles.padded}>
-              <Banner icon={WifiOff} tone="warning" message={t('common.offlineBanner')} />
+              <Banner icon={WifiOff} tone="warning" message={offlineMessage ?? t('common.offlineBanner')} />
             </View>
           )}
         </CompactFontScale>
