@@ -6,7 +6,13 @@ describe('getResumePosition', () => {
     expect(getResumePosition({ type: 'video', length: 200, progress: { positionSec: 125 } })).toBe(125);
   });
 
-  it('returns the start of a finished video', () => {
+  it('returns the start of a completed lesson', () => {
+    expect(
+      getResumePosition({ type: 'document', length: 6, progress: { completed: true, pageIndex: 5 } }),
+    ).toBe(0);
+  });
+
+  it('returns the start of a video that was left at its end', () => {
     expect(getResumePosition({ type: 'video', length: 200, progress: { positionSec: 200 } })).toBe(0);
   });
 

@@ -1,14 +1,11 @@
 import type { LessonProgress, MaterialSummary, MaterialType } from './learning';
 
-const VIDEO_COMPLETION_PERCENT = 90;
-
-/** Whether reaching `position` completes the material: its last card or page, or 90% of a video. */
+/** Whether paging to `position` completes the material. No position completes a video. */
 export function isCompletingPosition(
   { type, length }: Pick<MaterialSummary, 'type' | 'length'>,
   position: number,
 ): boolean {
-  if (length === 0) return false;
-  return type === 'video' ? position * 100 >= length * VIDEO_COMPLETION_PERCENT : position >= length - 1;
+  return type !== 'video' && length > 0 && position >= length - 1;
 }
 
 /** The field of `LessonProgress` that holds the position in a material of `type`. */
@@ -18,11 +15,16 @@ export function getPositionField(
   return type === 'video' ? 'positionSec' : 'pageIndex';
 }
 
-/** A video that was left at its end reopens at the start. */
-export function getResumePosition(material: Pick<MaterialSummary, 'type' | 'length' | 'progress'>): number {
-  const position = material.progress?.[getPositionField(material.type)] ?? 0;
-  if (material.type === 'video') return isCompletingPosition(material, position) ? 0 : position;
-  return material.length > 0 ? Math.min(position, material.length - 1) : position;
+/** A completed lesson, and a video that was left at its end, reopen at the start. */
+export function getResumePosition({
+  type,
+  length,
+  progress,
+}: Pick<MaterialSummary, 'type' | 'length' | 'progress'>): number {
+  if (!progress || progress.completed) return 0;
+  const position = progress[getPositionField(type)];
+  if (length === 0 || position < length - 1) return position;
+  return type === 'video' ? 0 : length - 1;
 }
 
 /** Rounds down, so that 100 means every lesson is complete. */

@@ -5,6 +5,7 @@ import { defineEndpoint } from './endpoint';
 import { fileDetailsSchema } from './files';
 import { createPageSchema, pageQuerySchema } from './pagination';
 import { searchQuerySchema } from './text';
+import { playedRangeSchema, reportedRangesSchema, subtitleTrackSchema } from './video';
 
 const SECONDS_PER_DAY = 86_400;
 
@@ -23,6 +24,7 @@ const lessonProgressSchema = z.object({
   positionSec: z.int(),
   /** The zero-based card or page. */
   pageIndex: z.int(),
+  playedRanges: z.array(playedRangeSchema),
   updatedAt: timestampSchema,
 });
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
@@ -67,6 +69,7 @@ const materialSchema = z.discriminatedUnion('type', [
       videoUrl: z.string(),
       videoUrlExpiresAt: timestampSchema,
       durationSec: z.int(),
+      subtitles: z.array(subtitleTrackSchema),
       file: fileDetailsSchema,
     }),
   }),
@@ -141,6 +144,10 @@ const progressUpdateSchema = z
     completed: z.boolean(),
     positionSec: z.number().min(0).max(SECONDS_PER_DAY),
     pageIndex: positionSchema,
+    /** True if `pageIndex` was reached by a jump, which completes nothing. */
+    jumped: z.boolean(),
+    /** Added to the seconds of a video that have already been played. */
+    playedRanges: reportedRangesSchema,
     updatedAt: timestampSchema,
   })
   .partial();

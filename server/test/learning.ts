@@ -4,7 +4,6 @@ import { courses, materials } from '../src/modules/catalog/tables';
 import { exams } from '../src/modules/exams/tables';
 import { type ImportFiles, importContent } from './admin';
 import type { ApiClient } from './api-client';
-import { TEST_VIDEO_DURATION_SEC } from './files';
 import type { TestServer } from './test-server';
 
 const CATALOG_DEFAULTS = { audience: 'public', fieldTag: 'nursing' };
@@ -26,12 +25,7 @@ export function buildMaterial(key: string, values: object = {}): object {
 
 /** An import row for a video. The import needs the file `video.mp4`. */
 export function buildVideo(key: string, values: object = {}): object {
-  return buildMaterial(key, {
-    type: 'video',
-    file: 'video.mp4',
-    durationSec: TEST_VIDEO_DURATION_SEC,
-    ...values,
-  });
+  return buildMaterial(key, { type: 'video', file: 'video.mp4', ...values });
 }
 
 /** Option 0 of every question is the correct one. */

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createMember, createStaff } from '@sonbit/server/test/accounts';
 import { runAdmin } from '@sonbit/server/test/admin';
-import { createImage, createPdf, sendUpload } from '@sonbit/server/test/files';
+import { createImage, createPdf, readTestVideo, sendUpload } from '@sonbit/server/test/files';
 import {
   buildCourse,
   buildExam,
   buildMaterial,
+  buildVideo,
   completeLessons,
   importCatalog,
 } from '@sonbit/server/test/learning';
@@ -30,7 +31,11 @@ function buildContent({ reference }) {
   const job = { title: 'Job', employerName: 'Clinic', region: 'seoul', employment: 'full', closesOn: DATE };
   return {
     staff: [{ ...reference, displayName: PRIVATE_TEXT, role: PRIVATE_TEXT, staffNumber: '1' }],
-    materials: [buildMaterial('publicMaterial'), buildMaterial('privateMaterial', privateItem)],
+    materials: [
+      buildMaterial('publicMaterial'),
+      buildMaterial('privateMaterial', privateItem),
+      buildVideo('privateVideo', { ...privateItem, subtitles: { en: 'video.vtt' } }),
+    ],
     courses: [
       buildCourse('publicCourse', ['publicMaterial'], { exam: buildExam(2) }),
       buildCourse('privateCourse', ['privateMaterial'], { ...privateItem, exam: buildExam(2) }),
@@ -108,6 +113,7 @@ async function createStaffRows(staff, catalogIds) {
   return {
     course,
     material: course.lessons[0],
+    subtitleTrack: (await call(`GET /materials/${catalogIds.privateVideo}`)).body.subtitles[0],
     exam: course.exam,
     attempt: await call(`POST /exams/${course.examId}/attempts`),
     leaveRequest: await call('POST /leave-requests', {
@@ -126,7 +132,11 @@ async function createStaffRows(staff, catalogIds) {
 export async function createOwners(server) {
   const member = await createMember(server, { displayName: PRIVATE_TEXT });
   const staff = await createStaff(server);
-  const catalogIds = await importCatalog(server, buildContent(staff), { 'file.pdf': await createPdf() });
+  const catalogIds = await importCatalog(server, buildContent(staff), {
+    'file.pdf': await createPdf(),
+    'video.mp4': await readTestVideo(),
+    'video.vtt': `WEBVTT\n\n00:01.000 --> 00:02.000\n${PRIVATE_TEXT}`,
+  });
   const rows = {
     memberAccount: member.account,
     ...(await createMemberRows(server, member, catalogIds)),

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { countDaysBetween } from '@sonbit/contract/dates';
 import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
-import { getPositionField } from '@sonbit/contract/learning-rules';
 import { notesApi } from '@sonbit/contract/notes';
 import { type ReviewMark, reviewApi } from '@sonbit/contract/review';
 import type { ApiClient } from '@sonbit/server/test/api-client';
@@ -53,7 +52,11 @@ async function replayLessons(
     const api = await samples.signIn(login);
     const params = { id: await getMaterialId(samples.appContext, materialKey) };
     const { type } = await api.call(learningApi.getMaterial, { params });
-    await api.call(learningApi.saveProgress, { params, body: { [getPositionField(type)]: position } });
+    const body =
+      type === 'video'
+        ? { positionSec: position, playedRanges: [{ start: 0, end: position }] }
+        : { pageIndex: position };
+    await api.call(learningApi.saveProgress, { params, body });
   }
 }
 

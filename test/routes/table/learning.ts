@@ -5,6 +5,7 @@ export const LEARNING_ROUTES = {
   'GET /materials': LEARNERS,
   'GET /materials/:id': { ...LEARNERS, row: 'material' },
   'PUT /materials/:id/progress': { ...LEARNERS, row: 'material', body: { pageIndex: 1 } },
+  'GET /subtitles/:id': { ...LEARNERS, row: 'subtitleTrack' },
   'GET /courses': LEARNERS,
   'GET /courses/:id': { ...LEARNERS, row: 'course' },
   'POST /study-sessions': { ...LEARNERS, body: { seconds: 60 } },

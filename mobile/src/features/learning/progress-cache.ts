@@ -8,6 +8,7 @@ import {
   type ProgressUpdate,
 } from '@sonbit/contract/learning';
 import { computeCompletionPercent } from '@sonbit/contract/learning-rules';
+import { mergeRanges } from '@sonbit/contract/video-rules';
 import type { QueryClient } from '@tanstack/react-query';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { getCurrentTime } from '@/lib/clock';
@@ -19,7 +20,11 @@ function applyProgress(material: Material, update: ProgressUpdate): Material {
     positionSec: 0,
     updatedAt: getCurrentTime().toISOString(),
   };
-  return { ...material, progress: { ...initialProgress, ...material.progress, ...update } };
+  const playedRanges = mergeRanges([
+    ...(material.progress?.playedRanges ?? []),
+    ...(update.playedRanges ?? []),
+  ]);
+  return { ...material, progress: { ...initialProgress, ...material.progress, ...update, playedRanges } };
 }
 
 export function updateCachedMaterial(

@@ -1,4 +1,5 @@
 import { learningApi, type Material, type ProgressUpdate } from '@sonbit/contract/learning';
+import { mergeRanges } from '@sonbit/contract/video-rules';
 import { invalidateEndpoints } from '@/lib/api/query-keys';
 import { getCurrentTime } from '@/lib/clock';
 import { logFailure } from '@/lib/log';
@@ -13,8 +14,17 @@ const COMPLETION_READS = [...POSITION_READS, listCourses, getCourse, getStudyPro
 
 export const progressKind: OutboxKind<ProgressUpdate> = {
   name: 'progress',
-  version: 1,
-  mergePayloads: (queued, next) => ({ ...queued, ...next }),
+  version: 2,
+  // Version 1 stored only the position in a video, so the seconds before it count as played.
+  upgradePayload(storedPayload) {
+    const update = storedPayload as ProgressUpdate;
+    return { ...update, playedRanges: mergeRanges([{ start: 0, end: Math.floor(update.positionSec ?? 0) }]) };
+  },
+  mergePayloads: (queued, next) => ({
+    ...queued,
+    ...next,
+    playedRanges: mergeRanges([...(queued.playedRanges ?? []), ...(next.playedRanges ?? [])]),
+  }),
   applyToCache: cacheLocalProgress,
   async sendPayload({ api, queryClient }, id, body) {
     const progress = await api.call(learningApi.saveProgress, { params: { id }, body });
@@ -27,7 +37,7 @@ export const progressKind: OutboxKind<ProgressUpdate> = {
 export function recordProgress(
   session: Session,
   { id, progress }: Material,
-  change: { completed?: true; pageIndex?: number; positionSec?: number },
+  change: Omit<ProgressUpdate, 'completed' | 'updatedAt'> & { completed?: true },
 ): void {
   // Never before the progress that it replaces, which the server would treat as the newer one.
   const updatedAtMs = Math.max(getCurrentTime().getTime(), progress ? Date.parse(progress.updatedAt) : 0);

@@ -30,7 +30,7 @@ it.each([
   ['a misspelled field', { requireVerified: true }, 'Unrecognized key: "requireVerified"'],
   ['no cards', { cards: undefined }, 'cards: Required for a new card material'],
   ['no file', { type: 'document' }, 'file: Required for a new document material'],
-  ['no duration', { type: 'video' }, 'durationSec: Required for a new video material'],
+  ['no video', { type: 'video' }, 'file: Required for a new video material'],
   ['a repeated card', { cards: [SOAP, SOAP] }, 'cards[1]: Duplicate of'],
 ])('refuses a new material with %s', async (_, values, expected) => {
   expect((await tryImport(server, { materials: [buildMaterial('deck', values)] })).stderr).toMatch(expected);

@@ -6,6 +6,7 @@ import { resolveAudiences } from '../../import/references';
 import { getItemRows, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { filePathSchema, importFile } from '../files/import-file';
+import { validateVideo } from '../files/video-metadata';
 import { cardListSchema, cardRowSchema, importCards } from './import-cards';
 import {
   catalogRowSchema,
@@ -13,10 +14,11 @@ import {
   reserveSortIndexes,
   toCatalogValues,
 } from './import-catalog';
+import { importSubtitles, subtitlePathsSchema } from './import-subtitles';
 import { materials } from './tables';
 
 // Body fields are optional so that a later import can omit them. A new material requires them.
-const BODY_FIELDS = { card: ['cards'], document: ['file'], video: ['file', 'durationSec'] };
+const BODY_FIELDS = { card: ['cards'], document: ['file'], video: ['file'] };
 
 const baseSchema = catalogRowSchema.extend({ requiresVerified: z.boolean().optional() });
 const rowSchema = z.discriminatedUnion('type', [
@@ -26,6 +28,7 @@ const rowSchema = z.discriminatedUnion('type', [
     type: z.literal('video'),
     file: filePathSchema.optional(),
     durationSec: positionSchema.min(1).optional(),
+    subtitles: subtitlePathsSchema.nullish(),
   }),
 ]);
 type MaterialRow = z.infer<typeof rowSchema>;
@@ -36,14 +39,16 @@ async function importBody(
 ): Promise<{ fileId?: string | null; length?: number }> {
   const { value } = row;
   if (value.type === 'card') return { fileId: null, length: value.cards?.filter(isActiveChild).length };
+  if (!value.file) return {};
   const allowedTypes = [value.type === 'video' ? 'video/mp4' : 'application/pdf'] as const;
-  const file = value.file
-    ? await importFile(run, { source: row, fieldPath: ['file'], path: value.file, allowedTypes })
-    : undefined;
-  return {
-    fileId: file?.id,
-    length: value.type === 'video' ? value.durationSec : file && (file.pageCount ?? 0),
-  };
+  const file = await importFile(run, { source: row, fieldPath: ['file'], path: value.file, allowedTypes });
+  if (!file) return {};
+  if (value.type === 'document') return { fileId: file.id, length: file.pageCount ?? 0 };
+
+  const { durationSec } = await validateVideo(row.files.locateFile(value.file).path);
+  if (value.durationSec !== undefined && Math.abs(value.durationSec - durationSec) > 1)
+    run.reportWarning(row, ['durationSec'], `Ignored, because the video lasts ${durationSec} seconds`);
+  return { fileId: file.id, length: durationSec };
 }
 
 export const materialsSection: ImportSection<MaterialRow> = {
@@ -82,6 +87,10 @@ export const materialsSection: ImportSection<MaterialRow> = {
         : [],
     );
     await importCards(run, decks);
+    const videos = results.flatMap(({ id, source }) =>
+      source.value.type === 'video' ? [{ materialId: id, source, paths: source.value.subtitles }] : [],
+    );
+    await importSubtitles(run, videos);
     await refreshActiveLessons(run);
     await updateStatistics(run.tx, materials, ['archived', 'org_id', 'type']);
   },

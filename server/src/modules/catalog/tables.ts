@@ -1,7 +1,20 @@
 import { FIELD_TAGS } from '@sonbit/contract/common';
 import { MATERIAL_TYPES } from '@sonbit/contract/learning';
+import { LOCALES } from '@sonbit/contract/locale';
+import type { PlayedRange } from '@sonbit/contract/video';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
 import { createSearchIndex } from '../../database/text-search';
 import { createAccountIdColumn, organizations } from '../auth/tables';
@@ -62,6 +75,33 @@ export const cards = pgTable(
   (table) => [unique('cards_key_unique').on(table.materialId, table.key), index().on(table.imageFileId)],
 );
 
+export const subtitleTracks = pgTable(
+  'subtitle_tracks',
+  {
+    id: createIdColumn(),
+    materialId: createMaterialIdColumn(),
+    language: text({ enum: LOCALES }).notNull(),
+    /** Lets an import keep the track, and so its id, when the cues are unchanged. */
+    cuesHash: text().notNull(),
+  },
+  (table) => [unique('subtitle_tracks_language_unique').on(table.materialId, table.language)],
+);
+
+export const subtitleCues = pgTable(
+  'subtitle_cues',
+  {
+    trackId: uuid()
+      .notNull()
+      .references(() => subtitleTracks.id, { onDelete: 'cascade' }),
+    /** The zero-based index in the track, by ascending `startMs`. */
+    position: integer().notNull(),
+    startMs: integer().notNull(),
+    endMs: integer().notNull(),
+    text: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.trackId, table.position] })],
+);
+
 export const courses = pgTable(
   'courses',
   {
@@ -108,6 +148,7 @@ export const lessonProgress = pgTable(
     completedAt: createTimestampColumn(),
     positionSec: integer().notNull().default(0),
     pageIndex: integer().notNull().default(0),
+    playedRanges: jsonb().$type<PlayedRange[]>().notNull().default([]),
     updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [

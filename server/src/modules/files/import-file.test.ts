@@ -11,7 +11,7 @@ import { files } from './tables';
 const server = setUpTestServer();
 
 const DOCUMENT = { type: 'document', file: 'guide.pdf' };
-const VIDEO = { type: 'video', file: 'clip.mp4', durationSec: 200 };
+const VIDEO = { type: 'video', file: 'clip.mp4' };
 
 const importMaterial = (values, importFiles = {}, options = []) =>
   tryImport(server, { materials: [buildMaterial('lesson', values)] }, importFiles, options);
@@ -83,6 +83,13 @@ it('refuses a video whose track is declared as H.265', async () => {
   );
 });
 
+it('refuses a video that was cut off before its index', async () => {
+  const video = (await readTestVideo()).subarray(0, 60);
+  expect((await importMaterial(VIDEO, { 'clip.mp4': video })).stderr).toMatch(
+    /clip.mp4: The video is (damaged|empty)/,
+  );
+});
+
 it.each([
   ['PDF', 50, DOCUMENT, createPdf],
   ['MP4', 1024, VIDEO, readTestVideo],
@@ -100,7 +107,7 @@ it('leaves no media after a dry run', async () => {
 
 it('leaves no media after an error', async () => {
   const { exitCode } = await importMaterial(
-    { ...VIDEO, durationSec: undefined },
+    { ...VIDEO, subtitles: { en: 'missing.vtt' } },
     { 'clip.mp4': await readTestVideo() },
   );
   expect([exitCode, await countMediaFiles(server)]).toEqual([1, 0]);

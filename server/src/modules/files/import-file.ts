@@ -10,10 +10,10 @@ import { InputFileError } from '../../import/file-source';
 import { catchFileError } from '../../import/input-files';
 import type { FieldPath, ImportRun, ImportSource } from '../../import/section';
 import { getMediaPath, removeMediaFiles } from './media-directory';
-import { findUnsupportedVideoCodec } from './mp4-codecs';
 import { countPdfPages } from './pdf-pages';
 import { detectMimeType, normalizeFileName, storeFile } from './store-file';
 import { type FileRow, files } from './tables';
+import { validateVideo } from './video-metadata';
 
 const MAX_MEGABYTES: Record<FileMimeType, number> = {
   'image/jpeg': MAX_DOCUMENT_MEGABYTES,
@@ -48,9 +48,7 @@ async function validateFile(path: string, allowedTypes: readonly FileMimeType[])
     );
   if ((await stat(path)).size > MAX_MEGABYTES[mime] * 1024 ** 2)
     throw new InputFileError(`${FILE_FORMAT_NAMES[mime]} files may be at most ${MAX_MEGABYTES[mime]} MB`);
-  const codec = mime === 'video/mp4' && (await findUnsupportedVideoCodec(path));
-  if (codec)
-    throw new InputFileError(`The video is ${codec}, which not every phone plays. Export it as H.264`);
+  if (mime === 'video/mp4') await validateVideo(path);
   return mime;
 }
 

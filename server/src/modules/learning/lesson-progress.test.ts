@@ -13,12 +13,16 @@ let ids: Record<string, string>;
 
 beforeEach(async () => {
   member = await createMember(server);
-  const materials = [buildMaterial('Deck'), buildMaterial('Other'), buildVideo('Clip', { durationSec: 200 })];
+  const materials = [buildMaterial('Deck'), buildMaterial('Other'), buildVideo('Clip')];
   ids = await importCatalog(server, { materials }, { 'video.mp4': await readTestVideo() });
 });
 
 function saveProgress(id, body) {
   return member.call(learningApi.saveProgress, { params: { id }, body });
+}
+
+function reportPlayedRange(start, end, values = {}) {
+  return saveProgress(ids.Clip, { playedRanges: [{ start, end }], ...values });
 }
 
 async function getProgress(id, user = member) {
@@ -43,9 +47,27 @@ describe('completion', () => {
     expect(await saveProgress(ids.Deck, { pageIndex: 2 })).toMatchObject({ completed: true });
   });
 
-  it('comes at 90% of a video', async () => {
-    expect(await saveProgress(ids.Clip, { positionSec: 179.9 })).toMatchObject({ completed: false });
-    expect(await saveProgress(ids.Clip, { positionSec: 180 })).toMatchObject({ completed: true });
+  it('does not come with a jump to the last card', async () => {
+    expect(await saveProgress(ids.Deck, { pageIndex: 2, jumped: true })).toMatchObject({
+      pageIndex: 2,
+      completed: false,
+    });
+  });
+
+  it('comes when 90% of a video’s seconds have been played', async () => {
+    await reportPlayedRange(100, 200);
+    expect(await reportPlayedRange(0, 79)).toMatchObject({ completed: false });
+    expect(await reportPlayedRange(79, 80)).toMatchObject({ completed: true });
+  });
+
+  it('does not come with a position at the end of a video', async () => {
+    expect(await reportPlayedRange(194, 200, { positionSec: 200 })).toMatchObject({ completed: false });
+  });
+
+  it('does not come with played ranges of a material that is not a video', async () => {
+    expect(await saveProgress(ids.Deck, { playedRanges: [{ start: 0, end: 3 }] })).toMatchObject({
+      completed: false,
+    });
   });
 
   it('comes with the last page of a document', async () => {
@@ -70,6 +92,29 @@ describe('completion', () => {
   });
 });
 
+describe('played ranges', () => {
+  it('include those of an older offline report', async () => {
+    await reportPlayedRange(50, 60);
+    expect(await reportPlayedRange(0, 50, { updatedAt: '2027-01-07T00:00:00Z' })).toMatchObject({
+      playedRanges: [{ start: 0, end: 60 }],
+    });
+  });
+
+  it('include those of every concurrent report', async () => {
+    await Promise.all([0, 40, 80, 120, 160].map((start) => reportPlayedRange(start, start + 40)));
+    expect(await getProgress(ids.Clip)).toMatchObject({
+      completed: true,
+      playedRanges: [{ start: 0, end: 200 }],
+    });
+  });
+
+  it('must not end before they start', async () => {
+    const body = { playedRanges: [{ start: 9, end: 3 }] };
+    const response = await member.send(learningApi.saveProgress, { params: { id: ids.Clip }, body });
+    expect(getOutcome(response)).toBe('400 invalid_request');
+  });
+});
+
 describe('the saved position', () => {
   it('is returned with the material', async () => {
     await saveProgress(ids.Clip, { positionSec: 125 });
@@ -77,6 +122,7 @@ describe('the saved position', () => {
       completed: false,
       positionSec: 125,
       pageIndex: 0,
+      playedRanges: [],
       updatedAt: TEST_START_TIME,
     });
   });

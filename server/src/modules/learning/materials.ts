@@ -9,6 +9,7 @@ import { defineSqlQuery } from '../../database/queries';
 import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
 import { assertUnlocked } from '../catalog/access';
+import { listSubtitleTracks } from '../catalog/subtitles';
 import { createSignedUrl, getFileUrl, toFileDetails } from '../files/urls';
 import { defineCatalogList } from './catalog-list';
 import { ACCOUNT_ID, type Catalog, getViewerValues, IS_ITEM_VISIBLE, selectAssignment } from './catalog-sql';
@@ -29,7 +30,7 @@ export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
   'progress', (
     select json_build_object(
       'completed', completed_at is not null, 'positionSec', position_sec, 'pageIndex', page_index,
-      'updatedAt', ${formatIsoTimestamp(sql`updated_at`)}
+      'playedRanges', played_ranges, 'updatedAt', ${formatIsoTimestamp(sql`updated_at`)}
     )
     from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
   )
@@ -107,9 +108,10 @@ export async function getMaterial(
   if (summary.type === 'document')
     return { ...summary, type: 'document', body: { documentUrl: file.url, file } };
   const { url, expiresAt } = createSignedUrl(context, file.id, sessionId);
+  const subtitles = await listSubtitleTracks(db, materialId);
   return {
     ...summary,
     type: 'video',
-    body: { videoUrl: url, videoUrlExpiresAt: expiresAt, durationSec: summary.length, file },
+    body: { videoUrl: url, videoUrlExpiresAt: expiresAt, durationSec: summary.length, subtitles, file },
   };
 }

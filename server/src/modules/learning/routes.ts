@@ -1,8 +1,10 @@
 import { learningApi } from '@sonbit/contract/learning';
+import { videoApi } from '@sonbit/contract/video';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
 import { getLearnerToday } from '../../http/request-headers';
 import { addRoute } from '../../http/route';
+import { getSubtitles } from '../catalog/subtitles';
 import { getCourse, listCourses } from './courses';
 import { listHistory } from './history';
 import { getLearnHome } from './home';
@@ -19,6 +21,7 @@ export function registerLearningRoutes(app: FastifyInstance, context: AppContext
   addRoute(app, learningApi.getMaterial, ({ account, params, sessionId }) =>
     getMaterial(context, account, params.id, sessionId),
   );
+  addRoute(app, videoApi.getSubtitles, ({ account, params }) => getSubtitles(db, account, params.id));
   addRoute(app, learningApi.saveProgress, ({ account, params, body }) =>
     saveLessonProgress(context, account, params.id, body),
   );
