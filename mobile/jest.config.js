@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@rn-primitives',
   '@shopify/flash-list',
   'lucide-react-native',
-  'marked',
   'p-limit',
   'standard-navigation',
   'yocto-queue',

@@ -15,11 +15,16 @@ test.each([
   expect(screen.queryByRole('link')).toBeNull();
 });
 
-test('renders bold and italic text', () => {
-  render(<Markdown text="**Never** shake, *always* roll" />);
+test('renders a heading', () => {
+  render(<Markdown text="## Storage" />);
 
-  expect(screen.getByText('Never')).toHaveStyle({ fontWeight: '700' });
-  expect(screen.getByText('always')).toHaveStyle({ fontStyle: 'italic' });
+  expect(screen.getByRole('heading', { name: 'Storage' })).toBeOnTheScreen();
+});
+
+test('renders each cell of a table', () => {
+  render(<Markdown text={'| Test | Result |\n|---|---|\n| HBsAg | - |'} />);
+
+  for (const cell of ['Test', 'Result', 'HBsAg', '-']) expect(screen.getByText(cell)).toBeOnTheScreen();
 });
 
 test('renders bold text that a Korean particle follows', () => {
@@ -28,10 +33,10 @@ test('renders bold text that a Korean particle follows', () => {
   expect(screen.getByText('손 위생(WHO)')).toHaveStyle({ fontWeight: '700' });
 });
 
-test('numbers an ordered list from its first number', () => {
-  render(<Markdown text={'3. Rinse\n4. Dry'} />);
+test('shows each list marker as it was typed', () => {
+  render(<Markdown text={'3. Rinse\n7. Dry\n+ 양성\n- 음성'} />);
 
-  expect(screen.root).toHaveTextContent('3.Rinse4.Dry');
+  expect(screen.root).toHaveTextContent('3.Rinse7.Dry+양성-음성');
 });
 
 test('opens an https link outside the app', () => {
