@@ -15,10 +15,14 @@ export const noteTextSchema = createUntrimmedTextSchema({ max: MAX_NOTE_LENGTH }
   withMessage(VALIDATION_MESSAGES.required),
 );
 
+export const noteAnswerSchema = createUntrimmedTextSchema({ max: MAX_NOTE_LENGTH });
+
 const noteSchema = z.object({
   id: idSchema,
   /** Empty in a deletion marker. */
   text: z.string(),
+  /** The back of a flash card, or null. It is absent only from what version 1.0.0 stored on a device. */
+  answer: z.string().nullish(),
   deleted: z.boolean(),
   updatedAt: timestampSchema,
   materialId: idSchema.nullable(),
@@ -34,6 +38,8 @@ export type StoredNote = z.infer<typeof storedNoteSchema>;
 
 const noteEditSchema = z.object({
   text: noteTextSchema,
+  /** Null or blank removes the stored answer. Omitting it keeps the stored answer. */
+  answer: noteAnswerSchema.nullish(),
   updatedAt: timestampSchema,
   materialId: idSchema.nullish(),
   position: positionSchema.nullish(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { authApi } from '@sonbit/contract/auth';
 import { notesApi } from '@sonbit/contract/notes';
+import { reviewApi } from '@sonbit/contract/review';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { StorageFullError } from '../../mobile/src/lib/storage/account-storage';
 import { createMember, type TestUser } from '../../server/test/accounts';
@@ -165,5 +166,38 @@ describe('450 notes of 5,000 Hangul characters, in a store of 2 MB a key and 6 M
     await tablet.restartApp();
     expect(tablet.getVisibleTexts()[noteId]).toBe('Offline');
     expect(Object.keys(tablet.getVisibleTexts()).length).toBeGreaterThan(100);
+  });
+});
+
+describe('a flash card', () => {
+  const FLASH_CARD = { text: 'What does PA describe?', answer: 'UVA protection' };
+
+  it('reaches another device with its answer', async () => {
+    await phone.editNote(noteId, FLASH_CARD);
+    await phone.syncNotes();
+    await tablet.syncNotes();
+    expect(tablet.noteStore.snapshot.getState().notes[noteId]).toMatchObject(FLASH_CARD);
+  });
+
+  it('keeps a superseded edit that changed only the answer', async () => {
+    await phone.editNote(noteId, { ...FLASH_CARD, answer: 'Earlier' });
+    server.clock.advanceTime({ minutes: 1 });
+    await tablet.editNote(noteId, FLASH_CARD);
+    await tablet.syncNotes();
+    await phone.syncNotes();
+    expect(Object.values(await phone.noteStore.conflicts.getEntries())).toMatchObject([
+      { answer: 'Earlier' },
+    ]);
+  });
+
+  it('joins review once, after a second offline edit, a restart and a lost response', async () => {
+    await phone.editNote(noteId, { text: 'First wording', reviewItemId: randomUUID() });
+    await phone.editNote(noteId, { ...FLASH_CARD, reviewItemId: undefined });
+    await phone.restartApp();
+    phone.onResponse = (endpoint) => endpoint === reviewApi.markForReview && dropResponse();
+    await phone.outbox.flush();
+    phone.onResponse = undefined;
+    await phone.outbox.flush();
+    expect((await member.call(reviewApi.listDueItems)).items).toMatchObject([{ prompt: FLASH_CARD.text }]);
   });
 });

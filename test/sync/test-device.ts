@@ -2,10 +2,10 @@ import type { Credentials } from '@sonbit/contract/auth';
 import type { Endpoint } from '@sonbit/contract/endpoint';
 import { type Note, notesApi } from '@sonbit/contract/notes';
 import { QueryClient } from '@tanstack/react-query';
+import type { NoteInput } from '../../mobile/src/features/notes/note-edits';
 import {
   applyQueuedEdits,
   getNoteStore,
-  type NoteInput,
   type NoteStore,
   noteEditKind,
 } from '../../mobile/src/features/notes/note-store';

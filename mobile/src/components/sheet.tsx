@@ -39,11 +39,20 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
   },
+  fullScreenPanel: { flex: 1, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   dialog: { width: DIALOG_WIDTH, borderRadius: RADIUS.sheet },
   heading: { paddingHorizontal: SIZE.gutter, paddingTop: SPACING.xl },
   title: { ...TYPOGRAPHY.question, flexShrink: 1, color: colors.ink },
   centeredTitle: { ...TYPOGRAPHY.question, textAlign: 'center', color: colors.ink },
+  screenTitle: { ...TYPOGRAPHY.section, flexShrink: 1, color: colors.ink },
   body: { gap: SPACING.md, padding: SIZE.gutter, paddingTop: SPACING.md },
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SIZE.gutter,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
 }));
 
 interface SheetProps {
@@ -51,26 +60,59 @@ interface SheetProps {
   /** Centers the title under this icon, for a question. Without it the sheet has a close button. */
   icon?: IconComponent;
   tone?: Tone;
+  /** Covers a phone's whole screen, for writing or reading at length. The screen below stays mounted. */
+  isFullScreen?: boolean;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
 
-function SheetTitle({ text, isCentered }: { text: string; isCentered?: boolean }): ReactNode {
+function SheetTitle({
+  text,
+  variant,
+}: {
+  text: string;
+  variant: 'title' | 'centeredTitle' | 'screenTitle';
+}): ReactNode {
   const styles = useStyles();
   const maxFontScale = useMaxFontScale();
   return (
     <Dialog.Title
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxFontScale}
-      style={isCentered ? styles.centeredTitle : styles.title}
+      style={styles[variant]}
     >
       {text}
     </Dialog.Title>
   );
 }
 
-function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): ReactNode {
+function SheetHeading({ title, icon, tone, isFullScreen, onClose }: Omit<SheetProps, 'children'>): ReactNode {
   const { t } = useTranslation();
+  const hasTile = !useIsVeryNarrow();
+  if (icon)
+    return (
+      <Column align="center">
+        {hasTile && <IconTile icon={icon} tone={tone} size={64} />}
+        <SheetTitle text={title} variant="centeredTitle" />
+      </Column>
+    );
+  const closeButton = <IconButton icon={X} label={t('common.close')} onPress={onClose} />;
+  return isFullScreen ? (
+    <Row>
+      {closeButton}
+      <SheetTitle text={title} variant="screenTitle" />
+    </Row>
+  ) : (
+    <Row justify="space-between">
+      <SheetTitle text={title} variant="title" />
+      {closeButton}
+    </Row>
+  );
+}
+
+function SheetPanel({ footer, children, ...headingProps }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -79,8 +121,8 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
   const progress = useEntranceAnimation();
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRANCE_OFFSET, 0] });
   const isWide = width >= SIZE.wideBreakpoint;
-  const paddingTop = insets.top + SPACING.xxxl;
-  const hasTile = !useIsVeryNarrow();
+  const coversScreen = headingProps.isFullScreen && !isWide;
+  const paddingTop = coversScreen ? 0 : insets.top + SPACING.xxxl;
 
   return (
     <KeyboardAvoidingView
@@ -90,28 +132,22 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
     >
       <Dialog.Content
         aria-describedby={undefined}
-        style={[styles.shrinkable, { maxHeight: height - paddingTop }]}
+        style={[
+          styles.shrinkable,
+          coversScreen ? { height, flexGrow: 1 } : { maxHeight: height - paddingTop },
+        ]}
       >
         <Animated.View
           style={[
             styles.panel,
             isWide ? [styles.dialog, { marginBottom: insets.bottom }] : { paddingBottom: insets.bottom },
+            coversScreen && [styles.fullScreenPanel, { paddingTop: insets.top }],
             { transform: [{ translateY }] },
           ]}
         >
           <View style={styles.heading}>
             <CompactFontScale>
-              {icon ? (
-                <Column align="center">
-                  {hasTile && <IconTile icon={icon} tone={tone} size={64} />}
-                  <SheetTitle text={title} isCentered />
-                </Column>
-              ) : (
-                <Row justify="space-between">
-                  <SheetTitle text={title} />
-                  <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-                </Row>
-              )}
+              <SheetHeading {...headingProps} />
             </CompactFontScale>
           </View>
           <ScrollView
@@ -119,12 +155,18 @@ function SheetPanel({ title, icon, tone, onClose, children }: SheetProps): React
             {...inputScrollProps}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
+            tabIndex={footer ? 0 : undefined}
           >
             {/* Dialog.Content claims unhandled touches, which would stop a drag from scrolling. */}
             <View onStartShouldSetResponder={() => true} style={styles.body}>
               {children}
             </View>
           </ScrollView>
+          {footer ? (
+            <View style={styles.footer}>
+              <CompactFontScale>{footer}</CompactFontScale>
+            </View>
+          ) : null}
         </Animated.View>
       </Dialog.Content>
     </KeyboardAvoidingView>

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button, ButtonRow } from '@/components/button';
-import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { getCurrentTime } from '@/lib/clock';
 import { getOutbox } from '@/lib/outbox/outbox';
 import { useSession } from '@/lib/session/session-provider';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { NoteContent } from './note-content';
 import { useNoteStore } from './queries';
 
 /** Reports an offline edit that a later version superseded, and offers to keep its text as a new note. */
@@ -44,9 +44,7 @@ export function NoteConflictBanner(): ReactNode {
       {sheet.isOpen && (
         <Sheet title={t('notes.conflict.title')} onClose={sheet.close}>
           <Text color="muted">{t('notes.conflict.message')}</Text>
-          <Card>
-            <Text selectable>{supersededEdit.text}</Text>
-          </Card>
+          <NoteContent note={supersededEdit} />
           <ErrorBanner error={resolveConflict.error} />
           <ButtonRow>
             <Button

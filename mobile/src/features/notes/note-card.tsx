@@ -1,25 +1,29 @@
 import type { Note } from '@sonbit/contract/notes';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '@/components/button';
+import { IconButton, TextButton } from '@/components/button';
 import { Card } from '@/components/card';
-import { Row } from '@/components/layout';
+import { Divider, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { openMaterial } from '@/features/study/material-links';
 import { useFormatter } from '@/lib/format';
 import { useOutboxEntry } from '@/lib/outbox/use-outbox';
+import type { ColorName } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
 import { AnchorPill } from './anchor-pill';
 import { noteEditKind } from './note-store';
 import { useNoteStore } from './queries';
 
-// Enough for four lines. Laying out a whole 5,000-character note for each row would slow the list.
+const PREVIEW_LINE_COUNT = 4;
+// Enough for those lines. Laying out a whole 5,000-character note for each row would slow the list.
 const PREVIEW_LENGTH = 400;
+const MAX_SHORT_TEXT_LENGTH = 160;
 
 const styles = StyleSheet.create({
   body: { gap: SPACING.sm, padding: SPACING.lg },
@@ -27,6 +31,19 @@ const styles = StyleSheet.create({
   status: { marginLeft: 'auto', maxWidth: '100%' },
   editButton: { position: 'absolute', top: SPACING.xs, right: 0 },
 });
+
+/** A short text is shown whole, at any text size. A long one is truncated, and its note has a reading view. */
+function isLongText(text: string): boolean {
+  return text.length > MAX_SHORT_TEXT_LENGTH || text.trim().split('\n').length > PREVIEW_LINE_COUNT;
+}
+
+function TextPreview({ text, color }: { text: string; color?: ColorName }): ReactNode {
+  return (
+    <Text color={color} numberOfLines={isLongText(text) ? PREVIEW_LINE_COUNT : undefined} style={styles.text}>
+      {text.slice(0, PREVIEW_LENGTH).trim()}
+    </Text>
+  );
+}
 
 function SyncStatus({ note }: { note: Note }): ReactNode {
   const { t } = useTranslation();
@@ -43,13 +60,14 @@ function SyncStatus({ note }: { note: Note }): ReactNode {
 
 interface NoteCardProps {
   note: Note;
+  onRead(noteId: string): void;
   onEdit(note: Note): void;
 }
 
 /** A tap opens the note's material at its position, or the editor when it has no material. */
-export const NoteCard = memo(function NoteCard({ note, onEdit }: NoteCardProps): ReactNode {
+export const NoteCard = memo(function NoteCard({ note, onRead, onEdit }: NoteCardProps): ReactNode {
   const { t } = useTranslation();
-  const { materialId, position, cardId } = note;
+  const { text, answer, materialId, position, cardId } = note;
   return (
     <Card variant="flush">
       <Touchable
@@ -57,16 +75,22 @@ export const NoteCard = memo(function NoteCard({ note, onEdit }: NoteCardProps):
         onPress={() => (materialId ? openMaterial(materialId, { position, cardId }) : onEdit(note))}
         style={styles.body}
       >
-        <Text numberOfLines={4} style={styles.text}>
-          {note.text.slice(0, PREVIEW_LENGTH).trim()}
-        </Text>
+        <TextPreview text={text} />
+        {answer ? <TextPreview text={answer} color="muted" /> : null}
         <Row gap="sm" isWrapping>
+          {answer ? <Pill tone="violet" icon={Repeat} label={t('notes.flashCard')} /> : null}
           <AnchorPill note={note} />
           <View style={styles.status}>
             <SyncStatus note={note} />
           </View>
         </Row>
       </Touchable>
+      {(isLongText(text) || isLongText(answer ?? '')) && (
+        <>
+          <Divider />
+          <TextButton label={t('notes.readAll')} onPress={() => onRead(note.id)} />
+        </>
+      )}
       <View style={styles.editButton}>
         <IconButton
           icon={Pencil}

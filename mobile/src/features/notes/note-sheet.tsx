@@ -1,32 +1,34 @@
-import { MAX_NOTE_LENGTH, noteTextSchema } from '@sonbit/contract/notes';
+import { MAX_NOTE_LENGTH } from '@sonbit/contract/notes';
 import { countCodePoints } from '@sonbit/contract/text';
 import { useMutation } from '@tanstack/react-query';
-import Bookmark from 'lucide-react-native/icons/bookmark';
+import { randomUUID } from 'expo-crypto';
+import GitCompare from 'lucide-react-native/icons/git-compare';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
-import { TextButton } from '@/components/button';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DiscardChangesSheet, SubmitFooter } from '@/components/form-screen';
 import { Row } from '@/components/layout';
+import { ListCard } from '@/components/list-card';
+import { SwitchRow } from '@/components/selection-rows';
 import { Sheet } from '@/components/sheet';
 import { TextField } from '@/components/text-field';
-import { useMarkForReview } from '@/features/study/review-marks';
 import { getCurrentTime } from '@/lib/clock';
-import { logFailure } from '@/lib/log';
 import { getOutbox } from '@/lib/outbox/outbox';
 import { useOutboxEntry } from '@/lib/outbox/use-outbox';
 import { useSession } from '@/lib/session/session-provider';
 import { showToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
-import { useZodForm } from '@/lib/use-zod-form';
 import { AnchorPill } from './anchor-pill';
-import { type NoteInput, noteEditKind } from './note-store';
+import { NoteContent } from './note-content';
+import type { NoteInput } from './note-edits';
+import { noteEditKind } from './note-store';
 import { useNoteStore } from './queries';
-
-const formSchema = z.object({ text: noteTextSchema });
+import { SavedNoteActions } from './saved-note-actions';
+import { useNoteForm } from './use-note-form';
 
 interface NoteSheetProps {
   /** `text` is the saved text, which is empty for a new note. */
@@ -38,22 +40,14 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
   const { drafts, queueEdit } = useNoteStore();
   const { flush } = getOutbox(useSession());
+  const { control, handleSubmit, input, isChanged, newerVersion } = useNoteForm(note);
   // Saving is how a rejected note is sent again.
   const isRejected = useOutboxEntry(noteEditKind, note.id)?.rejectionReason !== undefined;
   const discardSheet = useDisclosure();
   const deleteSheet = useDisclosure();
-  const markForReview = useMarkForReview();
-  const { control, handleSubmit } = useZodForm(formSchema, {
-    text: drafts.store.getState()[note.id]?.text ?? note.text,
-  });
-  const text = useWatch({ control, name: 'text' });
-  const isChanged = text !== note.text;
-
-  useEffect(() => {
-    drafts
-      .updateEntry(note.id, () => (isChanged ? { ...note, text } : undefined))
-      .catch(logFailure('Draft write'));
-  }, [drafts, note, text, isChanged]);
+  const isNew = note.text === '';
+  const [reviewChoice, setReviewChoice] = useState<boolean>();
+  const addsToReview = isNew && (reviewChoice ?? Boolean(input.answer));
 
   /** Queues `edit`, if there is one, and closes the sheet without a draft. */
   const finishEditing = useMutation({
@@ -68,19 +62,31 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
       void flush();
     },
   });
+  const saveNote = handleSubmit(() => {
+    const edit = { ...input, reviewItemId: addsToReview ? randomUUID() : undefined };
+    finishEditing.mutate(isChanged || isRejected ? edit : undefined);
+  });
+  const saveAsNewNote = handleSubmit(() => finishEditing.mutate({ ...input, id: randomUUID() }));
 
-  async function markNote(): Promise<void> {
-    // The server must have the note before an item can reference it.
-    await flush();
-    markForReview.mutate({ body: { sourceType: 'note', sourceId: note.id } });
-  }
-
+  const footer = newerVersion ? (
+    <SubmitFooter label={t('notes.conflict.keep')} mutation={finishEditing} onPress={saveAsNewNote} />
+  ) : (
+    <SubmitFooter label={t('common.save')} mutation={finishEditing} onPress={saveNote} />
+  );
   return (
     <>
       <Sheet
-        title={t(note.updatedAt ? 'notes.edit' : 'notes.new')}
+        title={t(isNew ? 'notes.new' : 'notes.edit')}
+        isFullScreen
+        footer={footer}
         onClose={isChanged ? discardSheet.open : onClose}
       >
+        {newerVersion && (
+          <>
+            <Banner icon={GitCompare} tone="warning" message={t('notes.newerVersion')} />
+            <NoteContent note={newerVersion} />
+          </>
+        )}
         {note.material && (
           <Row>
             <AnchorPill note={note} />
@@ -90,31 +96,40 @@ export function NoteSheet({ note, onClose }: NoteSheetProps): ReactNode {
           control={control}
           name="text"
           label={t('notes.text')}
-          hint={`${countCodePoints(text)} / ${MAX_NOTE_LENGTH}`}
+          hint={`${countCodePoints(input.text)} / ${MAX_NOTE_LENGTH}`}
           placeholder={t('notes.placeholder')}
           multiline
-          autoFocus
+          autoFocus={!newerVersion}
         />
-        {note.updatedAt && (
-          <Row justify="space-between" isWrapping>
-            <TextButton
-              icon={Bookmark}
-              label={t('review.mark')}
-              isBusy={markForReview.isPending}
-              onPress={markNote}
-            />
-            <TextButton icon={Trash} tone="danger" label={t('common.delete')} onPress={deleteSheet.open} />
-          </Row>
+        <TextField
+          control={control}
+          name="answer"
+          label={t('notes.answerField')}
+          hint={t('notes.answerHint')}
+          multiline
+        />
+        {newerVersion && (
+          <Button
+            variant="secondary"
+            tone="danger"
+            label={t('notes.replaceNewerVersion')}
+            onPress={saveNote}
+          />
         )}
-        <SubmitFooter
-          label={t('common.save')}
-          mutation={finishEditing}
-          onPress={handleSubmit((values) =>
-            finishEditing.mutate(
-              values.text === note.text && !isRejected ? undefined : { ...note, ...values },
-            ),
-          )}
-        />
+        {isNew ? (
+          <ListCard>
+            <SwitchRow
+              icon={Repeat}
+              tone="violet"
+              title={t('review.add')}
+              caption={t('review.dueToday')}
+              value={addsToReview}
+              onChange={setReviewChoice}
+            />
+          </ListCard>
+        ) : (
+          <SavedNoteActions noteId={note.id} onDelete={deleteSheet.open} />
+        )}
       </Sheet>
       {discardSheet.isOpen && (
         <DiscardChangesSheet onConfirm={() => finishEditing.mutate(undefined)} onClose={discardSheet.close} />

@@ -11,6 +11,12 @@ export interface NoteSnapshot {
   revision: number | null;
 }
 
+/** Version 1.0.0 dropped the answers of the notes that it pulled, so those are pulled again. */
+export function upgradeSnapshot(snapshot: NoteSnapshot): NoteSnapshot {
+  const lacksAnswers = Object.values(snapshot.notes).some(({ answer }) => answer === undefined);
+  return lacksAnswers ? { ...snapshot, revision: 0 } : snapshot;
+}
+
 export function compareNewestFirst(a: Note, b: Note): number {
   if (a.updatedAt === b.updatedAt) return a.id < b.id ? 1 : -1;
   return a.updatedAt < b.updatedAt ? 1 : -1;

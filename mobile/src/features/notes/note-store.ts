@@ -1,19 +1,26 @@
 import { type Note, notesApi } from '@sonbit/contract/notes';
+import { reviewApi } from '@sonbit/contract/review';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { invalidateEndpoints } from '@/lib/api/query-keys';
 import { logFailure } from '@/lib/log';
 import { getOutbox, selectEntries } from '@/lib/outbox/outbox';
 import type { OutboxEntry, OutboxKind } from '@/lib/outbox/outbox-kind';
 import { defineSessionService, type Session } from '@/lib/session/session';
 import { createPersistentMap, type Entries, type PersistentMap } from '@/lib/storage/persistent-map';
-import { applyNoteChanges, limitSnapshot, type NoteSnapshot } from './note-snapshot';
+import {
+  changesContent,
+  createEdit,
+  mergeEdits,
+  type NoteInput,
+  postdateEdit,
+  type QueuedEdit,
+} from './note-edits';
+import { applyNoteChanges, limitSnapshot, type NoteSnapshot, upgradeSnapshot } from './note-snapshot';
 
 // This module imports nothing from React Native, so that tests can run it against the real server.
 
 const SNAPSHOT_KEY = 'notes';
-
-/** A note's content and anchor. `updatedAt` is that of the version being edited, and is absent for a new note. */
-export type NoteInput = Omit<Note, 'updatedAt' | 'deleted'> & Partial<Pick<Note, 'updatedAt' | 'deleted'>>;
 
 export interface NoteStore {
   snapshot: StoreApi<NoteSnapshot>;
@@ -23,38 +30,18 @@ export interface NoteStore {
   /** Queues a create, an edit or a deletion. Resolves once it is stored on the device. */
   queueEdit(input: NoteInput, now: Date): Promise<void>;
   /** Sends one queued edit. Only the outbox calls this. */
-  sendEdit(edit: Note): Promise<void>;
+  sendEdit(edit: QueuedEdit): Promise<void>;
   /** Flushes the outbox, then pulls the server's changes. */
   sync(): Promise<void>;
   /** Counts the notes that have text only on this device. */
   countUnsent(): Promise<number>;
 }
 
-/** An edit always postdates the version that it replaces, even when the clock is behind. */
-function postdateEdit(edit: Note, replacedAt: string | undefined): Note {
-  if (!replacedAt || Date.parse(edit.updatedAt) > Date.parse(replacedAt)) return edit;
-  return { ...edit, updatedAt: new Date(Date.parse(replacedAt) + 1).toISOString() };
-}
-
-function createEdit(input: NoteInput, now: Date): Note {
-  const { id, text, deleted = false, materialId, material, position, cardId } = input;
-  return {
-    id,
-    text: deleted ? '' : text,
-    deleted,
-    materialId,
-    material,
-    position,
-    cardId,
-    updatedAt: now.toISOString(),
-  };
-}
-
-export const noteEditKind: OutboxKind<Note> = {
+export const noteEditKind: OutboxKind<QueuedEdit> = {
   name: 'note',
   version: 1,
   keepsRejected: true,
-  mergePayloads: (queued, next) => postdateEdit(next, queued.updatedAt),
+  mergePayloads: mergeEdits,
   sendPayload: (session, _id, edit) => getNoteStore(session).sendEdit(edit),
 };
 
@@ -70,7 +57,7 @@ export function applyQueuedEdits(
 }
 
 function createNoteStore(session: Session): NoteStore {
-  const { api, storage } = session;
+  const { api, storage, queryClient } = session;
   const outbox = getOutbox(session);
   const snapshot = createStore<NoteSnapshot>(() => ({ notes: {}, revision: null }));
   const conflicts = createPersistentMap<Note>(storage.unsent, 'note-conflict/');
@@ -78,7 +65,10 @@ function createNoteStore(session: Session): NoteStore {
   const enqueueTask = pLimit(1);
   const snapshotLoad = storage.cache
     .readItem<NoteSnapshot>(SNAPSHOT_KEY)
-    .then((stored) => snapshot.setState(stored ?? {}), logFailure('Note cache read'));
+    .then(
+      (stored) => snapshot.setState(stored ? upgradeSnapshot(stored) : {}),
+      logFailure('Note cache read'),
+    );
 
   async function storeChanges(changes: Note[], revision = snapshot.getState().revision): Promise<void> {
     snapshot.setState(({ notes }) => ({ notes: applyNoteChanges(notes, changes), revision }));
@@ -87,15 +77,21 @@ function createNoteStore(session: Session): NoteStore {
       .catch(logFailure('Note cache write'));
   }
 
-  async function sendEdit(edit: Note): Promise<void> {
+  async function addToReview(noteId: string, itemId: string): Promise<void> {
+    await api.call(reviewApi.markForReview, { body: { id: itemId, sourceType: 'note', sourceId: noteId } });
+    void invalidateEndpoints(queryClient, Object.values(reviewApi));
+  }
+
+  async function sendEdit(edit: QueuedEdit): Promise<void> {
     const { id } = edit;
     const { superseded, ...storedNote } = edit.deleted
       ? await api.call(notesApi.deleteNote, { params: { id }, query: { updatedAt: edit.updatedAt } })
       : await api.call(notesApi.saveNote, { params: { id }, body: edit });
-    if (superseded && !edit.deleted && edit.text !== storedNote.text)
+    if (superseded && !edit.deleted && changesContent(edit, storedNote))
       await conflicts.updateEntry(`${id}/${edit.updatedAt}`, () => edit);
     // Stored before the edit leaves the queue, so that a kill in between cannot hide the note.
     await storeChanges([storedNote]);
+    if (edit.reviewItemId && !storedNote.deleted) await addToReview(id, edit.reviewItemId);
   }
 
   async function pullChanges(): Promise<void> {

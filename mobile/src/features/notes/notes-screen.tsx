@@ -15,7 +15,8 @@ import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
 import { NoteConflictBanner } from './conflict-banner';
 import { NoteCard } from './note-card';
-import type { NoteInput } from './note-store';
+import type { NoteInput } from './note-edits';
+import { NoteReader } from './note-reader';
 import { useNoteSearch, useNoteStore, useNoteSync, useNotes } from './queries';
 import { useNoteEditor } from './use-note-editor';
 
@@ -36,7 +37,7 @@ function DraftBanner({
       icon={FilePen}
       tone="violet"
       message={t('notes.draftBanner')}
-      action={{ label: t('common.continue'), onPress: () => onOpen({ ...draft, text: '' }) }}
+      action={{ label: t('common.continue'), onPress: () => onOpen({ ...draft, text: '', answer: null }) }}
     />
   );
 }
@@ -49,6 +50,8 @@ export function NotesScreen(): ReactNode {
   const notes = useNotes();
   const matchingNotes = useNoteSearch(notes, searchText);
   const editor = useNoteEditor();
+  const [readNoteId, setReadNoteId] = useState<string>();
+  const readNote = notes.find(({ id }) => id === readNoteId);
 
   function createNote(): void {
     // An active search could filter out the new note.
@@ -72,6 +75,7 @@ export function NotesScreen(): ReactNode {
   return (
     <Screen
       layout="list"
+      offlineMessage={t('notes.offline')}
       header={<DetailHeader title={t('notes.title')} parentHref="/learn" />}
       footer={
         <Button
@@ -85,7 +89,7 @@ export function NotesScreen(): ReactNode {
       <VirtualList
         query={{ data: hasPulled || notes.length > 0 ? matchingNotes : undefined, error, refetch }}
         variant="cards"
-        renderItem={(note) => <NoteCard note={note} onEdit={editor.editNote} />}
+        renderItem={(note) => <NoteCard note={note} onRead={setReadNoteId} onEdit={editor.editNote} />}
         empty={empty}
         // A saved note becomes the first one, so saving also scrolls to it.
         scrollResetKey={`${notes[0]?.id}/${searchText}`}
@@ -99,6 +103,9 @@ export function NotesScreen(): ReactNode {
           </>
         }
       />
+      {readNote && (
+        <NoteReader note={readNote} onEdit={editor.editNote} onClose={() => setReadNoteId(undefined)} />
+      )}
       {editor.sheet}
     </Screen>
   );

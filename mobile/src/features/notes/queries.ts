@@ -39,7 +39,8 @@ export function useNotes(): Note[] {
 export function useNoteSearch(notes: Note[], query: string): Note[] {
   // Normalized once per change of the notes, not once per keystroke.
   const searchTexts = useMemo(
-    () => notes.map(({ text, material }) => buildSearchText(text, material?.title ?? '')),
+    () =>
+      notes.map(({ text, answer, material }) => buildSearchText(text, answer ?? '', material?.title ?? '')),
     [notes],
   );
   return useMemo(() => {

@@ -1,16 +1,21 @@
 import type { Note } from '@sonbit/contract/notes';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
+import type { NoteInput } from './note-edits';
 import { NoteSheet } from './note-sheet';
-import type { NoteInput } from './note-store';
 import { useNoteStore } from './queries';
 
 type NoteAnchor = Pick<Note, 'materialId' | 'material' | 'position' | 'cardId'>;
 
 const NO_ANCHOR: NoteAnchor = { materialId: null, material: null, position: null, cardId: null };
 
+/** A card is identified by its id, because its position changes when its deck is reordered. */
+function isSameAnchor(a: NoteAnchor, b: NoteAnchor): boolean {
+  return a.materialId === b.materialId && (a.cardId ?? a.position) === (b.cardId ?? b.position);
+}
+
 interface NoteEditor {
-  /** Starts a new note, or continues the unsaved one of the same material. */
+  /** Starts a new note, or continues the unsaved one of the same card, page or second. */
   createNote(anchor?: NoteAnchor): void;
   editNote(note: NoteInput): void;
   /** Render this in the screen. */
@@ -23,9 +28,9 @@ export function useNoteEditor(): NoteEditor {
 
   function createNote(anchor = NO_ANCHOR): void {
     const draft = Object.values(drafts.store.getState()).find(
-      ({ updatedAt, materialId }) => !updatedAt && materialId === anchor.materialId,
+      (candidate) => !candidate.updatedAt && isSameAnchor(candidate, anchor),
     );
-    setNote({ ...(draft ?? { id: randomUUID(), ...anchor }), text: '' });
+    setNote({ id: draft?.id ?? randomUUID(), ...anchor, text: '', answer: null });
   }
 
   return {

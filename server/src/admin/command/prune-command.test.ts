@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { utimes, writeFile } from 'node:fs/promises';
 import { authApi } from '@sonbit/contract/auth';
+import { notesApi } from '@sonbit/contract/notes';
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/accounts';
 import { runAdmin } from '../../../test/admin';
@@ -12,6 +13,7 @@ import { sessions, throttledAttempts, verificationCodes } from '../../modules/au
 import { attachUpload } from '../../modules/files/attachments';
 import { prepareMediaPath } from '../../modules/files/media-directory';
 import { files } from '../../modules/files/tables';
+import { appliedNoteEdits } from '../../modules/notes/tables';
 
 const server = setUpTestServer();
 
@@ -40,6 +42,13 @@ async function writeMediaFile(name = randomUUID()) {
   await utimes(path, server.clock.now(), server.clock.now());
   return path;
 }
+
+it('removes the record of a note edit after 90 days', async () => {
+  const member = await createMember(server);
+  const body = { text: 'Rinse first', updatedAt: server.clock.now().toISOString() };
+  await member.call(notesApi.saveNote, { params: { id: randomUUID() }, body });
+  expect(await countRowsAroundExpiry(appliedNoteEdits, { days: 90 })).toEqual([1, 0]);
+});
 
 it('removes a session after 30 days unused', async () => {
   await createMember(server);

@@ -21,11 +21,12 @@ async function selectNotes(
   accountId: string,
   { condition, order = [], limit }: NoteSelection,
 ): Promise<(StoredNote & { revision: number })[]> {
-  const { id, text, deleted, updatedAt, revision, materialId, position, cardId } = notes;
+  const { id, text, answer, deleted, updatedAt, revision, materialId, position, cardId } = notes;
   const rows = await db
     .select({
       id,
       text,
+      answer,
       deleted,
       updatedAt,
       revision,

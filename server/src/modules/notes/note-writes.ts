@@ -18,11 +18,24 @@ const MAX_NOTES = 10_000;
 
 type NoteWrite = NoteEdit & Pick<Note, 'id' | 'deleted'>;
 
-/** The latest timestamp wins. On a tie a deletion wins, and then the greater text. */
+/** Returns the answer that the note has after `write`. */
+function resolveAnswer({ answer }: NoteWrite, stored: Note | undefined): string | null {
+  if (answer === undefined) return stored?.answer ?? null;
+  return answer?.trim() ? answer : null;
+}
+
+/** NUL separates the two parts, because neither can contain it. */
+function serializeContent({ text, answer }: Pick<Note, 'text' | 'answer'>): string {
+  return answer ? `${text}\0${answer}` : text;
+}
+
+/** The latest timestamp wins. On a tie a deletion wins, then the greater text, and then the greater answer. */
 function isSuperseded(write: NoteWrite, stored: Note): boolean {
   const leadMs = Date.parse(write.updatedAt) - Date.parse(stored.updatedAt);
   if (leadMs !== 0) return leadMs < 0;
-  return write.deleted === stored.deleted ? write.text < stored.text : stored.deleted;
+  return write.deleted === stored.deleted
+    ? serializeContent(write) < serializeContent(stored)
+    : stored.deleted;
 }
 
 /** Pulls a future timestamp back to `now`, but keeps it after the version that it replaces. */
@@ -31,9 +44,9 @@ function clampTimestamp(write: NoteWrite, stored: Note | undefined, now: Date): 
   return new Date(Math.min(Date.parse(write.updatedAt), latestAllowedMs));
 }
 
-function computeFingerprint({ id, updatedAt, text }: NoteWrite): string {
+function computeFingerprint(write: NoteWrite): string {
   return createHash('sha256')
-    .update(`${id}:${Date.parse(updatedAt)}:${text}`)
+    .update(`${write.id}:${Date.parse(write.updatedAt)}:${serializeContent(write)}`)
     .digest('base64url');
 }
 
@@ -67,7 +80,12 @@ async function storeNote(tx: Executor, accountId: string, write: NoteWrite, upda
     (select max(revision) + 1 from notes latest where latest.account_id = ${accountId}),
     (extract(epoch from clock_timestamp()) * 1000)::bigint
   )`;
-  const values = { ...write, updatedAt, revision, searchText: buildSearchText(write.text) };
+  const values = {
+    ...write,
+    updatedAt,
+    revision,
+    searchText: buildSearchText(write.text, write.answer ?? ''),
+  };
   await tx
     .insert(notes)
     .values({ ...values, accountId })
@@ -85,20 +103,21 @@ export function writeNote(
   return db.transaction(async (tx) => {
     await lockAccount(tx, accountId);
     const stored = await findNote(tx, accountId, write.id);
+    const version = { ...write, answer: resolveAnswer(write, stored) };
     if (stored) {
       const replayCount = await tx.$count(
         appliedNoteEdits,
         and(eq(appliedNoteEdits.accountId, accountId), eq(appliedNoteEdits.fingerprint, fingerprint)),
       );
       if (replayCount > 0) return { ...stored, superseded: false };
-      if (isSuperseded(write, stored)) return { ...stored, superseded: true };
+      if (isSuperseded(version, stored)) return { ...stored, superseded: true };
     }
     await assertWriteAllowed(tx, account, write, stored);
-    await storeNote(tx, accountId, write, clampTimestamp(write, stored, clock.now()));
+    await storeNote(tx, accountId, version, clampTimestamp(write, stored, clock.now()));
     if (write.deleted) {
       for (const module of modules) await module.afterNoteDelete?.(tx, accountId, write.id);
     }
-    await tx.insert(appliedNoteEdits).values({ accountId, fingerprint });
+    await tx.insert(appliedNoteEdits).values({ accountId, fingerprint, appliedAt: clock.now() });
     return { ...requireFound(await findNote(tx, accountId, write.id)), superseded: false };
   });
 }

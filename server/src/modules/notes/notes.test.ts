@@ -24,8 +24,8 @@ function buildTimestamp(offsetSeconds) {
   return new Date(Date.parse(TEST_START_TIME) + offsetSeconds * 1000).toISOString();
 }
 
-function buildEdit(text, offsetSeconds = 0, { id = noteId, ...anchor } = {}) {
-  return { params: { id }, body: { text, updatedAt: buildTimestamp(offsetSeconds), ...anchor } };
+function buildEdit(text, offsetSeconds = 0, { id = noteId, ...fields } = {}) {
+  return { params: { id }, body: { text, updatedAt: buildTimestamp(offsetSeconds), ...fields } };
 }
 
 function saveNote(...editArguments) {
@@ -95,6 +95,48 @@ describe('saving a note', () => {
       from notes, generate_series(2, 10000)`);
     await expect(createNotes(['One more'])).rejects.toThrow('at most 10000 notes');
     expect(await saveNote('Edited')).toMatchObject({ text: 'Edited' });
+  });
+});
+
+describe('a note’s answer', () => {
+  beforeEach(() => saveNote('What does PA describe?', -20, { answer: 'UVA protection' }));
+
+  it('is kept by an edit that omits it', async () => {
+    expect(await saveNote('What is PA?', -10)).toMatchObject({ answer: 'UVA protection' });
+  });
+
+  it.each([null, '', ' \n'])('is removed by the answer %j', async (answer) => {
+    expect(await saveNote('What is PA?', -10, { answer })).toMatchObject({ answer: null });
+  });
+
+  it('is not replaced by an older edit', async () => {
+    expect(await saveNote('What does PA describe?', -30, { answer: 'UVB' })).toMatchObject({
+      answer: 'UVA protection',
+      superseded: true,
+    });
+  });
+
+  it.each([
+    ['A', 'UVA protection'],
+    ['Z', 'Z'],
+  ])('breaks a tie with the answer %j in favor of %j', async (answer, expectedAnswer) => {
+    expect(await saveNote('What does PA describe?', -20, { answer })).toMatchObject({
+      answer: expectedAnswer,
+    });
+  });
+
+  it('is searched, also after an edit that omits it', async () => {
+    await saveNote('What is PA?', -10);
+    expect(await listTexts({ q: 'uva what' })).toEqual(['What is PA?']);
+  });
+
+  it('is erased with its note', async () => {
+    expect(await deleteNote(-10)).toMatchObject({ answer: null });
+  });
+
+  it('is rejected above 5,000 code points', async () => {
+    const edit = buildEdit('Long', 0, { answer: '가'.repeat(5001) });
+    expect(getOutcome(await member.send(notesApi.saveNote, edit))).toBe('400 invalid_request');
   });
 });
 
@@ -204,12 +246,21 @@ describe('GET /notes', () => {
     ['菌', '滅菌の手順'],
     ['ﾚｰｻﾞｰ', 'レーザー治療'],
     ['spf', 'ＳＰＦ 50'],
+    ['wrist gloves', 'Gloves cover the wrist'],
+    ['손위생', '손 위생 기본'],
     ['%', '70% alcohol'],
     ['_', 'lot_12'],
     ['\\', 'in\\out'],
   ])('finds "%s" in "%s" only', async (q, text) => {
     await createNotes([text, 'Unrelated']);
     expect(await listTexts({ q })).toEqual([text]);
+  });
+
+  it('finds a note by its words and its lesson’s title together', async () => {
+    const ids = await importCatalog(server, { materials: [buildMaterial('Gloves')] });
+    await createNotes(['Cover the wrist', 'Check for holes'], { materialId: ids.Gloves });
+    await createNotes(['Wrist watch']);
+    expect(await listTexts({ q: 'wrist gloves' })).toEqual(['Cover the wrist']);
   });
 
   it('filters by material', async () => {

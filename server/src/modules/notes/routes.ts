@@ -21,6 +21,12 @@ export function registerNoteRoutes(
   );
   addRoute(app, notesApi.deleteNote, ({ account, params, query }) => {
     const updatedAt = query.updatedAt ?? clock.now().toISOString();
-    return writeNote(context, modules, account, { id: params.id, text: '', deleted: true, updatedAt });
+    return writeNote(context, modules, account, {
+      id: params.id,
+      text: '',
+      answer: null,
+      deleted: true,
+      updatedAt,
+    });
   });
 }
