@@ -5,11 +5,14 @@ import { logFailure } from '@/lib/log';
 import { registerOutboxKinds } from '@/lib/outbox/outbox';
 import { usePreferences } from '@/lib/preferences';
 import { restoreSession } from '@/lib/session/session-store';
+import { registerRetainedResponses } from '@/lib/storage/retained-responses';
 import { captureInitialLink } from './link-navigation';
 import { OUTBOX_KINDS } from './outbox-kinds';
+import { RETAINED_RESPONSES } from './retained-responses';
 
 async function loadStoredState(): Promise<void> {
   registerOutboxKinds(OUTBOX_KINDS);
+  registerRetainedResponses(RETAINED_RESPONSES);
   await usePreferences.persist.rehydrate();
   await initializeI18n();
   await restoreSession();

@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@sonbit/contract/common';
+import { errorResponseSchema, noContentSchema } from '@sonbit/contract/common';
 import {
   buildPath,
   type Endpoint,
@@ -7,6 +7,7 @@ import {
   type UntypedInput,
 } from '@sonbit/contract/endpoint';
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { parseResponse } from './parse-response';
 import { RequestError } from './request-error';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -37,6 +38,12 @@ function toResponseError({ status, data }: AxiosResponse): RequestError {
   const body = errorResponseSchema.safeParse(data);
   // Any other body comes from a proxy or a captive portal, not from the API.
   return body.success ? new RequestError('rejected', { status, ...body.data }) : new RequestError('network');
+}
+
+/** A DELETE that is retried after a lost response finds no row, which is the outcome that it asked for. */
+function isAlreadyDeleted(endpoint: Endpoint, { status, data }: AxiosResponse): boolean {
+  const isDeletion = endpoint.method === 'DELETE' && endpoint.response === noContentSchema;
+  return isDeletion && status === 404 && errorResponseSchema.safeParse(data).success;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -81,9 +88,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const serverTimeMs = Number(response.headers['server-time']);
       if (serverTimeMs) options.onServerTime(serverTimeMs);
       if (response.status === 401) options.onUnauthorized?.();
+      if (isAlreadyDeleted(endpoint, response)) return undefined as EndpointResponse<typeof endpoint>;
       if (response.status >= 400) throw toResponseError(response);
 
-      const result = endpoint.response.safeParse(response.status === 204 ? undefined : response.data);
+      const result = parseResponse(endpoint.response, response.status === 204 ? undefined : response.data);
       if (!result.success) throw new RequestError('invalid_response');
       return result.data as EndpointResponse<typeof endpoint>;
     },

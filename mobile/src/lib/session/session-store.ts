@@ -45,7 +45,7 @@ async function openSession({ token, account }: Credentials): Promise<void> {
   abortControllers.set(session, abortController);
   await migrateStateQueues(session.storage).catch(logFailure('Queue migration'));
   const appVersion = Constants.expoConfig?.version ?? '';
-  await persistQueries(session.queryClient, session.storage.cache, appVersion).catch(
+  await persistQueries(session.queryClient, session.storage, appVersion).catch(
     logFailure('Query cache restore'),
   );
   useSessionStore.setState({ signedIn: { session, account }, hasExpired: false });

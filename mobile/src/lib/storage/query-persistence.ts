@@ -1,16 +1,17 @@
-import { staffCardApi } from '@sonbit/contract/staff-card';
-import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { isPermanentFailure } from '../api/request-error';
-import { logFailure } from '../log';
-import { countUtf8Bytes, type StorageArea } from './storage-area';
+import type { Session } from '../session/session';
+import type { AccountStorage } from './account-storage';
+import { createMeasuredArea } from './measured-area';
+import { isPagedList, isRetainedResponse, upgradeRetainedResponse } from './retained-responses';
+import { countUtf8Bytes } from './storage-area';
 
-// Android's AsyncStorage holds about 2 MB per key and 6 MB in all, shared with notes and their queue.
-const BUDGET_BYTES = 2 * 1024 ** 2;
+// Android's AsyncStorage holds about 2 MB per key and 6 MB in all, shared with notes and the outbox.
+const CACHE_BUDGET_BYTES = 2 * 1024 ** 2;
+const RETAINED_BUDGET_BYTES = 1024 ** 2;
 const MAX_ENTRY_BYTES = 768 * 1024;
 const MAX_STORED_PAGES = 3;
 export const QUERY_KEY_PREFIX = 'query/';
-// The ID card must show offline however much else has been read, so it is never evicted.
-const ID_CARD_KEY_PREFIX = `${QUERY_KEY_PREFIX}["${staffCardApi.getCard.path}"`;
 
 interface StoredQuery {
   appVersion: string;
@@ -20,76 +21,81 @@ interface StoredQuery {
 }
 
 function limitPages(data: unknown): unknown {
-  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
-  if (!pages || !pageParams) return data;
+  if (!isPagedList(data)) return data;
+  const { pages, pageParams } = data;
   return { pages: pages.slice(0, MAX_STORED_PAGES), pageParams: pageParams.slice(0, MAX_STORED_PAGES) };
 }
 
 /**
- * Loads stored responses into `queryClient`, then stores each new one, evicting the least recently updated.
- * Responses stored by another `appVersion` are dropped, because their shape may differ.
+ * Loads stored responses into `queryClient`, then stores each new one. Retained responses go to `storage.state`
+ * while they fit their budget. The rest go to `storage.cache`, which evicts the least recently updated.
  */
 export async function persistQueries(
   queryClient: QueryClient,
-  storage: StorageArea,
+  storage: AccountStorage,
   appVersion: string,
 ): Promise<void> {
-  // Insertion order is eviction order.
-  const sizesByKey = new Map<string, number>();
-  let totalBytes = 0;
-
-  function recordSize(key: string, sizeBytes: number): void {
-    totalBytes += sizeBytes - (sizesByKey.get(key) ?? 0);
-    sizesByKey.delete(key);
-    if (sizeBytes > 0) sizesByKey.set(key, sizeBytes);
-  }
+  const areas = { cache: createMeasuredArea(storage.cache), state: createMeasuredArea(storage.state) };
 
   function removeEntry(key: string): void {
-    recordSize(key, 0);
-    storage.removeItem(key).catch(logFailure('Query cache eviction'));
+    areas.cache.removeEntry(key);
+    areas.state.removeEntry(key);
   }
 
-  function writeEntry(key: string, { queryKey, state }: Query): void {
-    const entry: StoredQuery = {
-      appVersion,
-      queryKey,
-      data: limitPages(state.data),
-      updatedAt: state.dataUpdatedAt,
-    };
+  function writeEntry(key: string, entry: StoredQuery): void {
     const sizeBytes = countUtf8Bytes(JSON.stringify(entry));
-    if (sizeBytes > MAX_ENTRY_BYTES) {
-      removeEntry(key);
-      return;
-    }
-    recordSize(key, sizeBytes);
-    for (const oldestKey of sizesByKey.keys()) {
-      if (totalBytes <= BUDGET_BYTES) break;
-      if (!oldestKey.startsWith(ID_CARD_KEY_PREFIX)) removeEntry(oldestKey);
-    }
-    storage.writeItem(key, entry).catch(logFailure('Query cache write'));
-  }
-
-  const entries = await storage.readEntries<StoredQuery>(QUERY_KEY_PREFIX);
-  entries.sort((a, b) => a.value.updatedAt - b.value.updatedAt);
-  for (const { key, value, sizeBytes } of entries) {
-    if (value.appVersion === appVersion) {
-      recordSize(key, sizeBytes);
-      // After the device clock is set back, a future `updatedAt` would count as fresh and block refetching.
-      queryClient.setQueryData(value.queryKey, value.data, {
-        updatedAt: Math.min(value.updatedAt, Date.now()),
-      });
+    const retainedBytes = areas.state.getTotalBytes() - areas.state.getSizeBytes(key) + sizeBytes;
+    if (isRetainedResponse(entry.queryKey, entry.data) && retainedBytes <= RETAINED_BUDGET_BYTES) {
+      areas.state.writeEntry(key, entry, sizeBytes);
+      areas.cache.removeEntry(key);
+    } else if (sizeBytes <= MAX_ENTRY_BYTES) {
+      areas.cache.writeEntry(key, entry, sizeBytes);
+      areas.cache.evictEntries(CACHE_BUDGET_BYTES);
+      areas.state.removeEntry(key);
     } else {
       removeEntry(key);
     }
   }
 
+  function restoreEntry(key: string, entry: StoredQuery): void {
+    const isCurrent = entry.appVersion === appVersion;
+    const data = isCurrent ? entry.data : upgradeRetainedResponse(entry.queryKey, entry.data);
+    if (data === undefined) {
+      removeEntry(key);
+      return;
+    }
+    if (!isCurrent) writeEntry(key, { ...entry, appVersion, data });
+    // After the device clock is set back, a future `updatedAt` would count as fresh and block refetching.
+    queryClient.setQueryData(entry.queryKey, data, { updatedAt: Math.min(entry.updatedAt, Date.now()) });
+  }
+
+  for (const areaName of ['state', 'cache'] as const) {
+    const entries = await storage[areaName].readEntries<StoredQuery>(QUERY_KEY_PREFIX);
+    entries.sort((a, b) => a.value.updatedAt - b.value.updatedAt);
+    for (const { key, value, sizeBytes } of entries) {
+      areas[areaName].recordSize(key, sizeBytes);
+      restoreEntry(key, value);
+    }
+  }
+
   queryClient.getQueryCache().subscribe((event) => {
-    if (event.query.meta?.isTransient) return;
-    const key = QUERY_KEY_PREFIX + event.query.queryHash;
+    const { meta, queryHash, queryKey, state } = event.query;
+    if (meta?.isTransient) return;
+    const key = QUERY_KEY_PREFIX + queryHash;
     if (event.type === 'removed') removeEntry(key);
     if (event.type !== 'updated') return;
-    if (event.action.type === 'success') writeEntry(key, event.query);
+    if (event.action.type === 'success')
+      writeEntry(key, { appVersion, queryKey, data: limitPages(state.data), updatedAt: state.dataUpdatedAt });
     // Content that the server now refuses must not stay readable offline.
     if (event.action.type === 'error' && isPermanentFailure(event.action.error)) removeEntry(key);
   });
+}
+
+/** Removes every response that is not retained. One that is on screen stays in memory. */
+export async function clearCachedResponses({ queryClient, storage }: Session): Promise<void> {
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: ({ queryKey, state }) => !isRetainedResponse(queryKey, state.data),
+  });
+  await storage.cache.clear(QUERY_KEY_PREFIX);
 }

@@ -1,0 +1,5 @@
+import { retainedCard } from '@/features/staff-card/retained-card';
+import type { RetainedResponse } from '@/lib/storage/retained-responses';
+
+/** Every response that stays on the device until the session ends. */
+export const RETAINED_RESPONSES: readonly RetainedResponse[] = [retainedCard];
