@@ -8,7 +8,7 @@ import { setDevice } from '@/lib/device';
 import { usePreferences } from '@/lib/preferences';
 import { beginSession, useSessionStore } from '@/lib/session/session-store';
 import { nativeDevice } from '@/native/device';
-import { mockNetwork } from './network';
+import { mockNetwork, type NativeRequest } from './network';
 
 const API_URL = 'https://api.example.com';
 export const ROUTES_DIRECTORY = join(__dirname, '../src/app');
@@ -43,9 +43,12 @@ export const STAFF: Account = {
 interface LaunchOptions {
   /** The account that an earlier launch signed in. */
   account?: Account;
+  token?: string;
   initialUrl?: string;
   /** Response bodies by path. A request for any other path stays pending. */
   responses?: Record<string, unknown>;
+  /** Receives the requests that `responses` does not answer. */
+  handleRequest?(request: NativeRequest): void;
 }
 
 /** Runs the timers and promises that are due within a second. */
@@ -54,11 +57,18 @@ export async function flushUpdates(): Promise<void> {
 }
 
 /** Renders the app's routes on a fresh install, with the device that the production entry point passes. */
-export async function launchApp({ account, initialUrl, responses }: LaunchOptions = {}): Promise<void> {
+export async function launchApp({
+  account,
+  token = 'stored-token',
+  initialUrl,
+  responses,
+  handleRequest,
+}: LaunchOptions = {}): Promise<void> {
   const bodiesByPath: Record<string, unknown> = { '/me': account, ...responses };
   mockNetwork((request) => {
     const body = bodiesByPath[new URL(request.url).pathname];
     if (body) request.respond(200, body);
+    else handleRequest?.(request);
   });
   setDevice(nativeDevice);
   setApiUrl(API_URL);
@@ -66,7 +76,7 @@ export async function launchApp({ account, initialUrl, responses }: LaunchOption
   useSessionStore.setState(useSessionStore.getInitialState());
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
-  if (account) await beginSession({ token: 'stored-token', account });
+  if (account) await beginSession({ token, account });
   // The app must restore the session from storage.
   useSessionStore.setState(useSessionStore.getInitialState());
 

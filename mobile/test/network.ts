@@ -7,7 +7,7 @@ export interface NativeRequest {
   headers: Record<string, string>;
   body: unknown;
   timeoutMs: number;
-  respond(status: number, json: unknown): void;
+  respond(status: number, json: unknown, headers?: object): void;
   fail(options: { isTimeout: boolean }): void;
 }
 
@@ -26,8 +26,8 @@ export function mockNetwork(handleRequest: (request: NativeRequest) => void): vo
         headers,
         body,
         timeoutMs,
-        respond(status, json) {
-          DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, {}, url]);
+        respond(status, json, responseHeaders = {}) {
+          DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, responseHeaders, url]);
           DeviceEventEmitter.emit('didReceiveNetworkData', [id, JSON.stringify(json)]);
           DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, '', false]);
         },
