@@ -1,11 +1,13 @@
 import { type MaterialType, materialTypeSchema } from '@sonbit/contract/learning';
 import { useLocalSearchParams } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Info from 'lucide-react-native/icons/info';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '@/components/empty-state';
 import { DetailHeader } from '@/components/header';
+import { IconCaption } from '@/components/icon-caption';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { SearchField } from '@/components/text-field';
@@ -30,6 +32,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const materialsQuery = useMaterialCatalog({ q, type }, catalog === 'materials');
   const coursesQuery = useCourseCatalog(q, catalog === 'courses');
+  const { isFromCache } = catalog === 'materials' ? materialsQuery : coursesQuery;
 
   function clearFilters(): void {
     setSearchText('');
@@ -65,6 +68,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
         />
       )}
       {catalog === 'materials' && <MaterialTypeFilter value={type} onChange={setType} />}
+      {q && isFromCache && <IconCaption icon={Info} text={t('learning.searchedSavedOnly')} />}
     </>
   );
 

@@ -8,10 +8,16 @@ import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contra
 import { useQueryClient } from '@tanstack/react-query';
 import type { QueryResult } from '@/components/query-state';
 import { listCachedPages, listCachedResponses } from '@/lib/api/query-keys';
+import { isConnectionFailure } from '@/lib/api/request-error';
 import { useApiList } from '@/lib/api/use-api-query';
 import { useIsOnline } from '@/lib/connectivity';
 
 const { getHome, getCourse, getMaterial, listCourses, listMaterials } = learningApi;
+
+interface CatalogResult<Item> extends QueryResult<Item[]> {
+  /** Set when the server could not be asked, so that only cached items were searched. */
+  isFromCache?: boolean;
+}
 
 /** Removes duplicates, keeping the first one's index and the last one's value, and filters by title. */
 function searchByTitle<Item extends { id: string; title: string }>(
@@ -24,11 +30,11 @@ function searchByTitle<Item extends { id: string; title: string }>(
   return [...itemsById.values()].filter(({ title }) => matchesSearch(buildSearchText(title), words));
 }
 
-/** Lists the server's materials, or offline, those in any cached response. */
+/** Lists the server's materials, or without a server, those in any cached response. */
 export function useMaterialCatalog(
   { q, type }: { q?: string; type?: MaterialType },
   isEnabled: boolean,
-): QueryResult<MaterialSummary[]> {
+): CatalogResult<MaterialSummary> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const query = useApiList(
@@ -36,7 +42,7 @@ export function useMaterialCatalog(
     { query: { type, q } },
     { isEnabled, isTransient: q !== undefined },
   );
-  if (isOnline) return query;
+  if (isOnline && !isConnectionFailure(query.error)) return query;
 
   const materials = [
     ...(query.data ?? []),
@@ -46,15 +52,15 @@ export function useMaterialCatalog(
     ...listCachedResponses(queryClient, getHome).flatMap((home) => [...home.materials, ...home.continue]),
   ];
   const data = searchByTitle(materials, q)?.filter((material) => !type || material.type === type);
-  return { data, error: query.error, refetch: query.refetch };
+  return { data, error: query.error, refetch: query.refetch, isFromCache: true };
 }
 
-/** Lists the server's courses, or offline, those in any cached response. */
-export function useCourseCatalog(q: string | undefined, isEnabled: boolean): QueryResult<CourseSummary[]> {
+/** Lists the server's courses, or without a server, those in any cached response. */
+export function useCourseCatalog(q: string | undefined, isEnabled: boolean): CatalogResult<CourseSummary> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const query = useApiList(listCourses, { query: { q } }, { isEnabled, isTransient: q !== undefined });
-  if (isOnline) return query;
+  if (isOnline && !isConnectionFailure(query.error)) return query;
 
   const courses = [
     ...(query.data ?? []),
@@ -62,5 +68,5 @@ export function useCourseCatalog(q: string | undefined, isEnabled: boolean): Que
     ...listCachedResponses(queryClient, getCourse),
     ...listCachedResponses(queryClient, getHome).flatMap((home) => home.courses),
   ];
-  return { data: searchByTitle(courses, q), error: query.error, refetch: query.refetch };
+  return { data: searchByTitle(courses, q), error: query.error, refetch: query.refetch, isFromCache: true };
 }
