@@ -11,6 +11,9 @@ import {
 /** These statuses also give access to the program's notices. */
 export const SEAT_HOLDING_STATUSES: BookingStatus[] = ['applied', 'confirmed', 'attended'];
 
+/** A booking with one of these statuses follows its session's changes, and can be cancelled. */
+export const OPEN_STATUSES: BookingStatus[] = ['applied', 'confirmed'];
+
 const EARTH_RADIUS_KM = 6371;
 
 const requiredAnswerTextSchema = createTextSchema({ min: 1, max: MAX_ANSWER_LENGTH });
@@ -36,8 +39,7 @@ export function canCancelBooking(
   booking: { status: BookingStatus; session: SessionTime },
   now: Date,
 ): boolean {
-  const isOpen = booking.status === 'applied' || booking.status === 'confirmed';
-  return isOpen && !hasSessionStarted(booking.session, now);
+  return OPEN_STATUSES.includes(booking.status) && !hasSessionStarted(booking.session, now);
 }
 
 /** An empty string is an unanswered question. */

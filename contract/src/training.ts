@@ -21,7 +21,16 @@ export const answerTextSchema = createTextSchema({ max: MAX_ANSWER_LENGTH });
 const sessionTimeSchema = z.object({ start: timestampSchema, end: timestampSchema });
 export type SessionTime = z.infer<typeof sessionTimeSchema>;
 
-const programSessionSchema = sessionTimeSchema.extend({ id: idSchema, capacity: z.int(), booked: z.int() });
+const venueSchema = z.object({ venueName: z.string(), venueAddress: z.string() });
+export type Venue = z.infer<typeof venueSchema>;
+
+const programSessionSchema = sessionTimeSchema.extend({
+  id: idSchema,
+  capacity: z.int(),
+  booked: z.int(),
+  /** Null when the session is at the program's venue. */
+  venueName: z.string().nullable(),
+});
 export type ProgramSession = z.infer<typeof programSessionSchema>;
 
 const programSummarySchema = z.object({
@@ -29,12 +38,15 @@ const programSummarySchema = z.object({
   kind: z.enum(PROGRAM_KINDS),
   title: z.string(),
   fieldTag: fieldTagSchema,
+  coverUrl: z.string().nullable(),
   costKrw: z.int(),
   venueName: z.string(),
   lat: z.number(),
   lng: z.number(),
   /** Up to three sessions that match the filter: upcoming ones in order, then any in progress. */
   sessions: z.array(programSessionSchema),
+  /** The start of the first session that matches the filter and has a free seat. */
+  nextOpenStart: timestampSchema.nullable(),
 });
 export type ProgramSummary = z.infer<typeof programSummarySchema>;
 
@@ -47,7 +59,7 @@ const programQuestionSchema = z.object({
 });
 export type ProgramQuestion = z.infer<typeof programQuestionSchema>;
 
-const programSchema = programSummarySchema.extend({
+const programSchema = programSummarySchema.omit({ nextOpenStart: true }).extend({
   conditions: z.string(),
   /** Markdown. */
   description: z.string(),
@@ -57,6 +69,7 @@ const programSchema = programSummarySchema.extend({
   /** Every session by start time, each with the account's own booking unless that is cancelled. */
   sessions: z.array(
     programSessionSchema.extend({
+      venueAddress: z.string().nullable(),
       booking: z.object({ id: idSchema, status: bookingStatusSchema }).nullable(),
     }),
   ),
@@ -81,6 +94,11 @@ const programNoticeSchema = z.object({
   attachmentUrls: z.array(z.string()),
   attachments: z.array(fileDetailsSchema),
   publishedAt: timestampSchema,
+  /** The time of the latest correction to the title, body or attachments. */
+  updatedAt: timestampSchema.nullable(),
+  /** Starts at 1, and rises with each correction. */
+  revision: z.int(),
+  /** Whether the account has read this revision. */
   read: z.boolean(),
   /** The body and attachments are withheld until the booking is confirmed. */
   locked: z.boolean(),
@@ -98,9 +116,12 @@ const bookingSummarySchema = z.object({
   /** Each question as it was worded when the member applied. */
   answers: z.array(bookingAnswerSchema),
   status: bookingStatusSchema,
+  /** Whether the booking is cancelled because the organizer called its session off. */
+  calledOff: z.boolean(),
   /** The reason given with the latest decision. */
   decisionReason: z.string().nullable(),
   createdAt: timestampSchema,
+  /** The venue is that of the booked session. A past booking keeps the venue that it had. */
   program: programSchema.pick({
     title: true,
     fieldTag: true,
@@ -110,13 +131,19 @@ const bookingSummarySchema = z.object({
     contact: true,
   }),
   session: sessionTimeSchema,
+  /** The session's time before the organizer last moved it. */
+  previousTime: sessionTimeSchema.nullable(),
+  /** The venue before the organizer last changed it. */
+  previousVenue: venueSchema.nullable(),
   unreadNoticeCount: z.int(),
 });
 export type BookingSummary = z.infer<typeof bookingSummarySchema>;
 
 const bookingSchema = bookingSummarySchema.extend({
-  /** Newest first. Empty for a rejected or cancelled booking. */
+  /** Latest change first. Empty after a rejection, or a cancellation by the member. */
   notices: z.array(programNoticeSchema),
+  /** For a booking without a seat, the account's booking of the same program that holds one. */
+  replacementId: idSchema.nullable(),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
@@ -202,9 +229,10 @@ export const trainingApi = {
   markNoticeRead: defineEndpoint({
     method: 'POST',
     path: '/notices/:id/read',
-    summary: 'Mark a notice read',
+    summary: 'Mark a revision of a notice read, by default the latest',
     access: 'training',
     params: idParamsSchema,
+    query: z.object({ revision: z.coerce.number<number>().int().min(1).optional() }),
     response: noContentSchema,
   }),
 };

@@ -17,7 +17,15 @@ export interface DecisionKind<
   getOwnerId(db: Executor, id: string): Promise<string>;
   /** `scope` is a condition on `accounts`, which the query must join. */
   listPending(context: AppContext, scope: SQL | undefined, page: PageQuery): Promise<Page<object>>;
+  /** Lists one program's requests of every status, for a kind whose requests belong to programs. */
+  listByProgram?(
+    context: AppContext,
+    scope: SQL | undefined,
+    query: PageQuery & { programKey: string },
+  ): Promise<Page<object>>;
   getDetails(context: AppContext, id: string): Promise<object>;
+  /** Locks, in a fixed order, the rows that the requests of different accounts can share. The owners are already locked. */
+  lockSharedRows?(tx: Executor, ids: string[]): Promise<void>;
   /** The owner's account is already locked. */
   lockRequest(tx: Executor, id: string): Promise<Request>;
   /** Stores a decision that `transitions` allows, and alerts the owner. */

@@ -5,11 +5,18 @@ import type { Command } from 'commander';
 import { stringify as stringifyYaml } from 'yaml';
 import type * as z from 'zod';
 import type { AppContext } from '../../context';
+import { keySchema } from '../../import/field-schemas';
 import { SYSTEM_ACTOR } from '../../modules/auth/actor';
 import type { DecisionKind } from '../../modules/decision-kind';
-import { DECISION_KINDS, decideRequests, getRequest, listRequests } from '../services/decisions';
+import {
+  DECISION_KINDS,
+  decideRequests,
+  getRequest,
+  listRequests,
+  type RequestFilter,
+} from '../services/decisions';
 import { type CommandContext, CommandError } from './command-context';
-import { formatRequest } from './format-request';
+import { formatRequest, formatTableRow } from './format-request';
 
 const KIND_NAMES = DECISION_KINDS.map(({ name }) => name).join(', ');
 const reasonSchema = createTextSchema({ min: 1, max: 500 });
@@ -28,13 +35,14 @@ function parseArgument<Value>(name: string, schema: z.ZodType<Value>, argument: 
 
 const parseId = (argument: string): string => parseArgument('id', idSchema, argument);
 const parseIds = (argument: string): string[] => argument.split(',').map((id) => parseId(id.trim()));
+const parseKey = (argument: string): string => parseArgument('key', keySchema, argument);
 const parseReason = (argument: string): string => parseArgument('reason', reasonSchema, argument);
 
-async function listAllRequests(context: AppContext, kind: DecisionKind): Promise<object[]> {
+async function listAllRequests(context: AppContext, filter: RequestFilter): Promise<object[]> {
   const requests: object[] = [];
   let cursor: string | undefined;
   do {
-    const page = await listRequests(context, SYSTEM_ACTOR, { kind, cursor, limit: MAX_PAGE_SIZE });
+    const page = await listRequests(context, SYSTEM_ACTOR, { ...filter, cursor, limit: MAX_PAGE_SIZE });
     requests.push(...page.items.map((request) => formatRequest(context.settings, request)));
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -46,13 +54,17 @@ export function addDecisionCommands(program: Command, { getAppContext, console }
     .command('list')
     .description('list what waits for a decision')
     .argument('<kind>', KIND_NAMES, parseKind)
+    .option('--program <key>', 'list every booking of this program instead', parseKey)
     .option('--json', 'print JSON')
-    .action(async (kind: DecisionKind, { json }: { json?: boolean }) => {
-      const rows = await listAllRequests(await getAppContext(), kind);
-      if (json) console.log(JSON.stringify(rows, null, 2));
-      else if (rows.length === 0) console.log('Nothing waits for a decision.');
-      else console.table(rows);
-    });
+    .action(
+      async (kind: DecisionKind, { json, program: programKey }: { json?: boolean; program?: string }) => {
+        const rows = await listAllRequests(await getAppContext(), { kind, programKey });
+        if (json) console.log(JSON.stringify(rows, null, 2));
+        else if (rows.length === 0)
+          console.log(programKey ? 'The program has no bookings.' : 'Nothing waits for a decision.');
+        else console.table(rows.map(formatTableRow));
+      },
+    );
 
   program
     .command('show')

@@ -1,4 +1,5 @@
 import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
+import type { BookingAnswer } from '@sonbit/contract/training';
 import { getMediaPath } from '../../modules/files/media-directory';
 import type { Settings } from '../../settings';
 
@@ -27,5 +28,14 @@ export function formatRequest(settings: Settings, request: FormattedFields): obj
     ...(session && { session: formatServiceTime(session) }),
     ...(appliedAt && { appliedAt: formatServiceTime(appliedAt) }),
     ...(proof && { proof: { ...proof, path: getMediaPath(settings, proof.id) } }),
+  };
+}
+
+/** Joins a booking's answers, because `console.table` abbreviates nested values. */
+export function formatTableRow(request: { answers?: BookingAnswer[] }): object {
+  if (!request.answers) return request;
+  return {
+    ...request,
+    answers: request.answers.map(({ question, answer }) => `${question}: ${answer}`).join('; '),
   };
 }

@@ -12,6 +12,11 @@ import { adminErrors } from './errors';
 
 export const DECISION_KINDS = MODULES.flatMap((module) => module.decisionKinds ?? []);
 
+export interface RequestFilter {
+  kind: DecisionKind;
+  programKey?: string;
+}
+
 interface RequestReference {
   kind: DecisionKind;
   id: string;
@@ -41,12 +46,16 @@ async function getRequestOwner(
   return { accountId, orgId };
 }
 
-export function listRequests(
+/** Lists what waits for a decision or, with `programKey`, all of that program's requests. */
+export async function listRequests(
   context: AppContext,
   actor: Actor,
-  { kind, ...page }: PageQuery & { kind: DecisionKind },
+  { kind, programKey, ...page }: PageQuery & RequestFilter,
 ): Promise<Page<object>> {
-  return kind.listPending(context, buildScopeCondition(actor, accounts.orgId), page);
+  const scope = buildScopeCondition(actor, accounts.orgId);
+  if (programKey === undefined) return kind.listPending(context, scope, page);
+  if (!kind.listByProgram) throw adminErrors.create('program_filter_unsupported', { kind: kind.name });
+  return kind.listByProgram(context, scope, { ...page, programKey });
 }
 
 export async function getRequest(
@@ -74,6 +83,7 @@ export async function decideRequests(
     // Accounts are locked first and in id order, so that two transactions cannot deadlock over them.
     const accountIds = [...ownersById.values()].map(({ accountId }) => accountId);
     for (const accountId of accountIds.sort()) await lockAccount(tx, accountId);
+    await kind.lockSharedRows?.(tx, ids);
 
     const now = clock.now();
     for (const [id, owner] of ownersById) {

@@ -17,6 +17,14 @@ export const adminErrors = defineErrors({
     'zh-Hans': '状态无效，请使用以下之一：{statuses}',
     'zh-Hant': '狀態無效，請使用下列其中一項：{statuses}',
   },
+  program_filter_unsupported: {
+    status: 400,
+    en: 'The kind "{kind}" cannot be filtered by program',
+    ko: '"{kind}" 종류는 프로그램으로 필터링할 수 없어요',
+    ja: '種類「{kind}」はプログラムで絞り込めません',
+    'zh-Hans': '类型“{kind}”无法按项目筛选',
+    'zh-Hant': '類型「{kind}」無法依課程篩選',
+  },
   unknown_account: {
     status: 404,
     en: 'Unknown account "{authSubject}". Give an e-mail address, or organization/staffId.',

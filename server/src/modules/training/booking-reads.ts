@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import type { Booking, BookingOverview, BookingPeriod, BookingSummary } from '@sonbit/contract/training';
+import { holdsSeat } from '@sonbit/contract/training-rules';
 import { and, asc, countDistinct, desc, eq, gt, min, not, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
@@ -7,8 +8,8 @@ import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { isNoticeUnread, listNotices } from './notices';
-import { toSessionTime } from './programs';
 import { isHoldingSeat } from './seats';
+import { sessionVenueColumns, toSessionTime } from './sessions';
 import { bookings, programNotices, programSessions, programs } from './tables';
 
 interface SummaryQuery {
@@ -25,12 +26,12 @@ async function selectSummaries(
   db: Executor,
   { condition, direction, limit }: SummaryQuery,
 ): Promise<BookingSummary[]> {
-  const { title, fieldTag, costKrw, venueName, venueAddress, contact } = programs;
+  const { title, fieldTag, costKrw, contact } = programs;
   const buildOrder = direction === 'desc' ? desc : asc;
   const rows = await db
     .select({
       booking: bookings,
-      program: { title, fieldTag, costKrw, venueName, venueAddress, contact },
+      program: { title, fieldTag, costKrw, contact, ...sessionVenueColumns },
       session: programSessions,
       unreadNoticeCount: db.$count(programNotices, isNoticeUnread),
     })
@@ -42,8 +43,9 @@ async function selectSummaries(
     .limit(limit);
   return rows.map(({ booking, program, session, unreadNoticeCount }) => ({
     ...booking,
+    calledOff: booking.statusBeforeCallOff !== null,
     createdAt: booking.createdAt.toISOString(),
-    program,
+    program: { ...program, ...booking.finalVenue },
     session: toSessionTime(session),
     unreadNoticeCount,
   }));
@@ -69,14 +71,37 @@ export async function listBookings(
   });
 }
 
+/** Prefers a booking of the same session, and then the newest. */
+async function findReplacementId(db: Executor, booking: BookingSummary): Promise<string | null> {
+  if (holdsSeat(booking.status)) return null;
+  const [replacement] = await db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.accountId, booking.accountId),
+        eq(bookings.programId, booking.programId),
+        isHoldingSeat,
+      ),
+    )
+    .orderBy(desc(eq(bookings.sessionId, booking.sessionId)), desc(bookings.createdAt))
+    .limit(1);
+  return replacement?.id ?? null;
+}
+
 export async function getBooking(
   context: AppContext,
   accountId: string,
   bookingId: string,
 ): Promise<Booking> {
   const condition = and(eq(bookings.id, bookingId), eq(bookings.accountId, accountId));
-  const [summary] = await selectSummaries(context.db, { condition, limit: 1 });
-  return { ...requireFound(summary), notices: await listNotices(context, bookingId) };
+  const [row] = await selectSummaries(context.db, { condition, limit: 1 });
+  const summary = requireFound(row);
+  return {
+    ...summary,
+    notices: await listNotices(context, bookingId),
+    replacementId: await findReplacementId(context.db, summary),
+  };
 }
 
 export async function getBookingOverview(

@@ -12,18 +12,23 @@ import {
   hasSessionStarted,
   holdsSeat,
 } from '@sonbit/contract/training-rules';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { findPreviousCreate } from '../../database/idempotency';
 import { requireFound } from '../../http/common-errors';
 import { getBooking } from './booking-reads';
 import { trainingErrors } from './errors';
-import { listQuestions, toSessionTime } from './programs';
+import { listQuestions } from './programs';
 import { releaseSeat, takeSeat } from './seats';
-import { bookings, programSessions, programs } from './tables';
+import { toSessionTime } from './sessions';
+import { type BookingRow, bookings, programSessions, programs } from './tables';
 
-export type LockedBooking = typeof bookings.$inferSelect & { session: SessionTime; programTitle: string };
+export type LockedBooking = BookingRow & {
+  session: SessionTime;
+  isSessionCalledOff: boolean;
+  programTitle: string;
+};
 
 function parseAnswers(questions: ProgramQuestion[], answersById: NewBooking['answers']): BookingAnswer[] {
   const questionIds = new Set(questions.map(({ id }) => id));
@@ -42,12 +47,14 @@ async function assertSessionOpen(
   now: Date,
 ): Promise<void> {
   const [row] = await tx
-    .select({ session: programSessions })
+    .select({ session: programSessions, isProgramArchived: programs.archived })
     .from(programSessions)
-    .innerJoin(programs, and(eq(programs.id, programSessions.programId), not(programs.archived)))
-    .where(and(eq(programSessions.id, sessionId), eq(programs.id, programId), not(programSessions.archived)));
-  if (hasSessionStarted(toSessionTime(requireFound(row).session), now))
-    throw trainingErrors.create('session_started');
+    .innerJoin(programs, eq(programs.id, programSessions.programId))
+    .where(and(eq(programSessions.id, sessionId), eq(programs.id, programId)));
+  const { session, isProgramArchived } = requireFound(row);
+  if (session.calledOff) throw trainingErrors.create('session_called_off');
+  if (session.archived || isProgramArchived) throw trainingErrors.create('session_closed');
+  if (hasSessionStarted(toSessionTime(session), now)) throw trainingErrors.create('session_started');
 }
 
 /** Returns the new booking's id. */
@@ -98,7 +105,7 @@ export async function lockBooking(tx: Executor, condition: SQL | undefined): Pro
     .where(condition)
     .for('update', { of: bookings });
   const { booking, session, programTitle } = requireFound(row);
-  return { ...booking, session: toSessionTime(session), programTitle };
+  return { ...booking, session: toSessionTime(session), isSessionCalledOff: session.calledOff, programTitle };
 }
 
 export async function changeBookingStatus(
@@ -106,7 +113,13 @@ export async function changeBookingStatus(
   booking: LockedBooking,
   change: { status: BookingStatus; decisionReason: string | null },
 ): Promise<void> {
-  await tx.update(bookings).set(change).where(eq(bookings.id, booking.id));
+  const isReinstated = !holdsSeat(booking.status) && holdsSeat(change.status);
+  const finalVenue = isReinstated ? null : booking.finalVenue;
+  await tx
+    .update(bookings)
+    .set({ ...change, finalVenue })
+    .where(eq(bookings.id, booking.id));
+  if (isReinstated) await takeSeat(tx, booking.sessionId);
   if (holdsSeat(booking.status) && !holdsSeat(change.status)) await releaseSeat(tx, booking.sessionId);
 }
 

@@ -78,7 +78,7 @@ describe('applying', () => {
     ['session', { sessions: [{ ...singleSeatSession, archived: true }] }],
   ])('refuses an archived %s', async (_subject, change) => {
     await updateWorkshop(server, change);
-    expect(getOutcome(await sendBooking())).toBe('404 not_found');
+    expect(getOutcome(await sendBooking())).toBe('409 session_closed');
   });
 
   it('is possible again after cancelling', async () => {
@@ -146,7 +146,6 @@ describe('cancelling', () => {
   it.each([
     [['confirmed'], '200'],
     [['rejected'], '409 booking_not_cancellable'],
-    [['confirmed', 'attended'], '409 booking_not_cancellable'],
   ])('after the decisions %j gives %s', async (statuses, expectedOutcome) => {
     const params = await bookSession(member, program);
     for (const status of statuses) await decideBooking(server, params.id, status);
@@ -169,6 +168,17 @@ it.each([trainingApi.getBooking, trainingApi.cancelBooking])(
     expect(getOutcome(await member.send(endpoint, { params }))).toBe('404 not_found');
   },
 );
+
+it('names the booking that replaces a cancelled one', async () => {
+  const cancelled = await member.call(trainingApi.cancelBooking, {
+    params: await bookSession(member, program),
+  });
+  const replacement = await bookSession(member, program);
+  expect(cancelled.replacementId).toBeNull();
+  expect((await member.call(trainingApi.getBooking, { params: cancelled })).replacementId).toBe(
+    replacement.id,
+  );
+});
 
 it('frees the seats of a deleted account', async () => {
   await member.call(trainingApi.cancelBooking, { params: await bookSession(member, program) });

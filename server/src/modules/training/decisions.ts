@@ -1,7 +1,9 @@
+import { hasSessionStarted } from '@sonbit/contract/training-rules';
 import { millisecondsInDay } from 'date-fns/constants';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { createAlerts } from '../alerts/alerts';
@@ -9,6 +11,9 @@ import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { changeBookingStatus, type LockedBooking, lockBooking } from './booking-writes';
+import { trainingErrors } from './errors';
+import { lockBookings, lockSessions } from './locks';
+import { listRoster } from './roster';
 import { bookings, programSessions, programs } from './tables';
 
 // No status records an absence, so a confirmed booking stops waiting this long after its session.
@@ -44,7 +49,11 @@ function selectBookings(db: Executor) {
 
 export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'rejected' | 'attended'> = {
   name: 'booking',
-  transitions: { confirmed: ['applied'], rejected: ['applied', 'confirmed'], attended: ['confirmed'] },
+  transitions: {
+    confirmed: ['applied', 'rejected', 'attended'],
+    rejected: ['applied', 'confirmed'],
+    attended: ['confirmed'],
+  },
   getOwnerId: (db, id) => getRowOwnerId(db, bookings, id),
 
   async listPending({ db, clock }, scope, { cursor, limit }) {
@@ -69,19 +78,39 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
     });
   },
 
+  listByProgram: listRoster,
+
   async getDetails({ db }, id) {
     const [row] = await selectBookings(db).where(eq(bookings.id, id));
     const { summary, details } = requireFound(row);
     return { ...summary, ...details };
   },
 
+  async lockSharedRows(tx, ids) {
+    const lockedBookings = await lockBookings(tx, equalsAny(bookings.id, ids));
+    await lockSessions(
+      tx,
+      lockedBookings.map(({ sessionId }) => sessionId),
+    );
+  },
+
   lockRequest: (tx, id) => lockBooking(tx, eq(bookings.id, id)),
 
   async applyDecision(tx, booking, { status, reason, now }) {
+    const { id, accountId, programTitle, session } = booking;
+    if (booking.isSessionCalledOff) throw trainingErrors.create('session_called_off');
+    if (status === 'attended' && !hasSessionStarted(session, now))
+      throw trainingErrors.create('session_not_started', { id });
+
     await changeBookingStatus(tx, booking, { status, decisionReason: reason });
-    const { id, accountId, programTitle } = booking;
     await createAlerts(tx, now, [
-      { accountId, kind: `booking_${status}`, body: programTitle, targetRoute: `/bookings/${id}` },
+      {
+        accountId,
+        kind: booking.status === 'attended' ? 'attendance_withdrawn' : `booking_${status}`,
+        body: programTitle,
+        dates: { type: 'session', ...session },
+        targetRoute: `/bookings/${id}`,
+      },
     ]);
   },
 };

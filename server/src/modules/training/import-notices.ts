@@ -1,13 +1,14 @@
 import { FILE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
+import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
 import { keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
 import { filePathSchema, importFile } from '../files/import-file';
-import { type ChildRow, checkRequiredFields, createChildLookup } from './import-rows';
-import { alertNewReaders, listNoticeReaders } from './notice-alerts';
+import { type ChildRow, checkRequiredFields, createChildLookup, hasChangedValue } from './import-rows';
+import { listNoticeReaders, listNoticeRecipients, type NoticeRecipient } from './notice-recipients';
 import { programNotices, programSessions } from './tables';
 
 const MAX_ATTACHMENTS = 20;
@@ -38,7 +39,16 @@ async function importAttachments(run: ImportRun, row: ImportedNotice, paths: str
   return [...fileIds];
 }
 
-export async function importNotices(run: ImportRun, rows: ImportedNotice[]): Promise<void> {
+/** A new revision makes the notice unread again. */
+async function markNoticesCorrected({ tx, now }: ImportRun, noticeIds: string[]): Promise<void> {
+  await tx
+    .update(programNotices)
+    .set({ updatedAt: now, revision: sql`${programNotices.revision} + 1` })
+    .where(equalsAny(programNotices.id, noticeIds));
+}
+
+/** Returns who must be told of which notice. */
+export async function importNotices(run: ImportRun, rows: ImportedNotice[]): Promise<NoticeRecipient[]> {
   const programIds = rows.map(({ programId }) => programId);
   const storedNotices = await run.tx
     .select()
@@ -73,5 +83,12 @@ export async function importNotices(run: ImportRun, rows: ImportedNotice[]): Pro
     storedRows: storedNotices,
   });
   const writtenIds = results.filter(({ outcome }) => outcome !== 'unchanged').map(({ id }) => id);
-  await alertNewReaders(run, writtenIds, previousReaders);
+  const correctedIds = results
+    .filter(
+      ({ previous, values: { title, body, attachmentIds } }) =>
+        previous && hasChangedValue(previous, { title, body, attachmentIds }),
+    )
+    .map(({ id }) => id);
+  await markNoticesCorrected(run, correctedIds);
+  return listNoticeRecipients(run, { writtenIds, correctedIds, previousReaders });
 }

@@ -1,4 +1,5 @@
 import { fieldTagSchema } from '@sonbit/contract/common';
+import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
 import { PROGRAM_KINDS } from '@sonbit/contract/training';
 import { and, count, gt, not } from 'drizzle-orm';
@@ -7,10 +8,20 @@ import { equalsAny } from '../../database/queries';
 import { keySchema, PUBLIC_AUDIENCE } from '../../import/field-schemas';
 import { getNestedSource, type ImportRow, type ImportRun, type ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
+import { filePathSchema, importOptionalFile } from '../files/import-file';
+import { warnOfOpenBookings } from './archive-warnings';
+import { sendChangeAlerts } from './change-alerts';
 import { importNotices, noticeRowSchema } from './import-notices';
 import { importQuestions, questionRowSchema } from './import-questions';
 import { type ChildRow, checkRequiredFields } from './import-rows';
-import { importSessions, sessionRowSchema } from './import-sessions';
+import {
+  importSessions,
+  listEditedSessionIds,
+  sessionRowSchema,
+  venueAddressSchema,
+} from './import-sessions';
+import { lockSessionsWithBookings } from './locks';
+import { applySessionChanges, listSessionChanges, listSessionPlans } from './session-changes';
 import { programNotices, programSessions, programs } from './tables';
 
 const MAX_COST_KRW = 1_000_000_000;
@@ -26,9 +37,10 @@ const rowSchema = z
     fieldTag: fieldTagSchema,
     conditions: createTextSchema({ max: 2000 }),
     description: createTextSchema({ max: 5000 }),
+    cover: filePathSchema.nullable(),
     costKrw: z.int().min(0).max(MAX_COST_KRW),
     venueName: titleSchema,
-    venueAddress: createTextSchema({ max: 300 }),
+    venueAddress: venueAddressSchema,
     contact: createTextSchema({ max: 300 }),
     lat: z.number().min(-90).max(90),
     lng: z.number().min(-180).max(180),
@@ -62,12 +74,18 @@ async function upsertPrograms(run: ImportRun, rows: ImportRow<ProgramRow>[]): Pr
   const keys = rows.map(({ value }) => value.key);
   const storedRows = await run.tx.select().from(programs).where(equalsAny(programs.key, keys));
   const storedKeys = new Set(storedRows.map(({ key }) => key));
-  const records = rows
-    .filter((row) => storedKeys.has(row.value.key) || checkRequiredFields(run, row, REQUIRED_FIELDS))
-    .map((row) => {
-      const { audience, sessions, questions, notices, ...values } = row.value;
-      return { source: row, values };
+  const records = [];
+  for (const row of rows) {
+    if (!storedKeys.has(row.value.key) && !checkRequiredFields(run, row, REQUIRED_FIELDS)) continue;
+    const { audience, cover, sessions, questions, notices, ...values } = row.value;
+    const coverFileId = await importOptionalFile(run, {
+      source: row,
+      fieldPath: ['cover'],
+      path: cover,
+      allowedTypes: IMAGE_MIME_TYPES,
     });
+    records.push({ source: row, values: { ...values, coverFileId } });
+  }
   return upsertRecords(run, programs, { label: 'programs', keyColumns: ['key'], records, storedRows });
 }
 
@@ -106,19 +124,38 @@ async function checkChildCount(
   }
 }
 
+async function importPrograms(run: ImportRun, rows: ImportRow<ProgramRow>[]): Promise<void> {
+  const previousPlans = await listSessionPlans(
+    run.tx,
+    equalsAny(
+      programs.key,
+      rows.map(({ value }) => value.key),
+    ),
+  );
+  const importedPrograms = await upsertPrograms(run, rows);
+  const idsWithQuestions = importedPrograms
+    .filter(({ source }) => source.value.questions)
+    .map(({ id }) => id);
+  await importQuestions(run, idsWithQuestions, getChildRows(importedPrograms, 'questions'));
+
+  // A session changes through its own row, or through the venue of its program.
+  const sessionRows = getChildRows(importedPrograms, 'sessions');
+  const editedIds = await listEditedSessionIds(run, sessionRows);
+  const relocatedIds = (await listSessionChanges(run.tx, previousPlans)).map(({ sessionId }) => sessionId);
+  await lockSessionsWithBookings(run.tx, [...editedIds, ...relocatedIds]);
+  await importSessions(run, sessionRows);
+  const affectedBookings = await applySessionChanges(run, await listSessionChanges(run.tx, previousPlans));
+
+  const noticeRecipients = await importNotices(run, getChildRows(importedPrograms, 'notices'));
+  await sendChangeAlerts(run, affectedBookings, noticeRecipients);
+  await warnOfOpenBookings(run, importedPrograms, sessionRows);
+  await checkChildCount(run, importedPrograms, 'sessions');
+  await checkChildCount(run, importedPrograms, 'notices');
+}
+
 export const programsSection: ImportSection<ProgramRow> = {
   name: 'programs',
   roles: ['publisher'],
   rowSchema,
-  async importRows(run, rows) {
-    const importedPrograms = await upsertPrograms(run, rows);
-    const idsWithQuestions = importedPrograms
-      .filter(({ source }) => source.value.questions)
-      .map(({ id }) => id);
-    await importQuestions(run, idsWithQuestions, getChildRows(importedPrograms, 'questions'));
-    await importSessions(run, getChildRows(importedPrograms, 'sessions'));
-    await importNotices(run, getChildRows(importedPrograms, 'notices'));
-    await checkChildCount(run, importedPrograms, 'sessions');
-    await checkChildCount(run, importedPrograms, 'notices');
-  },
+  importRows: importPrograms,
 };

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { ImportRow, ImportRun } from '../../import/section';
 
 /** A session, question or notice, with the id of its program and its index in that program's list. */
@@ -9,6 +10,16 @@ export function createChildLookup<Row extends { programId: string; key: string }
 ): (programId: string, key: string) => Row | undefined {
   const rowsByScopedKey = new Map(storedRows.map((row) => [`${row.programId}/${row.key}`, row]));
   return (programId, key) => rowsByScopedKey.get(`${programId}/${key}`);
+}
+
+/** An `undefined` value is an omitted field, which changes nothing. */
+export function hasChangedValue<Row extends Record<string, unknown>>(
+  stored: Row,
+  values: Partial<Row>,
+): boolean {
+  return Object.entries(values).some(
+    ([name, value]) => value !== undefined && !isDeepStrictEqual(value, stored[name]),
+  );
 }
 
 /** Reports each of `fields` that a new row omits, and returns whether it has them all. */

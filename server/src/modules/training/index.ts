@@ -2,6 +2,7 @@ import type { ServerModule } from '../server-module';
 import { bookingDecisions } from './decisions';
 import { programsSection } from './import-programs';
 import { canReadAttachment } from './notices';
+import { canReadCover } from './programs';
 import { registerTrainingRoutes } from './routes';
 import { releaseAccountSeats } from './seats';
 
@@ -9,6 +10,7 @@ export const trainingModule: ServerModule = {
   registerRoutes: registerTrainingRoutes,
   importSections: [programsSection],
   decisionKinds: [bookingDecisions],
-  canReadFile: canReadAttachment,
+  canReadFile: async ({ db }, account, fileId) =>
+    (await canReadCover(db, account, fileId)) || canReadAttachment(db, account.id, fileId),
   beforeAccountDelete: releaseAccountSeats,
 };

@@ -16,6 +16,7 @@ import {
 
 const server = setUpTestServer();
 const handbook = await createPdf();
+const revisedHandbook = await createPdf(2);
 const readingNotice = {
   key: 'reading',
   title: 'What to read',
@@ -106,10 +107,54 @@ describe('read state', () => {
   });
 });
 
+describe('a correction', () => {
+  const correctBody = () => updateWorkshop(server, { notices: [{ key: 'reading', body: 'Read page 2.' }] });
+
+  it.each([
+    ['title', { title: 'Reading list' }, {}],
+    ['body', { body: 'Read page 2.' }, {}],
+    ['handout', readingNotice, { 'handbook.pdf': revisedHandbook }],
+  ])('of the %s makes the notice updated and unread, with an alert', async (_field, values, files) => {
+    await member.call(trainingApi.markNoticeRead, { params: notice });
+    server.clock.advanceTime({ hours: 1 });
+    await updateWorkshop(server, { notices: [{ key: 'reading', ...values }] }, files);
+    expect((await reloadBooking()).notices).toMatchObject([
+      { read: false, publishedAt: notice.publishedAt, updatedAt: server.clock.now().toISOString() },
+    ]);
+    expect((await member.call(alertsApi.listAlerts)).items).toMatchObject([{ title: 'Notice updated' }]);
+  });
+
+  it('does not include a change of audience', async () => {
+    await updateWorkshop(server, { notices: [{ key: 'reading', session: '2027-02-01' }] });
+    expect((await reloadBooking()).notices).toMatchObject([{ updatedAt: null }]);
+  });
+
+  it('can be read in its turn', async () => {
+    await member.call(trainingApi.markNoticeRead, { params: notice });
+    await correctBody();
+    await member.call(trainingApi.markNoticeRead, { params: notice, query: { revision: 2 } });
+    expect((await reloadBooking()).unreadNoticeCount).toBe(0);
+  });
+
+  it('stays unread when a read of the earlier revision arrives late', async () => {
+    await correctBody();
+    await member.call(trainingApi.markNoticeRead, { params: notice, query: { revision: notice.revision } });
+    expect((await reloadBooking()).unreadNoticeCount).toBe(1);
+  });
+
+  it('moves the notice to the top', async () => {
+    await updateWorkshop(server, { notices: [roomNotice] });
+    server.clock.advanceTime({ hours: 1 });
+    await correctBody();
+    expect(await listNoticeTitles()).toEqual(['What to read', 'New room']);
+  });
+});
+
 describe('access', () => {
   it.each([[[]], [['confirmed']], [['confirmed', 'attended']]])(
     'is granted after the decisions %j',
     async (statuses) => {
+      server.clock.setTime(booking.session.start);
       for (const status of statuses) await decideBooking(server, booking.id, status);
       expect(await listNoticeTitles()).toEqual(['What to read']);
       expect(await getFileStatusCodes(member)).toEqual([200, 200, 200]);
@@ -178,13 +223,15 @@ describe('alerts', () => {
     ]);
   });
 
-  it.each([
-    ['the same notice', roomNotice],
-    ['a correction', { ...roomNotice, body: 'Room 402, 4th floor' }],
-  ])('are not repeated by importing %s', async (_description, secondVersion) => {
+  it('are not repeated by importing the same notice', async () => {
     await updateWorkshop(server, { notices: [roomNotice] });
-    await updateWorkshop(server, { notices: [secondVersion] });
-    expect(await listNoticeAlerts(member)).toHaveLength(1);
+    await updateWorkshop(server, { notices: [roomNotice] });
+    expect((await member.call(alertsApi.listAlerts)).items).toHaveLength(1);
+  });
+
+  it('are one for all notices of an import', async () => {
+    await updateWorkshop(server, { notices: [roomNotice, { key: 'parking', title: 'Parking' }] });
+    expect(await listNoticeAlerts(member)).toMatchObject([{ body: 'Parking (+1) · Workshop' }]);
   });
 
   it.each([{ session: '2027-02-02' }, { confirmedOnly: true }, { archived: true }])(

@@ -1,10 +1,12 @@
 import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import type { ProgramFilter, ProgramSession, ProgramSummary } from '@sonbit/contract/training';
-import { and, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, lte, not, type SQL, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { formatIsoTimestamp } from '../../database/timestamps';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
+import { getFileUrl } from '../files/urls';
+import { isSessionListed } from './sessions';
 import { programSessions, programs } from './tables';
 
 const SESSIONS_PER_SUMMARY = 3;
@@ -15,7 +17,7 @@ const { startsAt, endsAt } = programSessions;
 function buildSessionCondition({ from, to }: ProgramFilter, now: Date): SQL | undefined {
   return and(
     eq(programSessions.programId, programs.id),
-    not(programSessions.archived),
+    isSessionListed,
     gt(endsAt, now),
     from ? sql`${endsAt} at time zone ${SERVICE_TIME_ZONE} > ${from}::date` : undefined,
     to ? sql`${startsAt} at time zone ${SERVICE_TIME_ZONE} < ${to}::date + 1` : undefined,
@@ -38,7 +40,8 @@ function selectNextSessions(sessionCondition: SQL | undefined, now: Date): SQL<P
       'start', ${formatIsoTimestamp(startsAt)},
       'end', ${formatIsoTimestamp(endsAt)},
       'capacity', ${programSessions.capacity},
-      'booked', ${programSessions.booked}
+      'booked', ${programSessions.booked},
+      'venueName', ${programSessions.venueName}
     )
     from ${programSessions}
     where ${sessionCondition}
@@ -48,7 +51,7 @@ function selectNextSessions(sessionCondition: SQL | undefined, now: Date): SQL<P
 }
 
 export async function listPrograms(
-  { db, clock }: AppContext,
+  { db, clock, settings }: AppContext,
   { cursor, limit, ...filter }: PageQuery & ProgramFilter,
 ): Promise<Page<ProgramSummary>> {
   const now = clock.now();
@@ -57,9 +60,25 @@ export async function listPrograms(
   // A session in progress decides the order only when the program has no upcoming one.
   const upcomingStart = sql`min(${startsAt}) filter (where ${gt(startsAt, now)})`;
   const nextStart = sql`coalesce(${upcomingStart}, min(${startsAt}))`.mapWith(startsAt);
-  const { id, kind, title, fieldTag, costKrw, venueName, lat, lng } = programs;
+  const isOpen = and(gt(startsAt, now), lt(programSessions.booked, programSessions.capacity));
+  const openStart = sql`(min(${startsAt}) filter (where ${isOpen}))`;
+  const nextOpenStart = sql<string | null>`${formatIsoTimestamp(openStart)}`;
+  const { id, kind, title, fieldTag, coverFileId, costKrw, venueName, lat, lng } = programs;
   const rows = await db
-    .select({ id, kind, title, fieldTag, costKrw, venueName, lat, lng, sessions, nextStart })
+    .select({
+      id,
+      kind,
+      title,
+      fieldTag,
+      coverFileId,
+      costKrw,
+      venueName,
+      lat,
+      lng,
+      sessions,
+      nextStart,
+      nextOpenStart,
+    })
     .from(programs)
     .innerJoin(programSessions, sessionCondition)
     .where(buildProgramCondition(filter))
@@ -67,5 +86,9 @@ export async function listPrograms(
     .having(buildCursorCondition(cursor, { columns: [nextStart, id], direction: 'asc' }))
     .orderBy(nextStart, id)
     .limit(limit + 1);
-  return buildPage(rows, { limit, getSortKey: (row) => [row.nextStart, row.id], toItem: (row) => row });
+  return buildPage(rows, {
+    limit,
+    getSortKey: (row) => [row.nextStart, row.id],
+    toItem: (row) => ({ ...row, coverUrl: row.coverFileId && getFileUrl(settings, row.coverFileId) }),
+  });
 }

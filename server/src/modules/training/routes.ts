@@ -11,7 +11,7 @@ import { getProgram } from './programs';
 export function registerTrainingRoutes(app: FastifyInstance, context: AppContext): void {
   const { db } = context;
   addRoute(app, trainingApi.listPrograms, ({ query }) => listPrograms(context, query));
-  addRoute(app, trainingApi.getProgram, ({ account, params }) => getProgram(db, account.id, params.id));
+  addRoute(app, trainingApi.getProgram, ({ account, params }) => getProgram(context, account.id, params.id));
   addRoute(app, trainingApi.listBookings, ({ account, query }) => listBookings(context, account.id, query));
   addRoute(app, trainingApi.getOverview, ({ account }) => getBookingOverview(context, account.id));
   addRoute(app, trainingApi.getBooking, ({ account, params }) => getBooking(context, account.id, params.id));
@@ -19,7 +19,7 @@ export function registerTrainingRoutes(app: FastifyInstance, context: AppContext
   addRoute(app, trainingApi.cancelBooking, ({ account, params }) =>
     cancelBooking(context, account.id, params.id),
   );
-  addRoute(app, trainingApi.markNoticeRead, ({ account, params }) =>
-    markNoticeRead(db, account.id, params.id),
+  addRoute(app, trainingApi.markNoticeRead, ({ account, params, query }) =>
+    markNoticeRead(db, account.id, { noticeId: params.id, revision: query.revision }),
   );
 }

@@ -23,9 +23,9 @@ function decrementListedCount(queryClient: QueryClient, bookingId: string): void
 }
 
 /** Updates every cached response that counts the notice as unread. Several bookings can share a notice. */
-export function markCachedNoticeRead(queryClient: QueryClient, noticeId: string): void {
+export function markCachedNoticeRead(queryClient: QueryClient, noticeId: string, readRevision: number): void {
   const bookings = listCachedResponses(queryClient, getBooking).filter(({ notices }) =>
-    notices.some(({ id, read }) => id === noticeId && !read),
+    notices.some(({ id, revision, read }) => id === noticeId && revision === readRevision && !read),
   );
   if (bookings.length === 0) return;
   for (const booking of bookings) {

@@ -32,11 +32,11 @@ export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLink
   const isNarrow = useIsNarrow();
   const [expandedByUser, setExpandedByUser] = useState<boolean>();
   const isExpanded = expandedByUser ?? isLinked;
-  const { id, read, body, publishedAt, attachments } = notice;
+  const { id, revision, read, body, publishedAt, attachments } = notice;
 
   useEffect(() => {
-    if (isExpanded && !read) recordNoticeRead(session, id);
-  }, [isExpanded, read, session, id]);
+    if (isExpanded && !read) recordNoticeRead(session, id, revision);
+  }, [isExpanded, read, session, id, revision]);
 
   const caption = joinCaption(
     formatRelativeDay(publishedAt),
