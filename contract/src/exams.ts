@@ -3,13 +3,13 @@ import { idParamsSchema, idSchema } from './common';
 import { timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
 import { createPageSchema, pageQuerySchema } from './pagination';
+import { answerSchema, MAX_QUESTIONS, questionPromptSchema, questionSchema } from './questions';
 
-export const UNANSWERED = -1;
-export const MAX_QUESTIONS = 10_000;
-export const OPTION_LETTERS = 'ABCDEFGHIJ';
-
-const questionSchema = z.object({ id: idSchema, text: z.string(), options: z.array(z.string()) });
-const gradedQuestionSchema = questionSchema.extend({ answerIndex: z.int(), explanation: z.string() });
+const gradedQuestionSchema = questionSchema.extend({
+  correct: z.boolean(),
+  /** The answer key was corrected after the attempt started, so the earlier key counts too. */
+  keyCorrected: z.boolean(),
+});
 export type GradedQuestion = z.infer<typeof gradedQuestionSchema>;
 
 const attemptSummarySchema = z.object({
@@ -28,38 +28,28 @@ const attemptBaseSchema = attemptSummarySchema.extend({
   courseId: idSchema,
   title: z.string(),
   passScore: z.int(),
-  answers: z.array(z.int()),
+  answers: z.array(answerSchema),
 });
 
-// An open attempt's schema has no field for answer keys, so serialization cannot leak them.
 const attemptSchema = z.discriminatedUnion('status', [
-  attemptBaseSchema.extend({ status: z.literal('open'), questions: z.array(questionSchema) }),
+  attemptBaseSchema.extend({ status: z.literal('open'), questions: z.array(questionPromptSchema) }),
   attemptBaseSchema.extend({
     status: z.literal('graded'),
     questions: z.array(gradedQuestionSchema),
     submittedAt: timestampSchema,
     score: z.int(),
     passed: z.boolean(),
+    /** The questions have no answer keys or explanations until the account passes the exam. */
+    answersHidden: z.boolean(),
   }),
 ]);
 export type Attempt = z.infer<typeof attemptSchema>;
 export type OpenAttempt = Extract<Attempt, { status: 'open' }>;
 export type GradedAttempt = Extract<Attempt, { status: 'graded' }>;
 
-interface AnswerSheet {
-  questions: Pick<GradedQuestion, 'answerIndex'>[];
-  answers: number[];
-  passScore: number;
-}
-
-export function gradeAnswers({ questions, answers, passScore }: AnswerSheet): {
-  score: number;
-  passed: boolean;
-} {
-  const correctCount = questions.filter(({ answerIndex }, index) => answers[index] === answerIndex).length;
+export function computeScore(correctCount: number, questionCount: number): number {
   // Multiplying first keeps halves exact: 23 / 40 * 100 is 57.49999999999999.
-  const score = Math.round((correctCount * 100) / questions.length);
-  return { score, passed: score >= passScore };
+  return Math.round((correctCount * 100) / questionCount);
 }
 
 export const examsApi = {
@@ -83,7 +73,7 @@ export const examsApi = {
   getAttempt: defineEndpoint({
     method: 'GET',
     path: '/attempts/:id',
-    summary: 'Read an attempt. Answer keys are included once it is graded.',
+    summary: 'Read an attempt. Answer keys are included once it is graded, unless the exam hides them.',
     access: 'learning',
     params: idParamsSchema,
     response: attemptSchema,
@@ -92,11 +82,11 @@ export const examsApi = {
     method: 'PUT',
     path: '/attempts/:id/answers',
     summary:
-      'Save one entry per question: an option index, -1 for unanswered, or null to keep the saved answer',
+      'Save one entry per question: an option index or a list of them, -1 for unanswered, or null to keep the saved answer',
     access: 'learning',
     params: idParamsSchema,
-    body: z.object({ answers: z.array(z.int().min(UNANSWERED).nullable()).max(MAX_QUESTIONS) }),
-    response: z.object({ answers: z.array(z.int()) }),
+    body: z.object({ answers: z.array(answerSchema.nullable()).max(MAX_QUESTIONS) }),
+    response: z.object({ answers: z.array(answerSchema) }),
   }),
   submitAttempt: defineEndpoint({
     method: 'POST',

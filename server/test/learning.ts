@@ -1,5 +1,6 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
+import type { Answer } from '@sonbit/contract/questions';
 import { courses, materials } from '../src/modules/catalog/tables';
 import { exams } from '../src/modules/exams/tables';
 import { type ImportFiles, importContent } from './admin';
@@ -39,6 +40,17 @@ export function buildExam(questionCount: number, values: object = {}): object {
   return { title: 'Test exam', passScore: 70, questions, ...values };
 }
 
+/** Practice questions that take `topics` in turn. Option 0 of each is the correct one. */
+export function buildPractice(questionCount: number, topics: string[] = []): object[] {
+  return Array.from({ length: questionCount }, (_, index) => ({
+    text: `Practice ${index + 1}?`,
+    options: ['Right option', 'Wrong option'],
+    answerIndex: 0,
+    explanation: `Reason ${index + 1}.`,
+    topic: topics[index % topics.length],
+  }));
+}
+
 export function buildCourse(key: string, lessons: string[], values: object = {}): object {
   return { ...CATALOG_DEFAULTS, key, title: key, lessons, ...values };
 }
@@ -76,7 +88,7 @@ export async function importUnlockedExam(
 }
 
 /** Starts an attempt, saves `answers` and submits it. */
-export async function completeExam(client: ApiClient, examId: string, answers: number[]): Promise<Attempt> {
+export async function completeExam(client: ApiClient, examId: string, answers: Answer[]): Promise<Attempt> {
   const { id } = await client.call(examsApi.startAttempt, { params: { id: examId } });
   await client.call(examsApi.saveAnswers, { params: { id }, body: { answers } });
   return client.call(examsApi.submitAttempt, { params: { id } });

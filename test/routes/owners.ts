@@ -6,6 +6,7 @@ import {
   buildCourse,
   buildExam,
   buildMaterial,
+  buildPractice,
   buildVideo,
   completeLessons,
   importCatalog,
@@ -37,7 +38,7 @@ function buildContent({ reference }) {
       buildVideo('privateVideo', { ...privateItem, subtitles: { en: 'video.vtt' } }),
     ],
     courses: [
-      buildCourse('publicCourse', ['publicMaterial'], { exam: buildExam(2) }),
+      buildCourse('publicCourse', ['publicMaterial'], { exam: buildExam(2), practice: buildPractice(2) }),
       buildCourse('privateCourse', ['privateMaterial'], { ...privateItem, exam: buildExam(2) }),
     ],
     assignments: [{ ...record, course: 'privateCourse' }],
@@ -69,6 +70,8 @@ async function createMemberRows(server, member, catalogIds) {
   await completeLessons(member, [catalogIds.publicMaterial]);
   await call(`POST /exams/${(await call(`GET /courses/${catalogIds.publicCourse}`)).examId}/attempts`);
   await call('POST /study-sessions', { seconds: 60 });
+  const [practiceQuestion] = (await call(`GET /courses/${catalogIds.publicCourse}/practice/questions`)).items;
+  await call('POST /practice-answers', { questionId: practiceQuestion.id, answer: 1 });
   await call('PATCH /profile', { headline: PRIVATE_TEXT, photoUrl: (await uploadImage(member)).url });
   await call('PUT /resume', { summary: PRIVATE_TEXT });
   const note = await call(`PUT /notes/${randomUUID()}`, {
@@ -83,6 +86,7 @@ async function createMemberRows(server, member, catalogIds) {
   return {
     note,
     proof,
+    practiceQuestion,
     program,
     booking,
     openJob: jobs[1],

@@ -201,11 +201,12 @@ export default [
     path: '/',
     async prepare(context) {
       const { app, server, t } = context;
-      const { member, attemptId, examId } = await startAttempt(context);
+      const { member, attemptId } = await startAttempt(context);
       const params = { id: attemptId };
+      const { questions } = await member.call(examsApi.getAttempt, { params });
       await member.call(examsApi.saveAnswers, {
         params,
-        body: { answers: await buildAnswers(server.context, examId, [5]) },
+        body: { answers: await buildAnswers(server.context, questions, [5]) },
       });
       await member.call(examsApi.submitAttempt, { params });
       await member.call(reviewApi.addWrongAnswers, { params });

@@ -1,8 +1,10 @@
+import type { Answer } from '@sonbit/contract/questions';
 import type { AppContext } from '@sonbit/server/context';
 import { getOnlyRow } from '@sonbit/server/database/queries';
 import { cards, courses, materials } from '@sonbit/server/modules/catalog/tables';
-import { examQuestions, exams } from '@sonbit/server/modules/exams/tables';
-import { and, eq } from 'drizzle-orm';
+import { exams } from '@sonbit/server/modules/exams/tables';
+import { questions } from '@sonbit/server/modules/questions/tables';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { MaterialPosition } from './histories';
 
 // The API exposes neither import keys nor answer keys, so these functions read the tables.
@@ -33,18 +35,18 @@ export async function resolveAnchor(
   return { materialId, cardId: card?.id, position };
 }
 
-/** Returns an option index for each question, which is correct except at `wrongQuestionIndexes`. */
+/** Returns an answer for each of `askedQuestions`, which is correct except at `wrongQuestionIndexes`. */
 export async function buildAnswers(
   { db }: AppContext,
-  examId: string,
+  askedQuestions: { id: string }[],
   wrongQuestionIndexes: number[],
-): Promise<number[]> {
-  const questions = await db
-    .select()
-    .from(examQuestions)
-    .where(eq(examQuestions.examId, examId))
-    .orderBy(examQuestions.position);
-  return questions.map(({ answerIndex, options }, index) =>
-    wrongQuestionIndexes.includes(index) ? (answerIndex + 1) % options.length : answerIndex,
-  );
+): Promise<Answer[]> {
+  const questionIds = askedQuestions.map(({ id }) => id);
+  const rows = await db.select().from(questions).where(inArray(questions.id, questionIds));
+  return questionIds.map((questionId, index) => {
+    const { answerIndexes, options } = getOnlyRow(rows.filter(({ id }) => id === questionId));
+    return wrongQuestionIndexes.includes(index)
+      ? answerIndexes.map((answerIndex) => (answerIndex + 1) % options.length)
+      : answerIndexes;
+  });
 }

@@ -67,7 +67,7 @@ async function replayAttempts(samples: SampleContext, { login, attempts }: Study
     const examId = await getExamId(samples.appContext, courseKey);
     const { id, questions } = await api.call(examsApi.startAttempt, { params: { id: examId } });
     samples.setDay(day, '21:08');
-    const answers = await buildAnswers(samples.appContext, examId, wrongQuestionIndexes);
+    const answers = await buildAnswers(samples.appContext, questions, wrongQuestionIndexes);
     await api.call(examsApi.saveAnswers, { params: { id }, body: { answers } });
     await api.call(examsApi.submitAttempt, { params: { id } });
     for (const question of questions.filter((_, index) => wrongQuestionIndexes.includes(index))) {

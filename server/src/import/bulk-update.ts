@@ -7,7 +7,7 @@ import { groupBy } from './group-by';
 export type KeyedTable = PgTable & { id: PgColumn };
 
 /** A row's id with the new values of the columns to change. */
-export type RowUpdate = Record<string, unknown> & { id: string };
+export type RowUpdate = Record<string, unknown> & { id: string | number };
 
 /** Every update in `batch` has the same columns. */
 async function updateBatch(tx: Executor, table: KeyedTable, batch: RowUpdate[]): Promise<void> {

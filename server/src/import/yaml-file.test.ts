@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { importContent, runAdmin, tryImport } from '../../test/admin';
 import { setUpTestServer } from '../../test/set-up-test-server';
 import { organizations } from '../modules/auth/tables';
-import { examQuestions } from '../modules/exams/tables';
+import { questions } from '../modules/questions/tables';
 
 const server = setUpTestServer();
 
@@ -27,7 +27,7 @@ it.each(['0173', '2.50', '1e3', '0x1F', 'No', 'TRUE', '2027.12.31'])(
 
 it('keeps unquoted list items as text', async () => {
   await importContent(server, buildExamYaml('[1, 2.50, True]'));
-  expect(await server.context.db.select().from(examQuestions)).toMatchObject([
+  expect(await server.context.db.select().from(questions)).toMatchObject([
     { options: ['1', '2.50', 'True'] },
   ]);
 });

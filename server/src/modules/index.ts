@@ -13,6 +13,7 @@ import { learningModule } from './learning';
 import { leaveModule } from './leave';
 import { notesModule } from './notes';
 import { organizationsModule } from './organizations';
+import { practiceModule } from './practice';
 import { profileVisibilityModule } from './profile-visibility';
 import { recordsModule } from './records';
 import { reviewModule } from './review';
@@ -30,6 +31,7 @@ export const MODULES: readonly ServerModule[] = [
   catalogModule,
   learningModule,
   examsModule,
+  practiceModule,
   notesModule,
   reviewModule,
   trainingModule,

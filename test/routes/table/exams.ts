@@ -7,4 +7,11 @@ export const EXAMS_ROUTES = {
   'PUT /attempts/:id/answers': { ...LEARNERS, row: 'attempt', body: { answers: [0, 1] } },
   'POST /attempts/:id/submit': { ...LEARNERS, row: 'attempt' },
   'POST /attempts/:id/review': { ...LEARNERS, row: 'attempt' },
+  'GET /courses/:id/practice': { ...LEARNERS, row: 'course' },
+  'GET /courses/:id/practice/questions': { ...LEARNERS, row: 'course' },
+  'GET /practice/weakest-topic': LEARNERS,
+  'POST /practice-answers': {
+    ...LEARNERS,
+    body: ({ practiceQuestion }) => ({ questionId: practiceQuestion.id, answer: 0 }),
+  },
 };

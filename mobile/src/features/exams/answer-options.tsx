@@ -1,4 +1,4 @@
-import { OPTION_LETTERS, type OpenAttempt } from '@sonbit/contract/exams';
+import { type Answer, OPTION_LETTERS, type QuestionPrompt } from '@sonbit/contract/questions';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from '@/components/layout';
@@ -32,8 +32,8 @@ const useStyles = createStylesHook(({ colors, tints, shadows }) => ({
 }));
 
 interface AnswerOptionsProps {
-  question: OpenAttempt['questions'][number];
-  selectedIndex: number | undefined;
+  question: QuestionPrompt;
+  selectedIndex: Answer | undefined;
   isDisabled: boolean;
   onSelect(optionIndex: number): void;
 }

@@ -1,4 +1,5 @@
 import { examsApi, type OpenAttempt } from '@sonbit/contract/exams';
+import type { Answer } from '@sonbit/contract/questions';
 import { getQueryKey, invalidateEndpoints } from '@/lib/api/query-keys';
 import { isPermanentFailure } from '@/lib/api/request-error';
 import { queueWrite } from '@/lib/outbox/outbox';
@@ -34,7 +35,7 @@ export const answersKind: OutboxKind<AnswerChanges> = {
 
 interface AttemptAnswers {
   /** The server's answers with this device's unsaved choices applied. */
-  answers: number[];
+  answers: Answer[];
   isAnswerSaved(questionIndex: number): boolean;
   chooseAnswer(questionIndex: number, optionIndex: number): void;
 }

@@ -1,4 +1,5 @@
-import { type OpenAttempt, UNANSWERED } from '@sonbit/contract/exams';
+import type { OpenAttempt } from '@sonbit/contract/exams';
+import { UNANSWERED } from '@sonbit/contract/questions';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TimerOff from 'lucide-react-native/icons/timer-off';

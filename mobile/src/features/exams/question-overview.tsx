@@ -1,4 +1,4 @@
-import { UNANSWERED } from '@sonbit/contract/exams';
+import { type Answer, UNANSWERED } from '@sonbit/contract/questions';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,16 +18,16 @@ const styles = StyleSheet.create({
   cell: { minWidth: '20%', padding: SPACING.xs },
 });
 
-function toQuestionStates(answers: number[]): { index: number; isAnswered: boolean }[] {
+function toQuestionStates(answers: Answer[]): { index: number; isAnswered: boolean }[] {
   return answers.map((answer, index) => ({ index, isAnswered: answer !== UNANSWERED }));
 }
 
-export function countAnswered(answers: number[]): number {
+export function countAnswered(answers: Answer[]): number {
   return answers.filter((answer) => answer !== UNANSWERED).length;
 }
 
 /** One segment per question, or one bar when there are too many to tell apart. */
-export function AnswerProgress({ answers }: { answers: number[] }): ReactNode {
+export function AnswerProgress({ answers }: { answers: Answer[] }): ReactNode {
   const { t } = useTranslation();
   const answered = countAnswered(answers);
   const label = t('exams.answeredCount', { answered, count: answers.length });
@@ -45,7 +45,7 @@ export function AnswerProgress({ answers }: { answers: number[] }): ReactNode {
 }
 
 interface QuestionOverviewSheetProps {
-  answers: number[];
+  answers: Answer[];
   currentIndex: number;
   onSelect(questionIndex: number): void;
   onClose(): void;

@@ -26,7 +26,7 @@ export function listQuestionResults({ questions, answers }: GradedAttempt): Ques
     ...question,
     number: index + 1,
     chosenOption: question.options.find((_, optionIndex) => optionIndex === answers[index]),
-    isCorrect: answers[index] === question.answerIndex,
+    isCorrect: question.correct,
   }));
 }
 
@@ -61,7 +61,7 @@ export function QuestionResultCard({ result }: { result: QuestionResult }): Reac
           text={chosenOption ?? t('exams.notAnswered')}
         />
       )}
-      <AnswerLine kind="correct" text={options[answerIndex]} />
+      {answerIndex !== undefined && <AnswerLine kind="correct" text={options[answerIndex]} />}
       {explanation ? <Text variant="caption">{explanation}</Text> : null}
     </Card>
   );

@@ -1,14 +1,22 @@
-import type { Attempt, AttemptSummary } from '@sonbit/contract/exams';
+import type { Attempt, AttemptSummary, GradedQuestion } from '@sonbit/contract/exams';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, desc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
+import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
+import type { Settings } from '../../settings';
+import { toQuestion, toSolution } from '../questions/question-content';
+import { type AskedQuestion, getLatestKey, listAskedQuestions, selectVersions } from './asked-questions';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
+import { areAnswersHidden } from './hidden-answers';
 import { type AttemptRow, examAttempts } from './tables';
 
-function toAttemptSummary(row: Omit<AttemptRow, 'questions' | 'answers'>, now: Date): AttemptSummary {
+function toAttemptSummary(
+  row: Omit<AttemptRow, 'questionVersionIds' | 'answers'>,
+  now: Date,
+): AttemptSummary {
   const gradedAt = getGradedAt(row, now);
   return {
     id: row.id,
@@ -22,16 +30,35 @@ function toAttemptSummary(row: Omit<AttemptRow, 'questions' | 'answers'>, now: D
   };
 }
 
-export function toAttempt(row: AttemptRow, now: Date): Attempt {
-  const { courseId, title, passScore, answers, questions, score, passed } = row;
-  const attempt = { ...toAttemptSummary(row, now), courseId, title, passScore, answers };
-  if (attempt.submittedAt)
-    return { ...attempt, status: 'graded', submittedAt: attempt.submittedAt, score, passed, questions };
+function toGradedQuestion(settings: Settings, asked: AskedQuestion, isKeyHidden: boolean): GradedQuestion {
   return {
-    ...attempt,
-    status: 'open',
-    questions: questions.map(({ id, text, options }) => ({ id, text, options })),
+    ...toQuestion(settings, asked),
+    ...(!isKeyHidden && toSolution({ ...asked, answerIndexes: getLatestKey(asked) })),
+    correct: asked.isCorrect,
+    keyCorrected: asked.correctedKeys.length > 0,
   };
+}
+
+/** Adds the attempt's questions, with their solutions only if its account may see them. */
+export async function buildAttempt(
+  { db, settings }: AppContext,
+  row: AttemptRow,
+  now: Date,
+): Promise<Attempt> {
+  const { courseId, title, passScore, answers, score, passed } = row;
+  const attempt = { ...toAttemptSummary(row, now), courseId, title, passScore, answers };
+  const { submittedAt } = attempt;
+  const askedQuestions = listAskedQuestions(row, await selectVersions(db, row.questionVersionIds));
+  if (!submittedAt)
+    return {
+      ...attempt,
+      status: 'open',
+      questions: askedQuestions.map((asked) => toQuestion(settings, asked)),
+    };
+
+  const answersHidden = await areAnswersHidden(db, row, now);
+  const questions = askedQuestions.map((asked) => toGradedQuestion(settings, asked, answersHidden));
+  return { ...attempt, status: 'graded', submittedAt, score, passed, answersHidden, questions };
 }
 
 export function isOwnAttempt(accountId: string, attemptId: string): SQL | undefined {
@@ -39,23 +66,31 @@ export function isOwnAttempt(accountId: string, attemptId: string): SQL | undefi
 }
 
 /**
- * Stores the end of an expired attempt before revealing its answer keys. Otherwise a concurrent request, or a
- * server process whose clock is behind, could still save an answer.
+ * Stores the end of the expired attempts of `accountIds`. Call before revealing their answer keys.
+ * Otherwise a concurrent request, or a server process whose clock is behind, could still save an answer.
  */
-export async function getAttempt(
-  db: Executor,
-  accountId: string,
-  attemptId: string,
-  now: Date,
-): Promise<Attempt> {
+export async function closeExpiredAttempts(db: Executor, accountIds: string[], now: Date): Promise<void> {
   await db
     .update(examAttempts)
     .set({ submittedAt: examAttempts.deadline })
     .where(
-      and(isOwnAttempt(accountId, attemptId), isNull(examAttempts.submittedAt), buildGradedCondition(now)),
+      and(
+        equalsAny(examAttempts.accountId, accountIds),
+        isNull(examAttempts.submittedAt),
+        buildGradedCondition(now),
+      ),
     );
-  const [row] = await db.select().from(examAttempts).where(isOwnAttempt(accountId, attemptId));
-  return toAttempt(requireFound(row), now);
+}
+
+export async function getAttempt(
+  context: AppContext,
+  accountId: string,
+  attemptId: string,
+): Promise<Attempt> {
+  const now = context.clock.now();
+  await closeExpiredAttempts(context.db, [accountId], now);
+  const [row] = await context.db.select().from(examAttempts).where(isOwnAttempt(accountId, attemptId));
+  return buildAttempt(context, requireFound(row), now);
 }
 
 export async function listAttempts(
@@ -64,7 +99,11 @@ export async function listAttempts(
   examId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AttemptSummary>> {
-  const { questions: _questions, answers: _answers, ...summaryColumns } = getTableColumns(examAttempts);
+  const {
+    questionVersionIds: _versionIds,
+    answers: _answers,
+    ...summaryColumns
+  } = getTableColumns(examAttempts);
   const afterCursor = buildCursorCondition(cursor, {
     columns: [examAttempts.startedAt, examAttempts.id],
     direction: 'desc',

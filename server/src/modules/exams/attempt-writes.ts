@@ -1,82 +1,37 @@
-import type { Account } from '@sonbit/contract/auth';
-import { type Attempt, gradeAnswers, UNANSWERED } from '@sonbit/contract/exams';
-import { addMinutes } from 'date-fns/addMinutes';
+import type { Attempt } from '@sonbit/contract/exams';
+import { type Answer, isValidAnswer, normalizeAnswer } from '@sonbit/contract/questions';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Executor } from '../../database/connection';
-import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
-import { lockAccount } from '../auth/accounts';
-import { hasCompletedAllLessons } from '../catalog/course-progress';
-import { getAttempt, isOwnAttempt, toAttempt } from './attempt-reads';
+import { type AskedQuestion, gradeAttempt, listAskedQuestions, selectVersions } from './asked-questions';
+import { getAttempt, isOwnAttempt } from './attempt-reads';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
 import { examErrors } from './errors';
-import { type AttemptRow, examAttempts, examQuestions, exams } from './tables';
+import { examAttempts } from './tables';
 
-async function insertAttempt(
-  tx: Executor,
-  exam: typeof exams.$inferSelect,
-  accountId: string,
-  startedAt: Date,
-): Promise<AttemptRow> {
-  const { id, text, options, answerIndex, explanation } = examQuestions;
-  const questions = await tx
-    .select({ id, text, options, answerIndex, explanation })
-    .from(examQuestions)
-    .where(and(eq(examQuestions.examId, exam.id), not(examQuestions.archived)))
-    .orderBy(examQuestions.position);
-  const answerSheet = { questions, answers: questions.map(() => UNANSWERED), passScore: exam.passScore };
-  const deadline = exam.timeLimitMin ? addMinutes(startedAt, exam.timeLimitMin) : null;
-  const rows = await tx
-    .insert(examAttempts)
-    .values({
-      accountId,
-      examId: exam.id,
-      courseId: exam.courseId,
-      title: exam.title,
-      ...answerSheet,
-      ...gradeAnswers(answerSheet),
-      startedAt,
-      deadline,
-    })
-    .returning();
-  return getOnlyRow(rows);
-}
+/** One entry per question. A null or missing entry keeps the saved answer. */
+type AnswerChanges = (Answer | null)[];
 
-/** Resumes the open attempt if there is one, even when a new lesson has since locked the exam. */
-export async function startAttempt(context: AppContext, account: Account, examId: string): Promise<Attempt> {
-  const [examRow] = await context.db
-    .select()
-    .from(exams)
-    .where(and(eq(exams.id, examId), not(exams.archived)));
-  const exam = requireFound(examRow);
-  const isUnlocked = await hasCompletedAllLessons(context.db, account, exam.courseId);
-
-  return context.db.transaction(async (tx) => {
-    await lockAccount(tx, account.id);
-    const now = context.clock.now();
-    const [openAttempt] = await tx
-      .select()
-      .from(examAttempts)
-      .where(
-        and(
-          eq(examAttempts.accountId, account.id),
-          eq(examAttempts.examId, examId),
-          not(buildGradedCondition(now)),
-        ),
-      );
-    if (!openAttempt && !isUnlocked) throw examErrors.create('exam_locked');
-    return toAttempt(openAttempt ?? (await insertAttempt(tx, exam, account.id, now)), now);
+function applyChanges(askedQuestions: AskedQuestion[], changes: AnswerChanges): Answer[] {
+  const questionCount = askedQuestions.length;
+  if (changes.length > questionCount) throw examErrors.create('invalid_answers', { questionCount });
+  return askedQuestions.map(({ options, answerIndexes, answer: savedAnswer }, index) => {
+    const question = { options, selectCount: answerIndexes.length };
+    const answer = changes[index] ?? savedAnswer;
+    if (!isValidAnswer(question, answer)) throw examErrors.create('invalid_answers', { questionCount });
+    return normalizeAnswer(question, answer);
   });
 }
 
-/** A null or missing entry of `changes` keeps the saved answer. Returns all saved answers. */
+/** Returns all saved answers. */
 export function saveAnswers(
   { db, clock }: AppContext,
   accountId: string,
   attemptId: string,
-  changes: (number | null)[],
-): Promise<{ answers: number[] }> {
+  changes: AnswerChanges,
+): Promise<{ answers: Answer[] }> {
+  // Read before the lock, so that waiting for a regrading import cannot make an answer late.
+  const receivedAt = clock.now();
   return db.transaction(async (tx) => {
     const [row] = await tx
       .select()
@@ -84,19 +39,13 @@ export function saveAnswers(
       .where(isOwnAttempt(accountId, attemptId))
       .for('update');
     const attempt = requireFound(row);
-    if (getGradedAt(attempt, clock.now())) throw examErrors.create('attempt_closed');
+    if (getGradedAt(attempt, receivedAt)) throw examErrors.create('attempt_closed');
 
-    const { questions } = attempt;
-    const hasUnknownOption = questions.some(
-      ({ options }, index) => (changes[index] ?? UNANSWERED) >= options.length,
-    );
-    if (hasUnknownOption || changes.length > questions.length)
-      throw examErrors.create('invalid_answers', { questionCount: questions.length });
-
-    const answers = attempt.answers.map((savedAnswer, index) => changes[index] ?? savedAnswer);
+    const versions = await selectVersions(tx, attempt.questionVersionIds);
+    const answers = applyChanges(listAskedQuestions(attempt, versions), changes);
     await tx
       .update(examAttempts)
-      .set({ answers, ...gradeAnswers({ ...attempt, answers }) })
+      .set({ answers, ...gradeAttempt({ ...attempt, answers }, versions) })
       .where(eq(examAttempts.id, attemptId));
     return { answers };
   });
@@ -112,5 +61,5 @@ export async function submitAttempt(
     .update(examAttempts)
     .set({ submittedAt: sql`least(${now}, ${examAttempts.deadline})` })
     .where(and(isOwnAttempt(accountId, attemptId), not(buildGradedCondition(now))));
-  return getAttempt(context.db, accountId, attemptId, now);
+  return getAttempt(context, accountId, attemptId);
 }

@@ -25,6 +25,22 @@ export const examErrors = defineErrors({
     'zh-Hans': '请先交卷',
     'zh-Hant': '請先交卷',
   },
+  attempt_limit: {
+    status: 429,
+    en: 'You can start an exam {limit} times in 24 hours. Try again later',
+    ko: '같은 시험은 24시간 동안 {limit}번까지 볼 수 있어요. 나중에 다시 시도해 주세요',
+    ja: '同じ試験は24時間に{limit}回まで受験できます。時間をおいてお試しください',
+    'zh-Hans': '同一考试 24 小时内最多可参加 {limit} 次，请稍后再试',
+    'zh-Hant': '同一測驗 24 小時內最多可參加 {limit} 次，請稍後再試',
+  },
+  answers_hidden: {
+    status: 409,
+    en: 'You can review these questions once you pass the exam',
+    ko: '시험에 합격하면 이 문제들을 복습할 수 있어요',
+    ja: '試験に合格すると、これらの問題を復習できます',
+    'zh-Hans': '通过考试后才能复习这些题目',
+    'zh-Hant': '通過測驗後才能複習這些題目',
+  },
   invalid_answers: {
     status: 400,
     en: 'Send at most {questionCount} answers, each an option of its question',

@@ -100,7 +100,7 @@ const selectCourse = defineSqlQuery<CourseRow>(
       (
         select json_build_object(
           'id', id, 'title', title, 'passScore', pass_score, 'timeLimitMin', time_limit_min,
-          'questionCount', (select count(*) from exam_questions where exam_id = exams.id and not archived),
+          'questionCount', question_count,
           'openAttemptId', (
             select id from exam_attempts
             where account_id = ${ACCOUNT_ID} and exam_id = exams.id and not ${buildGradedCondition(NOW)}

@@ -15,8 +15,9 @@ import {
 } from '../catalog/import-catalog';
 import { courses, materials } from '../catalog/tables';
 import { examRowSchema, importExams } from '../exams/import-exams';
-import { spreadsheetQuestionSchema } from '../exams/import-questions';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
+import { importPractice, practiceListSchema } from '../practice/import-practice';
+import { spreadsheetQuestionSchema } from '../questions/spreadsheet-question';
 
 const MAX_LESSONS = 500;
 
@@ -30,13 +31,17 @@ const rowSchema = catalogRowSchema.extend({
     .refine((keys) => new Set(keys).size === keys.length, 'A lesson is listed twice')
     .optional(),
   exam: examRowSchema.optional(),
+  practice: practiceListSchema.optional(),
 });
 
 export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
   name: 'courses',
   roles: ['organization', 'publisher'],
   rowSchema,
-  spreadsheetFields: [{ parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema }],
+  spreadsheetFields: [
+    { parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema },
+    { name: 'practice', rowSchema: spreadsheetQuestionSchema },
+  ],
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, courses, rows.length);
     const resolveMaterial = await createKeyResolver(
@@ -80,5 +85,6 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
     await refreshActiveLessons(run);
     await updateStatistics(run.tx, courses, ['archived', 'org_id']);
     await importExams(run, results);
+    await importPractice(run, results);
   },
 };

@@ -4,6 +4,7 @@ import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { accounts } from '../auth/tables';
 import { cards, courses, materials } from '../catalog/tables';
+import { selectReviewedQuestions } from '../exams/reviewed-questions';
 import { getFileUrl } from '../files/urls';
 import { notes } from '../notes/tables';
 import { reviewItems } from './tables';
@@ -13,10 +14,12 @@ const isMaterialUnlocked = or(not(materials.requiresVerified), eq(accounts.verif
 
 /** Returns items with the content of their sources, earliest due date first. */
 export async function selectReviewItems(
-  { db, settings }: AppContext,
+  context: AppContext,
+  accountId: string,
   condition: SQL | undefined,
   limit: number,
 ): Promise<ReviewItem[]> {
+  const { db, settings } = context;
   const rows = await db
     .select({
       item: reviewItems,
@@ -55,15 +58,22 @@ export async function selectReviewItems(
     .orderBy(reviewItems.dueDate, reviewItems.id)
     .limit(limit);
 
-  return rows.map(({ item: { question, position, ...item }, noteText, card, material, course }) => ({
-    ...item,
-    prompt: question?.text ?? card?.title ?? noteText ?? material?.title ?? '',
-    answer: question?.options[question.answerIndex] ?? null,
-    details: question?.explanation ?? card?.text ?? null,
-    imageUrl: card?.imageFileId && !material?.archived ? getFileUrl(settings, card.imageFileId) : null,
-    material: material && { ...material, position: card?.position ?? position },
-    course,
-  }));
+  const questions = await selectReviewedQuestions(
+    context,
+    accountId,
+    rows.map(({ item }) => item.sourceId),
+  );
+  return rows
+    .map((row) => ({ ...row, question: questions.get(row.item.sourceId) }))
+    .map(({ item: { position, ...item }, question, noteText, card, material, course }) => ({
+      ...item,
+      prompt: question?.text ?? card?.title ?? noteText ?? material?.title ?? '',
+      answer: question?.answerIndexes?.map((index) => question.options[index]).join(', ') ?? null,
+      details: question?.explanation ?? card?.text ?? null,
+      imageUrl: card?.imageFileId && !material?.archived ? getFileUrl(settings, card.imageFileId) : null,
+      material: material && { ...material, position: card?.position ?? position },
+      course,
+    }));
 }
 
 export async function getReviewItem(
@@ -73,6 +83,7 @@ export async function getReviewItem(
 ): Promise<ReviewItem> {
   const [item] = await selectReviewItems(
     context,
+    accountId,
     and(eq(reviewItems.id, itemId), eq(reviewItems.accountId, accountId)),
     1,
   );

@@ -1,8 +1,7 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { IsoDate } from '@sonbit/contract/dates';
-import type { GradedAttempt, GradedQuestion } from '@sonbit/contract/exams';
 import { FIRST_INTERVAL_DAYS, type ReviewItem, type ReviewMark } from '@sonbit/contract/review';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { splitIntoBatches } from '../../database/batches';
 import type { Executor } from '../../database/connection';
@@ -12,51 +11,21 @@ import { commonErrors, requireFound } from '../../http/common-errors';
 import { lockAccount } from '../auth/accounts';
 import { getReadableMaterial } from '../catalog/access';
 import { cards } from '../catalog/tables';
-import { getAttempt } from '../exams/attempt-reads';
-import { buildGradedCondition } from '../exams/attempt-status';
-import { examErrors } from '../exams/errors';
-import { examAttempts } from '../exams/tables';
+import { assertQuestionsReviewable, listWrongQuestionIds } from '../exams/reviewed-questions';
 import { findNote } from '../notes/note-reads';
 import { getReviewItem } from './item-reads';
 import { reviewItems } from './tables';
 
 type ReviewSource = Omit<typeof reviewItems.$inferInsert, 'accountId' | 'intervalDays' | 'dueDate'>;
 
-function toQuestionSource(question: GradedQuestion, courseId: string): ReviewSource {
-  return { sourceType: 'question', sourceId: question.id, question, courseId };
-}
-
-async function getGradedAttempt(
+async function resolveQuestions(
   db: Executor,
-  accountId: string,
-  attemptId: string,
+  account: Account,
+  questionIds: string[],
   now: Date,
-): Promise<GradedAttempt> {
-  const attempt = await getAttempt(db, accountId, attemptId, now);
-  if (attempt.status === 'open') throw examErrors.create('attempt_open');
-  return attempt;
-}
-
-async function resolveQuestion(
-  tx: Executor,
-  accountId: string,
-  questionId: string,
-  now: Date,
-): Promise<ReviewSource> {
-  const [row] = await tx
-    .select({ id: examAttempts.id })
-    .from(examAttempts)
-    .where(
-      and(
-        eq(examAttempts.accountId, accountId),
-        buildGradedCondition(now),
-        sql`${examAttempts.questions} @> ${JSON.stringify([{ id: questionId }])}`,
-      ),
-    )
-    .orderBy(desc(examAttempts.startedAt))
-    .limit(1);
-  const { questions, courseId } = await getGradedAttempt(tx, accountId, requireFound(row).id, now);
-  return toQuestionSource(requireFound(questions.find(({ id }) => id === questionId)), courseId);
+): Promise<ReviewSource[]> {
+  const questions = await assertQuestionsReviewable(db, account, questionIds, now);
+  return questions.map(({ id, courseId }) => ({ sourceType: 'question', sourceId: id, courseId }));
 }
 
 /** Throws unless `account` may read the marked source. */
@@ -66,7 +35,8 @@ async function resolveSource(
   mark: ReviewMark,
   now: Date,
 ): Promise<ReviewSource> {
-  if (mark.sourceType === 'question') return resolveQuestion(tx, account.id, mark.sourceId, now);
+  if (mark.sourceType === 'question')
+    return requireFound((await resolveQuestions(tx, account, [mark.sourceId], now))[0]);
   if (mark.sourceType === 'note') {
     const note = await findNote(tx, account.id, mark.sourceId);
     if (!note || note.deleted) throw commonErrors.create('not_found');
@@ -119,15 +89,13 @@ export async function markForReview(
 
 export async function addWrongAnswers(
   context: AppContext,
-  accountId: string,
+  account: Account,
   attemptId: string,
   today: IsoDate,
 ): Promise<{ itemCount: number }> {
-  const attempt = await getGradedAttempt(context.db, accountId, attemptId, context.clock.now());
-  const sources = attempt.questions
-    .filter(({ answerIndex }, index) => attempt.answers[index] !== answerIndex)
-    .map((question) => toQuestionSource(question, attempt.courseId));
-  for (const batch of splitIntoBatches(sources)) await upsertItems(context.db, accountId, batch, today);
+  const questionIds = await listWrongQuestionIds(context, account.id, attemptId, { includeUnanswered: true });
+  const sources = await resolveQuestions(context.db, account, questionIds, context.clock.now());
+  for (const batch of splitIntoBatches(sources)) await upsertItems(context.db, account.id, batch, today);
   return { itemCount: sources.length };
 }
 

@@ -30,7 +30,7 @@ export async function listDueItems(
     valueSchema: dateSchema,
   });
   const [items, dueCount] = await Promise.all([
-    selectReviewItems(context, and(isDueFor(accountId, today), afterCursor), limit + 1),
+    selectReviewItems(context, accountId, and(isDueFor(accountId, today), afterCursor), limit + 1),
     context.db.$count(reviewItems, isDueFor(accountId, today)),
   ]);
   return {

@@ -26,6 +26,6 @@ export function registerReviewRoutes(app: FastifyInstance, context: AppContext):
   );
   addRoute(app, reviewApi.removeItem, ({ account, params }) => removeReviewItem(db, account.id, params.id));
   addRoute(app, reviewApi.addWrongAnswers, ({ account, params, request }) =>
-    addWrongAnswers(context, account.id, params.id, getLearnerToday(request, clock)),
+    addWrongAnswers(context, account, params.id, getLearnerToday(request, clock)),
   );
 }

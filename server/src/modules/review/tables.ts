@@ -1,4 +1,3 @@
-import type { GradedQuestion } from '@sonbit/contract/exams';
 import { REVIEW_SOURCE_TYPES } from '@sonbit/contract/review';
 import { date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn } from '../../database/columns';
@@ -17,8 +16,7 @@ export const reviewItems = pgTable(
     materialId: uuid().references(() => materials.id),
     position: integer(),
     courseId: uuid().references(() => courses.id),
-    /** Copied from the graded attempt, so that review never reveals a newer answer key. */
-    question: jsonb().$type<GradedQuestion>(),
+    question: jsonb(),
   },
   (table) => [
     unique('review_items_source_unique').on(table.accountId, table.sourceType, table.sourceId),
