@@ -2,7 +2,11 @@ import { build } from 'esbuild';
 import manifest from './package.json';
 
 await build({
-  entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/admin/main.ts',
+    'pdf-worker': 'src/modules/files/pdf-worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

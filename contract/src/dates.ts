@@ -23,8 +23,12 @@ function hasRealOffset(timestamp: string): boolean {
 }
 
 export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, yearRangeMessage);
+// Nanoseconds with an offset. PostgreSQL fails on much longer fractions.
+const MAX_TIMESTAMP_LENGTH = '2027-02-13T10:00:00.123456789+09:00'.length;
+
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
+  .max(MAX_TIMESTAMP_LENGTH)
   .refine(hasSupportedYear, yearRangeMessage)
   .refine(hasRealOffset);
 

@@ -51,3 +51,15 @@ it('generates the OpenAPI document from the schemas', async () => {
   const { properties } = paths['/auth/member/signup'].post.requestBody.content['application/json'].schema;
   expect(properties.password).toMatchObject({ minLength: 10, maxLength: 128 });
 });
+
+it.each(['/notes', '/alerts', '/bookings'])(
+  'refuses a cursor with 200 fractional digits on %s',
+  async (path) => {
+    const { headers, account } = await createMember(server);
+    const sortKey = [`2027-01-01T00:00:00.${'1'.repeat(200)}Z`, account.id];
+    const cursor = Buffer.from(JSON.stringify(sortKey)).toString('base64url');
+    expect(getOutcome(await server.app.inject({ url: path, query: { cursor }, headers }))).toBe(
+      '400 invalid_cursor',
+    );
+  },
+);

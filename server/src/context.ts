@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { connectDatabase, type Database } from './database/connection';
+import { connectDatabase, type Database, type DatabaseOptions } from './database/connection';
 import { createSmtpMailer, type Mailer } from './mailer';
 import type { Settings } from './settings';
 
@@ -16,14 +16,19 @@ export interface AppContext {
   logger: Logger;
 }
 
-const systemClock: Clock = { now: () => new Date() };
+export const systemClock: Clock = { now: () => new Date() };
 
-export function createContext(settings: Settings, logger: Logger, clock: Clock = systemClock): AppContext {
+export function createContext(
+  settings: Settings,
+  logger: Logger,
+  clock: Clock = systemClock,
+  databaseOptions?: DatabaseOptions,
+): AppContext {
   return {
     settings,
     logger,
     clock,
-    db: connectDatabase(settings.DATABASE_URL, logger),
+    db: connectDatabase(settings.DATABASE_URL, logger, databaseOptions),
     mailer: createSmtpMailer(settings),
   };
 }

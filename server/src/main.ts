@@ -2,12 +2,14 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import type { FastifyInstance } from 'fastify';
 import { destination } from 'pino';
 import { buildApp } from './app';
-import { closeContext, createContext } from './context';
+import { closeContext, createContext, systemClock } from './context';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrate';
 import { parseSettings, SettingsError } from './settings';
 
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+// Leaves a second of the documented 25 for the exit itself.
+const SHUTDOWN_TIMEOUT_MS = 24_000;
+const QUERY_TIMEOUT_MS = 15_000;
 
 async function prepareMediaDirectory(path: string): Promise<void> {
   try {
@@ -18,16 +20,20 @@ async function prepareMediaDirectory(path: string): Promise<void> {
   }
 }
 
-/** Finishes the requests in flight. Those that outlast the timeout, such as video streams, are cut. */
+/** Finishes the requests in flight. Those that outlast the timeout, such as video streams or queries to a hung database, are cut. */
 async function shutDown(app: FastifyInstance): Promise<void> {
-  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(() => {
+    app.log.warn('shutdown timed out with requests in flight');
+    process.exit();
+  }, SHUTDOWN_TIMEOUT_MS).unref();
   await app.close();
 }
 
 async function startServer(): Promise<void> {
   const settings = parseSettings(process.env);
   await prepareMediaDirectory(settings.MEDIA_DIR);
-  const context = createContext(settings, createLogger(destination({ sync: false })));
+  const logger = createLogger(destination({ sync: false }));
+  const context = createContext(settings, logger, systemClock, { queryTimeoutMs: QUERY_TIMEOUT_MS });
   await migrateDatabase(context.db);
   const app = await buildApp(context);
   app.addHook('onClose', () => closeContext(context));

@@ -5,6 +5,7 @@ import { notesApi } from '@sonbit/contract/notes';
 import { lockAccount } from '@sonbit/server/modules/auth/accounts';
 import { notes } from '@sonbit/server/modules/notes/tables';
 import { createMember } from '@sonbit/server/test/accounts';
+import { startDatabaseProxy } from '@sonbit/server/test/database-proxy';
 import { sendHttpRequest } from '@sonbit/server/test/http-client';
 import {
   createTemporaryDatabase,
@@ -151,6 +152,16 @@ it('finishes a request in flight on SIGTERM', async () => {
   });
   await exit;
   expect([(await response).status, serverProcess.child.exitCode]).toEqual([200, 0]);
+});
+
+it('exits on SIGTERM while the database hangs', async () => {
+  const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
+  const serverProcess = await startProcess({ DATABASE_URL: proxy.url });
+  await fetch(`${serverProcess.url}/health`);
+  proxy.stopForwarding();
+  await fetch(`${serverProcess.url}/health`);
+  await serverProcess.stop('SIGTERM');
+  expect(serverProcess.child.exitCode).toBe(0);
 });
 
 it('migrates an empty database when two processes start at once', async () => {

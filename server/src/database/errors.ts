@@ -1,28 +1,53 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
-// SQLSTATE classes: connection failure, deadlock, exhausted resources, closed database, and shutdown.
-const TRANSIENT_SQLSTATE = /^(08|40|53|55000|57P)/;
+// Connection failure, exhausted resources, closed database, and shutdown.
+const CONNECTION_SQLSTATE = /^(08|53|55000|57P)/;
+// Deadlock or serialization failure, and lock timeout.
+const CONFLICT_SQLSTATE = /^(40|55P03)/;
 const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 const NETWORK_SYSCALLS = ['getaddrinfo', 'connect'];
 // pg gives these errors no code.
 const DRIVER_CONNECTION_ERROR =
-  /^Connection terminated|not queryable|timeout exceeded when trying to connect/;
+  /^Connection terminated|not queryable|timeout exceeded when trying to connect|^Query read timeout/;
 const FOREIGN_KEY_VIOLATION = '23503';
+
+/** The connection failed during `COMMIT`, so the transaction may have committed. Any other error means it did not. */
+export class UnconfirmedCommitError extends Error {
+  constructor(cause: unknown) {
+    super('The database connection failed before COMMIT was confirmed', { cause });
+  }
+}
+
+export class TransactionQueueTimeoutError extends Error {
+  constructor() {
+    super('Timed out waiting for earlier transactions to finish');
+  }
+}
 
 export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-/** Whether the same request can succeed later. */
-export function isTransientDatabaseError(error: unknown): boolean {
+export function isConnectionError(error: unknown): boolean {
   const { code = '', message, syscall = '' } = unwrapQueryError(error) as NodeJS.ErrnoException;
   return (
-    TRANSIENT_SQLSTATE.test(code) ||
+    CONNECTION_SQLSTATE.test(code) ||
     NETWORK_ERROR_CODES.includes(code) ||
     NETWORK_SYSCALLS.includes(syscall) ||
     DRIVER_CONNECTION_ERROR.test(message)
   );
+}
+
+/** Whether other transactions were in the way. */
+export function isConflictError(error: unknown): boolean {
+  const { code = '' } = unwrapQueryError(error) as NodeJS.ErrnoException;
+  return CONFLICT_SQLSTATE.test(code) || error instanceof TransactionQueueTimeoutError;
+}
+
+/** Whether the same request can succeed later. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  return isConnectionError(error) || isConflictError(error) || error instanceof UnconfirmedCommitError;
 }
 
 /** Whether a write failed because its account was deleted while the request ran. */

@@ -7,7 +7,7 @@ export class InputFileError extends Error {}
 export interface InputFile {
   /** What messages call the file. It ends with the file's own name. */
   name: string;
-  /** Where its bytes are on disk. */
+  /** The absolute path of its bytes. */
   path: string;
   /** Resolves the paths that this file names. */
   files: FileSource;

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
 import type { Actor, OperatorRole } from '../modules/auth/actor';
+import type { MediaStaging } from '../modules/files/media-staging';
 import type { FileSource } from './file-source';
 import type { RowReference } from './rejected-rows';
 
@@ -39,6 +40,7 @@ export interface ImportRun extends ImportDiagnostics {
   tx: Executor;
   actor: Actor;
   settings: AppContext['settings'];
+  media: MediaStaging;
   now: Date;
   isDryRun: boolean;
   /** Like `reportError`, but records nothing if `target` is missing only because of its own error. */
@@ -52,8 +54,6 @@ export interface ImportRun extends ImportDiagnostics {
   /** Adds `count` to a consequence for people, such as "people told". A dry run reports it too. */
   reportEffect(label: string, count: number): void;
   reportPassword(authSubject: string, password: string): void;
-  /** Registers file-system cleanup to run if the transaction rolls back. */
-  onRollback(callback: () => Promise<void>): void;
 }
 
 /** A list inside a row that may be given as the name of a spreadsheet. */

@@ -2,7 +2,7 @@ import type { Account } from '@sonbit/contract/auth';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../context';
 import type { Executor } from '../database/connection';
-import type { ImportSection } from '../import/section';
+import type { ImportRun, ImportSection } from '../import/section';
 import type { DecisionKind } from './decision-kind';
 
 /** What one feature contributes to the API and to the administration command. */
@@ -13,6 +13,8 @@ export interface ServerModule {
     modules: readonly ServerModule[],
   ): void | Promise<void>;
   importSections?: ImportSection[];
+  /** Runs in every import's transaction, once all sections are written. */
+  afterImport?(run: ImportRun): Promise<void>;
   decisionKinds?: DecisionKind[];
   /** Whether `fileId` belongs to one of this module's rows that `account` may see. */
   canReadFile?(context: AppContext, account: Account, fileId: string): Promise<boolean>;

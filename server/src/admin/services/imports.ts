@@ -1,13 +1,21 @@
 import { basename } from 'node:path';
-import { sql, TransactionRollbackError } from 'drizzle-orm';
+import { TransactionRollbackError } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import type { AppContext } from '../../context';
-import { ADVISORY_LOCKS, type Executor } from '../../database/connection';
+import type { Executor } from '../../database/connection';
+import { UnconfirmedCommitError } from '../../database/errors';
 import type { FileSource } from '../../import/file-source';
 import { parseImportFiles } from '../../import/parse-files';
 import type { ImportDiagnostics, ImportOutcome, ImportRun, ImportSection } from '../../import/section';
+import { runImportTransaction } from '../../import/transaction';
 import { MODULES } from '../../modules';
 import { writeAuditEntry } from '../../modules/audit/audit';
 import type { Actor } from '../../modules/auth/actor';
+import { stageMedia } from '../../modules/files/import-file';
+import { MediaStaging } from '../../modules/files/media-staging';
+
+// An import that waits here holds no connection and no parsed rows.
+const enqueueImport = pLimit(1);
 
 export interface ImportReport {
   errors: string[];
@@ -36,8 +44,7 @@ function listAllowedSections({ role }: Actor): ImportSection[] {
   return sections.filter(({ roles }) => role === 'system' || roles.includes(role));
 }
 
-/** Writes all files in one transaction. With any error, or with `isDryRun`, nothing is written. */
-export async function runImport(
+async function importFiles(
   context: AppContext,
   actor: Actor,
   { files, filePaths, isDryRun, reportProgress }: ImportInput,
@@ -50,19 +57,19 @@ export async function runImport(
   };
   const sections = listAllowedSections(actor);
   const { rowsBySection, rejectedRows } = await parseImportFiles(diagnostics, { files, filePaths }, sections);
-  const rollbackCallbacks: (() => Promise<void>)[] = [];
-  const now = context.clock.now();
+  const media = new MediaStaging(context, { isDryRun });
 
-  const createRun = (tx: Executor, sectionName: string): ImportRun => ({
+  const createRun = (tx: Executor, now: Date, sectionName?: string): ImportRun => ({
     ...diagnostics,
     tx,
     actor,
     settings: context.settings,
+    media,
     now,
     isDryRun,
     reportMissingReference(row, fieldPath, message, target) {
       if (!rejectedRows.includes(target)) diagnostics.reportError(row, fieldPath, message);
-      rejectedRows.addRow(sectionName, row.value);
+      if (sectionName) rejectedRows.addRow(sectionName, row.value);
     },
     countOutcome(label, outcome) {
       report.counts[label] ??= { added: 0, changed: 0, unchanged: 0 };
@@ -74,27 +81,36 @@ export async function runImport(
     reportPassword(authSubject, password) {
       report.passwords[authSubject] = password;
     },
-    onRollback: (callback) => rollbackCallbacks.push(callback),
   });
 
-  try {
-    await context.db.transaction(async (tx) => {
-      await tx.execute(sql`select pg_advisory_xact_lock(${ADVISORY_LOCKS.import})`);
-      for (const [section, rows] of rowsBySection) {
-        if (rows.length > 0) await section.importRows(createRun(tx, section.name), rows);
-      }
-      if (isDryRun || report.errors.length > 0) tx.rollback();
-      await writeAuditEntry(tx, actor, {
-        action: 'import',
-        orgId: actor.role === 'organization' ? actor.orgId : null,
-        details: { files: filePaths.map((path) => basename(path)), counts: report.counts },
-        createdAt: now,
-      });
+  async function writeRows(tx: Executor): Promise<void> {
+    const now = context.clock.now();
+    for (const [section, rows] of rowsBySection) {
+      if (rows.length > 0) await section.importRows(createRun(tx, now, section.name), rows);
+    }
+    for (const module of MODULES) await module.afterImport?.(createRun(tx, now));
+    if (isDryRun || report.errors.length > 0) throw new TransactionRollbackError();
+    await writeAuditEntry(tx, actor, {
+      action: 'import',
+      orgId: actor.role === 'organization' ? actor.orgId : null,
+      details: { files: filePaths.map((path) => basename(path)), counts: report.counts },
+      createdAt: now,
     });
+  }
+
+  try {
+    await stageMedia(context.db, { media, reportProgress }, rowsBySection);
+    await runImportTransaction(context.db, writeRows);
   } catch (error) {
-    for (const callback of rollbackCallbacks) await callback();
+    await media.removeUnusedFiles({ isRolledBack: !(error instanceof UnconfirmedCommitError) });
     if (error instanceof TransactionRollbackError) return { ...report, passwords: {} };
     throw error;
   }
+  await media.removeUnusedFiles({ isRolledBack: false });
   return report;
+}
+
+/** Writes all files in one transaction. With any error, or with `isDryRun`, nothing is written. */
+export function runImport(context: AppContext, actor: Actor, input: ImportInput): Promise<ImportReport> {
+  return enqueueImport(() => importFiles(context, actor, input));
 }

@@ -24,5 +24,5 @@ export async function deleteAccount(
     return uploads.map(({ id }) => id);
   });
   if (!fileIds) throw authErrors.create('wrong_password');
-  await removeMediaFiles(context.settings, fileIds);
+  await removeMediaFiles(context, fileIds);
 }

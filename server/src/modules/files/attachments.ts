@@ -29,17 +29,17 @@ export async function attachUpload(
 
 /** A transaction in which `deleteFile` removes a file's row at the end, and its bytes after the commit. */
 export async function runFileTransaction<Result>(
-  { db, settings }: AppContext,
+  context: AppContext,
   action: (tx: Executor, deleteFile: (fileId: string | null) => void) => Promise<Result>,
 ): Promise<Result> {
   const fileIds: string[] = [];
-  const result = await db.transaction(async (tx) => {
+  const result = await context.db.transaction(async (tx) => {
     const actionResult = await action(tx, (fileId) => {
       if (fileId) fileIds.push(fileId);
     });
     if (fileIds.length > 0) await tx.delete(files).where(equalsAny(files.id, fileIds));
     return actionResult;
   });
-  await removeMediaFiles(settings, fileIds);
+  await removeMediaFiles(context, fileIds);
   return result;
 }

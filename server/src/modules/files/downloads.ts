@@ -14,6 +14,8 @@ import { getRelativeMediaPath } from './media-directory';
 import { type FileRow, files } from './tables';
 import { verifySignedQuery } from './urls';
 
+const IDLE_TIMEOUT_MS = 60_000;
+
 /** An attached file is readable only through the row that it belongs to, even for its uploader. */
 export async function getReadableFile(
   context: AppContext,
@@ -76,5 +78,7 @@ export async function sendFile(
   reply.code(statusCode).headers(headers).header('Cache-Control', 'private, no-store');
   if (type === 'file')
     reply.type(file.mime).header('Content-Disposition', buildContentDisposition(file.name));
+  // A client that stops reading would otherwise hold the file's descriptor indefinitely.
+  reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
   return reply.send(stream);
 }

@@ -28,6 +28,14 @@ export const fileErrors = defineErrors({
     'zh-Hans': '图片不能超过 {tenThousands} 万像素',
     'zh-Hant': '圖片不可超過 {tenThousands} 萬畫素',
   },
+  interlaced_image_too_large: {
+    status: 413,
+    en: 'This picture is too large to read. Make it smaller, or save it without the interlaced or progressive option.',
+    ko: '사진이 너무 커서 읽을 수 없어요. 크기를 줄이거나 인터레이스·프로그레시브 옵션을 끄고 저장해 주세요.',
+    ja: '画像が大きすぎて読み込めません。縮小するか、インターレースやプログレッシブを使わずに保存してください。',
+    'zh-Hans': '图片过大，无法读取。请缩小图片，或在保存时关闭交错或渐进式选项。',
+    'zh-Hant': '圖片過大，無法讀取。請縮小圖片，或在儲存時關閉交錯或漸進式選項。',
+  },
   file_missing: {
     status: 400,
     en: 'Send one file in the multipart field "file"',
@@ -51,6 +59,22 @@ export const fileErrors = defineErrors({
     ja: '指定された範囲がファイルサイズ（{sizeBytes}バイト）を超えています',
     'zh-Hans': '请求的范围超出文件大小（{sizeBytes} 字节）',
     'zh-Hant': '請求的範圍超出檔案大小（{sizeBytes} 位元組）',
+  },
+  upload_quota_exceeded: {
+    status: 413,
+    en: 'Your files may take up at most {megabytes} MB. Delete some that you no longer need.',
+    ko: '파일은 모두 합쳐 {megabytes}MB까지 보관할 수 있어요. 필요 없는 파일을 삭제해 주세요.',
+    ja: '保存できるファイルは合計{megabytes}MBまでです。不要なファイルを削除してください。',
+    'zh-Hans': '文件总大小不能超过 {megabytes} MB，请删除不再需要的文件。',
+    'zh-Hant': '檔案總大小不可超過 {megabytes} MB，請刪除不再需要的檔案。',
+  },
+  storage_unavailable: {
+    status: 507,
+    en: 'The server cannot store files right now. Try again later.',
+    ko: '지금은 서버에 파일을 저장할 수 없어요. 나중에 다시 시도해 주세요.',
+    ja: '現在サーバーにファイルを保存できません。しばらくしてからお試しください。',
+    'zh-Hans': '服务器暂时无法保存文件，请稍后重试。',
+    'zh-Hant': '伺服器暫時無法儲存檔案，請稍後再試。',
   },
   too_many_uploads: {
     status: 429,

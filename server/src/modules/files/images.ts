@@ -1,9 +1,11 @@
 import { MAX_IMAGE_DIMENSION } from '@sonbit/contract/files';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { fileErrors } from './errors';
 
 const MAX_MEGAPIXELS = 50;
+// Enough for a 12-megapixel photo in any progressive JPEG.
+const MAX_INTERLACED_BYTES = 80 * 1024 ** 2;
 
 // A decoded picture can take hundreds of megabytes, so only one is decoded at a time and none is cached.
 const enqueueDecode = pLimit(1);
@@ -13,14 +15,30 @@ function rejectAsDamaged(): never {
   throw fileErrors.create('damaged_image');
 }
 
+/** An interlaced PNG or progressive JPEG is decoded whole, where any other picture is decoded in strips. */
+function estimateDecodedBytes({
+  width,
+  height,
+  channels,
+  format,
+  depth,
+  chromaSubsampling,
+}: Metadata): number {
+  const samplesPerPixel = chromaSubsampling === '4:2:0' ? 1.5 : channels;
+  const bytesPerSample = format === 'jpeg' || depth === 'ushort' ? 2 : 1;
+  return width * height * samplesPerPixel * bytesPerSample;
+}
+
 /** Returns the picture upright, within the size limit, and without metadata. */
 export async function normalizeImage(path: string): Promise<Buffer> {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(rejectAsDamaged);
-  if (width * height > MAX_MEGAPIXELS * 1_000_000)
+  const metadata = await sharp(path, { limitInputPixels: false }).metadata().catch(rejectAsDamaged);
+  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1_000_000)
     throw fileErrors.create('too_many_pixels', {
       millions: MAX_MEGAPIXELS,
       tenThousands: MAX_MEGAPIXELS * 100,
     });
+  if (metadata.isProgressive && estimateDecodedBytes(metadata) > MAX_INTERLACED_BYTES)
+    throw fileErrors.create('interlaced_image_too_large');
   return enqueueDecode(() =>
     sharp(path, { failOn: 'error' })
       .autoOrient()

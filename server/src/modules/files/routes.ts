@@ -20,7 +20,7 @@ export async function registerFileRoutes(
   });
 
   addRoute(app, filesApi.uploadFile, async ({ account, request }) =>
-    toFileDetails(context.settings, await receiveUpload(context, account.id, request)),
+    toFileDetails(context.settings, await receiveUpload(context, account, request)),
   );
   addRoute(app, filesApi.discardUpload, ({ account, params }) =>
     discardUpload(context, account.id, params.id),

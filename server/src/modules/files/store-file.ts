@@ -2,12 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { chmod, copyFile, writeFile } from 'node:fs/promises';
 import { FILE_FORMAT_NAMES, type FileMimeType } from '@sonbit/contract/files';
 import { fileTypeFromFile } from 'file-type';
-import type { Executor } from '../../database/connection';
-import { getOnlyRow } from '../../database/queries';
-import type { Settings } from '../../settings';
+import type { AppContext } from '../../context';
 import { normalizeImage } from './images';
 import { flushFile, prepareMediaPath, removeMediaFiles } from './media-directory';
-import { type FileRow, files } from './tables';
+import type { FileRow } from './tables';
 
 const MAX_NAME_LENGTH = 200;
 
@@ -32,29 +30,22 @@ export function normalizeFileName(name: string, mime: FileMimeType): string {
   return characters.slice(-MAX_NAME_LENGTH).join('') || `file.${FILE_FORMAT_NAMES[mime].toLowerCase()}`;
 }
 
-/** Copies `sourcePath` into the media directory and inserts its row. */
-export async function storeFile(
-  db: Executor,
-  settings: Settings,
+/** Copies `sourcePath` into the media directory, for a row that the caller inserts. */
+export async function writeMediaFile(
+  context: AppContext,
   sourcePath: string,
-  values: Omit<typeof files.$inferInsert, 'id' | 'sizeBytes'>,
-): Promise<FileRow> {
+  mime: FileMimeType,
+): Promise<Pick<FileRow, 'id' | 'sizeBytes'>> {
   const id = randomUUID();
-  const path = await prepareMediaPath(settings, id);
+  const path = await prepareMediaPath(context.settings, id);
   try {
-    if (values.mime.startsWith('image/')) await writeFile(path, await normalizeImage(sourcePath));
+    if (mime.startsWith('image/')) await writeFile(path, await normalizeImage(sourcePath));
     else await copyFile(sourcePath, path);
     // A copy inherits the source's mode, which can be read-only.
     await chmod(path, 0o640);
-    const sizeBytes = await flushFile(path);
-    return getOnlyRow(
-      await db
-        .insert(files)
-        .values({ ...values, id, sizeBytes })
-        .returning(),
-    );
+    return { id, sizeBytes: await flushFile(path) };
   } catch (error) {
-    await removeMediaFiles(settings, [id]);
+    await removeMediaFiles(context, [id]);
     throw error;
   }
 }

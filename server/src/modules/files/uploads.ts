@@ -1,61 +1,79 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import type { Account } from '@sonbit/contract/auth';
 import { UPLOAD_MIME_TYPES } from '@sonbit/contract/files';
-import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { AppContext } from '../../context';
+import { UnconfirmedCommitError } from '../../database/errors';
+import { getOnlyRow, lockKey } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { fileErrors } from './errors';
-import { prepareMediaPath, removeMediaFiles } from './media-directory';
+import { isStorageError, prepareMediaPath, removeMediaFiles } from './media-directory';
 import { writeFilePart } from './multipart-body';
-import { detectMimeType, normalizeFileName, storeFile } from './store-file';
+import { detectMimeType, normalizeFileName, writeMediaFile } from './store-file';
 import { type FileRow, files } from './tables';
-
-const MAX_UNATTACHED_UPLOADS_PER_DAY = 200;
+import { assertWithinQuota, enqueueUpload } from './upload-quota';
 
 export function isUnattachedUploadOf(accountId: string): SQL | undefined {
   return and(eq(files.uploaderId, accountId), not(files.isAttached));
 }
 
-export async function receiveUpload(
-  { db, clock, settings }: AppContext,
-  accountId: string,
-  request: FastifyRequest,
+/** Inserts the row of a written media file, or removes the file. */
+async function insertUpload(
+  context: AppContext,
+  account: Account,
+  upload: Pick<FileRow, 'id' | 'name' | 'mime' | 'sizeBytes' | 'createdAt'>,
 ): Promise<FileRow> {
-  const now = clock.now();
-  const unattachedCount = await db.$count(
-    files,
-    and(isUnattachedUploadOf(accountId), gt(files.createdAt, subHours(now, 24))),
-  );
-  if (unattachedCount >= MAX_UNATTACHED_UPLOADS_PER_DAY)
-    throw fileErrors.create('too_many_uploads', { maximum: MAX_UNATTACHED_UPLOADS_PER_DAY });
+  const values = { ...upload, uploaderId: account.id, isAttached: false };
+  try {
+    return await context.db.transaction(async (tx) => {
+      await lockKey(tx, `uploads:${account.id}`);
+      await assertWithinQuota(tx, account, upload);
+      return getOnlyRow(await tx.insert(files).values(values).returning());
+    });
+  } catch (error) {
+    if (!(error instanceof UnconfirmedCommitError)) await removeMediaFiles(context, [upload.id]);
+    throw error;
+  }
+}
 
-  const temporaryPath = await prepareMediaPath(settings, randomUUID());
+async function storeUpload(context: AppContext, account: Account, request: FastifyRequest): Promise<FileRow> {
+  const createdAt = context.clock.now();
+  // An account that has no room left is refused before its body is written.
+  await assertWithinQuota(context.db, account, { sizeBytes: 1, createdAt });
+
+  const temporaryId = randomUUID();
+  const temporaryPath = await prepareMediaPath(context.settings, temporaryId);
   try {
     const fileName = await writeFilePart(request, temporaryPath);
     const mime = await detectMimeType(temporaryPath, UPLOAD_MIME_TYPES);
     if (!mime) throw fileErrors.create('unsupported_format');
-    return await storeFile(db, settings, temporaryPath, {
-      name: normalizeFileName(fileName, mime),
-      mime,
-      uploaderId: accountId,
-      isAttached: false,
-      createdAt: now,
-    });
+    const mediaFile = await writeMediaFile(context, temporaryPath, mime);
+    const name = normalizeFileName(fileName, mime);
+    return await insertUpload(context, account, { ...mediaFile, name, mime, createdAt });
   } finally {
-    await rm(temporaryPath, { force: true });
+    await removeMediaFiles(context, [temporaryId]);
   }
 }
 
-export async function discardUpload(
-  { db, settings }: AppContext,
-  accountId: string,
-  fileId: string,
-): Promise<void> {
-  const [deleted] = await db
+export async function receiveUpload(
+  context: AppContext,
+  account: Account,
+  request: FastifyRequest,
+): Promise<FileRow> {
+  try {
+    return await enqueueUpload(account.id, () => storeUpload(context, account, request));
+  } catch (error) {
+    if (!isStorageError(error)) throw error;
+    request.log.error({ err: error }, 'MEDIA_DIR is full or not writable');
+    throw fileErrors.create('storage_unavailable');
+  }
+}
+
+export async function discardUpload(context: AppContext, accountId: string, fileId: string): Promise<void> {
+  const [deleted] = await context.db
     .delete(files)
     .where(and(eq(files.id, fileId), isUnattachedUploadOf(accountId)))
     .returning();
-  await removeMediaFiles(settings, [requireFound(deleted).id]);
+  await removeMediaFiles(context, [requireFound(deleted).id]);
 }

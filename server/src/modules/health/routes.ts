@@ -1,6 +1,14 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
+
+const HEALTH_TIMEOUT_MS = 3000;
+
+async function rejectAfterTimeout(): Promise<never> {
+  await delay(HEALTH_TIMEOUT_MS, undefined, { ref: false });
+  throw new Error(`The database did not answer within ${HEALTH_TIMEOUT_MS} ms`);
+}
 
 export function registerHealthRoutes(app: FastifyInstance, context: AppContext): void {
   app.get(
@@ -8,7 +16,7 @@ export function registerHealthRoutes(app: FastifyInstance, context: AppContext):
     { config: { access: 'public' }, schema: { summary: 'Check the database connection', security: [] } },
     async (request, reply) => {
       try {
-        await context.db.execute(sql`select 1`);
+        await Promise.race([context.db.execute(sql`select 1`), rejectAfterTimeout()]);
         return { status: 'ok' };
       } catch (error) {
         request.log.warn({ err: error }, 'health check failed');
