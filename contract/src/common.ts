@@ -6,7 +6,13 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** The response of an endpoint that answers 204. */
 export const noContentSchema = z.void();
 
-export const errorResponseSchema = z.object({ reason: z.string(), code: z.string() });
+export const errorResponseSchema = z.object({
+  /** For people, so it holds no name from the API. */
+  reason: z.string(),
+  code: z.string(),
+  /** With `invalid_request`: the first invalid inputs. */
+  fields: z.array(z.object({ path: z.string(), reason: z.string() })).optional(),
+});
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 export const FIELD_TAGS = [

@@ -34,6 +34,8 @@ export const jobSummarySchema = z.object({
   /** Null means negotiable. */
   salaryKrw: salarySchema.nullable(),
   closesOn: dateSchema,
+  /** Taken down by its publisher. Only its applicants can still read it. */
+  archived: z.boolean(),
   /** The signed-in member's application for this job. */
   application: z.object({ id: idSchema, status: applicationStatusSchema }).nullable(),
 });
@@ -62,7 +64,7 @@ const applicationSummarySchema = z.object({
   accountId: idSchema,
   status: applicationStatusSchema,
   createdAt: timestampSchema,
-  job: jobSummarySchema.pick({ title: true, employerName: true, region: true }),
+  job: jobSummarySchema.pick({ title: true, employerName: true, region: true, archived: true }),
 });
 export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 

@@ -15,6 +15,20 @@ export const LEAVE_PERIOD_MESSAGES = {
     'zh-Hans': '半天假的开始和结束须为同一天',
     'zh-Hant': '半天假的開始與結束須為同一天',
   },
+  partWithoutHalfDay: {
+    en: 'Only a half day can be a morning or an afternoon',
+    ko: '오전과 오후는 반차일 때만 선택할 수 있어요',
+    ja: '午前・午後を選べるのは半休のみです',
+    'zh-Hans': '只有半天假可以选择上午或下午',
+    'zh-Hant': '只有半天假可以選擇上午或下午',
+  },
+  workingDateOutsidePeriod: {
+    en: 'Every working day must be between the start and the end',
+    ko: '근무일은 시작일과 종료일 사이에서 선택해 주세요',
+    ja: '勤務日は開始日から終了日の間で選んでください',
+    'zh-Hans': '工作日须在开始日期与结束日期之间',
+    'zh-Hant': '工作日須介於開始日期與結束日期之間',
+  },
   tooLong: {
     en: 'A request may cover at most {maximum} days',
     ko: '한 번에 최대 {maximum}일까지 신청할 수 있어요',

@@ -10,6 +10,8 @@ export interface LeavePeriod {
   start: IsoDate;
   end: IsoDate;
   halfDay: boolean;
+  /** A rostered person's own dates, which replace the work week and the holidays. */
+  workingDates?: IsoDate[];
 }
 
 /** Consecutive dates that are not counted, for one cause. */
@@ -24,6 +26,8 @@ export interface WorkingDayCount {
   days: number;
   /** The share of `days` in each calendar year that has a working day. */
   daysByYear: Record<string, number>;
+  /** In ascending order. */
+  countedDates: IsoDate[];
   skippedRanges: SkippedRange[];
   /** The first counted year whose public holidays are not loaded, so that its count may be too high. */
   yearWithoutHolidays: number | undefined;
@@ -34,7 +38,7 @@ export function getYearOfDate(date: IsoDate): number {
 }
 
 /** Parses and formats in the same time zone, so the zone cancels out. */
-function listDates(start: IsoDate, end: IsoDate): IsoDate[] {
+export function listDates(start: IsoDate, end: IsoDate): IsoDate[] {
   const days = eachDayOfInterval({ start: parseISO(start), end: parseISO(end) });
   return days.map((day) => lightFormat(day, 'yyyy-MM-dd'));
 }
@@ -46,19 +50,33 @@ function addSkippedDate(ranges: SkippedRange[], date: IsoDate, holidayName: stri
   else ranges.push({ start: date, end: date, holidayName });
 }
 
-/** Counts the work week's days from `start` to `end` inclusive, less holidays. Validate the period first. */
+/** Of two holidays on one date, the later in `calendar` gives the name. */
+export function getHolidayNamesByDate(calendar: LeaveCalendar): Map<IsoDate, string> {
+  return new Map(calendar.holidays.map(({ date, name }) => [date, name]));
+}
+
+export function isInWorkWeek(date: IsoDate, { workWeek }: LeaveCalendar): boolean {
+  return workWeek.some((weekday) => WEEKDAYS.indexOf(weekday) === getWeekdayIndex(date));
+}
+
+/**
+ * Counts `workingDates`, or else the work week's days from `start` to `end` inclusive, less holidays.
+ * Validate the period first.
+ */
 export function countWorkingDays(
-  { start, end, halfDay }: LeavePeriod,
+  { start, end, halfDay, workingDates }: LeavePeriod,
   calendar: LeaveCalendar,
 ): WorkingDayCount {
-  const holidayNamesByDate = new Map(calendar.holidays.map(({ date, name }) => [date, name]));
-  const workdayIndexes = calendar.workWeek.map((weekday) => WEEKDAYS.indexOf(weekday));
+  const holidayNamesByDate = getHolidayNamesByDate(calendar);
   const daysByYear: Record<string, number> = {};
+  const countedDates: IsoDate[] = [];
   const skippedRanges: SkippedRange[] = [];
 
   for (const date of listDates(start, end)) {
     const holidayName = holidayNamesByDate.get(date) ?? null;
-    if (holidayName === null && workdayIndexes.includes(getWeekdayIndex(date))) {
+    const isUsualWorkday = holidayName === null && isInWorkWeek(date, calendar);
+    if (workingDates ? workingDates.includes(date) : isUsualWorkday) {
+      countedDates.push(date);
       const year = getYearOfDate(date);
       daysByYear[year] = (daysByYear[year] ?? 0) + (halfDay ? HALF_DAY : 1);
     } else {
@@ -70,6 +88,7 @@ export function countWorkingDays(
   return {
     days: Object.values(daysByYear).reduce((sum, days) => sum + days, 0),
     daysByYear,
+    countedDates,
     skippedRanges,
     yearWithoutHolidays: countedYears.find((year) => !calendar.loadedYears.includes(year)),
   };

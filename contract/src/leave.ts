@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idParamsSchema, idSchema } from './common';
-import { countDaysBetween, dateSchema, timestampSchema, weekdaySchema, YEAR_RANGE } from './dates';
+import { countDaysBetween, dateSchema, timestampSchema, WEEKDAYS, weekdaySchema, YEAR_RANGE } from './dates';
 import { defineEndpoint } from './endpoint';
 import { LEAVE_PERIOD_MESSAGES } from './leave-messages';
 import { createPageSchema, pageQuerySchema } from './pagination';
@@ -15,6 +15,10 @@ export type LeaveType = (typeof LEAVE_TYPES)[number];
 
 export const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'] as const;
 export type LeaveStatus = (typeof LEAVE_STATUSES)[number];
+
+export const HALF_DAY_PARTS = ['morning', 'afternoon'] as const;
+
+export const workWeekSchema = z.array(weekdaySchema).min(1).max(WEEKDAYS.length);
 
 export const yearSchema = z.coerce.number<number>().int().min(YEAR_RANGE.minimum).max(YEAR_RANGE.maximum);
 
@@ -33,11 +37,23 @@ export const leavePeriodSchema = z
     ...withMessage(LEAVE_PERIOD_MESSAGES.tooLong, { maximum: MAX_PERIOD_DAYS }),
   });
 
-export const newLeaveRequestSchema = leavePeriodSchema.safeExtend({
-  id: idSchema.optional(),
-  type: z.enum(LEAVE_TYPES),
-  reason: createTextSchema({ max: 500 }).default(''),
-});
+export const newLeaveRequestSchema = leavePeriodSchema
+  .safeExtend({
+    id: idSchema.optional(),
+    type: z.enum(LEAVE_TYPES),
+    reason: createTextSchema({ max: 500 }).default(''),
+    halfDayPart: z.enum(HALF_DAY_PARTS).optional(),
+    /** Only for rostered staff: the dates of the period on which they were due to work. */
+    workingDates: z.array(dateSchema).max(MAX_PERIOD_DAYS).optional(),
+  })
+  .refine(({ halfDay, halfDayPart }) => halfDay || !halfDayPart, {
+    path: ['halfDayPart'],
+    ...withMessage(LEAVE_PERIOD_MESSAGES.partWithoutHalfDay),
+  })
+  .refine(({ start, end, workingDates = [] }) => workingDates.every((date) => start <= date && date <= end), {
+    path: ['workingDates'],
+    ...withMessage(LEAVE_PERIOD_MESSAGES.workingDateOutsidePeriod),
+  });
 export type NewLeaveRequest = z.infer<typeof newLeaveRequestSchema>;
 
 const leaveRequestSchema = z.object({
@@ -47,6 +63,9 @@ const leaveRequestSchema = z.object({
   start: dateSchema,
   end: dateSchema,
   halfDay: z.boolean(),
+  halfDayPart: z.enum(HALF_DAY_PARTS).nullable(),
+  /** The dates that a rostered person marked. Null when the work week was counted. */
+  workingDates: z.array(dateSchema).nullable(),
   /** Working days, as counted when the request was made. */
   days: z.number(),
   daysByYear: z.record(z.string(), z.number()),
@@ -69,7 +88,10 @@ const leaveBalanceSchema = z.object({
 export type LeaveBalance = z.infer<typeof leaveBalanceSchema>;
 
 const leaveCalendarSchema = z.object({
-  workWeek: z.array(weekdaySchema),
+  /** The person's own, or else the organization's. */
+  workWeek: workWeekSchema,
+  /** Whether a request may carry `workingDates`. */
+  rostered: z.boolean(),
   /** Public holidays and the organization's closed days. */
   holidays: z.array(z.object({ date: dateSchema, name: z.string() })),
   /** The covered years whose public holidays are known. */

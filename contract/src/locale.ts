@@ -8,6 +8,7 @@ export type Locale = z.infer<typeof localeSchema>;
 export type LocalizedText = Record<Locale, string>;
 export type MessageValues = Record<string, string | number>;
 
+const MIN_GROUPED_NUMBER = 10_000;
 const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 
 function matchLanguageTag(languageTag: string): Locale | undefined {
@@ -22,8 +23,15 @@ export function resolveLocale(languageTags: readonly string[]): Locale {
   return languageTags.map(matchLanguageTag).find((locale) => locale !== undefined) ?? 'en';
 }
 
+/** All five languages group digits with commas. Four digits stay ungrouped, because they can be a year. */
+function formatValue(value: string | number): string {
+  return typeof value === 'number' && value >= MIN_GROUPED_NUMBER
+    ? value.toLocaleString('en')
+    : String(value);
+}
+
 export function formatMessage(text: LocalizedText, locale: Locale, values: MessageValues = {}): string {
   return text[locale].replace(/\{(\w+)\}/g, (placeholder, name: string) =>
-    String(values[name] ?? placeholder),
+    formatValue(values[name] ?? placeholder),
   );
 }

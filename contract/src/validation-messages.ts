@@ -29,6 +29,20 @@ export const VALIDATION_MESSAGES = {
     'zh-Hans': '请按 YYYY-MM-DD 格式输入日期',
     'zh-Hant': '請以 YYYY-MM-DD 格式輸入日期',
   },
+  number: {
+    en: 'Enter a number, in digits',
+    ko: '숫자로만 입력해 주세요',
+    ja: '数字のみで入力してください',
+    'zh-Hans': '请只输入数字',
+    'zh-Hant': '請只輸入數字',
+  },
+  integer: {
+    en: 'Enter a whole number',
+    ko: '소수점 없이 입력해 주세요',
+    ja: '整数で入力してください',
+    'zh-Hans': '请输入整数',
+    'zh-Hant': '請輸入整數',
+  },
   yearRange: {
     en: 'Use a year from {minimum} to {maximum}',
     ko: '{minimum}년부터 {maximum}년 사이로 입력해 주세요',

@@ -34,6 +34,9 @@ function getIssueMessage(issue: Issue): IssueMessage {
   if ((issue.input ?? '') === '') return { text: VALIDATION_MESSAGES.required };
   if (issue.code === 'invalid_format' && issue.format === 'email') return { text: VALIDATION_MESSAGES.email };
   if (issue.code === 'invalid_format' && issue.format === 'date') return { text: VALIDATION_MESSAGES.date };
+  if (issue.code === 'invalid_type' && issue.expected === 'number')
+    return { text: VALIDATION_MESSAGES.number };
+  if (issue.code === 'invalid_type' && issue.expected === 'int') return { text: VALIDATION_MESSAGES.integer };
   if (issue.code === 'invalid_value') {
     return { text: VALIDATION_MESSAGES.oneOf, values: { options: issue.values.join(', ') } };
   }

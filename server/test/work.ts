@@ -43,6 +43,19 @@ export function setFeatureFlags(
   return importContent(server, { organizations: [{ code, name, featureFlags }] });
 }
 
+/** Imports `workWeek` and `rostered` for the staff member's organization, and as the staff member's own. */
+export function setSchedule(
+  server: TestServer,
+  staff: Staff,
+  { organization, own }: { organization?: object; own?: object },
+): Promise<string> {
+  const { code, name } = staff.organization;
+  return importContent(server, {
+    organizations: [{ code, name, ...organization }],
+    staff: [{ ...staff.reference, displayName: staff.account.displayName, ...own }],
+  });
+}
+
 export function grantLeave(
   server: TestServer,
   staff: Staff,

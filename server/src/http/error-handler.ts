@@ -11,10 +11,11 @@ import { getLocale } from './request-headers';
 const MAX_REPORTED_ISSUES = 3;
 
 function describeValidationError(error: ZodError, locale: Locale): ErrorResponse {
-  const reasons = error.issues
+  const fields = error.issues
     .slice(0, MAX_REPORTED_ISSUES)
-    .map((issue) => `${issue.path.join('.') || 'body'}: ${describeIssue(issue, locale)}`);
-  return { code: 'invalid_request', reason: reasons.join('; ') };
+    .map((issue) => ({ path: issue.path.join('.') || 'body', reason: describeIssue(issue, locale) }));
+  const reasons = new Set(fields.map(({ reason }) => reason));
+  return { code: 'invalid_request', reason: [...reasons].join('; '), fields };
 }
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {

@@ -26,6 +26,9 @@ function parseScalar(schema: Schema, text: string): unknown {
     return schema.format === 'safeint' ? parseInteger(token) : parseDecimal(token);
   if (schema instanceof z.ZodBoolean) return parseBoolean(token);
   if (schema instanceof z.ZodEnum) return findName(schema.options.map(String), token);
+  // A spreadsheet cell holds a list of names, such as a work week, as one text.
+  if (schema instanceof z.ZodArray && schema.element instanceof z.ZodEnum)
+    return token.match(/[^\s,;]+/g)?.map((name) => coerceValue(schema.element, name));
   if (schema instanceof z.ZodLiteral) return findName([...schema.values].map(String), token);
   return text;
 }

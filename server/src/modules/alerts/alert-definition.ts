@@ -7,4 +7,6 @@ export interface AlertDefinition extends LocalizedText {
   category: AlertCategory;
   /** The alert is hidden while the account cannot use this feature. */
   feature: Feature;
+  /** The title of an alert that announces several items, with a `{count}` placeholder. */
+  summary?: LocalizedText;
 }

@@ -1,7 +1,7 @@
 import { canUseFeature } from '@sonbit/contract/access';
 import type { Alert, AlertDates } from '@sonbit/contract/alerts';
 import type { Account } from '@sonbit/contract/auth';
-import type { Locale } from '@sonbit/contract/locale';
+import { formatMessage, type Locale } from '@sonbit/contract/locale';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import { insertInBatches } from '../../database/batches';
@@ -9,6 +9,7 @@ import type { Executor } from '../../database/connection';
 import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
+import type { AlertDefinition } from './alert-definition';
 import { ALERT_KINDS, type AlertKind } from './kinds';
 import { alerts } from './tables';
 
@@ -20,6 +21,8 @@ export interface NewAlert {
   /** The subject's name. It is shown as it is in every language. */
   body: string;
   dates?: AlertDates;
+  /** Above 1, the title is the kind's `summary`. */
+  itemCount?: number;
   targetRoute: string;
 }
 
@@ -40,11 +43,12 @@ function isVisibleTo(account: Account): SQL | undefined {
 }
 
 function toAlert(row: typeof alerts.$inferSelect, locale: Locale): Alert {
-  const definition = ALERT_KINDS[row.kind];
+  const definition: AlertDefinition = ALERT_KINDS[row.kind];
+  const title = row.itemCount > 1 && definition.summary ? definition.summary : definition;
   return {
     ...row,
     category: definition.category,
-    title: definition[locale],
+    title: formatMessage(title, locale, { count: row.itemCount }),
     createdAt: row.createdAt.toISOString(),
   };
 }

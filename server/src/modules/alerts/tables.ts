@@ -1,6 +1,6 @@
 import type { AlertDates } from '@sonbit/contract/alerts';
 import { sql } from 'drizzle-orm';
-import { boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
 import { createAccountIdColumn } from '../auth/tables';
 import type { AlertKind } from './kinds';
@@ -13,6 +13,7 @@ export const alerts = pgTable(
     kind: text().$type<AlertKind>().notNull(),
     body: text().notNull(),
     dates: jsonb().$type<AlertDates>(),
+    itemCount: integer().notNull().default(1),
     targetRoute: text().notNull(),
     read: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),

@@ -19,6 +19,15 @@ export const WORK_ALERT_KINDS = {
     'zh-Hans': '请假未批准',
     'zh-Hant': '請假未核准',
   },
+  leave_cancelled: {
+    category: 'work',
+    feature: 'leave',
+    en: 'Approved leave withdrawn',
+    ko: '휴가 승인이 취소되었어요',
+    ja: '休暇の承認が取り消されました',
+    'zh-Hans': '已批准的请假被撤销',
+    'zh-Hant': '已核准的請假被撤銷',
+  },
   conduct_recorded: {
     category: 'work',
     feature: 'records',
@@ -27,6 +36,13 @@ export const WORK_ALERT_KINDS = {
     ja: '新しい記録があります',
     'zh-Hans': '有新的记录',
     'zh-Hant': '有新的紀錄',
+    summary: {
+      en: '{count} new records',
+      ko: '새 기록 {count}건이 등록되었어요',
+      ja: '新しい記録が{count}件あります',
+      'zh-Hans': '有 {count} 条新记录',
+      'zh-Hant': '有 {count} 筆新紀錄',
+    },
   },
   mission_assigned: {
     category: 'work',
@@ -36,6 +52,13 @@ export const WORK_ALERT_KINDS = {
     ja: '新しいミッションがあります',
     'zh-Hans': '有新的任务',
     'zh-Hant': '有新的任務',
+    summary: {
+      en: '{count} new missions',
+      ko: '새 미션이 {count}개 있어요',
+      ja: '新しいミッションが{count}件あります',
+      'zh-Hans': '有 {count} 项新任务',
+      'zh-Hant': '有 {count} 項新任務',
+    },
   },
   feedback_received: {
     category: 'work',
@@ -45,6 +68,13 @@ export const WORK_ALERT_KINDS = {
     ja: '新しいお客様の声があります',
     'zh-Hans': '有新的顾客反馈',
     'zh-Hant': '有新的顧客回饋',
+    summary: {
+      en: 'New feedback from {count} customers',
+      ko: '새 고객 피드백이 {count}건 있어요',
+      ja: '新しいお客様の声が{count}件あります',
+      'zh-Hans': '有 {count} 条新的顾客反馈',
+      'zh-Hant': '有 {count} 則新的顧客回饋',
+    },
   },
   report_published: {
     category: 'work',
@@ -54,5 +84,12 @@ export const WORK_ALERT_KINDS = {
     ja: '新しいレポートがあります',
     'zh-Hans': '有新的报告',
     'zh-Hant': '有新的報告',
+    summary: {
+      en: '{count} new reports',
+      ko: '새 리포트 {count}건이 발행되었어요',
+      ja: '新しいレポートが{count}件あります',
+      'zh-Hans': '有 {count} 份新报告',
+      'zh-Hant': '有 {count} 份新報告',
+    },
   },
 } satisfies Record<string, AlertDefinition>;

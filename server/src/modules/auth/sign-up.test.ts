@@ -39,8 +39,8 @@ describe('sign-up', () => {
   });
 
   it.each([
-    ['short', 'password: Use at least 10 characters'],
-    ['x'.repeat(129), 'password: Use at most 128 characters'],
+    ['short', 'Use at least 10 characters'],
+    ['x'.repeat(129), 'Use at most 128 characters'],
     ['QwertyUiop', 'This password is too common. Choose another.'],
   ])('rejects password %#', async (password, expectedReason) => {
     const response = await server.anonymous.send(authApi.signUp, { body: { ...signUpBody, password } });

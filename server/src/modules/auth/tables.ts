@@ -11,6 +11,7 @@ export const organizations = pgTable('organizations', {
   name: text().notNull(),
   featureFlags: jsonb().$type<FeatureFlags>().notNull().default({}),
   workWeek: jsonb().$type<Weekday[]>().notNull().default(['mon', 'tue', 'wed', 'thu', 'fri']),
+  rostered: boolean().notNull().default(false),
 });
 
 export const accounts = pgTable(
@@ -24,6 +25,9 @@ export const accounts = pgTable(
     email: text(),
     staffId: text(),
     displayName: text().notNull(),
+    /** For `workWeek` and `rostered`, null means the organization's value. */
+    workWeek: jsonb().$type<Weekday[]>(),
+    rostered: boolean(),
     /** Null until a password is issued; such an account cannot sign in. */
     passwordHash: text(),
     mustChangePassword: boolean().notNull().default(false),

@@ -11,22 +11,30 @@ import {
   type WorkPosition,
   workHistoryApi,
 } from '@sonbit/contract/career-entries';
-import { dateSchema, timestampSchema } from '@sonbit/contract/dates';
+import { idSchema } from '@sonbit/contract/common';
+import { dateSchema, getServiceDate, timestampSchema } from '@sonbit/contract/dates';
+import { buildSearchText } from '@sonbit/contract/search';
+import { eq, isNull } from 'drizzle-orm';
+import * as z from 'zod';
 import { getFileDetailsById } from '../files/file-reads';
 import type { EntryKind } from './entry-routes';
 import { careerErrors } from './errors';
+import { createFirstRequestId, supersedeRequest } from './request-ids';
 import { qualifications, skills, workPositions } from './tables';
 
 export const positionKind: EntryKind<typeof workPositions, WorkPosition, PositionFields> = {
   api: workHistoryApi,
   table: workPositions,
+  // Current positions come first.
   sort: {
-    column: workPositions.startDate,
+    columns: [isNull(workPositions.endDate), workPositions.startDate, workPositions.id],
     direction: 'desc',
-    valueSchema: dateSchema,
-    getKey: (row) => [row.startDate, row.id],
+    keySchema: z.tuple([z.boolean(), dateSchema, idSchema]),
+    getKey: (row) => [row.endDate === null, row.startDate, row.id],
   },
-  async buildValues(_transaction, changes, previous) {
+  async buildValues({ now }, { changes, previous }) {
+    if (changes.startDate && changes.startDate > getServiceDate(now))
+      throw careerErrors.create('start_in_future');
     // The request schema cannot check an update that carries only one of the two dates.
     if (previous && !isValidPeriod({ ...previous, ...changes }))
       throw careerErrors.create('end_before_start');
@@ -35,16 +43,29 @@ export const positionKind: EntryKind<typeof workPositions, WorkPosition, Positio
   toEntries: async (rows) => rows,
 };
 
+/** Ignores letter case, character width and spaces, as a search does. */
+function isSameSkill(firstName: string, secondName: string): boolean {
+  return buildSearchText(firstName) === buildSearchText(secondName);
+}
+
 export const skillKind: EntryKind<typeof skills, Skill, SkillFields> = {
   api: skillsApi,
   table: skills,
   sort: {
-    column: skills.createdAt,
+    columns: [skills.createdAt, skills.id],
     direction: 'asc',
-    valueSchema: timestampSchema,
+    keySchema: z.tuple([timestampSchema, idSchema]),
     getKey: (row) => [row.createdAt, row.id],
   },
-  buildValues: async ({ now }, changes, previous) => ({ ...changes, createdAt: previous?.createdAt ?? now }),
+  async buildValues({ tx, now }, { accountId, changes, previous }) {
+    const { name } = changes;
+    if (name && !isSameSkill(name, previous?.name ?? '')) {
+      const ownSkills = await tx.select().from(skills).where(eq(skills.accountId, accountId));
+      if (ownSkills.some((skill) => isSameSkill(skill.name, name)))
+        throw careerErrors.create('duplicate_skill');
+    }
+    return { ...changes, createdAt: previous?.createdAt ?? now };
+  },
   toEntries: async (rows) => rows,
 };
 
@@ -52,19 +73,20 @@ export const qualificationKind: EntryKind<typeof qualifications, Qualification, 
   api: qualificationsApi,
   table: qualifications,
   sort: {
-    column: qualifications.issuedOn,
+    columns: [qualifications.issuedOn, qualifications.id],
     direction: 'desc',
-    valueSchema: dateSchema,
+    keySchema: z.tuple([dateSchema, idSchema]),
     getKey: (row) => [row.issuedOn, row.id],
   },
-  async buildValues({ now, replaceFile }, { proofUrl, ...changes }, previous) {
+  async buildValues({ tx, now, replaceFile }, { id, changes: { proofUrl, ...fields }, previous }) {
     const proofFileId = await replaceFile(previous?.proofFileId ?? null, proofUrl);
-    const values = { ...changes, proofFileId };
+    const values = { ...fields, proofFileId };
     // A decision holds only for the values that the operator saw.
     const isUnchanged = isDeepStrictEqual(previous, { ...previous, ...values });
     if (isUnchanged) return {};
     const verifyStatus = proofFileId ? 'pending' : 'unverified';
-    return { ...values, verifyStatus, decisionReason: null, editedAt: now };
+    const requestId = previous ? await supersedeRequest(tx, previous) : await createFirstRequestId(tx, id);
+    return { ...values, requestId, verifyStatus, decisionReason: null, editedAt: now };
   },
   async toEntries(rows, context) {
     const fileIds = rows.flatMap((row) => row.proofFileId ?? []);
@@ -74,5 +96,8 @@ export const qualificationKind: EntryKind<typeof qualifications, Qualification, 
       return { ...row, proof, proofUrl: proof?.url ?? null };
     });
   },
-  beforeDelete: ({ replaceFile }, row) => replaceFile(row.proofFileId, null),
+  async beforeDelete({ tx, replaceFile }, row) {
+    await supersedeRequest(tx, row);
+    await replaceFile(row.proofFileId, null);
+  },
 };

@@ -9,6 +9,7 @@ import { describe, expect, it } from 'vitest';
 import { createMember, createStaff } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
 import { POSITION_FIELDS, QUALIFICATION_FIELDS } from '../../../test/career';
+import { listAllPages } from '../../../test/pages';
 import { countQueries } from '../../../test/query-count';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
@@ -70,12 +71,17 @@ describe.each([
     const response = await member.send(api.createEntry, {
       body: { ...fields, [textField]: '가'.repeat(101) },
     });
-    expect(response.json().reason).toBe(`${textField}: Use at most 100 characters`);
+    const reason = 'Use at most 100 characters';
+    expect(response.json()).toEqual({
+      code: 'invalid_request',
+      reason,
+      fields: [{ path: textField, reason }],
+    });
   });
 
   it('pages through entries whose sort values are equal', async () => {
     const { member, entry } = await createEntry();
-    const secondEntry = await member.call(api.createEntry, { body: fields });
+    const secondEntry = await member.call(api.createEntry, { body: { ...fields, [textField]: 'Second' } });
     const firstPage = await member.call(api.listEntries, { query: { limit: 1 } });
     const lastPage = await member.call(api.listEntries, { query: { cursor: firstPage.nextCursor } });
     const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
@@ -85,7 +91,7 @@ describe.each([
   it('lists more entries with the same number of queries', async () => {
     const { member } = await createEntry();
     const queryCount = await countQueries(() => member.call(api.listEntries));
-    await member.call(api.createEntry, { body: fields });
+    await member.call(api.createEntry, { body: { ...fields, [textField]: 'Second' } });
     expect(await countQueries(() => member.call(api.listEntries))).toBe(queryCount);
   });
 });
@@ -110,12 +116,36 @@ describe('work history dates', () => {
     expect(items.map(({ startDate }) => startDate)).toEqual(['2024-01-01', '2021-01-01', '2019-01-01']);
   });
 
+  it('lists the current position before a later one that has ended', async () => {
+    const member = await createMember(server);
+    const expected = [
+      { startDate: '2019-01-01', endDate: null },
+      { startDate: '2024-01-01', endDate: '2024-06-30' },
+    ];
+    for (const dates of expected)
+      await member.call(workHistoryApi.createEntry, { body: { ...POSITION_FIELDS, ...dates } });
+    expect(await listAllPages(member, workHistoryApi.listEntries, { query: { limit: 1 } })).toMatchObject(
+      expected,
+    );
+  });
+
+  it.each([
+    ['2027-01-08', '201'],
+    ['2027-01-09', '400 start_in_future'],
+  ])('answers a start on %s with %s', async (startDate, expected) => {
+    const member = await createMember(server);
+    const response = await member.send(workHistoryApi.createEntry, {
+      body: { ...POSITION_FIELDS, startDate },
+    });
+    expect(getOutcome(response)).toBe(expected);
+  });
+
   it('rejects a new position that ends before it starts', async () => {
     const member = await createMember(server);
     const response = await member.send(workHistoryApi.createEntry, {
       body: { ...POSITION_FIELDS, endDate: '2021-03-01' },
     });
-    expect(response.json().reason).toBe('endDate: The end date cannot be before the start date');
+    expect(response.json().reason).toBe('The end date cannot be before the start date');
   });
 
   it('checks an updated end date against the stored start date', async () => {
@@ -126,5 +156,30 @@ describe('work history dates', () => {
       body: { endDate: '2021-03-01' },
     });
     expect(getOutcome(response)).toBe('400 end_before_start');
+  });
+});
+
+describe('a skill', () => {
+  async function createSkill(member, name) {
+    const { id } = await member.call(skillsApi.createEntry, { body: { name } });
+    return { id };
+  }
+
+  it.each(['Laser care', 'ＬＡＳＥＲ  care'])('cannot be added again as "%s"', async (name) => {
+    const member = await createMember(server);
+    await createSkill(member, 'Laser care');
+    expect(getOutcome(await member.send(skillsApi.createEntry, { body: { name } }))).toBe(
+      '409 duplicate_skill',
+    );
+  });
+
+  it.each([
+    ['Laser care', '409 duplicate_skill'],
+    ['IV therapy', '200'],
+  ])('renamed from "iv therapy" to "%s" answers %s', async (name, expected) => {
+    const member = await createMember(server);
+    await createSkill(member, 'Laser care');
+    const params = await createSkill(member, 'iv therapy');
+    expect(getOutcome(await member.send(skillsApi.updateEntry, { params, body: { name } }))).toBe(expected);
   });
 });

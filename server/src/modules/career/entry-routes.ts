@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { type EntryApi, MAX_ENTRY_COUNT } from '@sonbit/contract/career-entries';
-import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
@@ -8,7 +9,7 @@ import type { Executor } from '../../database/connection';
 import { findPreviousCreate, type OwnedTable } from '../../database/idempotency';
 import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
-import { buildCursorCondition, buildPage } from '../../http/pagination';
+import { buildPage, decodeCursor } from '../../http/pagination';
 import { addRoute } from '../../http/route';
 import { type CareerTransaction, runCareerTransaction } from './career-transaction';
 import { careerErrors } from './errors';
@@ -18,21 +19,30 @@ type Row<Table extends OwnedTable> = Table['$inferSelect'];
 interface SortedTable<Table extends OwnedTable> {
   table: Table;
   sort: {
-    column: PgColumn;
+    /** The last one is the id. */
+    columns: (PgColumn | SQL)[];
     direction: 'asc' | 'desc';
-    valueSchema: z.ZodType;
-    getKey(row: Row<Table>): [value: string | Date, id: string];
+    /** Validates a cursor's values of `columns`. */
+    keySchema: z.ZodType<unknown[]>;
+    getKey(row: Row<Table>): (string | boolean | Date)[];
   };
+}
+
+interface EntryWrite<Table extends OwnedTable, Fields> {
+  id: string;
+  accountId: string;
+  changes: Partial<Fields>;
+  /** Absent in a create. */
+  previous?: Row<Table>;
 }
 
 /** What differs between work history, skills and qualifications. */
 export interface EntryKind<Table extends OwnedTable, Entry, Fields> extends SortedTable<Table> {
   api: EntryApi<Entry, Fields>;
-  /** Returns the column values that a request writes. `previous` is absent in a create. */
+  /** Returns the column values that a request writes. */
   buildValues(
     transaction: CareerTransaction,
-    changes: Partial<Fields>,
-    previous?: Row<Table>,
+    write: EntryWrite<Table, Fields>,
   ): Promise<Partial<Table['$inferInsert']>>;
   toEntries(rows: Row<Table>[], context: AppContext): Promise<Entry[]>;
   beforeDelete?(transaction: CareerTransaction, row: Row<Table>): Promise<unknown>;
@@ -45,14 +55,16 @@ export function selectEntryRows<Table extends OwnedTable>(
   accountId: string,
   { cursor, limit }: { cursor?: string; limit: number } = { limit: MAX_ENTRY_COUNT },
 ): Promise<Row<Table>[]> {
-  const { column, direction, valueSchema } = sort;
-  const afterCursor = buildCursorCondition(cursor, { columns: [column, table.id], direction, valueSchema });
+  const { columns, direction, keySchema } = sort;
+  const operator = direction === 'asc' ? sql`>` : sql`<`;
+  // Drizzle writes an array as a parenthesized list, which makes this a row comparison.
+  const afterCursor = cursor ? sql`${columns} ${operator} ${decodeCursor(cursor, keySchema)}` : undefined;
   const buildOrder = direction === 'asc' ? asc : desc;
   return db
     .select()
     .from<PgTable>(table)
     .where(and(eq(table.accountId, accountId), afterCursor))
-    .orderBy(buildOrder(column), buildOrder(table.id))
+    .orderBy(...columns.map(buildOrder))
     .limit(limit);
 }
 
@@ -85,7 +97,7 @@ export function addEntryRoutes<Table extends OwnedTable, Entry, Fields>(
   );
 
   addRoute(app, api.createEntry, async ({ account, body }) => {
-    const identity = { id: body.id, accountId: account.id };
+    const identity = { id: body.id ?? randomUUID(), accountId: account.id };
     const row = await runCareerTransaction(context, account.id, async (transaction) => {
       const { tx } = transaction;
       const previous = await findPreviousCreate(tx, table, identity);
@@ -93,7 +105,10 @@ export function addEntryRoutes<Table extends OwnedTable, Entry, Fields>(
       const entryCount = await tx.$count(table, eq(table.accountId, account.id));
       if (entryCount >= MAX_ENTRY_COUNT)
         throw careerErrors.create('too_many_entries', { maximum: MAX_ENTRY_COUNT });
-      const values = { ...(await kind.buildValues(transaction, body)), ...identity };
+      const values = {
+        ...(await kind.buildValues(transaction, { ...identity, changes: body })),
+        ...identity,
+      };
       return getOnlyRow(await tx.insert<PgTable>(table).values(values).returning());
     });
     return toEntry(row);
@@ -102,7 +117,8 @@ export function addEntryRoutes<Table extends OwnedTable, Entry, Fields>(
   addRoute(app, api.updateEntry, async ({ account, params, body }) => {
     const row = await runCareerTransaction(context, account.id, async (transaction) => {
       const previous = await getOwnRow(transaction.tx, account.id, params.id);
-      const updated = { ...previous, ...(await kind.buildValues(transaction, body, previous)) };
+      const write = { id: params.id, accountId: account.id, changes: body, previous };
+      const updated = { ...previous, ...(await kind.buildValues(transaction, write)) };
       await transaction.tx.update<PgTable>(table).set(updated).where(hasId(params.id));
       return updated;
     });

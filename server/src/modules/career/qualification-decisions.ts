@@ -1,23 +1,23 @@
 import type { VerifyStatus } from '@sonbit/contract/career-entries';
 import { and, eq } from 'drizzle-orm';
-import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
 import { createAlerts } from '../alerts/alerts';
 import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { files } from '../files/tables';
-import { qualifications } from './tables';
+import { careerErrors } from './errors';
+import { qualifications, supersededRequests } from './tables';
 
 interface VerificationRequest {
-  id: string;
+  qualificationId: string;
   accountId: string;
   name: string;
   status: VerifyStatus;
 }
 
 const summaryColumns = {
-  id: qualifications.id,
+  id: qualifications.requestId,
   member: accounts.displayName,
   email: accounts.email,
   name: qualifications.name,
@@ -26,20 +26,30 @@ const summaryColumns = {
   verifyStatus: qualifications.verifyStatus,
 };
 
+/** `getOwnerId` has accepted `requestId`, so one that matches no qualification is superseded. */
+function requireCurrentVersion<Row>(row: Row | undefined, requestId: string): Row {
+  if (row === undefined) throw careerErrors.create('request_superseded', { id: requestId });
+  return row;
+}
+
 export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified' | 'rejected'> = {
   name: 'qualification',
   transitions: { verified: ['pending'], rejected: ['pending'] },
-  getOwnerId: (db, id) => getRowOwnerId(db, qualifications, id),
+
+  async getOwnerId(db, id) {
+    const [row] = await db.select().from(qualifications).where(eq(qualifications.requestId, id));
+    return row?.accountId ?? getRowOwnerId(db, supersededRequests, id);
+  },
 
   async listPending({ db }, scope, { cursor, limit }) {
-    const { id, editedAt } = qualifications;
-    const afterCursor = buildCursorCondition(cursor, { columns: [editedAt, id], direction: 'asc' });
+    const { requestId, editedAt } = qualifications;
+    const afterCursor = buildCursorCondition(cursor, { columns: [editedAt, requestId], direction: 'asc' });
     const rows = await db
       .select({ summary: summaryColumns, editedAt })
       .from(qualifications)
       .innerJoin(accounts, eq(accounts.id, qualifications.accountId))
       .where(and(eq(qualifications.verifyStatus, 'pending'), scope, afterCursor))
-      .orderBy(editedAt, id)
+      .orderBy(editedAt, requestId)
       .limit(limit + 1);
     return buildPage(rows, {
       limit,
@@ -58,23 +68,32 @@ export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified
       .from(qualifications)
       .innerJoin(accounts, eq(accounts.id, qualifications.accountId))
       .leftJoin(files, eq(files.id, qualifications.proofFileId))
-      .where(eq(qualifications.id, id));
-    return requireFound(row);
+      .where(eq(qualifications.requestId, id));
+    return requireCurrentVersion(row, id);
   },
 
   async lockRequest(tx, id) {
-    const [row] = await tx.select().from(qualifications).where(eq(qualifications.id, id)).for('update');
-    const { accountId, name, verifyStatus } = requireFound(row);
-    return { id, accountId, name, status: verifyStatus };
+    const [row] = await tx
+      .select()
+      .from(qualifications)
+      .where(eq(qualifications.requestId, id))
+      .for('update');
+    const { id: qualificationId, accountId, name, verifyStatus } = requireCurrentVersion(row, id);
+    return { qualificationId, accountId, name, status: verifyStatus };
   },
 
-  async applyDecision(tx, { id, accountId, name }, { status, reason, now }) {
+  async applyDecision(tx, { qualificationId, accountId, name }, { status, reason, now }) {
     await tx
       .update(qualifications)
       .set({ verifyStatus: status, decisionReason: reason })
-      .where(eq(qualifications.id, id));
+      .where(eq(qualifications.id, qualificationId));
     await createAlerts(tx, now, [
-      { accountId, kind: `qualification_${status}`, body: name, targetRoute: `/qualifications/${id}` },
+      {
+        accountId,
+        kind: `qualification_${status}`,
+        body: name,
+        targetRoute: `/qualifications/${qualificationId}`,
+      },
     ]);
   },
 };

@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { alertsApi } from '@sonbit/contract/alerts';
+import { careerApi } from '@sonbit/contract/career';
 import { qualificationsApi } from '@sonbit/contract/career-entries';
+import { jobsApi } from '@sonbit/contract/jobs';
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../test/accounts';
 import { runAdmin } from '../../../test/admin';
 import { getOutcome } from '../../../test/api-client';
-import { QUALIFICATION_FIELDS } from '../../../test/career';
+import { buildJob, importJobs, QUALIFICATION_FIELDS } from '../../../test/career';
 import { countMediaFiles, createPdf, uploadFile } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 
@@ -122,11 +124,66 @@ describe('administration', () => {
   });
 
   it('cannot verify a qualification that has no proof', async () => {
-    const { runDecision, updateFields } = await createPendingQualification();
-    await updateFields({ proofUrl: null });
-    expect(await runDecision('verified')).toMatchObject({
+    const member = await createMember(server);
+    const { id } = await member.call(qualificationsApi.createEntry, { body: QUALIFICATION_FIELDS });
+    expect(await runAdmin(server, ['decide', 'qualification', id, 'verified'])).toMatchObject({
       exitCode: 1,
       stderr: expect.stringContaining('The status cannot change from unverified to verified'),
     });
+  });
+});
+
+describe('a version that changed after it was listed', () => {
+  const refusal = { exitCode: 1, stderr: expect.stringContaining('changed or deleted this qualification') };
+
+  it('cannot be verified', async () => {
+    const { runDecision, updateFields } = await createPendingQualification();
+    await updateFields({ name: 'Medical doctor licence' });
+    expect(await runDecision('verified')).toMatchObject(refusal);
+  });
+
+  it('cannot be verified after it is deleted and created again with its id', async () => {
+    const { member, params, runDecision } = await createPendingQualification();
+    await member.call(qualificationsApi.deleteEntry, { params });
+    const proofUrl = await uploadFile(member, proofBytes);
+    await member.call(qualificationsApi.createEntry, {
+      body: { ...QUALIFICATION_FIELDS, ...params, proofUrl },
+    });
+    expect(await runDecision('verified')).toMatchObject(refusal);
+  });
+
+  it('is listed under a new id, which verifies it', async () => {
+    const { member, params, updateFields } = await createPendingQualification();
+    await updateFields({ name: 'Midwife licence' });
+    const [{ id }] = JSON.parse((await runAdmin(server, ['list', 'qualification', '--json'])).stdout);
+    await runAdmin(server, ['decide', 'qualification', id, 'verified']);
+    expect(await member.call(qualificationsApi.getEntry, { params })).toMatchObject({
+      verifyStatus: 'verified',
+    });
+  });
+});
+
+describe('a rejected proof', () => {
+  const expected = { qualifications: [{ verifyStatus: 'unverified' }] };
+
+  async function createRejectedMember() {
+    const { member, runDecision } = await createPendingQualification();
+    await runDecision('rejected', '--reason', 'Blurred');
+    return member;
+  }
+
+  it('reads as unverified on the shared profile', async () => {
+    const member = await createRejectedMember();
+    const params = { accountId: member.account.id };
+    expect(await member.call(careerApi.getSharedProfile, { params })).toMatchObject(expected);
+  });
+
+  it('reads as unverified in the employer’s copy of the résumé', async () => {
+    const member = await createRejectedMember();
+    await member.call(careerApi.updateResume, { body: { summary: 'Six years in dermatology' } });
+    const { Nurse: jobId } = await importJobs(server, [buildJob('Nurse')]);
+    expect((await member.call(jobsApi.createApplication, { body: { jobId } })).resume).toMatchObject(
+      expected,
+    );
   });
 });

@@ -32,5 +32,5 @@ it('clears the fields that PUT omits', async () => {
 it('names the limit of a salary that would overflow its column', async () => {
   const member = await createMember(server);
   const response = await member.send(careerApi.replaceResume, { body: { prefMinSalaryKrw: 2 ** 31 } });
-  expect(response.json().reason).toBe('prefMinSalaryKrw: Enter 2000000000 or less');
+  expect(response.json().reason).toBe('Enter 2,000,000,000 or less');
 });

@@ -18,14 +18,18 @@ export const EMPTY_RESUME_FIELDS: ResumeFields = {
   prefShift: 'any',
 };
 
+/** The entries as others see them. Only the member learns that a proof was rejected. */
 export async function getResumeEntries(
   db: Executor,
   accountId: string,
 ): Promise<Pick<Resume, 'workHistory' | 'skills' | 'qualifications'>> {
+  const qualifications = await selectEntryRows(db, qualificationKind, accountId);
   return {
     workHistory: await selectEntryRows(db, positionKind, accountId),
     skills: await selectEntryRows(db, skillKind, accountId),
-    qualifications: await selectEntryRows(db, qualificationKind, accountId),
+    qualifications: qualifications.map((row) =>
+      row.verifyStatus === 'rejected' ? { ...row, verifyStatus: 'unverified' } : row,
+    ),
   };
 }
 

@@ -54,6 +54,8 @@ export const qualifications = pgTable(
     proofFileId: uuid().references(() => files.id),
     verifyStatus: text({ enum: VERIFY_STATUSES }).notNull(),
     decisionReason: text(),
+    /** Identifies this version to an operator. It starts as `id`, and is replaced when a proved version changes. */
+    requestId: uuid().notNull().defaultRandom().unique('qualifications_request_id_unique'),
     /** The member's last change, which orders the operator's queue. */
     editedAt: createTimestampColumn().notNull(),
   },
@@ -62,6 +64,13 @@ export const qualifications = pgTable(
     index().on(table.proofFileId),
     index('qualifications_pending_index').on(table.editedAt).where(sql`verify_status = 'pending'`),
   ],
+);
+
+/** The request ids of proved versions that were since changed or deleted. None of them is used again. */
+export const supersededRequests = pgTable(
+  'superseded_qualification_requests',
+  { id: createIdColumn(), accountId: createAccountIdColumn() },
+  (table) => [index().on(table.accountId)],
 );
 
 export const resumes = pgTable('resumes', {

@@ -26,7 +26,7 @@ const summaryColumns = {
   accountId: applications.accountId,
   status: applications.status,
   createdAt: applications.createdAt,
-  job: { title: jobs.title, employerName: jobs.employerName, region: jobs.region },
+  job: { title: jobs.title, employerName: jobs.employerName, region: jobs.region, archived: jobs.archived },
 };
 
 function isOwnApplication(accountId: string, applicationId: string): SQL | undefined {

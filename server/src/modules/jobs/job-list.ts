@@ -2,25 +2,22 @@ import { idSchema } from '@sonbit/contract/common';
 import { dateSchema, type IsoDate } from '@sonbit/contract/dates';
 import { isJobOpen, type JobFilters, type JobQuery, type JobSummary } from '@sonbit/contract/jobs';
 import type { Page } from '@sonbit/contract/pagination';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, isNull, not, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Database } from '../../database/connection';
-import { hideFromPlanner } from '../../database/planner';
-import { defineSqlQuery } from '../../database/queries';
 import { parseTextSearch, selectFirstRows, type TextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import { buildSummaryColumns, hasApplicationOf } from './jobs';
+import { isApplicationOf, JOB_SUMMARY_COLUMNS } from './jobs';
 import { buildFilterCondition } from './search';
+import { applications, jobs } from './tables';
 
 const MATCHING_JOB_COUNT = 3;
 // With today's date, this id sorts after every closed job and before every open one.
 const MIN_ID = '00000000-0000-0000-0000-000000000000';
-// PostgreSQL plans the statement with this name on every execution.
-const UNNAMED_STATEMENT = '';
 
 const DIRECTIONS = {
-  asc: { operator: sql`>`, order: sql`closes_on, id` },
-  desc: { operator: sql`<`, order: sql`closes_on desc, id desc` },
+  asc: { operator: sql`>`, buildOrder: asc },
+  desc: { operator: sql`<`, buildOrder: desc },
 };
 
 /** The date of the first page, then the last job's sort key. With that date, no job is listed twice at midnight. */
@@ -36,34 +33,37 @@ interface JobRange {
   excludesApplied?: boolean;
 }
 
-/** One plan serves every region. The best index for another filter depends on its value. */
-function getStatementName({ direction, filters, search, excludesApplied }: JobRange): string {
-  const { region, ...otherFilters } = filters;
-  if (Object.values(otherFilters).some(Boolean)) return UNNAMED_STATEMENT;
-  const variants = [direction, region && 'region', search && 'search', excludesApplied && 'unapplied'];
-  return `jobs_${variants.filter(Boolean).join('_')}`;
-}
-
-function buildRangeStatement(accountId: string, range: JobRange): SQL {
-  const { direction, start, filters, search, excludesApplied } = range;
-  const { operator, order } = DIRECTIONS[direction];
-  const startKey = sql`(${hideFromPlanner(start.closesOn, 'date')}, ${hideFromPlanner(start.id, 'uuid')})`;
-  const condition = and(
-    sql`not archived and (closes_on, id) ${operator} ${startKey}`,
-    buildFilterCondition(filters),
-    excludesApplied ? sql`not ${hasApplicationOf(accountId)}` : undefined,
-  );
-  const limit = hideFromPlanner(range.limit, 'int');
-  const rows = selectFirstRows({ table: sql`jobs`, condition, order, limit, isSearch: search !== undefined });
-  return sql`select ${buildSummaryColumns(accountId)} from (${rows}) jobs order by ${order}`;
+/** Selects the first `limit` jobs that satisfy `condition` and match the statement's `TextSearch`. */
+function buildFirstMatchesCondition(condition: SQL | undefined, { direction, limit }: JobRange): SQL {
+  const { buildOrder } = DIRECTIONS[direction];
+  const order = sql`${buildOrder(sql`closes_on`)}, ${buildOrder(sql`id`)}`;
+  const matches = selectFirstRows({
+    table: sql`${jobs}`,
+    condition,
+    order,
+    limit: sql`${limit}`,
+    isSearch: true,
+  });
+  return sql`${jobs.id} = any(array(select id from (${matches}) matches))`;
 }
 
 function selectJobRange(db: Database, accountId: string, range: JobRange): Promise<JobSummary[]> {
-  const selectRows = defineSqlQuery<JobSummary>(
-    getStatementName(range),
-    buildRangeStatement(accountId, range),
+  const { direction, start, limit, filters, search, excludesApplied } = range;
+  const { operator, buildOrder } = DIRECTIONS[direction];
+  const condition = and(
+    not(jobs.archived),
+    sql`(${jobs.closesOn}, ${jobs.id}) ${operator} (${start.closesOn}, ${start.id})`,
+    buildFilterCondition(filters),
   );
-  return selectRows(db, { ...range.search });
+  const isInRange = search ? buildFirstMatchesCondition(condition, range) : condition;
+  return db
+    .select(JOB_SUMMARY_COLUMNS)
+    .from(jobs)
+    .leftJoin(applications, isApplicationOf(accountId))
+    .where(and(isInRange, excludesApplied ? isNull(applications.jobId) : undefined))
+    .orderBy(buildOrder(jobs.closesOn), buildOrder(jobs.id))
+    .limit(limit)
+    .execute({ ...search });
 }
 
 /** Lists open jobs by closing date, then closed jobs in the opposite order. */

@@ -146,6 +146,7 @@ describe('an archived job', () => {
   it('stays readable for its applicant', async () => {
     const { applicant, jobId } = await archiveAfterApplication();
     expect(await applicant.call(jobsApi.getJob, { params: { id: jobId } })).toMatchObject({
+      archived: true,
       application: { status: 'submitted' },
     });
   });

@@ -1,7 +1,6 @@
 import type { JobFilters } from '@sonbit/contract/jobs';
 import { buildSearchText } from '@sonbit/contract/search';
 import { and, eq, gte, isNull, or, type SQL } from 'drizzle-orm';
-import { hideFromPlanner } from '../../database/planner';
 import { jobs } from './tables';
 
 export function buildJobSearchText({ title, employerName }: { title: string; employerName: string }): string {
@@ -15,7 +14,7 @@ export function buildFilterCondition({
   shift,
 }: JobFilters): SQL | undefined {
   return and(
-    region && eq(jobs.region, hideFromPlanner(region, 'text')),
+    region && eq(jobs.region, region),
     employment && eq(jobs.employment, employment),
     shift && or(isNull(jobs.shift), eq(jobs.shift, shift)),
     minSalaryKrw ? or(isNull(jobs.salaryKrw), gte(jobs.salaryKrw, minSalaryKrw)) : undefined,

@@ -29,9 +29,9 @@ export async function getLeaveCalendar(
   locale: Locale,
 ): Promise<LeaveCalendar> {
   const years = [startYear, startYear + 1];
-  const organization = getOnlyRow(
+  const { organization, ownWorkWeek, ownRostered } = getOnlyRow(
     await db
-      .select({ id: organizations.id, workWeek: organizations.workWeek })
+      .select({ organization: organizations, ownWorkWeek: accounts.workWeek, ownRostered: accounts.rostered })
       .from(accounts)
       .innerJoin(organizations, eq(organizations.id, accounts.orgId))
       .where(eq(accounts.id, accountId)),
@@ -58,7 +58,8 @@ export async function getLeaveCalendar(
   ].map(({ date, name }) => ({ date, name: translateHolidayName(name, locale) }));
 
   return {
-    workWeek: organization.workWeek,
+    workWeek: ownWorkWeek ?? organization.workWeek,
+    rostered: ownRostered ?? organization.rostered,
     holidays: [...closedDays, ...publicHolidays],
     loadedYears: years.filter((year) => publicHolidays.some(({ date }) => getYearOfDate(date) === year)),
   };

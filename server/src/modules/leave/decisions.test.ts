@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { alertsApi } from '@sonbit/contract/alerts';
 import { leaveApi } from '@sonbit/contract/leave';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { runAdmin } from '../../../test/admin';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { createStaffWithLeave, requestLeave } from '../../../test/work';
@@ -45,7 +45,12 @@ it.each(['approved', 'rejected'])('sends one work alert when a request is %s twi
   await runAdmin(server, ['decide', 'leave', id, status]);
   await runAdmin(server, ['decide', 'leave', id, status]);
   expect((await staff.call(alertsApi.listAlerts)).items).toMatchObject([
-    { category: 'work', kind: `leave_${status}`, targetRoute: `/leave-requests/${id}` },
+    {
+      category: 'work',
+      kind: `leave_${status}`,
+      dates: { type: 'leave', start: '2027-01-11', end: '2027-01-12' },
+      targetRoute: `/leave-requests/${id}`,
+    },
   ]);
 });
 
@@ -59,4 +64,31 @@ it('refuses to approve a cancelled request', async () => {
 it('refuses an unknown id', async () => {
   const { exitCode, stderr } = await runAdmin(server, ['decide', 'leave', randomUUID(), 'approved']);
   expect([exitCode, stderr]).toEqual([1, expect.stringContaining('not found')]);
+});
+
+describe('withdrawing approved leave', () => {
+  async function withdrawApprovedRequest() {
+    const { staff, id } = await createPendingRequest();
+    await runAdmin(server, ['decide', 'leave', id, 'approved']);
+    await runAdmin(server, ['decide', 'leave', id, 'cancelled']);
+    return staff;
+  }
+
+  it('returns the days', async () => {
+    const staff = await withdrawApprovedRequest();
+    expect((await staff.call(leaveApi.listBalances)).items).toMatchObject([
+      { usedDays: 0, remainingDays: 15 },
+    ]);
+  });
+
+  it('frees the dates', async () => {
+    const staff = await withdrawApprovedRequest();
+    expect(await requestLeave(staff, '2027-01-11')).toMatchObject({ status: 'pending' });
+  });
+
+  it('alerts the staff member', async () => {
+    const staff = await withdrawApprovedRequest();
+    const { items } = await staff.call(alertsApi.listAlerts);
+    expect(items.map(({ title }) => title)).toContain('Approved leave withdrawn');
+  });
 });

@@ -8,24 +8,24 @@ import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { selectChargedBalances } from './balances';
 import { toLeaveRequest } from './request-reads';
-import { leaveRequests } from './tables';
+import { type LeaveRequestRow, leaveRequests } from './tables';
 
 const staffColumns = { staff: accounts.authSubject, name: accounts.displayName };
 
-export const leaveDecisions: DecisionKind<typeof leaveRequests.$inferSelect, 'approved' | 'rejected'> = {
+export const leaveDecisions: DecisionKind<LeaveRequestRow, 'approved' | 'rejected' | 'cancelled'> = {
   name: 'leave',
-  transitions: { approved: ['pending'], rejected: ['pending'] },
+  transitions: { approved: ['pending'], rejected: ['pending'], cancelled: ['approved'] },
   getOwnerId: (db, id) => getRowOwnerId(db, leaveRequests, id),
 
   async listPending({ db }, scope, { cursor, limit }) {
-    const { id, type, start, end, days } = leaveRequests;
+    const { id, type, start, end, days, halfDayPart, workingDates } = leaveRequests;
     const afterCursor = buildCursorCondition(cursor, {
       columns: [start, id],
       direction: 'asc',
       valueSchema: dateSchema,
     });
     const rows = await db
-      .select({ id, ...staffColumns, type, start, end, days })
+      .select({ id, ...staffColumns, type, start, end, days, halfDayPart, workingDates })
       .from(leaveRequests)
       .innerJoin(accounts, eq(accounts.id, leaveRequests.accountId))
       .where(and(eq(leaveRequests.status, 'pending'), scope, afterCursor))

@@ -17,6 +17,14 @@ export const leaveErrors = defineErrors({
     'zh-Hans': '所选日期内没有工作日',
     'zh-Hant': '所選日期內沒有工作日',
   },
+  not_rostered: {
+    status: 422,
+    en: 'Only staff on a roster can mark their own working days',
+    ko: '교대 근무자만 근무일을 직접 선택할 수 있어요',
+    ja: '勤務日を自分で選べるのはシフト勤務の方のみです',
+    'zh-Hans': '只有排班员工可以自行选择工作日',
+    'zh-Hant': '只有排班員工可以自行選擇工作日',
+  },
   holidays_not_loaded: {
     status: 422,
     en: 'Annual leave for {year} cannot be requested until its public holidays are loaded. Ask your administrator.',

@@ -1,6 +1,6 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { LeaveRequest, NewLeaveRequest } from '@sonbit/contract/leave';
-import { countWorkingDays, getYearOfDate, type LeavePeriod } from '@sonbit/contract/leave-rules';
+import { countWorkingDays, getYearOfDate } from '@sonbit/contract/leave-rules';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
@@ -13,20 +13,22 @@ import { leaveErrors } from './errors';
 import { getLeaveRequest, overlapsPeriod, toLeaveRequest } from './request-reads';
 import { leaveRequests } from './tables';
 
-async function assertNoOverlap(tx: Executor, accountId: string, period: LeavePeriod): Promise<void> {
+async function assertNoOverlap(tx: Executor, accountId: string, request: NewLeaveRequest): Promise<void> {
   const [first, second] = await tx
-    .select({ halfDay: leaveRequests.halfDay })
+    .select({ halfDay: leaveRequests.halfDay, halfDayPart: leaveRequests.halfDayPart })
     .from(leaveRequests)
     .where(
       and(
         eq(leaveRequests.accountId, accountId),
         inArray(leaveRequests.status, ['pending', 'approved']),
-        overlapsPeriod(period.start, period.end),
+        overlapsPeriod(request.start, request.end),
       ),
     )
     .limit(2);
   if (!first) return;
-  const isOtherHalfOfDay = period.halfDay && first.halfDay && !second;
+  // A second half day must name its part, or it could be the first one sent again.
+  const namesOtherPart = request.halfDayPart !== undefined && request.halfDayPart !== first.halfDayPart;
+  const isOtherHalfOfDay = namesOtherPart && first.halfDay && !second;
   if (!isOtherHalfOfDay) throw leaveErrors.create('leave_overlap');
 }
 
@@ -54,7 +56,8 @@ export function createLeaveRequest(
 
     const isAnnual = request.type === 'annual';
     const calendar = await getLeaveCalendar(tx, accountId, getYearOfDate(request.start), locale);
-    const { days, daysByYear, yearWithoutHolidays } = countWorkingDays(request, calendar);
+    if (request.workingDates && !calendar.rostered) throw leaveErrors.create('not_rostered');
+    const { days, daysByYear, countedDates, yearWithoutHolidays } = countWorkingDays(request, calendar);
     if (days === 0) throw leaveErrors.create('no_working_day');
     if (isAnnual && yearWithoutHolidays)
       throw leaveErrors.create('holidays_not_loaded', { year: yearWithoutHolidays });
@@ -64,9 +67,10 @@ export function createLeaveRequest(
     await assertNoOverlap(tx, accountId, request);
     if (isAnnual) await assertSufficientBalance(tx, accountId, daysByYear);
 
+    const workingDates = request.workingDates && countedDates;
     const rows = await tx
       .insert(leaveRequests)
-      .values({ ...request, accountId, days, daysByYear, createdAt: clock.now() })
+      .values({ ...request, accountId, workingDates, days, daysByYear, createdAt: clock.now() })
       .returning();
     return toLeaveRequest(getOnlyRow(rows));
   });

@@ -41,6 +41,7 @@ describe('a new request', () => {
   it.each([
     [{ end: '2027-01-10' }, 'on or after the start'],
     [{ end: '2027-01-12', halfDay: true }, 'the same day'],
+    [{ halfDayPart: 'morning' }, 'Only a half day'],
     [{ end: '2028-01-12' }, 'at most 366 days'],
     [{ end: '2027-02-30' }, 'YYYY-MM-DD'],
     [{ reason: 'x'.repeat(501) }, 'at most 500 characters'],
@@ -69,16 +70,24 @@ describe('a new request', () => {
 });
 
 describe('overlap', () => {
+  const day = {};
+  const halfDay = { halfDay: true };
+  const morning = { halfDay: true, halfDayPart: 'morning' };
+  const afternoon = { halfDay: true, halfDayPart: 'afternoon' };
+
   it.each([
-    ['a day on a day', [false], false, '409 leave_overlap'],
-    ['a half-day on a day', [false], true, '409 leave_overlap'],
-    ['a day on a half-day', [true], false, '409 leave_overlap'],
-    ['a second half-day', [true], true, '201'],
-    ['a third half-day', [true, true], true, '409 leave_overlap'],
-  ])('%s', async (_name, existingHalfDays, halfDay, expected) => {
+    ['a day on a day', [day], day, '409 leave_overlap'],
+    ['a half-day on a day', [day], morning, '409 leave_overlap'],
+    ['a day on a half-day', [morning], day, '409 leave_overlap'],
+    ['an afternoon on a morning', [morning], afternoon, '201'],
+    ['a morning on a morning', [morning], morning, '409 leave_overlap'],
+    ['the same half-day without a part', [halfDay], halfDay, '409 leave_overlap'],
+    ['an afternoon on a half-day without a part', [halfDay], afternoon, '201'],
+    ['a third half-day', [halfDay, afternoon], morning, '409 leave_overlap'],
+  ])('%s', async (_name, existingRequests, fields, expected) => {
     const staff = await createStaffWithLeave(server);
-    for (const isHalfDay of existingHalfDays) await requestLeave(staff, MONDAY, { halfDay: isHalfDay });
-    expect(getOutcome(await sendLeaveRequest(staff, MONDAY, { halfDay, type: 'sick' }))).toBe(expected);
+    for (const existingFields of existingRequests) await requestLeave(staff, MONDAY, existingFields);
+    expect(getOutcome(await sendLeaveRequest(staff, MONDAY, { ...fields, type: 'sick' }))).toBe(expected);
   });
 
   it.each([

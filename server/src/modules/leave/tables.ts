@@ -1,4 +1,5 @@
-import { LEAVE_STATUSES, LEAVE_TYPES } from '@sonbit/contract/leave';
+import type { IsoDate } from '@sonbit/contract/dates';
+import { HALF_DAY_PARTS, LEAVE_STATUSES, LEAVE_TYPES } from '@sonbit/contract/leave';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -38,6 +39,8 @@ export const leaveRequests = pgTable(
     start: date().notNull(),
     end: date().notNull(),
     halfDay: boolean().notNull(),
+    halfDayPart: text({ enum: HALF_DAY_PARTS }),
+    workingDates: jsonb().$type<IsoDate[]>(),
     days: doublePrecision().notNull(),
     daysByYear: jsonb().$type<Record<string, number>>().notNull(),
     reason: text().notNull(),

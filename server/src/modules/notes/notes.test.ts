@@ -93,7 +93,7 @@ describe('saving a note', () => {
       insert into notes (id, account_id, text, search_text, deleted, updated_at, revision)
       select gen_random_uuid(), account_id, text, search_text, deleted, updated_at, revision
       from notes, generate_series(2, 10000)`);
-    await expect(createNotes(['One more'])).rejects.toThrow('at most 10000 notes');
+    await expect(createNotes(['One more'])).rejects.toThrow('at most 10,000 notes');
     expect(await saveNote('Edited')).toMatchObject({ text: 'Edited' });
   });
 });

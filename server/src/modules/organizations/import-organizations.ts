@@ -1,6 +1,6 @@
 import { featureFlagsSchema } from '@sonbit/contract/access';
 import { loginNameSchema } from '@sonbit/contract/auth';
-import { weekdaySchema } from '@sonbit/contract/dates';
+import { workWeekSchema } from '@sonbit/contract/leave';
 import { titleSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { equalsAny } from '../../database/queries';
@@ -16,7 +16,8 @@ const rowSchema = z.strictObject({
     .refine((code) => code !== PUBLIC_AUDIENCE, `"${PUBLIC_AUDIENCE}" is reserved`),
   name: titleSchema,
   featureFlags: featureFlagsSchema.optional(),
-  workWeek: z.array(weekdaySchema).min(1).max(7).optional(),
+  workWeek: workWeekSchema.optional(),
+  rostered: z.boolean().optional(),
 });
 
 export const organizationsSection: ImportSection<z.infer<typeof rowSchema>> = {

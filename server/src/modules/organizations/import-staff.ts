@@ -1,4 +1,5 @@
 import { displayNameSchema } from '@sonbit/contract/auth';
+import { workWeekSchema } from '@sonbit/contract/leave';
 import * as z from 'zod';
 import { staffReferenceShape } from '../../import/field-schemas';
 import { resolveOrganizations } from '../../import/references';
@@ -11,6 +12,8 @@ const rowSchema = z.strictObject({
   ...staffReferenceShape,
   displayName: displayNameSchema,
   ...cardFieldsSchema.shape,
+  workWeek: workWeekSchema.nullish(),
+  rostered: z.boolean().nullish(),
   archived: z.boolean().optional(),
 });
 
@@ -21,7 +24,7 @@ export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
   async importRows(run, rows) {
     const organizationRows = await resolveOrganizations(run, rows, 'organization');
     const records = organizationRows.map((row) => {
-      const { organization, staffId, displayName, archived } = row.value;
+      const { organization, staffId, displayName, workWeek, rostered, archived } = row.value;
       const authSubject = buildStaffSubject(organization, staffId);
       return {
         source: row,
@@ -31,6 +34,8 @@ export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
           orgId: row.orgId,
           staffId,
           displayName,
+          workWeek,
+          rostered,
           disabled: archived,
         },
       };

@@ -78,7 +78,7 @@ describe('a question bank', () => {
 
   it('refuses more than 10,000 questions', async () => {
     const rows = Array.from({ length: 10_001 }, (_, index) => `Question ${index}?,a,b,,,A`);
-    expect((await importBank(rows.join('\n'))).stderr).toContain('exam.questions: Give at most 10000 items');
+    expect((await importBank(rows.join('\n'))).stderr).toContain('exam.questions: Give at most 10,000 items');
   });
 });
 

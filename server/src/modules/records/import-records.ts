@@ -2,6 +2,7 @@ import { dateSchema } from '@sonbit/contract/dates';
 import { UPLOAD_MIME_TYPES } from '@sonbit/contract/files';
 import { CONDUCT_KINDS, MAX_RATING, MISSION_STATUSES, ratingSchema } from '@sonbit/contract/records';
 import { createTextSchema, titleSchema } from '@sonbit/contract/text';
+import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { instantSchema } from '../../import/field-schemas';
 import { filePathSchema, importFile } from '../files/import-file';
@@ -39,6 +40,7 @@ export const missionsSection = createRecordSection({
   }),
   alertKind: 'mission_assigned',
   segment: 'missions',
+  alertCondition: eq(missions.status, 'open'),
   getAlertText: ({ title }) => title,
 });
 

@@ -1,18 +1,16 @@
-import type { RecordSegment } from '@sonbit/contract/records';
+import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
-import { type RowUpdate, updateInBatches } from '../../import/bulk-update';
 import { keySchema, staffReferenceShape } from '../../import/field-schemas';
 import { resolveStaff } from '../../import/references';
 import type { ImportRow, ImportRun, ImportSection } from '../../import/section';
 import { type UpsertRecord, upsertRecords } from '../../import/upsert';
-import { createAlerts, type NewAlert } from '../alerts/alerts';
-import type { AlertKind } from '../alerts/kinds';
-import { alerts } from '../alerts/tables';
+import {
+  type AlertReference,
+  createRecordAlerts,
+  type RecordAlertOptions,
+  updateRecordAlerts,
+} from './record-alerts';
 import type { RecordTable } from './tables';
-
-const MAX_EXCERPT_LENGTH = 60;
-// Bounded, because Chinese and Japanese have no spaces between words.
-const TRAILING_WORD = / \S{0,15}$/u;
 
 /** The fields that every kind of record has in an import. */
 export const recordRowSchema = z.strictObject({
@@ -23,38 +21,32 @@ export const recordRowSchema = z.strictObject({
 
 type RecordColumns<Table extends RecordTable> = Omit<UpsertRecord<Table>, 'source'>;
 
-interface RecordKind<Table extends RecordTable, Value> {
+interface RecordKind<Table extends RecordTable, Value> extends RecordAlertOptions<Table> {
   name: string;
   /** The name of the rows in the import summary. Defaults to `name`. */
   label?: string;
-  table: Table;
   rowSchema: z.ZodType<Value>;
   /** Returns the kind's own columns, or `undefined` after reporting an error. */
   buildColumns(run: ImportRun, row: ImportRow<Value>): Promise<RecordColumns<Table> | undefined>;
-  alertKind: AlertKind;
-  /** The segment that the alert opens. */
-  segment: RecordSegment;
-  getAlertText(value: Value): string;
 }
 
-function createExcerpt(text: string): string {
-  const characters = Array.from(text.replace(/\s+/g, ' '));
-  const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
-  return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.replace(TRAILING_WORD, '')}…` : excerpt;
-}
-
-/** An import section that upserts one kind of record by key, and alerts the staff member of each new row. */
+/** An import section that upserts one kind of record by key. A staff member's new rows share one alert. */
 export function createRecordSection<Table extends RecordTable, Value extends z.infer<typeof recordRowSchema>>(
   kind: RecordKind<Table, Value>,
 ): ImportSection<Value> {
   async function importRows(run: ImportRun, rows: ImportRow<Value>[]): Promise<void> {
     const records: (UpsertRecord<Table> & { source: ImportRow<Value> & { accountId: string } })[] = [];
+    const newAlertsByAccountId = new Map<string, AlertReference>();
     for (const row of await resolveStaff(run, rows)) {
       const columns = await kind.buildColumns(run, row);
       if (!columns) continue;
       const { key, archived } = row.value;
-      const values = { ...columns.values, key, archived, orgId: row.orgId, accountId: row.accountId };
-      records.push({ ...columns, source: row, values });
+      const { orgId, accountId } = row;
+      const alert = newAlertsByAccountId.get(accountId) ?? { id: randomUUID(), accountId };
+      newAlertsByAccountId.set(accountId, alert);
+      const values = { ...columns.values, key, archived, orgId, accountId };
+      const initialValues = { ...columns.initialValues, alertId: alert.id };
+      records.push({ source: row, values, initialValues });
     }
     const results = await upsertRecords(run, kind.table, {
       label: kind.label ?? kind.name,
@@ -62,24 +54,20 @@ export function createRecordSection<Table extends RecordTable, Value extends z.i
       records,
     });
 
-    // An alert has its record's id, so that a corrected or archived text also leaves the inbox.
-    const newAlerts: NewAlert[] = [];
-    const alertUpdates: RowUpdate[] = [];
-    const targetRoute = `/records?segment=${kind.segment}`;
-    for (const { id, outcome, source, previous } of results) {
+    const changedAlertsById = new Map<string, AlertReference>();
+    for (const { outcome, source, previous } of results) {
       const { accountId, value } = source;
       // Reusing a key by mistake would otherwise take a record, or a done mission, from its owner.
       if (previous && previous.accountId !== accountId) {
         run.reportError(source, ['key'], `"${value.key}" belongs to another staff member. Use a new key.`);
       }
-      const isArchived = value.archived ?? previous?.archived;
-      const body = isArchived ? '' : createExcerpt(kind.getAlertText(value));
-      if (outcome === 'changed') alertUpdates.push({ id, body });
-      if (outcome === 'added' && !isArchived)
-        newAlerts.push({ id, accountId, kind: kind.alertKind, body, targetRoute });
+      if (outcome === 'changed' && previous?.alertId) {
+        const id = String(previous.alertId);
+        changedAlertsById.set(id, { id, accountId });
+      }
     }
-    await createAlerts(run.tx, run.now, newAlerts);
-    await updateInBatches(run.tx, alerts, alertUpdates);
+    await createRecordAlerts(run, kind, [...newAlertsByAccountId.values()]);
+    await updateRecordAlerts(run, kind, [...changedAlertsById.values()]);
   }
 
   return { name: kind.name, roles: ['organization'], rowSchema: kind.rowSchema, importRows };

@@ -87,18 +87,37 @@ describe('keys and alerts', () => {
     );
   });
 
-  it('sends no alert for a row that arrives archived', async () => {
-    const staff = await createStaffWithRecords('missions', [{ archived: true }]);
+  it.each([{ archived: true }, { status: 'done' }])(
+    'sends no alert for a mission that arrives with %o',
+    async (fields) => {
+      const staff = await createStaffWithRecords('missions', [fields]);
+      expect(await listAllItems(staff, alertsApi.listAlerts)).toEqual([]);
+    },
+  );
+
+  it('replaces the text of a corrected note in its alert', async () => {
+    const staff = await createStaffWithRecords('conductRecords');
+    await importRecords(server, staff, 'conductRecords', [{ note: 'Corrected' }]);
+    expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: 'Corrected' }]);
+  });
+
+  it.each([1, 3])('deletes the alert of %i rows once all are archived', async (rowCount) => {
+    const staff = await createStaffWithRecords('conductRecords', Array(rowCount).fill({}));
+    await importRecords(server, staff, 'conductRecords', Array(rowCount).fill({ archived: true }));
     expect(await listAllItems(staff, alertsApi.listAlerts)).toEqual([]);
   });
 
-  it.each([
-    ['a corrected', { note: 'Corrected' }, 'Corrected'],
-    ['an archived', { archived: true }, ''],
-  ])('removes the earlier text of %s note from its alert', async (_, changes, expectedBody) => {
-    const staff = await createStaffWithRecords('conductRecords');
-    await importRecords(server, staff, 'conductRecords', [changes]);
-    expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ body: expectedBody }]);
+  it('sends one summary for 200 rows', async () => {
+    const staff = await createStaffWithRecords('conductRecords', Array(200).fill({}));
+    expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([{ title: '200 new records' }]);
+  });
+
+  it('removes an archived row from its summary', async () => {
+    const staff = await createStaffWithRecords('conductRecords', [{ note: 'Mistaken' }, { note: 'Kept' }]);
+    await importRecords(server, staff, 'conductRecords', [{ archived: true }]);
+    expect(await listAllItems(staff, alertsApi.listAlerts)).toMatchObject([
+      { title: 'New record', body: 'Kept' },
+    ]);
   });
 
   it('ends a shortened note at a whole word', async () => {

@@ -26,6 +26,8 @@ function createRecordColumns() {
       .references(() => organizations.id),
     accountId: createAccountIdColumn(),
     archived: boolean().notNull().default(false),
+    /** Shared by the rows that one import added for one account. The alert may no longer exist. */
+    alertId: uuid(),
   };
 }
 

@@ -1,9 +1,10 @@
 import { staffCardApi } from '@sonbit/contract/staff-card';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createStaff } from '../../../test/accounts';
 import { importContent, tryImport } from '../../../test/admin';
 import { createImage, createPdf } from '../../../test/files';
 import { setUpTestServer } from '../../../test/set-up-test-server';
+import { staffCards } from './tables';
 
 const server = setUpTestServer();
 const cardFields = { role: 'Nurse', staffNumber: '0173', validUntil: '2027-12-31' };
@@ -57,4 +58,47 @@ it('refuses a photo that is not an image', async () => {
   const row = { ...staff.reference, displayName: 'Sample Nurse', photo: 'photo.pdf' };
   const { stderr } = await tryImport(server, { staff: [row] }, { 'photo.pdf': await createPdf() });
   expect(stderr).toContain('photo.pdf: The format must be JPG or PNG');
+});
+
+describe('a staff number', () => {
+  async function createColleagues() {
+    const { staff } = await createStaffWithCard();
+    return [staff, await createStaff(server, { organization: staff.organization })];
+  }
+
+  function importNumbers(colleagues, staffNumbers) {
+    const rows = colleagues.map(({ reference }, index) => ({
+      ...reference,
+      displayName: 'Nurse',
+      staffNumber: staffNumbers[index],
+    }));
+    return tryImport(server, { staff: rows });
+  }
+
+  it('is refused when a colleague has it', async () => {
+    const [staff, colleague] = await createColleagues();
+    const { stderr } = await importNumbers([colleague], ['0173']);
+    expect(stderr).toContain(`staffNumber: "0173" is also the staff number of "${staff.reference.staffId}"`);
+  });
+
+  it('is refused for two rows of one import', async () => {
+    expect(await importNumbers(await createColleagues(), ['7', '7'])).toMatchObject({ exitCode: 1 });
+  });
+
+  it('can pass to a colleague in one import', async () => {
+    expect(await importNumbers(await createColleagues(), ['7', '0173'])).toMatchObject({ exitCode: 0 });
+  });
+
+  it('can repeat in another organization', async () => {
+    await createStaffWithCard();
+    expect((await createStaffWithCard()).card.staffNumber).toBe('0173');
+  });
+
+  it('stays importable for a pair that already shares it', async () => {
+    const colleagues = await createColleagues();
+    await server.context.db
+      .insert(staffCards)
+      .values({ accountId: colleagues[1].account.id, staffNumber: '0173' });
+    expect(await importNumbers(colleagues, ['0173', '0173'])).toMatchObject({ exitCode: 0 });
+  });
 });
