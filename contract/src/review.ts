@@ -3,10 +3,14 @@ import { idParamsSchema, idSchema, noContentSchema } from './common';
 import { dateSchema } from './dates';
 import { defineEndpoint } from './endpoint';
 import { materialTypeSchema, positionSchema } from './learning';
-import { createPageSchema, pageQuerySchema } from './pagination';
+import { createPageSchema, DEFAULT_PAGE_SIZE, pageQuerySchema } from './pagination';
+import { questionSchema } from './questions';
 
 export const FIRST_INTERVAL_DAYS = 1;
 const MAX_INTERVAL_DAYS = 60;
+/** Above the usual limit, so that one request caches the due items for reading offline. */
+export const MAX_DUE_PAGE_SIZE = 300;
+const MAX_ADDED_QUESTIONS = 100;
 
 export const REVIEW_SOURCE_TYPES = ['note', 'question', 'card'] as const;
 
@@ -27,11 +31,16 @@ const reviewItemSchema = z.object({
   dueDate: dateSchema,
   /** A question, a card's title, a note's text, or a material's title. */
   prompt: z.string(),
-  /** The correct option of a question. */
+  /** A note's answer, or a question's correct options with one on each line. */
   answer: z.string().nullable(),
-  /** A question's explanation, or a card's Markdown text. */
+  /** A question's explanation or a card's text, in Markdown. */
   details: z.string().nullable(),
   imageUrl: z.string().nullable(),
+  question: questionSchema.extend({ isPractice: z.boolean() }).nullable(),
+  /** The PDF of a marked page. */
+  documentFile: z.object({ id: idSchema, name: z.string() }).nullable(),
+  /** What is said at a marked second of a video. */
+  subtitle: z.string().nullable(),
   material: z
     .object({ id: idSchema, title: z.string(), type: materialTypeSchema, position: z.int().nullable() })
     .nullable(),
@@ -54,14 +63,26 @@ const reviewScheduleSchema = z.object({
 });
 export type ReviewSchedule = z.infer<typeof reviewScheduleSchema>;
 
+const addedItemsSchema = z.object({ itemCount: z.int() });
+
 export const reviewApi = {
   listDueItems: defineEndpoint({
     method: 'GET',
     path: '/review-items',
     summary: 'List the items due today or earlier',
     access: 'learning',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      limit: z.coerce.number<number>().int().min(1).max(MAX_DUE_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+    }),
     response: createPageSchema(reviewItemSchema).extend({ dueCount: z.int() }),
+  }),
+  listItems: defineEndpoint({
+    method: 'GET',
+    path: '/review-items/all',
+    summary: 'List every item, earliest due date first',
+    access: 'learning',
+    query: pageQuerySchema,
+    response: createPageSchema(reviewItemSchema),
   }),
   getSchedule: defineEndpoint({
     method: 'GET',
@@ -73,7 +94,7 @@ export const reviewApi = {
   markForReview: defineEndpoint({
     method: 'POST',
     path: '/review-items',
-    summary: 'Add an item that is due today. Marking a source again returns its item.',
+    summary: 'Add an item that is due today. Marking a source again restarts its item.',
     access: 'learning',
     body: reviewMarkSchema,
     response: reviewItemSchema,
@@ -102,6 +123,23 @@ export const reviewApi = {
     summary: 'Add the wrong answers of a graded attempt to review',
     access: 'learning',
     params: idParamsSchema,
-    response: z.object({ itemCount: z.int() }),
+    query: z.object({ includeUnanswered: z.union([z.boolean(), z.stringbool()]).default(true) }),
+    response: addedItemsSchema,
+  }),
+  addQuestions: defineEndpoint({
+    method: 'POST',
+    path: '/review-items/questions',
+    summary: 'Add practice questions, or questions of a graded attempt, to review',
+    access: 'learning',
+    body: z.object({ questionIds: z.array(idSchema).min(1).max(MAX_ADDED_QUESTIONS) }),
+    response: addedItemsSchema,
+  }),
+  addDeck: defineEndpoint({
+    method: 'POST',
+    path: '/materials/:id/review',
+    summary: 'Add every card of a deck to review',
+    access: 'learning',
+    params: idParamsSchema,
+    response: addedItemsSchema,
   }),
 };

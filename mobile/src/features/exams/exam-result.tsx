@@ -37,7 +37,7 @@ function ResultAction({ attempt, wrongCount }: { attempt: GradedAttempt; wrongCo
       icon={Repeat}
       label={t('exams.addToReview')}
       isBusy={addToReview.isPending}
-      onPress={() => addToReview.mutate({ params: { id: attempt.id } })}
+      onPress={() => addToReview.mutate({ params: { id: attempt.id }, query: {} })}
     />
   );
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/button';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
-import { useStudyTimer } from '@/features/study/use-study-timer';
 
 const GRADE_BUTTONS = [
   { result: 'again', icon: RotateCcw, variant: 'secondary', tone: 'warning' },
@@ -15,28 +14,34 @@ const GRADE_BUTTONS = [
 
 interface GradeButtonsProps {
   intervalDays: number;
+  /** The item was already answered Again in this sitting, so it is due tomorrow whatever the answer. */
+  isRepeat: boolean;
   onGrade(result: ReviewResult): void;
 }
 
 export const GradeButtons = memo(function GradeButtons({
   intervalDays,
+  isRepeat,
   onGrade,
 }: GradeButtonsProps): ReactNode {
   const { t } = useTranslation();
-  useStudyTimer();
+
+  function describeNextReview(result: ReviewResult): string {
+    if (isRepeat && result === 'again') return t('review.inAMoment');
+    const count = computeNextInterval(intervalDays, isRepeat ? 'again' : result);
+    return count === 1 ? t('common.tomorrow') : t('review.inDays', { count });
+  }
+
   return (
     <ButtonRow>
-      {GRADE_BUTTONS.map(({ result, ...buttonProps }) => {
-        const count = computeNextInterval(intervalDays, result);
-        return (
-          <Column key={result} gap="sm">
-            <Button {...buttonProps} label={t(`review.results.${result}`)} onPress={() => onGrade(result)} />
-            <Text variant="caption" isCentered>
-              {count === 1 ? t('common.tomorrow') : t('review.inDays', { count })}
-            </Text>
-          </Column>
-        );
-      })}
+      {GRADE_BUTTONS.map(({ result, ...buttonProps }) => (
+        <Column key={result} gap="sm">
+          <Button {...buttonProps} label={t(`review.results.${result}`)} onPress={() => onGrade(result)} />
+          <Text variant="caption" isCentered>
+            {describeNextReview(result)}
+          </Text>
+        </Column>
+      ))}
     </ButtonRow>
   );
 });

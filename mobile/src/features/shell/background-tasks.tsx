@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
 import { useNoteSync } from '@/features/notes/queries';
+import { useDueItemsPrefetch } from '@/features/review/use-due-items';
 import { StaffCardPrefetch } from '@/features/staff-card/staff-card-prefetch';
 import { useOfflineBookings } from '@/features/training/bookings/use-offline-bookings';
 import { getOutbox } from '@/lib/outbox/outbox';
@@ -13,6 +14,7 @@ import { useReminderSchedule } from './use-reminder-schedule';
 export function BackgroundTasks(): ReactNode {
   useBackgroundSync(getOutbox(useSession()).flush);
   useNoteSync();
+  useDueItemsPrefetch();
   useOfflineBookings();
   usePushChannel();
   useReminderSchedule();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { showToast } from '@/lib/toast';
 
-export const REVIEW_READS = [reviewApi.listDueItems, reviewApi.getSchedule];
+export const REVIEW_READS = [reviewApi.listDueItems, reviewApi.listItems, reviewApi.getSchedule];
 
 export function useMarkForReview(): UseMutationResult<
   ReviewItem,

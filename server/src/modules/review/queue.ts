@@ -1,4 +1,4 @@
-import { addDaysToDate, dateSchema, type IsoDate } from '@sonbit/contract/dates';
+import { addDaysToDate, dateSchema } from '@sonbit/contract/dates';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import {
   computeNextInterval,
@@ -6,49 +6,60 @@ import {
   type ReviewResult,
   type ReviewSchedule,
 } from '@sonbit/contract/review';
-import { and, count, eq, lte, type SQL } from 'drizzle-orm';
+import { and, count, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { getReviewItem, selectReviewItems } from './item-reads';
+import { isDueFor, isInReviewOf } from './conditions';
+import { getReviewItem, type Learner, selectReviewItems } from './item-reads';
 import { reviewItems } from './tables';
 
-function isDueFor(accountId: string, today: IsoDate): SQL | undefined {
-  return and(eq(reviewItems.accountId, accountId), lte(reviewItems.dueDate, today));
-}
-
-export async function listDueItems(
+async function listItemPage(
   context: AppContext,
-  accountId: string,
+  learner: Learner,
   { cursor, limit }: PageQuery,
-  today: IsoDate,
-): Promise<Page<ReviewItem> & { dueCount: number }> {
+  condition: SQL | undefined,
+): Promise<Page<ReviewItem>> {
   const afterCursor = buildCursorCondition(cursor, {
     columns: [reviewItems.dueDate, reviewItems.id],
     direction: 'asc',
     valueSchema: dateSchema,
   });
-  const [items, dueCount] = await Promise.all([
-    selectReviewItems(context, accountId, and(isDueFor(accountId, today), afterCursor), limit + 1),
-    context.db.$count(reviewItems, isDueFor(accountId, today)),
-  ]);
-  return {
-    ...buildPage(items, { limit, getSortKey: (item) => [item.dueDate, item.id], toItem: (item) => item }),
-    dueCount,
-  };
+  const items = await selectReviewItems(context, learner, {
+    condition: and(condition, afterCursor),
+    limit: limit + 1,
+  });
+  return buildPage(items, { limit, getSortKey: (item) => [item.dueDate, item.id], toItem: (item) => item });
 }
 
-export async function getReviewSchedule(
-  db: Executor,
-  accountId: string,
-  today: IsoDate,
-): Promise<ReviewSchedule> {
+export function listAllItems(
+  context: AppContext,
+  learner: Learner,
+  query: PageQuery,
+): Promise<Page<ReviewItem>> {
+  return listItemPage(context, learner, query, isInReviewOf(learner.account.id));
+}
+
+export async function listDueItems(
+  context: AppContext,
+  learner: Learner,
+  query: PageQuery,
+): Promise<Page<ReviewItem> & { dueCount: number }> {
+  const isDue = isDueFor(learner.account.id, learner.today);
+  const [page, dueCount] = await Promise.all([
+    listItemPage(context, learner, query, isDue),
+    context.db.$count(reviewItems, isDue),
+  ]);
+  return { ...page, dueCount };
+}
+
+export async function getReviewSchedule(db: Executor, { account, today }: Learner): Promise<ReviewSchedule> {
   const { dueDate } = reviewItems;
   const days = await db
     .select({ dueDate, itemCount: count() })
     .from(reviewItems)
-    .where(eq(reviewItems.accountId, accountId))
+    .where(isInReviewOf(account.id))
     .groupBy(dueDate)
     .orderBy(dueDate);
   const dueCount = days.filter((day) => day.dueDate <= today).reduce((sum, day) => sum + day.itemCount, 0);
@@ -58,17 +69,19 @@ export async function getReviewSchedule(
 /** An item that is not due stays unchanged, so a retried request cannot double the interval twice. */
 export async function gradeReviewItem(
   context: AppContext,
-  accountId: string,
-  { itemId, result, today }: { itemId: string; result: ReviewResult; today: IsoDate },
+  learner: Learner,
+  itemId: string,
+  result: ReviewResult,
 ): Promise<ReviewItem> {
-  const item = await getReviewItem(context, accountId, itemId);
+  const { account, today } = learner;
+  const item = await getReviewItem(context, learner, itemId);
   const intervalDays = computeNextInterval(item.intervalDays, result);
   const schedule = { intervalDays, dueDate: addDaysToDate(today, intervalDays) };
   const { rowCount } = await context.db
     .update(reviewItems)
     .set(schedule)
-    .where(and(eq(reviewItems.id, itemId), isDueFor(accountId, today)));
-  return rowCount ? { ...item, ...schedule } : getReviewItem(context, accountId, itemId);
+    .where(and(eq(reviewItems.id, itemId), isDueFor(account.id, today)));
+  return rowCount ? { ...item, ...schedule } : getReviewItem(context, learner, itemId);
 }
 
 export async function removeReviewItem(db: Executor, accountId: string, itemId: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { REVIEW_SOURCE_TYPES } from '@sonbit/contract/review';
-import { date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createIdColumn } from '../../database/columns';
 import { createAccountIdColumn } from '../auth/tables';
 import { courses, materials } from '../catalog/tables';
@@ -14,12 +14,14 @@ export const reviewItems = pgTable(
     intervalDays: integer().notNull(),
     dueDate: date().notNull(),
     materialId: uuid().references(() => materials.id),
+    /** The marked page or second, when the source is a material. Null for every other source. */
     position: integer(),
     courseId: uuid().references(() => courses.id),
-    question: jsonb(),
   },
   (table) => [
-    unique('review_items_source_unique').on(table.accountId, table.sourceType, table.sourceId),
+    unique('review_items_source_unique')
+      .on(table.accountId, table.sourceType, table.sourceId, table.position)
+      .nullsNotDistinct(),
     index().on(table.accountId, table.dueDate, table.id),
   ],
 );

@@ -1,0 +1,81 @@
+import type { ReviewItem } from '@sonbit/contract/review';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconCaption } from '@/components/icon-caption';
+import { Divider } from '@/components/layout';
+import { Markdown } from '@/components/markdown';
+import { Text } from '@/components/text';
+import { CardImage } from '@/features/study/card-image';
+
+interface ItemContentProps {
+  item: ReviewItem;
+  isRevealed: boolean;
+}
+
+function QuestionContent({ item: { prompt, answer, details }, isRevealed }: ItemContentProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="question">{prompt}</Text>
+      {answer === null && <IconCaption icon={Lock} text={t('review.answerHidden')} />}
+      {isRevealed && (
+        <>
+          <Divider />
+          <Text variant="section" color="success">
+            {answer}
+          </Text>
+          <Markdown variant="reading" text={details ?? ''} />
+        </>
+      )}
+    </>
+  );
+}
+
+function NoteContent({ item: { prompt, answer }, isRevealed }: ItemContentProps): ReactNode {
+  return (
+    <>
+      <Text variant={answer ? 'question' : 'reading'}>{prompt}</Text>
+      {isRevealed && (
+        <>
+          <Divider />
+          <Text variant="reading">{answer}</Text>
+        </>
+      )}
+    </>
+  );
+}
+
+function LessonCardContent({ item: { prompt, details, imageUrl }, isRevealed }: ItemContentProps): ReactNode {
+  return (
+    <>
+      <Text variant="question">{prompt}</Text>
+      {isRevealed && (
+        <>
+          <Divider />
+          {imageUrl && <CardImage url={imageUrl} label={prompt} />}
+          <Markdown variant="reading" text={details ?? ''} />
+        </>
+      )}
+    </>
+  );
+}
+
+/** A marked page of a document, or second of a video. */
+function PositionContent({ item: { prompt, subtitle } }: { item: ReviewItem }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="question">{prompt}</Text>
+      {subtitle && <Text variant="reading">{subtitle}</Text>}
+      <Text color="muted">{t('review.materialHint')}</Text>
+    </>
+  );
+}
+
+export function ItemContent(props: ItemContentProps): ReactNode {
+  const { item } = props;
+  if (item.sourceType === 'question') return <QuestionContent {...props} />;
+  if (item.sourceType === 'note') return <NoteContent {...props} />;
+  return item.details === null ? <PositionContent item={item} /> : <LessonCardContent {...props} />;
+}
