@@ -63,6 +63,11 @@ export function getServiceDate(instant: Date): IsoDate {
   return getDateInTimeZone(instant, SERVICE_TIME_ZONE);
 }
 
+/** Seoul has no daylight saving time, so its offset is constant. */
+export function getServiceDayStart(date: IsoDate): Date {
+  return new Date(`${date}T00:00:00+09:00`);
+}
+
 // A date-only string parses as UTC midnight, so the arithmetic below has no daylight-saving gaps.
 
 export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {

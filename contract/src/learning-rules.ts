@@ -1,5 +1,8 @@
 import type { LessonProgress, MaterialSummary, MaterialType } from './learning';
 
+/** The most lessons that Continue lists. */
+export const CONTINUE_LIMIT = 6;
+
 /** Whether paging to `position` completes the material. No position completes a video. */
 export function isCompletingPosition(
   { type, length }: Pick<MaterialSummary, 'type' | 'length'>,
@@ -34,4 +37,13 @@ export function computeCompletionPercent(completedCount: number, lessonCount: nu
 
 export function toStudyMinutes(totalSeconds: number): number {
   return Math.round(totalSeconds / 60);
+}
+
+/** Whether study at `time` counts for an assignment with `countsFrom`. False without a `time`. */
+export function isCounted(
+  time: Date | string | null | undefined,
+  countsFrom: string | null | undefined,
+): boolean {
+  if (!time) return false;
+  return !countsFrom || new Date(time) >= new Date(countsFrom);
 }

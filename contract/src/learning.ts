@@ -16,7 +16,12 @@ export type MaterialType = z.infer<typeof materialTypeSchema>;
 /** A zero-based card or page index, or a second of a video. */
 export const positionSchema = z.int().min(0).max(SECONDS_PER_DAY);
 
-const assignmentSchema = z.object({ dueDate: dateSchema.nullable() });
+const assignmentSchema = z.object({
+  dueDate: dateSchema.nullable(),
+  /** Only study from this time on counts, in the assignment and in the progress shown with it. */
+  countsFrom: timestampSchema.nullable(),
+  completedAt: timestampSchema.nullable(),
+});
 export type Assignment = z.infer<typeof assignmentSchema>;
 
 const lessonProgressSchema = z.object({
@@ -54,8 +59,9 @@ const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
-/** `courseId` is one course that holds the material, which supplies the next lesson. */
+/** `courseId` is the course in which the account is taking the material, which supplies the next lesson. */
 const materialBaseSchema = materialSummarySchema.extend({ courseId: idSchema.nullable() });
+export type ContinueItem = z.infer<typeof materialBaseSchema>;
 
 const materialSchema = z.discriminatedUnion('type', [
   materialBaseSchema.extend({ type: z.literal('card'), body: z.object({ cards: z.array(cardSchema) }) }),
@@ -86,6 +92,7 @@ const courseSummarySchema = z.object({
   fieldTag: fieldTagSchema,
   coverUrl: z.string().nullable(),
   lessonIds: z.array(idSchema),
+  completedLessonIds: z.array(idSchema),
   completedLessonCount: z.int(),
   completionPercent: z.int(),
   examId: idSchema.nullable(),
@@ -112,9 +119,19 @@ const courseSchema = courseSummarySchema.extend({
 });
 export type Course = z.infer<typeof courseSchema>;
 
+const openAttemptSchema = z.object({
+  id: idSchema,
+  courseId: idSchema,
+  title: z.string(),
+  deadline: timestampSchema.nullable(),
+});
+export type OpenAttemptSummary = z.infer<typeof openAttemptSchema>;
+
 const learnHomeSchema = z.object({
   summary: z.object({ reviewDueCount: z.int(), minutesThisWeek: z.int(), examsPassed: z.int() }),
-  continue: z.array(materialSummarySchema),
+  openAttempts: z.array(openAttemptSchema),
+  /** Unfinished lessons, and the next lesson of each course in progress. */
+  continue: z.array(materialBaseSchema),
   courses: z.array(courseSummarySchema),
   materials: z.array(materialSummarySchema),
 });
@@ -136,6 +153,8 @@ const historyEntrySchema = z.object({
   occurredAt: timestampSchema,
   score: z.int().nullable(),
   passed: z.boolean().nullable(),
+  /** True for a material that has been withdrawn, and no longer opens. */
+  archived: z.boolean(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
@@ -144,6 +163,8 @@ const progressUpdateSchema = z
     completed: z.boolean(),
     positionSec: z.number().min(0).max(SECONDS_PER_DAY),
     pageIndex: positionSchema,
+    /** The course from which the lesson was opened. */
+    courseId: idSchema,
     /** True if `pageIndex` was reached by a jump, which completes nothing. */
     jumped: z.boolean(),
     /** Added to the seconds of a video that have already been played. */
@@ -157,6 +178,10 @@ const studyReportSchema = z
   .object({
     id: idSchema,
     date: dateSchema,
+    /** The lesson on which the time was spent. */
+    materialId: idSchema,
+    /** The course on whose exam or practice the time was spent. */
+    courseId: idSchema,
     seconds: z.int().min(0).max(SECONDS_PER_DAY),
     minutes: z
       .int()
@@ -205,7 +230,7 @@ export const learningApi = {
   listCourses: defineEndpoint({
     method: 'GET',
     path: '/courses',
-    summary: 'List courses, assigned ones first',
+    summary: 'List courses: assigned ones, those in progress, then the rest',
     access: 'learning',
     query: pageQuerySchema.extend({ q: searchQuerySchema.optional() }),
     response: createPageSchema(courseSummarySchema),

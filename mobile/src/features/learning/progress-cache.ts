@@ -1,92 +1,77 @@
-import {
-  type Course,
-  type CourseSummary,
-  type LearnHome,
-  learningApi,
-  type Material,
-  type MaterialSummary,
-  type ProgressUpdate,
-} from '@sonbit/contract/learning';
-import { computeCompletionPercent } from '@sonbit/contract/learning-rules';
-import { mergeRanges } from '@sonbit/contract/video-rules';
+import { type ContinueItem, learningApi } from '@sonbit/contract/learning';
+import { CONTINUE_LIMIT } from '@sonbit/contract/learning-rules';
 import type { QueryClient } from '@tanstack/react-query';
+import { updateCachedPages, updateCachedResponses } from '@/lib/api/cache-updates';
 import { getQueryKey } from '@/lib/api/query-keys';
-import { getCurrentTime } from '@/lib/clock';
+import {
+  applyToCourse,
+  applyToCourseSummary,
+  applyToLesson,
+  type LessonReport,
+  type ProgressReport,
+} from './local-progress';
 
-function applyProgress(material: Material, update: ProgressUpdate): Material {
-  const initialProgress = {
-    completed: false,
-    pageIndex: 0,
-    positionSec: 0,
-    updatedAt: getCurrentTime().toISOString(),
-  };
-  const playedRanges = mergeRanges([
-    ...(material.progress?.playedRanges ?? []),
-    ...(update.playedRanges ?? []),
-  ]);
-  return { ...material, progress: { ...initialProgress, ...material.progress, ...update, playedRanges } };
+const { getHome, getMaterial, getCourse, listMaterials, listCourses } = learningApi;
+
+function findNextLesson(queryClient: QueryClient, courseId: string): ContinueItem | undefined {
+  const course = queryClient.getQueryData(getQueryKey(getCourse, { params: { id: courseId } }));
+  const lesson = course?.lessons.find(({ progress }) => !progress?.completed);
+  return lesson && { ...lesson, courseId };
 }
 
-export function updateCachedMaterial(
-  queryClient: QueryClient,
-  id: string,
-  update: ProgressUpdate,
-): Material | undefined {
-  return queryClient.setQueryData(
-    getQueryKey(learningApi.getMaterial, { params: { id } }),
-    (material) => material && applyProgress(material, update),
-  );
-}
-
-function replaceProgress(materials: MaterialSummary[], { id, progress }: MaterialSummary): MaterialSummary[] {
-  return materials.map((material) => (material.id === id ? { ...material, progress } : material));
-}
-
-function setCompletedCount<Summary extends CourseSummary>(course: Summary, count: number): Summary {
-  const lessonCount = course.lessonIds.length;
-  const completedLessonCount = Math.min(count, lessonCount);
-  return {
-    ...course,
-    completedLessonCount,
-    completionPercent: computeCompletionPercent(completedLessonCount, lessonCount),
-  };
-}
-
-function applyToCourse(course: Course, lesson: MaterialSummary): Course {
-  const lessons = replaceProgress(course.lessons, lesson);
-  return setCompletedCount(
-    { ...course, lessons },
-    lessons.filter(({ progress }) => progress?.completed).length,
-  );
-}
-
-function applyToHome(home: LearnHome, lesson: MaterialSummary, isNewCompletion: boolean): LearnHome {
-  const otherLessons = home.continue.filter(({ id }) => id !== lesson.id);
-  return {
-    ...home,
-    continue: lesson.progress?.completed ? otherLessons : [lesson, ...otherLessons],
-    materials: replaceProgress(home.materials, lesson),
-    courses: home.courses.map((course) =>
-      isNewCompletion && course.lessonIds.includes(lesson.id)
-        ? setCompletedCount(course, course.completedLessonCount + 1)
-        : course,
-    ),
-  };
-}
-
-/** Shows `update` in the material, its courses and Learn home, offline too. Only the server unlocks an exam. */
-export function cacheLocalProgress(queryClient: QueryClient, id: string, update: ProgressUpdate): void {
-  const previous = queryClient.getQueryData(getQueryKey(learningApi.getMaterial, { params: { id } }));
-  const material = updateCachedMaterial(queryClient, id, update);
-  if (!material) return;
+function findCachedLesson(queryClient: QueryClient, id: string): ContinueItem | undefined {
+  const material = queryClient.getQueryData(getQueryKey(getMaterial, { params: { id } }));
+  if (!material) return undefined;
   const { body, ...lesson } = material;
-  const isNewCompletion = update.completed === true && !previous?.progress?.completed;
+  return lesson;
+}
 
-  queryClient.setQueriesData<Course>({ queryKey: [learningApi.getCourse.path] }, (course) =>
-    course?.lessonIds.includes(id) ? applyToCourse(course, lesson) : undefined,
-  );
-  queryClient.setQueryData(
-    getQueryKey(learningApi.getHome, {}),
-    (home) => home && applyToHome(home, lesson, isNewCompletion),
-  );
+/** Moves a started lesson to the front, and replaces a completed one with the next lesson of its course. */
+function applyToContinue(
+  queryClient: QueryClient,
+  items: ContinueItem[],
+  report: LessonReport,
+): ContinueItem[] {
+  const listedItem = items.find(({ id }) => id === report.materialId);
+  const lesson =
+    findCachedLesson(queryClient, report.materialId) ?? (listedItem && applyToLesson(listedItem, report));
+  if (!lesson?.progress) return items;
+  const courseId = report.courseId ?? listedItem?.courseId ?? lesson.courseId;
+  const otherItems = items.filter((item) => item !== listedItem);
+
+  if (lesson.progress.completed) {
+    const needsNextLesson = courseId !== null && !otherItems.some((item) => item.courseId === courseId);
+    const nextLesson = needsNextLesson && findNextLesson(queryClient, courseId);
+    return nextLesson ? [nextLesson, ...otherItems.filter(({ id }) => id !== nextLesson.id)] : otherItems;
+  }
+  if (listedItem?.progress?.updatedAt === lesson.progress.updatedAt)
+    return items.map((item) => applyToLesson(item, report));
+  const isUnstartedLessonOfCourse = (item: ContinueItem): boolean =>
+    item.courseId === courseId && !item.progress;
+  return [{ ...lesson, courseId }, ...otherItems.filter((item) => !isUnstartedLessonOfCourse(item))];
+}
+
+/** Shows `progress` in every cached response that holds the material, offline too. Idempotent. */
+export function cacheLocalProgress(
+  queryClient: QueryClient,
+  materialId: string,
+  progress: ProgressReport,
+): void {
+  const report = { ...progress, materialId };
+  updateCachedResponses(queryClient, getMaterial, (material) => applyToLesson(material, report));
+  updateCachedResponses(queryClient, getCourse, (course) => applyToCourse(course, report));
+  updateCachedPages(queryClient, listMaterials, (page) => ({
+    ...page,
+    items: page.items.map((item) => applyToLesson(item, report)),
+  }));
+  updateCachedPages(queryClient, listCourses, (page) => ({
+    ...page,
+    items: page.items.map((item) => applyToCourseSummary(item, report)),
+  }));
+  updateCachedResponses(queryClient, getHome, (home) => ({
+    ...home,
+    continue: applyToContinue(queryClient, home.continue, report).slice(0, CONTINUE_LIMIT),
+    materials: home.materials.map((material) => applyToLesson(material, report)),
+    courses: home.courses.map((course) => applyToCourseSummary(course, report)),
+  }));
 }

@@ -1,23 +1,23 @@
 import { learningApi, type Material, type ProgressUpdate } from '@sonbit/contract/learning';
 import { mergeRanges } from '@sonbit/contract/video-rules';
-import { invalidateEndpoints } from '@/lib/api/query-keys';
+import { getQueryKey, invalidateEndpoints } from '@/lib/api/query-keys';
 import { getCurrentTime } from '@/lib/clock';
 import { logFailure } from '@/lib/log';
 import { queueWrite } from '@/lib/outbox/outbox';
 import type { OutboxKind } from '@/lib/outbox/outbox-kind';
 import type { Session } from '@/lib/session/session';
-import { cacheLocalProgress, updateCachedMaterial } from './progress-cache';
+import type { ProgressReport } from './local-progress';
+import { cacheLocalProgress } from './progress-cache';
 
 const { getHome, listMaterials, listCourses, getCourse, getStudyProgress, listHistory } = learningApi;
-const POSITION_READS = [getHome, listMaterials];
-const COMPLETION_READS = [...POSITION_READS, listCourses, getCourse, getStudyProgress, listHistory];
+const COMPLETION_READS = [getHome, listMaterials, listCourses, getCourse, getStudyProgress, listHistory];
 
-export const progressKind: OutboxKind<ProgressUpdate> = {
+export const progressKind: OutboxKind<ProgressReport> = {
   name: 'progress',
   version: 2,
   // Version 1 stored only the position in a video, so the seconds before it count as played.
   upgradePayload(storedPayload) {
-    const update = storedPayload as ProgressUpdate;
+    const update = storedPayload as ProgressReport;
     return { ...update, playedRanges: mergeRanges([{ start: 0, end: Math.floor(update.positionSec ?? 0) }]) };
   },
   mergePayloads: (queued, next) => ({
@@ -28,8 +28,11 @@ export const progressKind: OutboxKind<ProgressUpdate> = {
   applyToCache: cacheLocalProgress,
   async sendPayload({ api, queryClient }, id, body) {
     const progress = await api.call(learningApi.saveProgress, { params: { id }, body });
-    updateCachedMaterial(queryClient, id, progress);
-    void invalidateEndpoints(queryClient, body.completed ? COMPLETION_READS : POSITION_READS);
+    const material = queryClient.getQueryData(getQueryKey(learningApi.getMaterial, { params: { id } }));
+    // The seconds played on another device can complete a video that this report alone does not.
+    const isNewCompletion = body.completed || (progress.completed && !material?.progress?.completed);
+    cacheLocalProgress(queryClient, id, progress);
+    void invalidateEndpoints(queryClient, isNewCompletion ? COMPLETION_READS : [getHome]);
   },
 };
 

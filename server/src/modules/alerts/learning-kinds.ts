@@ -19,4 +19,13 @@ export const LEARNING_ALERT_KINDS = {
     'zh-Hans': '有新指派的学习资料',
     'zh-Hant': '有新指派的教材',
   },
+  due_date_changed: {
+    category: 'learning',
+    feature: 'learning',
+    en: 'Due date changed',
+    ko: '학습 기한이 바뀌었어요',
+    ja: '学習の期限が変更されました',
+    'zh-Hans': '学习截止日期已更改',
+    'zh-Hant': '學習期限已變更',
+  },
 } satisfies Record<string, AlertDefinition>;

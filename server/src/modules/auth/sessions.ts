@@ -1,11 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Account, Credentials } from '@sonbit/contract/auth';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, ne, not } from 'drizzle-orm';
+import { and, eq, ne, not, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
-import { defineBatchedLookup } from '../../database/batched-queries';
 import type { Executor } from '../../database/connection';
+import { definePreparedQuery } from '../../database/queries';
 import { accountColumns, getAccount, toAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';
 
@@ -26,20 +26,20 @@ function hashToken(token: string): string {
 }
 
 function defineSessionLookup(statementName: string, column: PgColumn): SessionLookup {
-  const findRow = defineBatchedLookup(column, (db, matchesKeys) =>
+  const getQuery = definePreparedQuery((db) =>
     db
-      .select({ key: column, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
+      .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
       .from(sessions)
       .innerJoin(accounts, eq(accounts.id, sessions.accountId))
       .leftJoin(organizations, eq(organizations.id, accounts.orgId))
-      .where(and(matchesKeys, not(accounts.disabled)))
+      .where(and(eq(column, sql.placeholder('value')), not(accounts.disabled)))
       .prepare(statementName),
   );
 
   return async ({ db, clock }, value) => {
-    const row = await findRow(db, value);
+    const [row] = await getQuery(db).execute({ value });
     if (!row) return undefined;
-    const { key, sessionId, lastUsedAt, ...accountRow } = row;
+    const { sessionId, lastUsedAt, ...accountRow } = row;
     const now = clock.now();
     const idleMs = now.getTime() - lastUsedAt.getTime();
     if (idleMs >= IDLE_TIMEOUT_MS) return undefined;

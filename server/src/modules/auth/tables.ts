@@ -24,6 +24,8 @@ export const accounts = pgTable(
     orgId: uuid().references(() => organizations.id),
     email: text(),
     staffId: text(),
+    /** The branch or team of a staff account. */
+    groupName: text(),
     displayName: text().notNull(),
     /** For `workWeek` and `rostered`, null means the organization's value. */
     workWeek: jsonb().$type<Weekday[]>(),

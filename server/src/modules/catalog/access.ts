@@ -9,9 +9,9 @@ import { cards, courses, materials } from './tables';
 
 type CatalogColumns = Record<'orgId' | 'archived', SQLWrapper>;
 
-/** An account, or its placeholders in a prepared statement. */
+/** An account, or its columns or placeholders in a statement. */
 interface Viewer {
-  orgId: Account['orgId'] | SQL;
+  orgId: Account['orgId'] | SQLWrapper;
 }
 
 /** Public content, or that of the viewer's organization. */

@@ -1,12 +1,13 @@
 import { fieldTagSchema } from '@sonbit/contract/common';
 import { buildSearchText } from '@sonbit/contract/search';
 import { titleSchema } from '@sonbit/contract/text';
-import { min, sql } from 'drizzle-orm';
+import { inArray, min, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { equalsAny, getOnlyRow } from '../../database/queries';
+import { selectValue } from '../../database/subqueries';
 import { audienceSchema, keySchema } from '../../import/field-schemas';
 import type { ImportRun } from '../../import/section';
-import type { CatalogTable } from './tables';
+import { type CatalogTable, courseLessons, courses } from './tables';
 
 /** The fields that materials and courses share. */
 export const catalogRowSchema = z.strictObject({
@@ -51,12 +52,15 @@ export async function createKeyResolver(
   return (key, orgId) => rowsByScopedKey.get(`${orgId}/${key}`) ?? rowsByScopedKey.get(`${null}/${key}`);
 }
 
-/** Recomputes `activeLessonIds`. Call after changing a course's lessons or archiving a material. */
-export async function refreshActiveLessons(run: ImportRun): Promise<void> {
-  const activeLessonIds = sql`array(
-    select id from materials where id = any(lesson_ids) and not archived order by array_position(lesson_ids, id)
-  )`;
-  await run.tx.execute(
-    sql`update courses set active_lesson_ids = ${activeLessonIds} where active_lesson_ids <> ${activeLessonIds}`,
-  );
+/** Has the end of the import record who has completed the courses that satisfy `condition`. */
+export async function requestCompletionCheck(run: ImportRun, condition: SQL): Promise<void> {
+  await run.tx.update(courses).set({ completionCheckPending: true }).where(condition);
+}
+
+/** Archiving a lesson can complete its courses for people who have done the other lessons. */
+export function checkCoursesOfArchivedLessons(run: ImportRun, materialIds: string[]): Promise<void> {
+  const courseIds = selectValue(courseLessons.courseId)
+    .from(courseLessons)
+    .where(equalsAny(courseLessons.materialId, materialIds));
+  return requestCompletionCheck(run, inArray(courses.id, courseIds));
 }

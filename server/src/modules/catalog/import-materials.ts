@@ -10,7 +10,7 @@ import { validateVideo } from '../files/video-metadata';
 import { cardListSchema, cardRowSchema, importCards } from './import-cards';
 import {
   catalogRowSchema,
-  refreshActiveLessons,
+  checkCoursesOfArchivedLessons,
   reserveSortIndexes,
   toCatalogValues,
 } from './import-catalog';
@@ -91,7 +91,11 @@ export const materialsSection: ImportSection<MaterialRow> = {
       source.value.type === 'video' ? [{ materialId: id, source, paths: source.value.subtitles }] : [],
     );
     await importSubtitles(run, videos);
-    await refreshActiveLessons(run);
+    const newlyArchived = results.filter(({ values, previous }) => values.archived && !previous?.archived);
+    await checkCoursesOfArchivedLessons(
+      run,
+      newlyArchived.map(({ id }) => id),
+    );
     await updateStatistics(run.tx, materials, ['archived', 'org_id', 'type']);
   },
 };

@@ -17,7 +17,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
 import { createSearchIndex } from '../../database/text-search';
-import { createAccountIdColumn, organizations } from '../auth/tables';
+import { accounts, createAccountIdColumn, organizations } from '../auth/tables';
 import { files } from '../files/tables';
 
 function createCatalogColumns() {
@@ -108,43 +108,46 @@ export const courses = pgTable(
     ...createCatalogColumns(),
     description: text().notNull().default(''),
     coverFileId: uuid().references(() => files.id),
-    lessonIds: uuid().array().notNull().default([]),
-    /** `lessonIds` without archived materials. The import maintains it, so that reads need no join. */
-    activeLessonIds: uuid().array().notNull().default([]),
+    /** Set by an import that changes what the course requires, and cleared before that import commits. */
+    completionCheckPending: boolean().notNull().default(false),
   },
   (table) => [
     unique('courses_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
     index().on(table.orgId, table.sortIndex).where(sql`not archived`),
     createSearchIndex('courses'),
     index().on(table.coverFileId),
-    index().using('gin', table.activeLessonIds),
   ],
 );
 
 export type CatalogTable = typeof materials | typeof courses;
 
-export const assignments = pgTable(
-  'assignments',
+function createCourseIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => courses.id);
+}
+
+export const courseLessons = pgTable(
+  'course_lessons',
   {
-    id: createIdColumn(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id),
-    key: text().notNull(),
-    accountId: createAccountIdColumn(),
-    courseId: uuid().references(() => courses.id),
-    materialId: uuid().references(() => materials.id),
-    dueDate: date(),
-    archived: boolean().notNull().default(false),
+    courseId: createCourseIdColumn(),
+    materialId: createMaterialIdColumn(),
+    position: integer().notNull(),
   },
-  (table) => [unique('assignments_key_unique').on(table.key, table.orgId), index().on(table.accountId)],
+  (table) => [primaryKey({ columns: [table.courseId, table.position] }), index().on(table.materialId)],
 );
+
+/** Whether a row of `lessonProgress` was never completed, or has been started again since. */
+export const IS_LESSON_IN_PROGRESS = sql`(completed_at is null or completed_at < started_at)`;
 
 export const lessonProgress = pgTable(
   'lesson_progress',
   {
     accountId: createAccountIdColumn(),
     materialId: createMaterialIdColumn(),
+    /** When the lesson was started, or started again after a renewal. Null if that is not known. */
+    startedAt: createTimestampColumn(),
+    /** The latest completion. Only a renewal lets a lesson be completed again. */
     completedAt: createTimestampColumn(),
     positionSec: integer().notNull().default(0),
     pageIndex: integer().notNull().default(0),
@@ -155,7 +158,7 @@ export const lessonProgress = pgTable(
     primaryKey({ columns: [table.accountId, table.materialId] }),
     index('lesson_progress_unfinished_index')
       .on(table.accountId, table.updatedAt)
-      .where(sql`completed_at is null`),
+      .where(IS_LESSON_IN_PROGRESS),
     index('lesson_progress_completed_index')
       .on(table.accountId, table.completedAt, table.materialId)
       .where(sql`completed_at is not null`),
@@ -169,6 +172,103 @@ export const studySessions = pgTable(
     id: uuid().notNull().defaultRandom(),
     date: date().notNull(),
     seconds: integer().notNull(),
+    /** The lesson that was open. */
+    materialId: uuid().references(() => materials.id),
+    /** The course whose exam or practice was open. */
+    courseId: uuid().references(() => courses.id),
+    /** When the first report with this id arrived. Null if that is not known. */
+    reportedAt: createTimestampColumn(),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.id] }), index().on(table.accountId, table.date)],
+);
+
+/** The completions that `lessonProgress` held before a renewed lesson was completed again. */
+export const earlierLessonCompletions = pgTable(
+  'earlier_lesson_completions',
+  {
+    accountId: createAccountIdColumn(),
+    materialId: createMaterialIdColumn(),
+    completedAt: createTimestampColumn().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'earlier_lesson_completions_pk',
+      columns: [table.accountId, table.completedAt, table.materialId],
+    }),
+  ],
+);
+
+export const courseProgress = pgTable(
+  'course_progress',
+  {
+    accountId: createAccountIdColumn(),
+    courseId: createCourseIdColumn(),
+    /** When a lesson was last studied as part of this course. Null unless the course is in progress. */
+    lastStudiedAt: createTimestampColumn(),
+    /** When the course first reached 100%. */
+    lessonsCompletedAt: createTimestampColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.accountId, table.courseId] })],
+);
+
+/** A course's lessons were completed and its exam, if any, passed. A row never changes; a renewal adds one. */
+export const courseCompletions = pgTable(
+  'course_completions',
+  {
+    id: createIdColumn(),
+    accountId: createAccountIdColumn(),
+    courseId: createCourseIdColumn(),
+    /** The course's title at the time. */
+    title: text().notNull(),
+    /** When the first of its lessons was completed. It counts for assignments that count from then or earlier. */
+    startedAt: createTimestampColumn().notNull(),
+    completedAt: createTimestampColumn().notNull(),
+    /** The score of the first passed attempt. Null without an exam. */
+    score: integer(),
+  },
+  (table) => [unique('course_completions_unique').on(table.accountId, table.courseId, table.startedAt)],
+);
+
+/** An assignment is for `accountId`, or else for `groupName`, or else for all staff of the organization. */
+export const assignments = pgTable(
+  'assignments',
+  {
+    id: createIdColumn(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    key: text().notNull(),
+    accountId: uuid().references(() => accounts.id, { onDelete: 'cascade' }),
+    groupName: text(),
+    courseId: uuid().references(() => courses.id),
+    materialId: uuid().references(() => materials.id),
+    dueDate: date(),
+    /** Overrides the `renewedAt` of every assignee. */
+    countsFrom: createTimestampColumn(),
+    /** When an import last set the content or the people, or restored the assignment. */
+    assignedAt: createTimestampColumn().notNull().defaultNow(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [unique('assignments_key_unique').on(table.key, table.orgId), index().on(table.accountId)],
+);
+
+/** One person's part in an assignment. */
+export const assignees = pgTable(
+  'assignees',
+  {
+    assignmentId: uuid()
+      .notNull()
+      .references(() => assignments.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn(),
+    /** Set if the person had finished an earlier assignment of the content. Only study from then on counts. */
+    renewedAt: createTimestampColumn(),
+    completedAt: createTimestampColumn(),
+    /** The completion that finished the assignment of a course. */
+    completionId: uuid().references(() => courseCompletions.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.assignmentId] }),
+    index().on(table.assignmentId),
+    index().on(table.completionId),
+  ],
 );

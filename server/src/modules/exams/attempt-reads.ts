@@ -10,6 +10,7 @@ import type { Settings } from '../../settings';
 import { toQuestion, toSolution } from '../questions/question-content';
 import { type AskedQuestion, getLatestKey, listAskedQuestions, selectVersions } from './asked-questions';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
+import { closeAttempts } from './close-attempts';
 import { areAnswersHidden } from './hidden-answers';
 import { type AttemptRow, examAttempts } from './tables';
 
@@ -69,17 +70,13 @@ export function isOwnAttempt(accountId: string, attemptId: string): SQL | undefi
  * Stores the end of the expired attempts of `accountIds`. Call before revealing their answer keys.
  * Otherwise a concurrent request, or a server process whose clock is behind, could still save an answer.
  */
-export async function closeExpiredAttempts(db: Executor, accountIds: string[], now: Date): Promise<void> {
-  await db
-    .update(examAttempts)
-    .set({ submittedAt: examAttempts.deadline })
-    .where(
-      and(
-        equalsAny(examAttempts.accountId, accountIds),
-        isNull(examAttempts.submittedAt),
-        buildGradedCondition(now),
-      ),
-    );
+export function closeExpiredAttempts(db: Executor, accountIds: string[], now: Date): Promise<void> {
+  const isExpired = and(
+    equalsAny(examAttempts.accountId, accountIds),
+    isNull(examAttempts.submittedAt),
+    buildGradedCondition(now),
+  );
+  return closeAttempts(db, isExpired, now);
 }
 
 export async function getAttempt(

@@ -1,11 +1,12 @@
 import type { Attempt } from '@sonbit/contract/exams';
 import { type Answer, isValidAnswer, normalizeAnswer } from '@sonbit/contract/questions';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { type AskedQuestion, gradeAttempt, listAskedQuestions, selectVersions } from './asked-questions';
 import { getAttempt, isOwnAttempt } from './attempt-reads';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
+import { closeAttempts } from './close-attempts';
 import { examErrors } from './errors';
 import { examAttempts } from './tables';
 
@@ -57,9 +58,10 @@ export async function submitAttempt(
   attemptId: string,
 ): Promise<Attempt> {
   const now = context.clock.now();
-  await context.db
-    .update(examAttempts)
-    .set({ submittedAt: sql`least(${now}, ${examAttempts.deadline})` })
-    .where(and(isOwnAttempt(accountId, attemptId), not(buildGradedCondition(now))));
+  await closeAttempts(
+    context.db,
+    and(isOwnAttempt(accountId, attemptId), not(buildGradedCondition(now))),
+    now,
+  );
   return getAttempt(context, accountId, attemptId);
 }

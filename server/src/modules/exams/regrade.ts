@@ -6,6 +6,7 @@ import { createAlerts, type NewAlert } from '../alerts/alerts';
 import { questions } from '../questions/tables';
 import { gradeAttempt, selectVersions } from './asked-questions';
 import { getGradedAt } from './attempt-status';
+import { recordCourseCompletions } from './course-completions';
 import { type AttemptRow, examAttempts, exams, questionVersions } from './tables';
 
 /** Locks the attempts that asked any of `versionIds`, and returns them oldest first. */
@@ -66,6 +67,11 @@ export async function regradeAttempts(run: ImportRun, correctedVersionIds: numbe
   const newPasses = raisedAttempts.filter(
     ({ attempt, grade }) => isGraded(attempt) && grade.passed && !attempt.passed,
   );
+  const completionScope = {
+    accountIds: newPasses.map(({ attempt }) => attempt.accountId),
+    courseIds: newPasses.map(({ attempt }) => attempt.courseId),
+  };
+  await recordCourseCompletions(run.tx, completionScope, run.now);
   const alerts = buildAlerts(attempts.filter(isGraded));
   await createAlerts(run.tx, run.now, alerts);
 

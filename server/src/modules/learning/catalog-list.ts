@@ -3,23 +3,37 @@ import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import type { AppContext } from '../../context';
-import { hideFromPlanner } from '../../database/planner';
-import { defineSqlQuery } from '../../database/queries';
+import { definePreparedQuery } from '../../database/queries';
 import { parseTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
-import { selectAssignedFirst } from './catalog-order';
-import { type Catalog, getViewerValues } from './catalog-sql';
+import type { CatalogTable } from '../catalog/tables';
+import { buildCatalogClauses, type CatalogRange } from './catalog-order';
+import { getViewerValues } from './catalog-sql';
+import { getStudyPlan, type StudyPlan } from './study-plan';
 
-const sortKeySchema = z.tuple([z.iso.date().regex(/^[1-9]/), z.int32()]);
-const FIRST_PAGE_SORT_KEY = ['-infinity', 0];
+const MIN_SORT_INDEX = -(2 ** 31);
 
-const PAGE_RANGE = {
+/** The number of pinned ids that have been passed, and the sort index of the last other row. */
+const sortKeySchema = z.tuple([z.int32(), z.int32()]);
+type SortKey = z.infer<typeof sortKeySchema>;
+
+const PAGE_RANGE: CatalogRange = {
+  pinnedIdsName: 'pinnedIds',
   after: {
-    sortDate: hideFromPlanner(sql.placeholder('sortDate'), 'date'),
-    sortIndex: hideFromPlanner(sql.placeholder('sortIndex'), 'int'),
+    pinnedCount: sql`${sql.placeholder('pinnedCount')}`,
+    sortIndex: sql`${sql.placeholder('sortIndex')}`,
   },
-  limit: hideFromPlanner(sql.placeholder('rowLimit'), 'int'),
+  limit: sql`${sql.placeholder('rowLimit')}::int`,
 };
+
+interface CatalogListOptions<Row, Summary> {
+  table: CatalogTable;
+  rowJson: SQL<Row>;
+  /** An extra condition. Its placeholders are filled from the fields of the query. */
+  filter?: SQL;
+  listPinnedIds(plan: StudyPlan): string[];
+  toSummary(row: Row, plan: StudyPlan, context: AppContext): Summary;
+}
 
 type ListCatalog<Summary> = (
   context: AppContext,
@@ -27,44 +41,52 @@ type ListCatalog<Summary> = (
   query: PageQuery & { q?: string },
 ) => Promise<Page<Summary>>;
 
-interface CatalogListOptions {
-  catalog: Catalog;
-  summaryJson: SQL;
-  /** An extra condition on `item`. Its placeholders are filled from the fields of the query. */
-  filter?: SQL;
+function getSortKey({ id, sortIndex }: { id: string; sortIndex: number }, pinnedIds: string[]): SortKey {
+  return pinnedIds.includes(id) ? [pinnedIds.indexOf(id) + 1, MIN_SORT_INDEX] : [pinnedIds.length, sortIndex];
 }
 
-interface PageRow<Summary> {
-  summary: Summary;
-  sortKey: z.infer<typeof sortKeySchema>;
-}
+/** Defines a paged, searchable list of materials or courses, with the account's pinned ones first. */
+export function defineCatalogList<Row, Summary>(
+  name: string,
+  { table, rowJson, filter, listPinnedIds, toSummary }: CatalogListOptions<Row, Summary>,
+): ListCatalog<Summary> {
+  const definePageQuery = (mode: 'list' | 'search') => {
+    const { condition, order } = buildCatalogClauses(table, {
+      ...PAGE_RANGE,
+      filter,
+      isSearch: mode === 'search',
+    });
+    return definePreparedQuery((db) =>
+      db
+        .select({ id: table.id, sortIndex: table.sortIndex, fields: rowJson })
+        .from(table)
+        .where(condition)
+        .orderBy(order)
+        .prepare(`${mode}_${name}`),
+    );
+  };
+  const getListQuery = definePageQuery('list');
+  const getSearchQuery = definePageQuery('search');
 
-function buildPageStatement(
-  { catalog, summaryJson, filter }: CatalogListOptions,
-  { isSearch }: { isSearch: boolean },
-): SQL {
-  return sql`select ${summaryJson} as summary, json_build_array(sort_date, sort_index) as "sortKey"
-    from (${selectAssignedFirst(catalog, { ...PAGE_RANGE, filter, isSearch })}) item
-    order by sort_date, sort_index`;
-}
-
-/** Defines a paged, searchable list of a catalog, with the account's assignments first. */
-export function defineCatalogList<Summary>(name: string, options: CatalogListOptions): ListCatalog<Summary> {
-  const selectPage = defineSqlQuery<PageRow<Summary>>(
-    `list_${name}`,
-    buildPageStatement(options, { isSearch: false }),
-  );
-  const selectSearchPage = defineSqlQuery<PageRow<Summary>>(
-    `search_${name}`,
-    buildPageStatement(options, { isSearch: true }),
-  );
-
-  return async ({ db, clock }, account, { cursor, limit, q, ...filterValues }) => {
-    const [sortDate, sortIndex] = cursor ? decodeCursor(cursor, sortKeySchema) : FIRST_PAGE_SORT_KEY;
-    const rangeValues = { sortDate, sortIndex, rowLimit: limit + 1 };
-    const values = { ...filterValues, ...rangeValues, ...getViewerValues(account, clock.now()) };
+  return async (context, account, { cursor, limit, q, ...filterValues }) => {
+    const { db, clock } = context;
+    const [pinnedCount, sortIndex] = cursor ? decodeCursor(cursor, sortKeySchema) : [0, MIN_SORT_INDEX];
+    const plan = await getStudyPlan(db, account.id);
+    const pinnedIds = listPinnedIds(plan);
     const search = parseTextSearch(q);
-    const rows = search ? await selectSearchPage(db, { ...values, ...search }) : await selectPage(db, values);
-    return buildPage(rows, { limit, getSortKey: (row) => row.sortKey, toItem: (row) => row.summary });
+    const rows = await (search ? getSearchQuery(db) : getListQuery(db)).execute({
+      ...filterValues,
+      ...search,
+      ...getViewerValues(account, clock.now()),
+      pinnedIds,
+      pinnedCount,
+      sortIndex,
+      rowLimit: limit + 1,
+    });
+    return buildPage(rows, {
+      limit,
+      getSortKey: (row) => getSortKey(row, pinnedIds),
+      toItem: (row) => toSummary(row.fields, plan, context),
+    });
   };
 }

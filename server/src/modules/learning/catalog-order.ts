@@ -1,65 +1,63 @@
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { hideFromPlanner } from '../../database/planner';
 import { MATCHES_SEARCH, selectFirstRows } from '../../database/text-search';
-import { ACCOUNT_ID, type Catalog, IS_ITEM_VISIBLE, ORG_ID } from './catalog-sql';
+import { isVisibleTo } from '../catalog/access';
+import type { CatalogTable } from '../catalog/tables';
+import { VIEWER } from './catalog-sql';
 
-// Sort dates later than any due date. Finished assignments move down, so that they cannot hide an overdue one.
-const UNDATED_ASSIGNMENT = sql`date '9999-12-29'`;
-const FINISHED_ASSIGNMENT = sql`date '9999-12-30'`;
-const UNASSIGNED = sql`date '9999-12-31'`;
-
-const MIN_SORT_INDEX = sql`-2147483648`;
-
-interface CatalogSelection {
+export interface CatalogRange {
+  /** The placeholder that holds the ids to list first, in their order. */
+  pinnedIdsName: string;
   limit: SQL;
-  /** The sort key of the previous page's last row. */
-  after?: { sortDate: SQL; sortIndex: SQL };
+  /** What earlier pages have listed: a number of pinned ids, and the other rows up to a sort index. */
+  after?: { pinnedCount: SQL; sortIndex: SQL };
   filter?: SQL;
   isSearch?: boolean;
 }
 
-function selectAssignedItems(
-  { table, isFinished }: Catalog,
-  { after, filter, isSearch }: CatalogSelection,
-): SQL {
-  const afterCursor = after && sql`(sort_date, sort_index) > (${after.sortDate}, ${after.sortIndex})`;
-  return sql`select item.*, sort_date from assigned join ${table} item on item.id = item_id,
-      lateral (select case when ${isFinished} then ${FINISHED_ASSIGNMENT} else due_date end as sort_date) sorted
-    where ${and(IS_ITEM_VISIBLE, filter, afterCursor, isSearch ? MATCHES_SEARCH : undefined)}`;
-}
+/** Returns the clauses that select the visible rows of `range`: the pinned ones, and then the latest imports. */
+export function buildCatalogClauses(
+  table: CatalogTable,
+  { pinnedIdsName, limit, after, filter, isSearch }: CatalogRange,
+): { condition: SQL; order: SQL } {
+  // An empty list would make PostgreSQL plan every execution, and Learn home would miss its throughput target.
+  const pinnedIds = hideFromPlanner(sql.placeholder(pinnedIdsName), 'uuid[]');
+  const isPinned = sql`${table.id} = any(${pinnedIds})`;
+  const pinnedPosition = sql`array_position(${pinnedIds}, ${table.id})`;
 
-/** The items of one audience are one index range, which holds no other organization's rows. */
-function selectUnassignedItems(
-  { table }: Catalog,
-  { limit, after, filter, isSearch }: CatalogSelection,
-  isInAudience: SQL,
-): SQL {
-  const afterCursor =
-    after &&
-    sql`sort_index > case when ${after.sortDate} = ${UNASSIGNED} then ${after.sortIndex} else ${MIN_SORT_INDEX} end`;
-  const isUnassigned = sql`item.id not in (select item_id from assigned)`;
-  const condition = and(sql`not item.archived`, isInAudience, isUnassigned, filter, afterCursor);
-  const rows = selectFirstRows({
-    table: sql`${table} item`,
-    condition,
-    order: sql`org_id, sort_index`,
-    limit,
-    isSearch,
-  });
-  return sql`select *, ${UNASSIGNED} from (${rows}) item`;
-}
+  const pinnedCondition = and(
+    isPinned,
+    isVisibleTo(table, VIEWER),
+    filter,
+    after && gt(pinnedPosition, after.pinnedCount),
+    isSearch ? MATCHES_SEARCH : undefined,
+  );
+  // The rows of one audience are one index range, which holds no other organization's rows.
+  const selectLatestRows = (isInAudience: SQL): SQL =>
+    selectFirstRows({
+      table: sql`${table}`,
+      condition: and(
+        not(table.archived),
+        isInAudience,
+        not(isPinned),
+        filter,
+        after && gt(table.sortIndex, after.sortIndex),
+      ),
+      order: sql`org_id, sort_index`,
+      limit,
+      isSearch,
+    });
 
-/** Selects the first visible rows of `selection`, ordered by an added `sort_date` column and then `sort_index`. */
-export function selectAssignedFirst(catalog: Catalog, selection: CatalogSelection): SQL {
-  const { assignmentColumn } = catalog;
-  return sql`
-    with assigned as (
-      select ${assignmentColumn} as item_id, coalesce(min(due_date), ${UNDATED_ASSIGNMENT}) as due_date
-      from assignments
-      where account_id = ${ACCOUNT_ID} and ${assignmentColumn} is not null and not archived
-      group by 1
-    )
-    ${selectAssignedItems(catalog, selection)}
-    union all ${selectUnassignedItems(catalog, selection, sql`item.org_id is null`)}
-    union all ${selectUnassignedItems(catalog, selection, sql`item.org_id = ${ORG_ID}`)}
-    order by sort_date, sort_index limit ${selection.limit}`;
+  const listedIds = sql`array(
+    select id from (
+      select id, sort_index, ${pinnedPosition} as pinned_position from ${table} where ${pinnedCondition}
+      union all select id, sort_index, null from (${selectLatestRows(isNull(table.orgId))}) public_rows
+      union all select id, sort_index, null from (${selectLatestRows(eq(table.orgId, VIEWER.orgId))}) own_rows
+    ) candidates
+    order by pinned_position, sort_index limit ${limit}
+  )`;
+  return {
+    condition: sql`${table.id} = any(${listedIds})`,
+    order: sql`${pinnedPosition}, ${table.sortIndex}`,
+  };
 }

@@ -154,7 +154,7 @@ describe('GET /materials', () => {
     [{ limit: 101 }, '400 invalid_request'],
     [{ q: 'a\0' }, '400 invalid_request'],
     [{ cursor: 'invalid' }, '400 invalid_cursor'],
-    [{ cursor: Buffer.from('["2027-01-01",9999999999]').toString('base64url') }, '400 invalid_cursor'],
+    [{ cursor: Buffer.from('[0,9999999999]').toString('base64url') }, '400 invalid_cursor'],
   ])('rejects the query %j', async (query, expectedOutcome) => {
     expect(getOutcome(await staff.send(learningApi.listMaterials, { query }))).toBe(expectedOutcome);
   });

@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { lessonProgress, materials } from '../catalog/tables';
+import { earlierLessonCompletions, lessonProgress, materials } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
 
@@ -23,6 +23,7 @@ export async function listHistory(
       occurredAt: gradedAt.as('occurred_at'),
       score: sql<number | null>`${examAttempts.score}`,
       passed: sql<boolean | null>`${examAttempts.passed}`,
+      archived: sql<boolean>`false`,
     })
     .from(examAttempts)
     .where(
@@ -33,30 +34,32 @@ export async function listHistory(
       ),
     );
 
-  const { completedAt, materialId } = lessonProgress;
-  const completedMaterials = db
-    .select({
-      id: materials.id,
-      type: materials.type,
-      title: materials.title,
-      occurredAt: sql<Date>`${completedAt}`,
-      score: sql<null>`null::int`,
-      passed: sql<null>`null::boolean`,
-    })
-    .from(lessonProgress)
-    .innerJoin(materials, eq(materials.id, materialId))
-    .where(
-      and(
-        eq(lessonProgress.accountId, accountId),
-        isNotNull(completedAt),
-        buildCursorCondition(cursor, { columns: [completedAt, materialId], direction: 'desc' }),
-      ),
-    )
-    .orderBy(desc(completedAt), desc(materialId))
-    .limit(limit + 1);
+  const selectCompletedLessons = (table: typeof lessonProgress | typeof earlierLessonCompletions) =>
+    db
+      .select({
+        id: materials.id,
+        type: materials.type,
+        title: materials.title,
+        occurredAt: sql<Date>`${table.completedAt}`,
+        score: sql<null>`null::int`,
+        passed: sql<null>`null::boolean`,
+        archived: materials.archived,
+      })
+      .from(table)
+      .innerJoin(materials, eq(materials.id, table.materialId))
+      .where(
+        and(
+          eq(table.accountId, accountId),
+          isNotNull(table.completedAt),
+          buildCursorCondition(cursor, { columns: [table.completedAt, table.materialId], direction: 'desc' }),
+        ),
+      )
+      .orderBy(desc(table.completedAt), desc(table.materialId))
+      .limit(limit + 1);
 
   const rows = await gradedAttempts
-    .unionAll(completedMaterials)
+    .unionAll(selectCompletedLessons(lessonProgress))
+    .unionAll(selectCompletedLessons(earlierLessonCompletions))
     .orderBy(sql`occurred_at desc, id desc`)
     .limit(limit + 1);
   return buildPage(rows, {

@@ -1,78 +1,130 @@
 import type { Account } from '@sonbit/contract/auth';
-import { getWeekStart, type IsoDate } from '@sonbit/contract/dates';
-import type { LearnHome, MaterialSummary } from '@sonbit/contract/learning';
+import { addDaysToDate, getWeekStart, type IsoDate } from '@sonbit/contract/dates';
+import type { LearnHome } from '@sonbit/contract/learning';
 import { toStudyMinutes } from '@sonbit/contract/learning-rules';
-import { sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, isNull, lte, sql, sum } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { defineBatchedSqlQuery } from '../../database/batched-queries';
-import { selectAssignedFirst } from './catalog-order';
-import { ACCOUNT_ID, getViewerValues, IS_ITEM_VISIBLE } from './catalog-sql';
-import { COURSE_CATALOG, COURSE_SUMMARY_JSON, type CourseSummaryRow, toCourseSummary } from './courses';
-import { MATERIAL_CATALOG, MATERIAL_SUMMARY_JSON } from './materials';
+import { definePreparedQuery } from '../../database/queries';
+import { buildJsonObject, selectValue, toAggregate, toJsonArray } from '../../database/subqueries';
+import { requireFound } from '../../http/common-errors';
+import { accounts } from '../auth/tables';
+import { HAS_LESSONS } from '../catalog/course-progress';
+import { courses, materials, studySessions } from '../catalog/tables';
+import { closeExpiredAttempts } from '../exams/attempt-reads';
+import { buildGradedCondition } from '../exams/attempt-status';
+import { examAttempts } from '../exams/tables';
+import { reviewItems } from '../review/tables';
+import { buildCatalogClauses } from './catalog-order';
+import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
+import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
+import { COURSE_JSON, toCourseSummary } from './course-summary';
+import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
+import { listPinnedCourseIds, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
 import { PASSED_EXAM_COUNT } from './study-progress';
 
-// Literals, not parameters, so that PostgreSQL can reuse one plan.
-const CONTINUE_LIMIT = sql`6`;
-const COURSE_LIMIT = sql`3`;
-const MATERIAL_LIMIT = sql`5`;
+const COURSE_CLAUSES = buildCatalogClauses(courses, {
+  pinnedIdsName: 'pinnedCourseIds',
+  limit: sql`3`,
+  filter: HAS_LESSONS,
+});
+const MATERIAL_CLAUSES = buildCatalogClauses(materials, {
+  pinnedIdsName: 'pinnedMaterialIds',
+  limit: sql`5`,
+});
 
-interface HomeRow {
-  unfinished: MaterialSummary[] | null;
-  courses: CourseSummaryRow[] | null;
-  materials: MaterialSummary[] | null;
-  reviewDueCount: number;
-  secondsThisWeek: number;
-  examsPassed: number;
-}
+const TOTALS_JSON = buildJsonObject({
+  reviewDueCount: toAggregate(
+    selectValue(count())
+      .from(reviewItems)
+      .where(and(eq(reviewItems.accountId, ACCOUNT_ID), lte(reviewItems.dueDate, sql.placeholder('today')))),
+  ),
+  secondsThisWeek: toAggregate(
+    selectValue(sql`coalesce(${sum(studySessions.seconds)}, 0)`.mapWith(Number))
+      .from(studySessions)
+      .where(
+        and(
+          eq(studySessions.accountId, ACCOUNT_ID),
+          between(studySessions.date, sql.placeholder('weekStart'), sql.placeholder('weekEnd')),
+        ),
+      ),
+  ),
+  examsPassed: PASSED_EXAM_COUNT,
+});
 
-const selectHome = defineBatchedSqlQuery<HomeRow>(
-  'learn_home',
-  { accountId: 'uuid', orgId: 'uuid', now: 'timestamptz', today: 'date', weekStart: 'date' },
-  sql`select
-    (
-      select json_agg(${MATERIAL_SUMMARY_JSON} order by last_read_at desc)
-      from (
-        select item.*, updated_at as last_read_at
-        from lesson_progress join materials item on item.id = material_id
-        where account_id = ${ACCOUNT_ID} and completed_at is null and ${IS_ITEM_VISIBLE}
-        order by updated_at desc limit ${CONTINUE_LIMIT}
-      ) item
-    ) as unfinished,
-    (
-      select json_agg(${COURSE_SUMMARY_JSON} order by sort_date, sort_index)
-      from (${selectAssignedFirst(COURSE_CATALOG, { limit: COURSE_LIMIT })}) item
-    ) as courses,
-    (
-      select json_agg(${MATERIAL_SUMMARY_JSON} order by sort_date, sort_index)
-      from (${selectAssignedFirst(MATERIAL_CATALOG, { limit: MATERIAL_LIMIT })}) item
-    ) as materials,
-    (
-      select count(*)::int from review_items
-      where account_id = ${ACCOUNT_ID} and due_date <= ${sql.placeholder('today')}
-    ) as "reviewDueCount",
-    (
-      select coalesce(sum(seconds), 0)::float from study_sessions
-      where account_id = ${ACCOUNT_ID}
-        and date >= ${sql.placeholder('weekStart')} and date < ${sql.placeholder('weekStart')}::date + 7
-    ) as "secondsThisWeek",
-    ${PASSED_EXAM_COUNT} as "examsPassed"`,
+const ATTEMPT_JSON = buildJsonObject({
+  id: examAttempts.id,
+  courseId: examAttempts.courseId,
+  title: examAttempts.title,
+  deadline: examAttempts.deadline,
+  isExpired: buildGradedCondition(NOW).mapWith(Boolean),
+});
+
+const getAccountStateQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      plan: STUDY_PLAN_FIELDS,
+      totals: TOTALS_JSON,
+      continueRows: CONTINUE_FIELDS,
+      unsubmittedAttempts: toJsonArray(
+        selectValue(ATTEMPT_JSON)
+          .from(examAttempts)
+          .where(and(eq(examAttempts.accountId, ACCOUNT_ID), isNull(examAttempts.submittedAt)))
+          .orderBy(desc(examAttempts.startedAt)),
+      ),
+    })
+    .from(accounts)
+    .where(eq(accounts.id, ACCOUNT_ID))
+    .prepare('learn_home_account_state'),
+);
+
+const getListsQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      courseRows: toJsonArray(
+        selectValue(COURSE_JSON).from(courses).where(COURSE_CLAUSES.condition).orderBy(COURSE_CLAUSES.order),
+      ),
+      materialRows: toJsonArray(
+        selectValue(MATERIAL_JSON)
+          .from(materials)
+          .where(MATERIAL_CLAUSES.condition)
+          .orderBy(MATERIAL_CLAUSES.order),
+      ),
+    })
+    .from(accounts)
+    .where(eq(accounts.id, ACCOUNT_ID))
+    .prepare('learn_home_lists'),
 );
 
 export async function getLearnHome(
-  { db, clock, settings }: AppContext,
+  context: AppContext,
   account: Account,
   today: IsoDate,
 ): Promise<LearnHome> {
+  const { db, clock } = context;
+  const now = clock.now();
   const weekStart = getWeekStart(today);
-  const row = await selectHome(db, { ...getViewerValues(account, clock.now()), today, weekStart });
+  const values = { ...getViewerValues(account, now), today, weekStart, weekEnd: addDaysToDate(weekStart, 6) };
+
+  let [state] = await getAccountStateQuery(db).execute(values);
+  // An attempt that ended at its deadline can have completed its course.
+  if (state?.unsubmittedAttempts.some(({ isExpired }) => isExpired)) {
+    await closeExpiredAttempts(db, [account.id], now);
+    [state] = await getAccountStateQuery(db).execute(values);
+  }
+  const { plan, totals, continueRows, unsubmittedAttempts } = requireFound(state);
+
+  const [lists] = await getListsQuery(db).execute({
+    ...values,
+    pinnedCourseIds: listPinnedCourseIds(plan),
+    pinnedMaterialIds: listPinnedMaterialIds(plan),
+  });
+  const { courseRows, materialRows } = requireFound(lists);
+  const { secondsThisWeek, ...counts } = totals;
   return {
-    summary: {
-      reviewDueCount: row.reviewDueCount,
-      minutesThisWeek: toStudyMinutes(row.secondsThisWeek),
-      examsPassed: row.examsPassed,
-    },
-    continue: row.unfinished ?? [],
-    courses: (row.courses ?? []).map((course) => toCourseSummary(settings, course)),
-    materials: row.materials ?? [],
+    summary: { ...counts, minutesThisWeek: toStudyMinutes(secondsThisWeek) },
+    openAttempts: unsubmittedAttempts,
+    continue: buildContinueList(continueRows, plan),
+    courses: courseRows.map((row) => toCourseSummary(row, plan, context)),
+    materials: materialRows.map((row) => toMaterialSummary(row, plan)),
   };
 }

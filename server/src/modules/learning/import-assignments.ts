@@ -1,83 +1,98 @@
-import { dateSchema } from '@sonbit/contract/dates';
-import * as z from 'zod';
-import { keySchema, staffReferenceShape } from '../../import/field-schemas';
-import { resolveStaff } from '../../import/references';
-import type { ImportSection } from '../../import/section';
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq } from 'drizzle-orm';
+import { equalsAny } from '../../database/queries';
+import type { ImportRun, ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
-import { createAlerts, type NewAlert } from '../alerts/alerts';
-import { createKeyResolver } from '../catalog/import-catalog';
-import { assignments, courses, materials } from '../catalog/tables';
+import { accounts } from '../auth/tables';
+import { announceAssignments, listUnfinishedAssignees } from '../catalog/assignment-alerts';
+import { reopenOutdatedAssignees } from '../catalog/finish-assignees';
+import { updateAssignees } from '../catalog/import-assignees';
+import { assignees, assignments } from '../catalog/tables';
+import { closeExpiredAttempts } from '../exams/attempt-reads';
+import {
+  type AssignmentRecord,
+  type AssignmentRow,
+  assignmentRowSchema,
+  resolveAssignments,
+} from './assignment-rows';
 
-const rowSchema = z
-  .strictObject({
-    key: keySchema,
-    ...staffReferenceShape,
-    course: keySchema.optional(),
-    material: keySchema.optional(),
-    dueDate: dateSchema.nullish(),
-    archived: z.boolean().optional(),
-  })
-  .refine(({ course, material }) => Boolean(course) !== Boolean(material), 'Give either course or material');
+type StoredAssignment = typeof assignments.$inferSelect;
+type ImportedAssignment = AssignmentRecord & { id: string; previous: StoredAssignment | undefined };
+type Staff = Pick<typeof accounts.$inferSelect, 'id' | 'orgId' | 'groupName'>;
 
-export const assignmentsSection: ImportSection<z.infer<typeof rowSchema>> = {
+/** Returns the ids of the stored assignments in which the import changed any of `names`. */
+function listChangedIds(results: ImportedAssignment[], names: (keyof StoredAssignment)[]): string[] {
+  return results
+    .filter(({ values, previous }) =>
+      names.some(
+        (name) => previous && values[name] !== undefined && !isDeepStrictEqual(values[name], previous[name]),
+      ),
+    )
+    .map(({ id }) => id);
+}
+
+function warnOfEmptyGroups(run: ImportRun, records: AssignmentRecord[], staff: Staff[]): void {
+  const serializeGroup = ({ orgId, groupName }: Partial<Staff>): string =>
+    `${orgId}/${groupName?.toLowerCase()}`;
+  const staffGroups = new Set(staff.map(serializeGroup));
+  for (const { source, values } of records) {
+    if (values.groupName && !values.archived && !staffGroups.has(serializeGroup(values)))
+      run.reportWarning(source, ['group'], `Nobody is in the group "${values.groupName}" yet`);
+  }
+}
+
+async function applyChanges({ tx, now }: ImportRun, results: ImportedAssignment[]): Promise<void> {
+  const idsWithNewContent = listChangedIds(results, ['courseId', 'materialId']);
+  await tx.delete(assignees).where(equalsAny(assignees.assignmentId, idsWithNewContent));
+  await reopenOutdatedAssignees(tx, listChangedIds(results, ['countsFrom']));
+  await tx
+    .update(assignments)
+    .set({ assignedAt: now })
+    .where(
+      equalsAny(assignments.id, [
+        ...idsWithNewContent,
+        ...listChangedIds(results, ['accountId', 'groupName', 'archived']),
+      ]),
+    );
+
+  const activeResults = results.filter(({ values, previous }) => !(values.archived ?? previous?.archived));
+  await updateAssignees(
+    tx,
+    activeResults.map(({ id }) => id),
+  );
+}
+
+export const assignmentsSection: ImportSection<AssignmentRow> = {
   name: 'assignments',
   roles: ['organization'],
-  rowSchema,
+  rowSchema: assignmentRowSchema,
   async importRows(run, rows) {
-    const resolvers = {
-      course: await createKeyResolver(
-        run,
-        courses,
-        rows.flatMap((row) => row.value.course ?? []),
-      ),
-      material: await createKeyResolver(
-        run,
-        materials,
-        rows.flatMap((row) => row.value.material ?? []),
-      ),
-    };
-    const records = (await resolveStaff(run, rows)).flatMap((row) => {
-      const { orgId, accountId } = row;
-      const { key, dueDate, archived } = row.value;
-      const field = row.value.course ? 'course' : 'material';
-      const targetKey = row.value[field] ?? '';
-      const target = resolvers[field](targetKey, orgId);
-      if (!target) {
-        const message = `No ${field} "${targetKey}" is visible to "${row.value.organization}"`;
-        run.reportMissingReference(row, [field], message, { sectionName: `${field}s`, name: targetKey });
-        return [];
-      }
-      const targetIds = {
-        courseId: field === 'course' ? target.id : null,
-        materialId: field === 'material' ? target.id : null,
-      };
-      const alert: NewAlert = {
-        accountId,
-        kind: `${field}_assigned`,
-        body: target.title,
-        targetRoute: `/${field}s/${target.id}`,
-      };
-      return [{ source: row, values: { key, orgId, accountId, ...targetIds, dueDate, archived }, alert }];
-    });
+    const records = await resolveAssignments(run, rows);
+    const orgIds = [...new Set(records.map(({ values }) => values.orgId))];
+    const staff = await run.tx
+      .select({ id: accounts.id, orgId: accounts.orgId, groupName: accounts.groupName })
+      .from(accounts)
+      .where(and(equalsAny(accounts.orgId, orgIds), eq(accounts.type, 'staff')));
+    warnOfEmptyGroups(run, records, staff);
+    // An attempt that passed at its deadline has finished the earlier assignment, so a new one renews it.
+    await closeExpiredAttempts(
+      run.tx,
+      staff.map(({ id }) => id),
+      run.now,
+    );
+
+    const scope = equalsAny(assignments.orgId, orgIds);
+    const previousAssignees = await listUnfinishedAssignees(run.tx, scope);
     const results = await upsertRecords(run, assignments, {
       label: 'assignments',
       keyColumns: ['key', 'orgId'],
-      records,
+      records: records.map((record) => ({ ...record, initialValues: { assignedAt: run.now } })),
     });
-
-    const newlyAssigned = results.filter(({ values, previous }) => {
-      const wasAssigned =
-        previous?.archived === false &&
-        previous.accountId === values.accountId &&
-        previous.courseId === values.courseId &&
-        previous.materialId === values.materialId;
-      const isArchived = values.archived ?? previous?.archived;
-      return !wasAssigned && !isArchived;
-    });
-    await createAlerts(
-      run.tx,
-      run.now,
-      newlyAssigned.map(({ alert }) => alert),
+    // An unchanged row keeps its people, so importing an old file again assigns nothing.
+    await applyChanges(
+      run,
+      results.filter(({ outcome }) => outcome !== 'unchanged'),
     );
+    await announceAssignments(run, scope, previousAssignees);
   },
 };

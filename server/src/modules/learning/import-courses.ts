@@ -1,7 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import { IMAGE_MIME_TYPES } from '@sonbit/contract/files';
 import { createTextSchema } from '@sonbit/contract/text';
 import * as z from 'zod';
 import { updateStatistics } from '../../database/planner';
+import { equalsAny } from '../../database/queries';
 import { keySchema } from '../../import/field-schemas';
 import { resolveAudiences } from '../../import/references';
 import type { ImportSection } from '../../import/section';
@@ -9,7 +11,7 @@ import { upsertRecords } from '../../import/upsert';
 import {
   catalogRowSchema,
   createKeyResolver,
-  refreshActiveLessons,
+  requestCompletionCheck,
   reserveSortIndexes,
   toCatalogValues,
 } from '../catalog/import-catalog';
@@ -18,6 +20,7 @@ import { examRowSchema, importExams } from '../exams/import-exams';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
 import { importPractice, practiceListSchema } from '../practice/import-practice';
 import { spreadsheetQuestionSchema } from '../questions/spreadsheet-question';
+import { createLessonLookup, replaceLessons } from './import-course-lessons';
 
 const MAX_LESSONS = 500;
 
@@ -49,6 +52,10 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
       materials,
       rows.flatMap((row) => row.value.lessons ?? []),
     );
+    const getStoredLessonIds = await createLessonLookup(
+      run,
+      rows.map((row) => row.value.key),
+    );
     const records = [];
     for (const [index, row] of (await resolveAudiences(run, rows)).entries()) {
       const { audience, description, cover, lessons } = row.value;
@@ -69,8 +76,19 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
         path: cover,
         allowedTypes: IMAGE_MIME_TYPES,
       });
-      const values = { ...toCatalogValues(row.value, row.orgId), description, coverFileId, lessonIds };
-      records.push({ source: row, values, initialValues: { sortIndex: firstSortIndex + index } });
+      const hasNewLessons =
+        lessonIds && !isDeepStrictEqual(lessonIds, getStoredLessonIds(row.value.key, row.orgId));
+      records.push({
+        source: row,
+        values: {
+          ...toCatalogValues(row.value, row.orgId),
+          description,
+          coverFileId,
+          ...(hasNewLessons && { completionCheckPending: true }),
+        },
+        initialValues: { sortIndex: firstSortIndex + index },
+        newLessonIds: hasNewLessons ? lessonIds : undefined,
+      });
     }
     const results = await upsertRecords(run, courses, {
       label: 'courses',
@@ -82,7 +100,23 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
       if (!previous && !source.value.lessons)
         run.reportError(source, ['lessons'], 'Required for a new course');
     }
-    await refreshActiveLessons(run);
+    await replaceLessons(
+      run,
+      results.flatMap(({ id, newLessonIds }) =>
+        newLessonIds ? [{ courseId: id, lessonIds: newLessonIds }] : [],
+      ),
+    );
+    // Restoring a course, or withdrawing its exam, can complete it.
+    const affectedCourses = results.filter(
+      ({ source, previous }) => previous?.archived || source.value.exam?.archived,
+    );
+    await requestCompletionCheck(
+      run,
+      equalsAny(
+        courses.id,
+        affectedCourses.map(({ id }) => id),
+      ),
+    );
     await updateStatistics(run.tx, courses, ['archived', 'org_id']);
     await importExams(run, results);
     await importPractice(run, results);

@@ -1,48 +1,33 @@
 import type { Account } from '@sonbit/contract/auth';
-import type { FileDetails } from '@sonbit/contract/files';
-import type { Card, Material, MaterialSummary, MaterialType } from '@sonbit/contract/learning';
+import type { Material, MaterialSummary, MaterialType } from '@sonbit/contract/learning';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
-import { sql } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { hideFromPlanner } from '../../database/planner';
-import { defineSqlQuery } from '../../database/queries';
-import { formatIsoTimestamp } from '../../database/timestamps';
+import { definePreparedQuery } from '../../database/queries';
+import { buildJsonObject, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
-import { assertUnlocked } from '../catalog/access';
+import { assertUnlocked, isVisibleTo } from '../catalog/access';
 import { listSubtitleTracks } from '../catalog/subtitles';
+import { cards, courseLessons, courses, materials } from '../catalog/tables';
+import { files } from '../files/tables';
 import { createSignedUrl, getFileUrl, toFileDetails } from '../files/urls';
 import { defineCatalogList } from './catalog-list';
-import { ACCOUNT_ID, type Catalog, getViewerValues, IS_ITEM_VISIBLE, selectAssignment } from './catalog-sql';
+import { getViewerValues, VIEWER } from './catalog-sql';
+import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
+import { chooseCourseId, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
 
-export const MATERIAL_CATALOG: Catalog = {
-  table: sql`materials`,
-  assignmentColumn: sql`material_id`,
-  isFinished: sql`(
-    select completed_at from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
-  ) is not null`,
+const LIST_OPTIONS = {
+  table: materials,
+  rowJson: MATERIAL_JSON,
+  listPinnedIds: listPinnedMaterialIds,
+  toSummary: toMaterialSummary,
 };
 
-/** A `MaterialSummary` of the row aliased `item`. */
-export const MATERIAL_SUMMARY_JSON = sql`json_build_object(
-  'id', item.id, 'orgId', item.org_id, 'type', item.type, 'title', item.title, 'fieldTag', item.field_tag,
-  'requiresVerified', item.requires_verified, 'length', item.length,
-  'assignment', ${selectAssignment(MATERIAL_CATALOG)},
-  'progress', (
-    select json_build_object(
-      'completed', completed_at is not null, 'positionSec', position_sec, 'pageIndex', page_index,
-      'playedRanges', played_ranges, 'updatedAt', ${formatIsoTimestamp(sql`updated_at`)}
-    )
-    from lesson_progress where account_id = ${ACCOUNT_ID} and material_id = item.id
-  )
-)`;
-
-const LIST_OPTIONS = { catalog: MATERIAL_CATALOG, summaryJson: MATERIAL_SUMMARY_JSON };
-
 // Separate statements, because each reads a different index.
-const listAllMaterials = defineCatalogList<MaterialSummary>('materials', LIST_OPTIONS);
-const listMaterialsOfType = defineCatalogList<MaterialSummary>('materials_of_type', {
+const listAllMaterials = defineCatalogList('materials', LIST_OPTIONS);
+const listMaterialsOfType = defineCatalogList('materials_of_type', {
   ...LIST_OPTIONS,
-  filter: sql`item.type = ${hideFromPlanner(sql.placeholder('type'), 'text')}`,
+  filter: eq(materials.type, sql.placeholder('type')),
 });
 
 export function listMaterials(
@@ -55,34 +40,50 @@ export function listMaterials(
     : listAllMaterials(context, account, query);
 }
 
-interface MaterialRow {
-  summary: MaterialSummary;
-  courseId: string | null;
-  file: Omit<FileDetails, 'url'> | null;
-  cards: (Omit<Card, 'imageUrl'> & { imageFileId: string | null })[] | null;
-}
+/** The visible courses that hold the row of `materials`, the organization's own first. */
+export const HOLDING_COURSE_IDS = toJsonArray(
+  selectValue(courses.id)
+    .from(courseLessons)
+    .innerJoin(courses, eq(courses.id, courseLessons.courseId))
+    .where(and(eq(courseLessons.materialId, materials.id), isVisibleTo(courses, VIEWER)))
+    .orderBy(courses.orgId, courses.sortIndex),
+);
 
-const selectMaterial = defineSqlQuery<MaterialRow>(
-  'get_material',
-  sql`select
-      ${MATERIAL_SUMMARY_JSON} as summary,
-      (
-        select json_build_object('id', id, 'name', name, 'mime', mime, 'sizeBytes', size_bytes)
-        from files where id = item.file_id
-      ) as file,
-      (
-        select item.id from courses item
-        where active_lesson_ids @> array[${sql.placeholder('materialId')}::uuid] and ${IS_ITEM_VISIBLE}
-        order by org_id, sort_index limit 1
-      ) as "courseId",
-      (
-        select json_agg(
-          json_build_object('id', id, 'title', title, 'text', text, 'imageFileId', image_file_id)
-          order by position
-        )
-        from cards where material_id = item.id and not archived
-      ) as cards
-    from materials item where item.id = ${sql.placeholder('materialId')} and ${IS_ITEM_VISIBLE}`,
+export const IS_REQUESTED_MATERIAL = and(
+  eq(materials.id, sql.placeholder('materialId')),
+  isVisibleTo(materials, VIEWER),
+);
+
+const FILE_JSON = buildJsonObject({
+  id: files.id,
+  name: files.name,
+  mime: files.mime,
+  sizeBytes: files.sizeBytes,
+});
+const CARD_JSON = buildJsonObject({
+  id: cards.id,
+  title: cards.title,
+  text: cards.text,
+  imageFileId: cards.imageFileId,
+});
+
+const getMaterialQuery = definePreparedQuery((db) =>
+  db
+    .select({
+      plan: STUDY_PLAN_FIELDS,
+      material: MATERIAL_JSON,
+      courseIds: HOLDING_COURSE_IDS,
+      fileRow: toScalar(selectValue(FILE_JSON).from(files).where(eq(files.id, materials.fileId))),
+      cardRows: toJsonArray(
+        selectValue(CARD_JSON)
+          .from(cards)
+          .where(and(eq(cards.materialId, materials.id), not(cards.archived)))
+          .orderBy(cards.position),
+      ),
+    })
+    .from(materials)
+    .where(IS_REQUESTED_MATERIAL)
+    .prepare('get_material'),
 );
 
 export async function getMaterial(
@@ -92,17 +93,17 @@ export async function getMaterial(
   sessionId: string,
 ): Promise<Material> {
   const { db, clock, settings } = context;
-  const [row] = await selectMaterial(db, { ...getViewerValues(account, clock.now()), materialId });
-  const { summary: summaryRow, courseId, file: fileRow, cards: cardRows } = requireFound(row);
-  const summary = { ...summaryRow, courseId };
-  assertUnlocked(account, summary);
+  const [row] = await getMaterialQuery(db).execute({ ...getViewerValues(account, clock.now()), materialId });
+  const { plan, material, courseIds, fileRow, cardRows } = requireFound(row);
+  assertUnlocked(account, material);
+  const summary = { ...toMaterialSummary(material, plan), courseId: chooseCourseId(plan, courseIds) };
 
   if (summary.type === 'card' || !fileRow) {
-    const cards = (cardRows ?? []).map(({ imageFileId, ...card }) => ({
+    const deck = cardRows.map(({ imageFileId, ...card }) => ({
       ...card,
       imageUrl: imageFileId && getFileUrl(settings, imageFileId),
     }));
-    return { ...summary, type: 'card', body: { cards } };
+    return { ...summary, type: 'card', body: { cards: deck } };
   }
   const file = toFileDetails(settings, fileRow);
   if (summary.type === 'document')

@@ -10,7 +10,8 @@ import { listHistory } from './history';
 import { getLearnHome } from './home';
 import { saveLessonProgress } from './lesson-progress';
 import { getMaterial, listMaterials } from './materials';
-import { getStudyProgress, recordStudyTime } from './study-progress';
+import { getStudyProgress } from './study-progress';
+import { recordStudyTime } from './study-time';
 
 export function registerLearningRoutes(app: FastifyInstance, context: AppContext): void {
   const { db, clock } = context;
@@ -28,7 +29,7 @@ export function registerLearningRoutes(app: FastifyInstance, context: AppContext
   addRoute(app, learningApi.listCourses, ({ account, query }) => listCourses(context, account, query));
   addRoute(app, learningApi.getCourse, ({ account, params }) => getCourse(context, account, params.id));
   addRoute(app, learningApi.reportStudyTime, ({ account, body, request }) =>
-    recordStudyTime(db, account.id, body, getLearnerToday(request, clock)),
+    recordStudyTime(context, account, body, getLearnerToday(request, clock)),
   );
   addRoute(app, learningApi.getStudyProgress, ({ account, request }) =>
     getStudyProgress(context, account, getLearnerToday(request, clock)),

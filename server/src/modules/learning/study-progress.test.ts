@@ -15,6 +15,7 @@ import {
 } from '../../../test/learning';
 import { listAllPages } from '../../../test/pages';
 import { setUpTestServer } from '../../../test/set-up-test-server';
+import { studySessions } from '../catalog/tables';
 
 const server = setUpTestServer();
 let member: TestUser;
@@ -79,6 +80,36 @@ describe('study time', () => {
     expect(getOutcome(await member.send(learningApi.reportStudyTime, { body }))).toBe(expectedOutcome);
   });
 
+  it('accepts 24 hours for one day from concurrent reports, and rejects the rest', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 4 }, () => member.send(learningApi.reportStudyTime, { body: { minutes: 480 } })),
+    );
+    expect(responses.map(getOutcome)).toContain('400 daily_study_limit');
+    expect(await getCurrentWeek()).toMatchObject({ minutes: 1440 });
+  });
+
+  it('applies the daily limit to the stored date of a repeated id', async () => {
+    const id = randomUUID();
+    await reportStudyTime({ id, minutes: 1 });
+    await reportStudyTime({ minutes: 1439 });
+    const response = await member.send(learningApi.reportStudyTime, {
+      body: { id, minutes: 9, date: '2027-01-05' },
+    });
+    expect(getOutcome(response)).toBe('400 daily_study_limit');
+  });
+
+  it('stores the content on which the time was spent', async () => {
+    const ids = await importUnlockedExam(server, member, buildExam(1));
+    const content = { materialId: ids.Intro, courseId: ids.Basics };
+    await reportStudyTime({ seconds: 19, ...content });
+    expect(await server.context.db.select().from(studySessions)).toMatchObject([{ seconds: 19, ...content }]);
+  });
+
+  it('counts time that names unknown content', async () => {
+    await reportStudyTime({ minutes: 5, materialId: randomUUID(), courseId: randomUUID() });
+    expect(await getCurrentWeek()).toMatchObject({ minutes: 5 });
+  });
+
   it('rejects an unknown time zone', async () => {
     const response = await member.send(learningApi.getStudyProgress, {}, { 'time-zone': 'Asia/Nowhere' });
     expect(getOutcome(response)).toBe('400 invalid_time_zone');
@@ -114,6 +145,14 @@ describe('history', () => {
       { type: 'card', title: 'Later' },
       { type: 'exam', score: 100, passed: true },
       { type: 'card', title: 'Intro' },
+    ]);
+  });
+
+  it('marks a lesson that has been archived', async () => {
+    await importUnlockedExam(server, member, buildExam(1));
+    await importCatalog(server, { materials: [buildMaterial('Intro', { archived: true })] });
+    expect((await member.call(learningApi.listHistory)).items).toMatchObject([
+      { title: 'Intro', archived: true },
     ]);
   });
 

@@ -1,16 +1,18 @@
 import { displayNameSchema } from '@sonbit/contract/auth';
 import { workWeekSchema } from '@sonbit/contract/leave';
 import * as z from 'zod';
-import { staffReferenceShape } from '../../import/field-schemas';
+import { groupNameSchema, staffReferenceShape } from '../../import/field-schemas';
 import { resolveOrganizations } from '../../import/references';
 import type { ImportSection } from '../../import/section';
 import { buildStaffSubject } from '../auth/accounts';
+import { applyOpenAssignments } from '../catalog/import-assignees';
 import { cardFieldsSchema, importStaffCards } from '../staff-card/import-cards';
 import { importAccounts } from './import-accounts';
 
 const rowSchema = z.strictObject({
   ...staffReferenceShape,
   displayName: displayNameSchema,
+  group: groupNameSchema.nullish(),
   ...cardFieldsSchema.shape,
   workWeek: workWeekSchema.nullish(),
   rostered: z.boolean().nullish(),
@@ -36,10 +38,15 @@ export const staffSection: ImportSection<z.infer<typeof rowSchema>> = {
           displayName,
           workWeek,
           rostered,
+          groupName: row.value.group,
           disabled: archived,
         },
       };
     });
     await importStaffCards(run, await importAccounts(run, 'staff', records));
+    await applyOpenAssignments(
+      run,
+      organizationRows.map(({ orgId }) => orgId),
+    );
   },
 };

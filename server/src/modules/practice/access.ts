@@ -5,13 +5,14 @@ import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { commonErrors } from '../../http/common-errors';
 import { isVisibleTo } from '../catalog/access';
+import { HAS_LESSONS } from '../catalog/course-progress';
 import { courses } from '../catalog/tables';
 import { isActiveQuestion } from '../questions/question-content';
 import { questions } from '../questions/tables';
 
 /** A course whose lessons are all archived is hidden like an archived course. */
 export function isCourseVisibleTo(account: Account): SQL {
-  return sql`(${isVisibleTo(courses, account)} and ${courses.activeLessonIds} <> '{}')`;
+  return sql`(${isVisibleTo(courses, account)} and ${HAS_LESSONS})`;
 }
 
 export async function assertCourseVisible(db: Executor, account: Account, courseId: string): Promise<void> {

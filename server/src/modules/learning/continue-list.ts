@@ -1,0 +1,97 @@
+import type { ContinueItem } from '@sonbit/contract/learning';
+import { CONTINUE_LIMIT } from '@sonbit/contract/learning-rules';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { buildJsonObject, type JsonRow, selectValue, toJsonArray } from '../../database/subqueries';
+import { isVisibleTo } from '../catalog/access';
+import { buildCountedCondition, selectCourseCountsFrom } from '../catalog/assignments';
+import { IS_ACTIVE_LESSON } from '../catalog/course-progress';
+import {
+  courseLessons,
+  courseProgress,
+  courses,
+  IS_LESSON_IN_PROGRESS,
+  lessonProgress,
+  materials,
+} from '../catalog/tables';
+import { ACCOUNT_ID, VIEWER } from './catalog-sql';
+import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
+import type { StudyPlan } from './study-plan';
+
+const COUNTS_FROM = selectCourseCountsFrom(ACCOUNT_ID, courseProgress.courseId);
+
+/** The lesson of a course that is in progress, or else its first unfinished one. */
+const NEXT_LESSON_ID = selectValue(courseLessons.materialId)
+  .from(courseLessons)
+  .leftJoin(
+    lessonProgress,
+    and(eq(lessonProgress.accountId, ACCOUNT_ID), eq(lessonProgress.materialId, courseLessons.materialId)),
+  )
+  .where(
+    and(
+      eq(courseLessons.courseId, courseProgress.courseId),
+      IS_ACTIVE_LESSON,
+      sql`(${buildCountedCondition(lessonProgress.completedAt, COUNTS_FROM)}) is not true`,
+    ),
+  )
+  .orderBy(
+    sql`case when ${IS_LESSON_IN_PROGRESS} then ${lessonProgress.updatedAt} end desc nulls last`,
+    courseLessons.position,
+  )
+  .limit(1);
+
+export const CONTINUE_FIELDS = {
+  startedLessons: toJsonArray(
+    selectValue(MATERIAL_JSON)
+      .from(lessonProgress)
+      .innerJoin(materials, eq(materials.id, lessonProgress.materialId))
+      .where(
+        and(eq(lessonProgress.accountId, ACCOUNT_ID), IS_LESSON_IN_PROGRESS, isVisibleTo(materials, VIEWER)),
+      )
+      .orderBy(desc(lessonProgress.updatedAt))
+      .limit(CONTINUE_LIMIT),
+  ),
+  nextLessons: toJsonArray(
+    selectValue(
+      buildJsonObject({
+        courseId: courses.id,
+        lastStudiedAt: courseProgress.lastStudiedAt,
+        lesson: MATERIAL_JSON,
+      }),
+    )
+      .from(courseProgress)
+      .innerJoin(courses, eq(courses.id, courseProgress.courseId))
+      .innerJoin(materials, eq(materials.id, NEXT_LESSON_ID))
+      .where(
+        and(
+          eq(courseProgress.accountId, ACCOUNT_ID),
+          // Skips the courses in which only the exam is left.
+          sql`${courseProgress.lastStudiedAt} > coalesce(${courseProgress.lessonsCompletedAt}, '-infinity')`,
+          isVisibleTo(courses, VIEWER),
+        ),
+      )
+      .orderBy(desc(courseProgress.lastStudiedAt))
+      .limit(CONTINUE_LIMIT),
+  ),
+};
+
+/** Lists the unfinished lessons and the next lesson of each course in progress, most recently studied first. */
+export function buildContinueList(
+  { startedLessons, nextLessons }: JsonRow<typeof CONTINUE_FIELDS>,
+  plan: StudyPlan,
+): ContinueItem[] {
+  const candidates = [
+    ...nextLessons,
+    ...startedLessons.map((lesson) => ({ lesson, courseId: null, lastStudiedAt: null })),
+  ];
+  return candidates
+    .filter(({ lesson }, index) => index === candidates.findIndex((other) => other.lesson.id === lesson.id))
+    .flatMap(({ lesson, courseId, lastStudiedAt }) => {
+      const item = { ...toMaterialSummary(lesson, plan), courseId };
+      // Neither time is set for a lesson that was started only before its renewal.
+      const studiedAt = item.progress?.updatedAt ?? lastStudiedAt;
+      return studiedAt ? [{ item, studiedAt }] : [];
+    })
+    .sort((a, b) => Date.parse(b.studiedAt) - Date.parse(a.studiedAt))
+    .slice(0, CONTINUE_LIMIT)
+    .map(({ item }) => item);
+}

@@ -1,0 +1,69 @@
+import type { Account } from '@sonbit/contract/auth';
+import { and, eq, sql } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { definePreparedQuery } from '../../database/queries';
+import { requireFound } from '../../http/common-errors';
+import { finishMaterialAssignees } from '../catalog/finish-assignees';
+import { assignees, assignments, courseProgress, type lessonProgress, materials } from '../catalog/tables';
+import { recordCourseCompletions } from '../exams/course-completions';
+import { getViewerValues } from './catalog-sql';
+import { HOLDING_COURSE_IDS, IS_REQUESTED_MATERIAL } from './materials';
+import { chooseCourseId, getLessonCountsFrom, STUDY_PLAN_FIELDS } from './study-plan';
+
+/** How one lesson relates to an account's courses and assignments. */
+export interface LessonContext {
+  /** The visible courses that hold the lesson. */
+  courseIds: string[];
+  /** The one of them that the account is taking. */
+  currentCourseId: string | null;
+  countsFrom: string | null;
+}
+
+const getContextQuery = definePreparedQuery((db) =>
+  db
+    .select({ plan: STUDY_PLAN_FIELDS, courseIds: HOLDING_COURSE_IDS })
+    .from(materials)
+    .where(IS_REQUESTED_MATERIAL)
+    .prepare('lesson_context'),
+);
+
+/** `reportedCourseId` is ignored unless that course holds the lesson, which an offline report cannot know. */
+export async function getLessonContext(
+  { db, clock }: AppContext,
+  account: Account,
+  materialId: string,
+  reportedCourseId: string | undefined,
+): Promise<LessonContext> {
+  const [row] = await getContextQuery(db).execute({ ...getViewerValues(account, clock.now()), materialId });
+  const { plan, courseIds } = requireFound(row);
+  return {
+    courseIds,
+    currentCourseId: courseIds.find((id) => id === reportedCourseId) ?? chooseCourseId(plan, courseIds),
+    countsFrom: getLessonCountsFrom(plan, materialId),
+  };
+}
+
+/** Carries a lesson's saved progress over to its courses and assignments. */
+export async function recordCourseStudy(
+  tx: Executor,
+  { accountId, materialId, completedAt, updatedAt }: typeof lessonProgress.$inferSelect,
+  { courseIds, currentCourseId }: LessonContext,
+  now: Date,
+): Promise<void> {
+  if (currentCourseId) {
+    await tx
+      .insert(courseProgress)
+      .values({ accountId, courseId: currentCourseId, lastStudiedAt: updatedAt })
+      .onConflictDoUpdate({
+        target: [courseProgress.accountId, courseProgress.courseId],
+        set: { lastStudiedAt: sql`greatest(${courseProgress.lastStudiedAt}, excluded.last_studied_at)` },
+      });
+  }
+  if (!completedAt) return;
+  await recordCourseCompletions(tx, { courseIds, accountIds: [accountId] }, now);
+  await finishMaterialAssignees(
+    tx,
+    and(eq(assignees.accountId, accountId), eq(assignments.materialId, materialId)),
+  );
+}

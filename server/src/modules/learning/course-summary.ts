@@ -1,0 +1,78 @@
+import type { CourseSummary } from '@sonbit/contract/learning';
+import { computeCompletionPercent, isCounted } from '@sonbit/contract/learning-rules';
+import { and, eq, max, not } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import { buildJsonObject, type JsonRow, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
+import { formatIsoTimestamp } from '../../database/timestamps';
+import { IS_LESSON_OF_COURSE } from '../catalog/course-progress';
+import { courseLessons, courses, lessonProgress } from '../catalog/tables';
+import { buildGradedCondition } from '../exams/attempt-status';
+import { examAttempts, exams } from '../exams/tables';
+import { getFileUrl } from '../files/urls';
+import { ACCOUNT_ID, NOW } from './catalog-sql';
+import { findAssignment, type StudyPlan } from './study-plan';
+
+export const IS_EXAM_OF_COURSE = and(eq(exams.courseId, courses.id), not(exams.archived));
+
+const LESSON_COMPLETED_AT = toScalar(
+  selectValue(lessonProgress.completedAt)
+    .from(lessonProgress)
+    .where(
+      and(eq(lessonProgress.accountId, ACCOUNT_ID), eq(lessonProgress.materialId, courseLessons.materialId)),
+    ),
+);
+
+const LAST_PASS_STARTED_AT = toScalar(
+  selectValue(max(examAttempts.startedAt))
+    .from(examAttempts)
+    .where(
+      and(
+        eq(examAttempts.accountId, ACCOUNT_ID),
+        eq(examAttempts.courseId, courses.id),
+        examAttempts.passed,
+        buildGradedCondition(NOW),
+      ),
+    ),
+);
+
+const COURSE_FIELDS = {
+  id: courses.id,
+  orgId: courses.orgId,
+  title: courses.title,
+  fieldTag: courses.fieldTag,
+  coverFileId: courses.coverFileId,
+  lessons: toJsonArray(
+    selectValue(
+      buildJsonObject({ id: courseLessons.materialId, completedAt: formatIsoTimestamp(LESSON_COMPLETED_AT) }),
+    )
+      .from(courseLessons)
+      .where(IS_LESSON_OF_COURSE)
+      .orderBy(courseLessons.position),
+  ),
+  examId: toScalar(selectValue(exams.id).from(exams).where(IS_EXAM_OF_COURSE)),
+  lastPassStartedAt: formatIsoTimestamp(LAST_PASS_STARTED_AT),
+};
+export type CourseRow = JsonRow<typeof COURSE_FIELDS>;
+
+export const COURSE_JSON = buildJsonObject(COURSE_FIELDS);
+
+export function toCourseSummary(
+  { coverFileId, lessons, lastPassStartedAt, ...row }: CourseRow,
+  plan: StudyPlan,
+  { settings }: AppContext,
+): CourseSummary {
+  const assignment = findAssignment(plan, row.id);
+  const completedLessons = lessons.filter(({ completedAt }) =>
+    isCounted(completedAt, assignment?.countsFrom),
+  );
+  return {
+    ...row,
+    assignment,
+    coverUrl: coverFileId && getFileUrl(settings, coverFileId),
+    lessonIds: lessons.map(({ id }) => id),
+    completedLessonIds: completedLessons.map(({ id }) => id),
+    completedLessonCount: completedLessons.length,
+    completionPercent: computeCompletionPercent(completedLessons.length, lessons.length),
+    examPassed: isCounted(lastPassStartedAt, assignment?.countsFrom),
+  };
+}

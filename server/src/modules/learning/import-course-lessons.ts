@@ -1,0 +1,49 @@
+import { eq } from 'drizzle-orm';
+import { insertInBatches } from '../../database/batches';
+import { updateStatistics } from '../../database/planner';
+import { equalsAny } from '../../database/queries';
+import { selectValue, toJsonArray } from '../../database/subqueries';
+import type { ImportRun } from '../../import/section';
+import { courseLessons, courses } from '../catalog/tables';
+import { recordCourseCompletions } from '../exams/course-completions';
+
+type LessonLookup = (key: string, orgId: string | null) => string[] | undefined;
+
+/** The lookup returns the stored lesson ids of a course, in order. */
+export async function createLessonLookup(run: ImportRun, courseKeys: string[]): Promise<LessonLookup> {
+  const lessonIds = toJsonArray(
+    selectValue(courseLessons.materialId)
+      .from(courseLessons)
+      .where(eq(courseLessons.courseId, courses.id))
+      .orderBy(courseLessons.position),
+  );
+  const rows = await run.tx
+    .select({ key: courses.key, orgId: courses.orgId, lessonIds })
+    .from(courses)
+    .where(equalsAny(courses.key, courseKeys));
+  const lessonIdsByScopedKey = new Map(rows.map((row) => [`${row.orgId}/${row.key}`, row.lessonIds]));
+  return (key, orgId) => lessonIdsByScopedKey.get(`${orgId}/${key}`);
+}
+
+export async function replaceLessons(
+  run: ImportRun,
+  lessonLists: { courseId: string; lessonIds: string[] }[],
+): Promise<void> {
+  const courseIds = lessonLists.map(({ courseId }) => courseId);
+  await run.tx.delete(courseLessons).where(equalsAny(courseLessons.courseId, courseIds));
+  const rows = lessonLists.flatMap(({ courseId, lessonIds }) =>
+    lessonIds.map((materialId, position) => ({ courseId, materialId, position })),
+  );
+  await insertInBatches(run.tx, courseLessons, rows);
+  await updateStatistics(run.tx, courseLessons, ['course_id', 'material_id']);
+}
+
+/** Runs after all sections, so that archiving a lesson and adding its replacement completes nothing. */
+export async function recordPendingCompletions(run: ImportRun): Promise<void> {
+  const changedCourses = await run.tx
+    .update(courses)
+    .set({ completionCheckPending: false })
+    .where(eq(courses.completionCheckPending, true))
+    .returning({ id: courses.id });
+  await recordCourseCompletions(run.tx, { courseIds: changedCourses.map(({ id }) => id) }, run.now);
+}
