@@ -9,6 +9,9 @@ import { formatDuration } from '@/lib/format';
 const TICK_INTERVAL_MS = 250;
 const WARNING_SECONDS = 60;
 
+/** How far the app's estimate of the server's clock can be off. */
+export const CLOCK_TOLERANCE_SECONDS = 1;
+
 export function getSecondsLeft(deadline: string): number {
   return Math.max(0, Math.ceil((Date.parse(deadline) - getCurrentTime().getTime()) / 1000));
 }

@@ -3,7 +3,7 @@ import { UNANSWERED } from '@sonbit/contract/questions';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '@/components/banner';
 import { Button, ButtonRow, TextButton } from '@/components/button';
@@ -13,15 +13,15 @@ import { DetailHeader } from '@/components/header';
 import { IconCaption } from '@/components/icon-caption';
 import { Column, Row } from '@/components/layout';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { useImageUri } from '@/features/files/queries';
+import { isAnswerComplete } from '@/features/questions/option-states';
+import { QuestionView } from '@/features/questions/question-view';
 import { useStudyTimer } from '@/features/study/use-study-timer';
 import { useIsOnline } from '@/lib/connectivity';
-import { SPACING } from '@/theme/tokens';
-import { AnswerOptions } from './answer-options';
 import { useAttemptAnswers } from './answer-outbox';
 import { Countdown } from './countdown';
-import { AnswerProgress, countAnswered, QuestionOverviewSheet } from './question-overview';
-import { useSubmitAttempt } from './use-submit-attempt';
+import { AnswerProgress, QuestionOverviewSheet } from './question-overview';
+import { useAutoSubmit, useSubmitAttempt } from './use-submit-attempt';
 
 function SaveStatus({ isSaved }: { isSaved: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -37,19 +37,25 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   const { questions, deadline } = attempt;
   const isOnline = useIsOnline();
   const { answers, isAnswerSaved, chooseAnswer } = useAttemptAnswers(attempt);
-  const { mutate: submitAttempt, isPending: isSubmitting, error: submitError } = useSubmitAttempt(attempt.id);
-  const firstUnansweredIndex = Math.max(answers.indexOf(UNANSWERED), 0);
+  const submission = useSubmitAttempt(attempt.id);
+  const questionStates = questions.map((question, index) => ({
+    index,
+    isAnswered: isAnswerComplete(question, answers[index]),
+  }));
+  const unansweredStates = questionStates.filter(({ isAnswered }) => !isAnswered);
+  const firstUnansweredIndex = unansweredStates[0]?.index ?? 0;
   const [index, setIndex] = useState(firstUnansweredIndex);
   const [openSheet, setOpenSheet] = useState<'overview' | 'unanswered'>();
   const [isTimeUp, setIsTimeUp] = useState(false);
   const question = questions[index];
-  const unansweredCount = answers.length - countAnswered(answers);
+  const unansweredCount = unansweredStates.length;
+  const canAnswer = isOnline && !isTimeUp && !submission.isPending;
   const closeSheet = (): void => setOpenSheet(undefined);
 
   useStudyTimer();
-  useEffect(() => {
-    if (isTimeUp && isOnline) submitAttempt('time-up');
-  }, [isTimeUp, isOnline, submitAttempt]);
+  useAutoSubmit(submission, isTimeUp);
+  // Downloads the next picture ahead.
+  useImageUri(questions[index + 1]?.imageUrl);
 
   function showQuestion(questionIndex: number): void {
     closeSheet();
@@ -58,13 +64,13 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
 
   function submitWithoutConfirmation(): void {
     closeSheet();
-    submitAttempt('user');
+    submission.mutate('user');
   }
 
   const submitButton = (
     <Button
       label={t('exams.submit')}
-      isBusy={isSubmitting}
+      isBusy={submission.isPending}
       isDisabled={!isOnline}
       onPress={
         unansweredCount > 0 && !isTimeUp ? () => setOpenSheet('unanswered') : submitWithoutConfirmation
@@ -81,7 +87,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   );
   const footer = (
     <>
-      <ErrorBanner error={submitError} />
+      <ErrorBanner error={submission.error} />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -99,18 +105,19 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   );
 
   return (
-    <Screen header={header} footer={footer} scrollResetKey={index}>
+    <Screen
+      header={header}
+      footer={footer}
+      scrollResetKey={index}
+      offlineMessage={t(deadline && !isTimeUp ? 'exams.offlineTimed' : 'exams.offline')}
+    >
       {isTimeUp && <Banner icon={TimerOff} tone="warning" message={t('exams.timeUp')} />}
-      <AnswerProgress answers={answers} />
-      <Text role="heading" variant="question" style={{ paddingVertical: SPACING.sm }}>
-        {question?.text}
-      </Text>
+      <AnswerProgress questions={questionStates} />
       {question && (
-        <AnswerOptions
+        <QuestionView
           question={question}
-          selectedIndex={answers[index]}
-          isDisabled={isTimeUp || isSubmitting}
-          onSelect={(optionIndex) => chooseAnswer(index, optionIndex)}
+          answer={answers[index]}
+          onAnswerChange={canAnswer ? (answer) => chooseAnswer(index, answer) : undefined}
         />
       )}
       <Row>
@@ -121,7 +128,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
       </Row>
       {openSheet === 'overview' && (
         <QuestionOverviewSheet
-          answers={answers}
+          questions={questionStates}
           currentIndex={index}
           onSelect={showQuestion}
           onClose={closeSheet}

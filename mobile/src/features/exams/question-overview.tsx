@@ -1,4 +1,3 @@
-import { type Answer, UNANSWERED } from '@sonbit/contract/questions';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,24 +17,25 @@ const styles = StyleSheet.create({
   cell: { minWidth: '20%', padding: SPACING.xs },
 });
 
-function toQuestionStates(answers: Answer[]): { index: number; isAnswered: boolean }[] {
-  return answers.map((answer, index) => ({ index, isAnswered: answer !== UNANSWERED }));
+interface QuestionState {
+  index: number;
+  isAnswered: boolean;
 }
 
-export function countAnswered(answers: Answer[]): number {
-  return answers.filter((answer) => answer !== UNANSWERED).length;
+function countAnswered(questions: QuestionState[]): number {
+  return questions.filter(({ isAnswered }) => isAnswered).length;
 }
 
 /** One segment per question, or one bar when there are too many to tell apart. */
-export function AnswerProgress({ answers }: { answers: Answer[] }): ReactNode {
+export function AnswerProgress({ questions }: { questions: QuestionState[] }): ReactNode {
   const { t } = useTranslation();
-  const answered = countAnswered(answers);
-  const label = t('exams.answeredCount', { answered, count: answers.length });
-  if (answers.length > MAX_SEGMENTS)
-    return <ProgressBar label={label} fraction={answered / answers.length} />;
+  const answered = countAnswered(questions);
+  const label = t('exams.answeredCount', { answered, count: questions.length });
+  if (questions.length > MAX_SEGMENTS)
+    return <ProgressBar label={label} fraction={answered / questions.length} />;
   return (
     <Row gap="xs" accessible role="img" aria-label={label}>
-      {toQuestionStates(answers).map(({ index, isAnswered }) => (
+      {questions.map(({ index, isAnswered }) => (
         <Column key={index} isFlexible>
           <ProgressBar label={String(index + 1)} fraction={isAnswered ? 1 : 0} />
         </Column>
@@ -45,7 +45,7 @@ export function AnswerProgress({ answers }: { answers: Answer[] }): ReactNode {
 }
 
 interface QuestionOverviewSheetProps {
-  answers: Answer[];
+  questions: QuestionState[];
   currentIndex: number;
   onSelect(questionIndex: number): void;
   onClose(): void;
@@ -54,7 +54,7 @@ interface QuestionOverviewSheetProps {
 }
 
 export function QuestionOverviewSheet({
-  answers,
+  questions,
   currentIndex,
   onSelect,
   onClose,
@@ -62,18 +62,17 @@ export function QuestionOverviewSheet({
 }: QuestionOverviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const [rangeStart, setRangeStart] = useState(currentIndex - (currentIndex % QUESTIONS_PER_RANGE));
-  const questions = toQuestionStates(answers);
   const ranges = questions
     .filter(({ index }) => index % QUESTIONS_PER_RANGE === 0)
     .map(({ index }) => ({
       value: index,
-      label: `${index + 1}–${Math.min(index + QUESTIONS_PER_RANGE, answers.length)}`,
+      label: `${index + 1}–${Math.min(index + QUESTIONS_PER_RANGE, questions.length)}`,
     }));
 
   return (
     <Sheet title={t('exams.allQuestions')} onClose={onClose}>
       <Text color="muted">
-        {t('exams.answeredCount', { answered: countAnswered(answers), count: answers.length })}
+        {t('exams.answeredCount', { answered: countAnswered(questions), count: questions.length })}
       </Text>
       {ranges.length > 1 && (
         <ChipGroup

@@ -1,15 +1,20 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
 import { type UseMutationResult, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { getQueryKey } from '@/lib/api/query-keys';
-import { RequestError } from '@/lib/api/request-error';
-import { isDeviceOnline } from '@/lib/connectivity';
+import { isPermanentFailure, RequestError } from '@/lib/api/request-error';
+import { isDeviceOnline, useIsOnline } from '@/lib/connectivity';
 import { findEntry, getOutbox } from '@/lib/outbox/outbox';
 import { useSession } from '@/lib/session/session-provider';
 import { answersKind } from './answer-outbox';
 import { cacheAttempt } from './attempt-cache';
-import { getSecondsLeft } from './countdown';
+import { CLOCK_TOLERANCE_SECONDS, getSecondsLeft } from './countdown';
 
-export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 'user' | 'time-up'> {
+const RETRY_DELAY_MS = 3000;
+
+type SubmitMutation = UseMutationResult<Attempt, Error, 'user' | 'time-up'>;
+
+export function useSubmitAttempt(id: string): SubmitMutation {
   const session = useSession();
   return useMutation({
     async mutationFn(cause) {
@@ -21,7 +26,7 @@ export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 
       if (cause === 'time-up') {
         // This response corrects the clock offset, so a changed device clock cannot end the exam early.
         const attempt = await session.api.call(examsApi.getAttempt, { params: { id } });
-        if (attempt.deadline && getSecondsLeft(attempt.deadline) > 1) return attempt;
+        if (attempt.deadline && getSecondsLeft(attempt.deadline) > CLOCK_TOLERANCE_SECONDS) return attempt;
       }
       return session.api.call(examsApi.submitAttempt, { params: { id } });
     },
@@ -31,4 +36,17 @@ export function useSubmitAttempt(id: string): UseMutationResult<Attempt, Error, 
       cacheAttempt(session.queryClient, attempt);
     },
   });
+}
+
+/** Submits once time is up and there is a connection, and again after each temporary failure. */
+export function useAutoSubmit({ mutate, error }: SubmitMutation, isTimeUp: boolean): void {
+  const isDue = useIsOnline() && isTimeUp;
+  useEffect(() => {
+    if (isDue) mutate('time-up');
+  }, [isDue, mutate]);
+  useEffect(() => {
+    if (!isDue || !error || isPermanentFailure(error)) return undefined;
+    const timer = setTimeout(() => mutate('time-up'), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isDue, error, mutate]);
 }

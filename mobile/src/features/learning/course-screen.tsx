@@ -1,4 +1,5 @@
 import { type Course, learningApi, type MaterialType } from '@sonbit/contract/learning';
+import { type PracticeTopic, practiceApi } from '@sonbit/contract/practice';
 import { useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -22,6 +23,7 @@ import { Section } from '@/components/section';
 import { Text } from '@/components/text';
 import { ExamButton } from '@/features/exams/exam-button';
 import { useImageUri } from '@/features/files/queries';
+import { CoursePracticeLink } from '@/features/practice/practice-links';
 import { openMaterial } from '@/features/study/material-links';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
@@ -35,7 +37,13 @@ function findNextLessonIndex({ lessons }: Course): number {
   return lessons.findIndex(({ progress }) => !progress?.completed);
 }
 
-function CourseContent({ course }: { course: Course }): ReactNode {
+function CourseContent({
+  course,
+  practiceTopics,
+}: {
+  course: Course;
+  practiceTopics: PracticeTopic[];
+}): ReactNode {
   const { t } = useTranslation();
   const { lessons, completionPercent, fieldTag } = course;
   const nextIndex = findNextLessonIndex(course);
@@ -86,6 +94,7 @@ function CourseContent({ course }: { course: Course }): ReactNode {
           ))}
         </ListCard>
       </Section>
+      <CoursePracticeLink courseId={course.id} topics={practiceTopics} />
       {nextIndex >= 0 && <ExamButton course={course} />}
     </>
   );
@@ -111,6 +120,7 @@ export function CourseScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const courseQuery = useApiQuery(learningApi.getCourse, { params: { id } });
+  const practiceQuery = useApiQuery(practiceApi.getTopics, { params: { id } });
   const course = getVisibleData(courseQuery);
   const coverUri = useImageUri(course?.coverUrl);
   const hasMainAction = course && (course.exam !== null || course.completionPercent < 100);
@@ -124,10 +134,10 @@ export function CourseScreen(): ReactNode {
         )
       }
       footer={hasMainAction && <MainAction course={course} />}
-      onRefresh={courseQuery.refetch}
+      onRefresh={() => Promise.all([courseQuery.refetch(), practiceQuery.refetch()])}
     >
       <QueryState query={courseQuery} skeleton={['coverCard', 'card', 'heading', 'rows']}>
-        {(data) => <CourseContent course={data} />}
+        {(data) => <CourseContent course={data} practiceTopics={practiceQuery.data?.topics ?? []} />}
       </QueryState>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { alertReadKind } from '@/features/alerts/alert-read-outbox';
 import { answersKind } from '@/features/exams/answer-outbox';
 import { progressKind } from '@/features/learning/progress-outbox';
 import { noteEditKind } from '@/features/notes/note-store';
+import { practiceAnswerKind } from '@/features/practice/answer-outbox';
 import { studyTimeKind } from '@/features/study/study-time-outbox';
 import { noticeReadKind } from '@/features/training/notices/notice-read-outbox';
 import type { OutboxKind } from '@/lib/outbox/outbox-kind';
@@ -12,6 +13,7 @@ export const OUTBOX_KINDS: readonly OutboxKind[] = [
   answersKind,
   noteEditKind,
   noticeReadKind,
+  practiceAnswerKind,
   progressKind,
   studyTimeKind,
 ];

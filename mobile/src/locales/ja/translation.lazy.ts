@@ -9,6 +9,8 @@ import jobs from './jobs.json';
 import learning from './learning.json';
 import leave from './leave.json';
 import notes from './notes.json';
+import practice from './practice.json';
+import questions from './questions.json';
 import records from './records.json';
 import review from './review.json';
 import settings from './settings.json';
@@ -27,6 +29,8 @@ export const translation = {
   learning,
   leave,
   notes,
+  practice,
+  questions,
   records,
   review,
   settings,

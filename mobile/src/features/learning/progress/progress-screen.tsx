@@ -1,4 +1,5 @@
 import { learningApi, type StudyProgress } from '@sonbit/contract/learning';
+import { practiceApi } from '@sonbit/contract/practice';
 import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -17,6 +18,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { WeakestTopicLink } from '@/features/practice/practice-links';
 import { useApiList, useApiQuery } from '@/lib/api/use-api-query';
 import { HistoryRow } from './history-row';
 
@@ -54,13 +56,17 @@ export function ProgressScreen(): ReactNode {
   const { t } = useTranslation();
   const progressQuery = useApiQuery(learningApi.getStudyProgress, {});
   const historyQuery = useApiList(learningApi.listHistory, { query: {} });
+  const practiceQuery = useApiQuery(practiceApi.getWeakestTopic, {});
   const history = historyQuery.data;
+  const weakestTopic = practiceQuery.data?.topic;
   const seeAllAction = { label: t('common.seeAll'), onPress: () => router.navigate('/history') };
 
   return (
     <Screen
       header={<DetailHeader title={t('learning.progress.title')} parentHref="/learn" />}
-      onRefresh={() => Promise.all([progressQuery.refetch(), historyQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([progressQuery.refetch(), historyQuery.refetch(), practiceQuery.refetch()])
+      }
     >
       <QueryState query={progressQuery} skeleton={['page', 'numberCards', 'heading', 'rows']}>
         {({ weeks, coursesCompleted, examsPassed }) => (
@@ -77,6 +83,7 @@ export function ProgressScreen(): ReactNode {
               />
               <NumberCard icon={Award} tone="success" value={examsPassed} label={t('learning.examsPassed')} />
             </NumberCardRow>
+            {weakestTopic && <WeakestTopicLink topic={weakestTopic} />}
             <Section
               title={t('learning.progress.history')}
               action={history && history.length > MAX_HISTORY_ROWS ? seeAllAction : undefined}

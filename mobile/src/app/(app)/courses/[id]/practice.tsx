@@ -1,0 +1,4 @@
+import { withFeatureGate } from '@/components/feature-gate';
+import { PracticeScreen } from '@/features/practice/practice-screen';
+
+export default withFeatureGate('learning', PracticeScreen);
