@@ -103,6 +103,21 @@ test('a draft survives the app being killed', async ({ app, server }) => {
   await expect(app.getButton('Unfinished thought Deck · card 1 Today')).toBeVisible();
 });
 
+test('a draft left on one card does not take over a note begun on another', async ({ app, server }) => {
+  const ids = await importBasicsCourse(server);
+  await app.open(`/materials/${ids.Deck}`, await createMember(server));
+  await app.pressButton('Add note');
+  await app.fillFields({ Note: 'Unfinished thought' });
+  await expect.poll(() => app.readStoredData()).toContain('Unfinished thought');
+
+  await app.relaunch(`/materials/${ids.Deck}?position=1`);
+  await writeNote(app, 'Add note', 'Second card');
+  await app.relaunch('/notes');
+
+  await expect(app.getButton(/^Second card Deck · card 2/)).toBeVisible();
+  await expect(app.getText('You have an unsaved note')).toBeVisible();
+});
+
 test('search finds a note offline by one Hangul character', async ({ app, server }) => {
   const member = await createMember(server);
   await saveServerNote(member, { text: '손 위생' });

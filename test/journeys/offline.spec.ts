@@ -117,20 +117,21 @@ test('a material opened from a link is listed offline', async ({ app, server }) 
   await expect(app.getButton(/^Deck.*Saved offline/)).toBeVisible();
 });
 
-test('grading a review item offline is refused, and is not sent later', async ({ app, server }) => {
+test('due cards are readable offline before Review was ever opened, and graded on reconnect', async ({
+  app,
+  server,
+}) => {
   const member = await createMember(server);
   await markNewNoteForReview(member, 'Marked note');
-  await app.open('/review', member);
-  await expect(app.getText('Marked note')).toBeVisible();
+  await app.open('/', member);
+  await expect.poll(() => app.readStoredData()).toContain('intervalDays');
   await app.goOffline();
 
-  await Promise.all([
-    expect(app.getText("You're offline. Connect and try again.")).toBeVisible(),
-    app.pressButton('Got it'),
-  ]);
-  await app.goOnline();
-  await app.waitForIdleNetwork();
-
+  await app.relaunch('/review');
   await expect(app.getText('Marked note')).toBeVisible();
-  expect(await member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 1 });
+  await expect(app.getButton('Got it')).toBeHidden();
+  await app.goOnline();
+  await app.pressButton('Got it');
+
+  await expect.poll(() => member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 0 });
 });

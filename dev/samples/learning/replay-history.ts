@@ -77,13 +77,13 @@ async function replayAttempts(samples: SampleContext, { login, attempts }: Study
 }
 
 async function replayNotes(samples: SampleContext, { login, notes }: StudyHistory): Promise<void> {
-  for (const { day, text, anchor, isMarkedForReview } of notes) {
+  for (const { day, text, answer, anchor, isMarkedForReview } of notes) {
     samples.setDay(day, '08:20');
     const api = await samples.signIn(login);
     const anchorFields = anchor && (await resolveAnchor(samples.appContext, anchor));
     const { id } = await api.call(notesApi.saveNote, {
       params: { id: randomUUID() },
-      body: { text, updatedAt: samples.appContext.clock.now().toISOString(), ...anchorFields },
+      body: { text, answer, updatedAt: samples.appContext.clock.now().toISOString(), ...anchorFields },
     });
     if (isMarkedForReview) await replayReviewItem(samples, api, day, { sourceType: 'note', sourceId: id });
   }

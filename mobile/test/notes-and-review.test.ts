@@ -1,0 +1,226 @@
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getNoteStore } from '@/features/notes/note-store';
+import { useSessionStore } from '@/lib/session/session-store';
+import { flushUpdates, ID, launchApp, MEMBER } from './launch-app';
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+async function pressButton(name: string | RegExp) {
+  // Queried by label, because queries by role are slow over a sitting's many presses.
+  fireEvent.press(screen.getByLabelText(name));
+  await flushUpdates();
+}
+
+async function fillField(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+afterEach(() => act(() => onlineManager.setOnline(true)));
+
+describe('the note editor', () => {
+  const NOTE = {
+    id: ID,
+    accountId: ID,
+    text: 'Saved text',
+    answer: null,
+    deleted: false,
+    updatedAt: '2026-01-06T00:00:00.000Z',
+    materialId: null,
+    material: null,
+    position: null,
+    cardId: null,
+  };
+
+  /** Opens Notes, and returns the list to which each write that the app sends is added. */
+  async function openNotes(notes, draft?) {
+    const writes = [];
+    await launchApp({
+      account: MEMBER,
+      initialUrl: '/notes',
+      responses: { '/notes/changes': { items: notes, revision: 1, hasMore: false } },
+      handleRequest({ method, url, body, respond }) {
+        if (method === 'GET') return;
+        const fields = JSON.parse(body);
+        writes.push({ path: new URL(url).pathname, ...fields });
+        if (method === 'PUT') respond(200, { ...NOTE, ...fields, superseded: false });
+      },
+    });
+    const { drafts } = getNoteStore(useSessionStore.getState().session);
+    if (draft) await act(() => drafts.updateEntry(draft.id, () => draft));
+    return writes;
+  }
+
+  async function writeFlashCard() {
+    await pressButton('New note');
+    await fillField('Note', 'What does PA describe?');
+    await fillField('Answer (optional)', 'UVA protection');
+  }
+
+  test('adds a new note with an answer to review', async () => {
+    const writes = await openNotes([]);
+    await writeFlashCard();
+
+    await pressButton('Save');
+
+    expect(writes).toMatchObject([
+      { text: 'What does PA describe?', answer: 'UVA protection' },
+      { path: '/review-items', sourceId: writes[0].id },
+    ]);
+  });
+
+  test('leaves a flash card out of review when the switch is turned off', async () => {
+    const writes = await openNotes([]);
+    await writeFlashCard();
+
+    fireEvent.press(screen.getByText('Add to review'));
+    await pressButton('Save');
+
+    expect(writes).toMatchObject([{ answer: 'UVA protection' }]);
+  });
+
+  test('removes an answer whose field is emptied', async () => {
+    const writes = await openNotes([{ ...NOTE, answer: 'Saved answer' }]);
+    await pressButton('Edit note');
+
+    await fillField('Answer (optional)', '');
+    await pressButton('Save');
+
+    expect(writes).toMatchObject([{ id: ID, answer: null }]);
+  });
+
+  test('keeps the answer when a draft of version 1.0.0 is saved', async () => {
+    const draft = { ...NOTE, text: 'Draft text', answer: undefined };
+    const writes = await openNotes([{ ...NOTE, answer: 'Saved answer' }], draft);
+    await pressButton('Edit note');
+
+    await pressButton('Save');
+
+    expect(writes).toMatchObject([{ id: ID, text: 'Draft text', answer: 'Saved answer' }]);
+  });
+
+  test.each([
+    ['Keep as a new note', expect.not.stringMatching(ID)],
+    ['Replace the newer version', ID],
+  ])('shows the newer version beside an old draft, and offers "%s"', async (buttonName, id) => {
+    const writes = await openNotes([NOTE], { ...NOTE, text: 'Old draft', updatedAt: '2026-01-05T00:00:00.000Z' });
+    await pressButton('Edit note');
+    expect(screen.getByText(/changed on another device/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Save')).toBeNull();
+
+    await pressButton(buttonName);
+
+    expect(writes).toMatchObject([{ id, text: 'Old draft' }]);
+  });
+
+  test('is not needed to read a long note to its end', async () => {
+    await openNotes([{ ...NOTE, text: `${'Long text. '.repeat(100)}The end` }]);
+    expect(screen.queryByText(/The end/)).toBeNull();
+
+    fireEvent.press(screen.getByText('Read all'));
+
+    expect(await screen.findByText(/The end/)).toBeOnTheScreen();
+  });
+});
+
+describe('a review sitting', () => {
+  function buildItem(number: number) {
+    return {
+      id: randomUUID(),
+      accountId: ID,
+      sourceType: 'note',
+      sourceId: ID,
+      intervalDays: 1,
+      dueDate: '2026-01-05',
+      prompt: `Prompt ${number}`,
+      answer: `Answer ${number}`,
+      details: null,
+      imageUrl: null,
+      question: null,
+      documentFile: null,
+      subtitle: null,
+      material: null,
+      course: null,
+    };
+  }
+
+  /** Opens Review, and returns the list to which each grade that the server applies is added. */
+  async function openReview(itemCount: number, lostPart?: 'request' | 'response') {
+    let items = Array.from({ length: itemCount }, (_, index) => buildItem(index + 1));
+    const grades = [];
+    await launchApp({
+      account: MEMBER,
+      initialUrl: '/review',
+      responses: { '/health': { status: 'ok' } },
+      handleRequest({ url, body, respond, fail }) {
+        if (new URL(url).pathname === '/review-items')
+          return respond(200, { items, nextCursor: null, dueCount: items.length });
+        const item = items.find(({ id }) => url.endsWith(`${id}/grade`));
+        if (!item) return;
+        if (lostPart !== 'request') {
+          items = items.filter((other) => other !== item);
+          grades.push(`${item.prompt}: ${JSON.parse(body).result}`);
+        }
+        return lostPart ? fail({ isTimeout: false }) : respond(200, item);
+      },
+    });
+    // The grade buttons ignore touches just after they appear.
+    await flushUpdates();
+    return grades;
+  }
+
+  test('ends with a summary after 20 cards, and Keep going starts the next', async () => {
+    await openReview(21);
+
+    for (let count = 0; count < 20; count++) await pressButton('Got it');
+    expect(screen.getByText('20 cards reviewed')).toBeOnTheScreen();
+    await pressButton('Keep going');
+
+    expect(screen.getByText('Prompt 21')).toBeOnTheScreen();
+  });
+
+  test('brings back a card answered Again, and grades it once', async () => {
+    const grades = await openReview(2);
+
+    for (const buttonName of ['Again', 'Got it', 'Again']) await pressButton(buttonName);
+    expect(screen.getByText('Prompt 1')).toBeOnTheScreen();
+    await pressButton('Got it');
+
+    expect(screen.getByText('Nothing left to review today')).toBeOnTheScreen();
+    expect(grades).toEqual(['Prompt 1: again', 'Prompt 2: got-it']);
+  });
+
+  test('hides the answer again when a card follows itself', async () => {
+    await openReview(1);
+    await pressButton('Show answer');
+    expect(screen.getByText('Answer 1')).toBeOnTheScreen();
+
+    await pressButton('Again');
+
+    expect(screen.queryByText('Answer 1')).toBeNull();
+  });
+
+  test.each([
+    ['response', 'Prompt 2'],
+    ['request', 'Prompt 1'],
+  ])('after a grade whose %s is lost, shows %s', async (lostPart, expectedPrompt) => {
+    await openReview(2, lostPart);
+
+    await pressButton('Got it');
+
+    expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+  });
+
+  test('offline, pages through every due card and offers no grading', async () => {
+    await openReview(21);
+    act(() => onlineManager.setOnline(false));
+
+    for (let count = 0; count < 20; count++) fireEvent.press(screen.getByLabelText('Next card'));
+
+    expect(screen.getByText('Prompt 21')).toBeOnTheScreen();
+    expect(screen.getByText(/Grading waits/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Got it')).toBeNull();
+  });
+});
