@@ -8,7 +8,6 @@ import { flushUpdates, ID, launchApp, MEMBER } from './launch-app';
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 async function pressButton(name: string | RegExp) {
-  // Queried by label, because queries by role are slow over a sitting's many presses.
   fireEvent.press(screen.getByLabelText(name));
   await flushUpdates();
 }
@@ -48,7 +47,7 @@ describe('the note editor', () => {
         if (method === 'PUT') respond(200, { ...NOTE, ...fields, superseded: false });
       },
     });
-    const { drafts } = getNoteStore(useSessionStore.getState().session);
+    const { drafts } = getNoteStore(useSessionStore.getState().signedIn.session);
     if (draft) await act(() => drafts.updateEntry(draft.id, () => draft));
     return writes;
   }
@@ -105,7 +104,11 @@ describe('the note editor', () => {
     ['Keep as a new note', expect.not.stringMatching(ID)],
     ['Replace the newer version', ID],
   ])('shows the newer version beside an old draft, and offers "%s"', async (buttonName, id) => {
-    const writes = await openNotes([NOTE], { ...NOTE, text: 'Old draft', updatedAt: '2026-01-05T00:00:00.000Z' });
+    const writes = await openNotes([NOTE], {
+      ...NOTE,
+      text: 'Old draft',
+      updatedAt: '2026-01-05T00:00:00.000Z',
+    });
     await pressButton('Edit note');
     expect(screen.getByText(/changed on another device/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Save')).toBeNull();

@@ -61,7 +61,8 @@ export default [
       await app.open('/review', member);
       // A key press does not wait for the double-tap interval.
       await app.getButton(t('review.results.again')).press('Enter');
-      for (let count = 0; count < itemCount; count++) await app.getButton(t('review.results.got-it')).press('Enter');
+      for (let count = 0; count < itemCount; count++)
+        await app.getButton(t('review.results.got-it')).press('Enter');
       await app.waitForIdleNetwork();
     },
   },

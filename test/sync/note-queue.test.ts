@@ -3,6 +3,7 @@ import { authApi } from '@sonbit/contract/auth';
 import { notesApi } from '@sonbit/contract/notes';
 import { reviewApi } from '@sonbit/contract/review';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { upgradeSnapshot } from '../../mobile/src/features/notes/note-snapshot';
 import { StorageFullError } from '../../mobile/src/lib/storage/account-storage';
 import { createMember, type TestUser } from '../../server/test/accounts';
 import { setUpTestServer } from '../../server/test/set-up-test-server';
@@ -177,6 +178,28 @@ describe('a flash card', () => {
     await phone.syncNotes();
     await tablet.syncNotes();
     expect(tablet.noteStore.snapshot.getState().notes[noteId]).toMatchObject(FLASH_CARD);
+  });
+
+  it('keeps its answer when an edit that version 1.0.0 queued is sent', async () => {
+    await tablet.editNote(noteId, FLASH_CARD);
+    await tablet.syncNotes();
+    server.clock.advanceTime({ minutes: 1 });
+    await phone.editNote(noteId, { text: 'Reworded', answer: undefined });
+    await phone.syncNotes();
+    expect((await member.call(notesApi.listNotes)).items).toMatchObject([
+      { ...FLASH_CARD, text: 'Reworded' },
+    ]);
+  });
+
+  it('is pulled again if version 1.0.0 cached it without its answer', async () => {
+    await phone.editNote(noteId, FLASH_CARD);
+    await phone.syncNotes();
+    const { snapshot } = phone.noteStore;
+    snapshot.setState(({ notes, revision }) =>
+      upgradeSnapshot({ revision, notes: { [noteId]: { ...notes[noteId], answer: undefined } } }),
+    );
+    await phone.syncNotes();
+    expect(snapshot.getState().notes[noteId]).toMatchObject(FLASH_CARD);
   });
 
   it('keeps a superseded edit that changed only the answer', async () => {

@@ -16,7 +16,13 @@ export interface StudyHistory {
   startedLessons: ({ day: number } & MaterialPosition)[];
   /** Wrong answers are added to review. */
   attempts: { day: number; courseKey: string; wrongQuestionIndexes: number[] }[];
-  notes: { day: number; text: string; answer?: string; anchor?: MaterialPosition; isMarkedForReview?: boolean }[];
+  notes: {
+    day: number;
+    text: string;
+    answer?: string;
+    anchor?: MaterialPosition;
+    isMarkedForReview?: boolean;
+  }[];
   reviewMarks: ({ day: number } & MaterialPosition)[];
 }
 
@@ -59,7 +65,7 @@ export const STUDY_HISTORIES: StudyHistory[] = [
       {
         day: -14,
         text: 'What does contact time mean?',
- answer: 'The surface stays wet for that whole time. Set a timer instead of guessing.',
+        answer: 'The surface stays wet for that whole time. Set a timer instead of guessing.',
         anchor: { materialKey: 'clean-tools', position: 2 },
         isMarkedForReview: true,
       },

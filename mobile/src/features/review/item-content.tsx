@@ -1,3 +1,4 @@
+import type { Question } from '@sonbit/contract/questions';
 import type { ReviewItem } from '@sonbit/contract/review';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -6,6 +7,8 @@ import { IconCaption } from '@/components/icon-caption';
 import { Divider } from '@/components/layout';
 import { Markdown } from '@/components/markdown';
 import { Text } from '@/components/text';
+import { QuestionExplanation } from '@/features/questions/question-explanation';
+import { QuestionView } from '@/features/questions/question-view';
 import { CardImage } from '@/features/study/card-image';
 
 interface ItemContentProps {
@@ -13,21 +16,13 @@ interface ItemContentProps {
   isRevealed: boolean;
 }
 
-function QuestionContent({ item: { prompt, answer, details }, isRevealed }: ItemContentProps): ReactNode {
+function QuestionContent({ question, isRevealed }: { question: Question; isRevealed: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="question">{prompt}</Text>
-      {answer === null && <IconCaption icon={Lock} text={t('review.answerHidden')} />}
-      {isRevealed && (
-        <>
-          <Divider />
-          <Text variant="section" color="success">
-            {answer}
-          </Text>
-          <Markdown variant="reading" text={details ?? ''} />
-        </>
-      )}
+      <QuestionView question={question} revealedKey={isRevealed ? question.answerIndexes : undefined} />
+      {isRevealed && <QuestionExplanation question={question} />}
+      {!question.answerIndexes && <IconCaption icon={Lock} text={t('exams.answersHidden')} />}
     </>
   );
 }
@@ -74,8 +69,9 @@ function PositionContent({ item: { prompt, subtitle } }: { item: ReviewItem }): 
 }
 
 export function ItemContent(props: ItemContentProps): ReactNode {
-  const { item } = props;
-  if (item.sourceType === 'question') return <QuestionContent {...props} />;
+  const { item, isRevealed } = props;
+  if (item.question)
+    return <QuestionContent key={item.id} question={item.question} isRevealed={isRevealed} />;
   if (item.sourceType === 'note') return <NoteContent {...props} />;
   return item.details === null ? <PositionContent item={item} /> : <LessonCardContent {...props} />;
 }
