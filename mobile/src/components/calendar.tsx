@@ -3,17 +3,20 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getServiceToday } from '@/lib/clock';
-import { useFormatter } from '@/lib/format';
+import { joinCaption, useFormatter } from '@/lib/format';
 import { createStylesHook } from '@/theme/theme-provider';
-import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
+import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const DOT_SIZE = 5;
+const WEEK_GAP = 2;
 
 const MONTH_STEPS = {
   previousYear: { icon: ChevronsLeft, monthOffset: -12 },
@@ -22,7 +25,7 @@ const MONTH_STEPS = {
   nextYear: { icon: ChevronsRight, monthOffset: 12 },
 };
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tints }) => ({
   // Seven touch targets need part of the gutter on the narrowest phone.
   week: { flexDirection: 'row', marginHorizontal: -SPACING.lg },
   cell: { flex: 1, alignItems: 'center' },
@@ -30,15 +33,35 @@ const useStyles = createStylesHook(({ colors }) => ({
   today: { borderWidth: 1, borderColor: colors.primary },
   selected: { backgroundColor: colors.primary },
   disabled: { opacity: 0.3 },
+  dayOff: { backgroundColor: tints.muted },
+  holidayDot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.danger,
+  },
+  dotInDay: { position: 'absolute', bottom: SPACING.xs },
+  dotInSelectedDay: { backgroundColor: colors.onSolid },
+  dayOffSwatch: { width: SPACING.lg, height: SPACING.lg, borderRadius: SPACING.xs },
+  // Room for two lines of holiday names, for the same reason as `weeks`.
+  legend: { minHeight: TYPOGRAPHY.caption.lineHeight * 2 },
   // Room for six weeks keeps the month buttons in place while paging.
-  weeks: { minHeight: SIZE.touchTarget * 6 },
+  weeks: { gap: WEEK_GAP, minHeight: (SIZE.touchTarget + WEEK_GAP) * 6 },
 }));
+
+interface CalendarMarks {
+  getHolidayName(date: IsoDate): string | undefined;
+  isDayOff(date: IsoDate): boolean;
+}
 
 export interface CalendarProps {
   value: IsoDate | undefined;
   minDate?: IsoDate;
   maxDate?: IsoDate;
+  marks?: CalendarMarks;
   onChange(date: IsoDate): void;
+  /** Reports the first day of each month that is shown. Must keep its identity between renders. */
+  onMonthChange?(monthStart: IsoDate): void;
 }
 
 function clampDate(date: IsoDate, { minDate, maxDate }: CalendarProps): IsoDate {
@@ -47,27 +70,56 @@ function clampDate(date: IsoDate, { minDate, maxDate }: CalendarProps): IsoDate 
 }
 
 function DayButton({ date, ...props }: CalendarProps & { date: IsoDate }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateWith } = useFormatter();
   const isSelected = date === props.value;
   const isDisabled = date !== clampDate(date, props);
+  const holidayName = props.marks?.getHolidayName(date);
+  const isDayOff = props.marks?.isDayOff(date);
+  const unselectedColor = holidayName ? 'danger' : 'ink';
   return (
     <Touchable
       feedback="fade"
       aria-label={formatDateWith(date, { dateStyle: 'full' })}
+      accessibilityHint={holidayName ?? (isDayOff ? t('common.calendar.dayOff') : undefined)}
       disabled={isDisabled}
       style={[
         styles.day,
+        isDayOff && styles.dayOff,
         date === getServiceToday() && styles.today,
         isSelected && styles.selected,
         isDisabled && styles.disabled,
       ]}
       onPress={() => props.onChange(date)}
     >
-      <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'onSolid' : 'ink'}>
+      <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'onSolid' : unselectedColor}>
         {Number(date.slice(-2))}
       </Text>
+      {holidayName ? (
+        <View style={[styles.holidayDot, styles.dotInDay, isSelected && styles.dotInSelectedDay]} />
+      ) : null}
     </Touchable>
+  );
+}
+
+function MarksLegend({ marks, dates }: { marks: CalendarMarks; dates: IsoDate[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const holidayNames = new Set(dates.flatMap((date) => marks.getHolidayName(date) ?? []));
+  return (
+    <Row gap="lg" style={styles.legend}>
+      <Row gap="sm">
+        <View style={[styles.dayOffSwatch, styles.dayOff]} />
+        <Text variant="caption">{t('common.calendar.dayOff')}</Text>
+      </Row>
+      {holidayNames.size > 0 && (
+        <Row gap="sm" isFlexible>
+          <View style={styles.holidayDot} />
+          <Text variant="caption">{joinCaption(...holidayNames)}</Text>
+        </Row>
+      )}
+    </Row>
   );
 }
 
@@ -99,6 +151,9 @@ export function Calendar(props: CalendarProps): ReactNode {
     getMonthStart(props.value ?? clampDate(getServiceToday(), props)),
   );
   const weeks = listWeeksOfMonth(monthStart);
+  const isInMonth = (date: IsoDate): boolean => getMonthStart(date) === monthStart;
+  const { marks, onMonthChange } = props;
+  useEffect(() => onMonthChange?.(monthStart), [onMonthChange, monthStart]);
 
   const renderStep = (name: keyof typeof MONTH_STEPS): ReactNode => (
     <IconButton
@@ -113,8 +168,7 @@ export function Calendar(props: CalendarProps): ReactNode {
       {formatDateWith(date, { weekday: 'short' })}
     </Text>
   );
-  const renderDay = (date: IsoDate): ReactNode =>
-    getMonthStart(date) === monthStart && <DayButton {...props} date={date} />;
+  const renderDay = (date: IsoDate): ReactNode => isInMonth(date) && <DayButton {...props} date={date} />;
 
   return (
     <Column gap="sm">
@@ -135,6 +189,7 @@ export function Calendar(props: CalendarProps): ReactNode {
           <WeekRow key={dates[0]} dates={dates} renderCell={renderDay} />
         ))}
       </View>
+      {marks && <MarksLegend marks={marks} dates={weeks.flat().filter(isInMonth)} />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView, ViewProps } from 'react-native';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
@@ -69,6 +69,11 @@ export function Chip({
       </Row>
     </Touchable>
   );
+}
+
+/** Chips on as many lines as they need, so that none is off screen. Their touch targets space the lines. */
+export function ChipRow(props: ViewProps): ReactNode {
+  return <Row gap="sm" isWrapping style={{ rowGap: 0 }} {...props} />;
 }
 
 /** A scrolling row of chips of which one is selected, and scrolled into view. */

@@ -39,7 +39,7 @@ export function CalendarSheet({
   );
 }
 
-type DateFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
+export type DateFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
   Partial<Omit<CalendarProps, 'value'>>;
 
 export function DateField<Values extends FieldValues, Output>({

@@ -5,10 +5,12 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConnectionFailure } from '@/lib/api/request-error';
 import { navigateBack } from '@/lib/navigation';
+import { showToast } from '@/lib/toast';
 import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { ConfirmSheet } from './confirm-sheet';
 import { DoubleTapGuard } from './double-tap-guard';
+import { FormLockContext } from './form-lock';
 import { DetailHeader } from './header';
 import { Column } from './layout';
 import { Screen } from './screen';
@@ -33,6 +35,8 @@ export interface MutationState {
   isPending: boolean;
   isSuccess: boolean;
   error: Error | null;
+  /** Stops a pending submission. Returns false if its write is already sent. */
+  tryCancel?(): boolean;
 }
 
 interface SubmitFooterProps {
@@ -86,9 +90,14 @@ export function FormScreen({
   isDirty,
   children,
 }: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => {
+    // A write that is already sent may still be stored, so it cannot be offered for discarding.
+    if (mutation.isPending && !mutation.tryCancel?.()) showToast(t('common.discard.stillSaving'));
+    else setBlockedAction(data.action);
+  });
 
   useEffect(() => {
     if (!mutation.isSuccess) return;
@@ -105,7 +114,9 @@ export function FormScreen({
         </DoubleTapGuard>
       }
     >
-      <Column gap="lg">{children}</Column>
+      <FormLockContext value={mutation.isPending}>
+        <Column gap="lg">{children}</Column>
+      </FormLockContext>
       {blockedAction && (
         <DiscardChangesSheet
           onConfirm={() => navigation.dispatch(blockedAction)}

@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
@@ -12,6 +12,7 @@ import { createStylesHook, useTheme } from '@/theme/theme-provider';
 import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { IconButton } from './button';
 import { FieldBox, FieldFrame, type FieldFrameProps } from './field-frame';
+import { FormLockContext } from './form-lock';
 import type { IconComponent } from './icon';
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -48,10 +49,12 @@ function Input({ icon, trailing, isInvalid, onBlur, ...inputProps }: InputProps)
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const maxFontScale = useMaxFontScale();
+  const isFormLocked = use(FormLockContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldBox icon={icon} isFocused={isFocused} isInvalid={isInvalid}>
       <TextInput
+        readOnly={isFormLocked}
         placeholderTextColor={colors.muted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={maxFontScale}

@@ -15,12 +15,17 @@ export function useZodForm<Input extends FieldValues, Output>(
   const form = useForm<Input, unknown, Output>({ resolver, defaultValues });
   const { isSubmitted } = form.formState;
 
-  // Error messages are stored as localized text, so a language change must recreate them.
   useEffect(() => {
     if (!isSubmitted) return;
     const validateForm = (): void => void form.trigger();
+    // Error messages are stored as localized text, so a language change must recreate them.
     i18next.on('languageChanged', validateForm);
-    return () => i18next.off('languageChanged', validateForm);
+    // react-hook-form revalidates only the changed field, but a new start date can also correct the end date's error.
+    const subscription = form.watch((_values, { name }) => name && validateForm());
+    return () => {
+      i18next.off('languageChanged', validateForm);
+      subscription.unsubscribe();
+    };
   }, [form, isSubmitted]);
 
   return form;

@@ -27,6 +27,7 @@ const KIND_ICONS: Record<string, IconComponent> = {
   qualification_verified: BadgeCheck,
   leave_approved: CalendarDays,
   leave_rejected: CalendarDays,
+  leave_cancelled: CalendarDays,
   conduct_recorded: ClipboardList,
   mission_assigned: Target,
   feedback_received: MessageSquare,

@@ -3,11 +3,12 @@ import { type Application, canWithdrawApplication, jobsApi } from '@sonbit/contr
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
+import { TextButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
 import { LabeledText } from '@/components/labeled-text';
 import { ListCard, ListRow } from '@/components/list-card';
+import { Pill } from '@/components/pill';
 import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
@@ -26,7 +27,11 @@ function ApplicationContent({ application }: { application: Application }): Reac
   return (
     <>
       <ListCard>
-        <JobRow job={job} onPress={() => router.navigate(`/jobs/${jobId}`)} />
+        <JobRow
+          job={job}
+          pill={job.archived && <Pill label={t('jobs.archived')} />}
+          onPress={() => router.navigate(`/jobs/${jobId}`)}
+        />
         <ListRow
           {...APPLICATION_STATUS_STYLES[status]}
           title={t(`jobs.statuses.${status}.label`)}
@@ -55,21 +60,14 @@ export function ApplicationScreen(): ReactNode {
   return (
     <Screen
       header={<DetailHeader title={t('jobs.applications.detail')} parentHref="/applications" />}
-      footer={
-        canWithdraw && (
-          <Button
-            variant="secondary"
-            tone="danger"
-            label={t('jobs.withdraw.action')}
-            onPress={withdrawSheet.open}
-          />
-        )
-      }
       onRefresh={applicationQuery.refetch}
     >
       <QueryState query={applicationQuery} skeleton={['rows', 'heading', 'page']}>
         {(data) => <ApplicationContent application={data} />}
       </QueryState>
+      {canWithdraw && (
+        <TextButton tone="danger" label={t('jobs.withdraw.action')} onPress={withdrawSheet.open} />
+      )}
       {withdrawSheet.isOpen && <WithdrawSheet applicationId={id} onClose={withdrawSheet.close} />}
     </Screen>
   );

@@ -2,8 +2,7 @@ import { SHIFTS } from '@sonbit/contract/career-conditions';
 import type { JobFilters } from '@sonbit/contract/jobs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterChip } from '@/components/chip';
-import { HorizontalScroll } from '@/components/horizontal-scroll';
+import { ChipRow, FilterChip } from '@/components/chip';
 import { getEmploymentOptions, getRegionOptions } from '@/features/career/resume/condition-labels';
 import { useFormatter } from '@/lib/format';
 
@@ -30,7 +29,7 @@ export function JobFilterChips({ filters, onChange }: JobFilterChipsProps): Reac
     label: t('jobs.salaryFrom', { amount: formatWon(value) }),
   }));
   return (
-    <HorizontalScroll>
+    <ChipRow>
       <FilterChip
         label={t('jobs.region')}
         options={[allOption, ...getRegionOptions()]}
@@ -55,6 +54,6 @@ export function JobFilterChips({ filters, onChange }: JobFilterChipsProps): Reac
         value={filters.shift}
         onChange={(shift) => onChange({ ...filters, shift })}
       />
-    </HorizontalScroll>
+    </ChipRow>
   );
 }

@@ -47,6 +47,7 @@ function JobContent({ job }: { job: Job }): ReactNode {
       <Row gap="sm" isWrapping>
         {fieldTag && <Pill tone={FIELD_STYLES[fieldTag].tone} label={t(`common.fields.${fieldTag}`)} />}
         <JobStatus job={job} />
+        {job.archived && <Pill label={t('jobs.archived')} />}
       </Row>
       <Card>
         <ConditionRows
@@ -56,8 +57,12 @@ function JobContent({ job }: { job: Job }): ReactNode {
           salaryKrw={salaryKrw}
           salaryLabel={t('jobs.salary')}
         />
-        <ConditionRow label={t('jobs.closingDate')} value={closingDate} />
-        <TimeZoneNote />
+        {!job.archived && (
+          <>
+            <ConditionRow label={t('jobs.closingDate')} value={closingDate} />
+            <TimeZoneNote />
+          </>
+        )}
       </Card>
       {description ? (
         <Section title={t('jobs.description')}>
@@ -70,26 +75,27 @@ function JobContent({ job }: { job: Job }): ReactNode {
 
 function MainAction({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation();
-  const { application } = job;
-  if (application) {
-    return (
-      <Button
-        variant="secondary"
-        label={t('jobs.viewApplication')}
-        onPress={() => router.navigate(`/applications/${application.id}`)}
-      />
-    );
-  }
-  const isClosed = !isJobOpen(job, getServiceToday());
+  const { application, archived } = job;
+  const isClosed = archived || !isJobOpen(job, getServiceToday());
   return (
     <>
-      {isClosed && <Banner icon={Lock} tone="muted" message={t('jobs.closedHint')} />}
-      <Button
-        icon={Send}
-        label={t('jobs.apply.title')}
-        isDisabled={isClosed}
-        onPress={() => router.navigate(`/jobs/${job.id}/apply`)}
-      />
+      {isClosed && (
+        <Banner icon={Lock} tone="muted" message={t(archived ? 'jobs.archivedHint' : 'jobs.closedHint')} />
+      )}
+      {application ? (
+        <Button
+          variant="secondary"
+          label={t('jobs.viewApplication')}
+          onPress={() => router.navigate(`/applications/${application.id}`)}
+        />
+      ) : (
+        <Button
+          icon={Send}
+          label={t('jobs.apply.title')}
+          isDisabled={isClosed}
+          onPress={() => router.navigate(`/jobs/${job.id}/apply`)}
+        />
+      )}
     </>
   );
 }

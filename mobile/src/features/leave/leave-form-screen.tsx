@@ -1,31 +1,38 @@
 import type { IsoDate } from '@sonbit/contract/dates';
-import { LEAVE_TYPES, leaveApi, leavePeriodSchema, newLeaveRequestSchema } from '@sonbit/contract/leave';
-import MessageSquare from 'lucide-react-native/icons/message-square';
-import { type ReactNode, useEffect } from 'react';
+import {
+  HALF_DAY_PARTS,
+  LEAVE_TYPES,
+  leaveApi,
+  leavePeriodSchema,
+  newLeaveRequestSchema,
+} from '@sonbit/contract/leave';
+import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '@/components/button';
-import { DateField } from '@/components/date-field';
 import { FormScreen } from '@/components/form-screen';
 import { ListCard } from '@/components/list-card';
+import { QueryState } from '@/components/query-state';
 import { SelectField } from '@/components/select-field';
 import { SwitchRow } from '@/components/selection-rows';
 import { TextField } from '@/components/text-field';
 import { TimeZoneNote } from '@/components/time-zone-note';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
-import { showToast } from '@/lib/toast';
+import { showCreateResult } from '@/lib/create-result';
 import { useClientId } from '@/lib/use-client-id';
+import { useErrorReset } from '@/lib/use-error-reset';
 import { useZodForm } from '@/lib/use-zod-form';
-import { LEAVE_READS } from './queries';
+import { LeaveDateField } from './leave-date-field';
+import { LEAVE_READS, useLeaveCalendar } from './queries';
+import { useRoster } from './use-roster';
 import { WorkingDaysCard } from './working-days-card';
 
 const MIN_DATE_FIELD_WIDTH = 150;
-const LEAVE_FIELD_NAMES = ['type', 'start', 'end', 'halfDay', 'reason'] as const;
 
 export function LeaveFormScreen(): ReactNode {
   const { t } = useTranslation();
   const id = useClientId();
-  const { control, formState, handleSubmit, setValue, trigger, watch } = useZodForm(newLeaveRequestSchema, {
+  const { control, formState, handleSubmit, setValue, watch } = useZodForm(newLeaveRequestSchema, {
     id,
     type: 'annual',
     start: '',
@@ -37,35 +44,47 @@ export function LeaveFormScreen(): ReactNode {
     control,
     name: ['type', 'start', 'end', 'halfDay'],
   });
+  const [hasPickedEnd, setHasPickedEnd] = useState(false);
   const validPeriod = leavePeriodSchema.safeParse({ start, end, halfDay }).data;
+  const calendarQuery = useLeaveCalendar(start);
+  const { workingDates, toggleDate } = useRoster(validPeriod, calendarQuery.data);
   const createRequest = useApiMutation(leaveApi.createRequest, {
     invalidates: LEAVE_READS,
     hasInlineError: true,
-    onSuccess(request, { body }) {
-      // A retry after a lost response returns the first request, without the edits made since.
-      const matchesInput = LEAVE_FIELD_NAMES.every((name) => request[name] === body[name]);
-      if (matchesInput) showToast(t('leave.form.sent'));
-      else showToast(t('leave.form.sentBeforeEdit'), 'danger');
-    },
+    onSuccess: (request, { body }) =>
+      showCreateResult({
+        sentFields: body,
+        storedFields: request,
+        successMessage: t('leave.form.sent'),
+        mismatchMessage: t('leave.form.sentBeforeEdit'),
+      }),
   });
-
-  // A refusal names the days that were sent, so it is cleared when the input changes.
-  const { isError, reset: clearError } = createRequest;
-  useEffect(() => {
-    if (isError) return watch(clearError).unsubscribe;
-  }, [isError, clearError, watch]);
+  useErrorReset(watch, createRequest);
 
   function setEnd(date: IsoDate): void {
     setValue('end', date, { shouldDirty: true, shouldValidate: true });
   }
 
+  function pickEnd(date: IsoDate): void {
+    setHasPickedEnd(true);
+    setEnd(date);
+  }
+
   function adjustEndToStart(newStart: IsoDate): void {
-    setEnd(halfDay || end < newStart ? newStart : end);
+    const keepsEnd = hasPickedEnd && !halfDay && end >= newStart;
+    setHasPickedEnd(keepsEnd);
+    setEnd(keepsEnd ? end : newStart);
   }
 
   function setHalfDay(isHalfDay: boolean): void {
     setValue('halfDay', isHalfDay, { shouldDirty: true });
+    setValue('halfDayPart', isHalfDay ? 'morning' : undefined);
     if (start) setEnd(isHalfDay ? start : end);
+  }
+
+  function toggleWorkingDate(date: IsoDate): void {
+    toggleDate(date);
+    createRequest.reset();
   }
 
   return (
@@ -73,7 +92,7 @@ export function LeaveFormScreen(): ReactNode {
       title={t('leave.form.title')}
       parentHref="/work"
       submitLabel={t('leave.form.submit')}
-      onSubmit={handleSubmit((body) => createRequest.mutate({ body }))}
+      onSubmit={handleSubmit((values) => createRequest.mutate({ body: { ...values, workingDates } }))}
       mutation={createRequest}
       isDirty={formState.isDirty}
     >
@@ -85,16 +104,34 @@ export function LeaveFormScreen(): ReactNode {
         options={LEAVE_TYPES.map((value) => ({ value, label: t(`leave.types.${value}`) }))}
       />
       <ButtonRow minWidth={MIN_DATE_FIELD_WIDTH}>
-        <DateField control={control} name="start" label={t('leave.form.start')} onChange={adjustEndToStart} />
-        <DateField
+        <LeaveDateField
+          control={control}
+          name="start"
+          label={t('leave.form.start')}
+          onChange={adjustEndToStart}
+        />
+        <LeaveDateField
           control={control}
           name="end"
           label={t('leave.form.end')}
           minDate={start || undefined}
-          onChange={() => trigger('end')}
+          onChange={pickEnd}
         />
       </ButtonRow>
       <TimeZoneNote />
+      {validPeriod && (
+        <QueryState query={calendarQuery} skeleton={['card']}>
+          {(calendar) => (
+            <WorkingDaysCard
+              period={validPeriod}
+              workingDates={workingDates}
+              calendar={calendar}
+              type={type}
+              onToggleDate={toggleWorkingDate}
+            />
+          )}
+        </QueryState>
+      )}
       <ListCard>
         <SwitchRow
           title={t('leave.halfDay')}
@@ -103,14 +140,22 @@ export function LeaveFormScreen(): ReactNode {
           onChange={setHalfDay}
         />
       </ListCard>
+      {halfDay && (
+        <SelectField
+          control={control}
+          name="halfDayPart"
+          label={t('leave.form.halfDayPart')}
+          variant="segments"
+          options={HALF_DAY_PARTS.map((value) => ({ value, label: t(`leave.halfDayParts.${value}`) }))}
+        />
+      )}
       <TextField
         control={control}
         name="reason"
         label={t('leave.reason')}
         placeholder={t('leave.form.optional')}
-        icon={MessageSquare}
+        multiline
       />
-      {validPeriod && <WorkingDaysCard period={validPeriod} type={type} />}
     </FormScreen>
   );
 }

@@ -6,14 +6,18 @@ import { ListRow } from '@/components/list-card';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { LeaveStatusPill } from './leave-status';
 
-export function useLeaveRequestLabels({ type, start, end, halfDay, days }: LeaveRequest): {
+export function useLeaveRequestLabels({ type, start, end, halfDay, halfDayPart, days }: LeaveRequest): {
   title: string;
   caption: string;
 } {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter();
   const duration = halfDay ? t('leave.halfDay') : t('leave.dayCount', { count: days });
-  return { title: formatDateRange(start, end), caption: joinCaption(t(`leave.types.${type}`), duration) };
+  const part = halfDayPart && t(`leave.halfDayParts.${halfDayPart}`);
+  return {
+    title: formatDateRange(start, end),
+    caption: joinCaption(t(`leave.types.${type}`), duration, part),
+  };
 }
 
 export function LeaveRequestRow({ request }: { request: LeaveRequest }): ReactNode {

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
+import { TextButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
 import { IconTile } from '@/components/icon';
@@ -24,10 +24,10 @@ import { LEAVE_STATUS_TONES, LeaveStatusPill } from './leave-status';
 
 function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatDate, formatDateWithWeekday, formatTime } = useFormatter();
   const isNarrow = useIsNarrow();
   const { title, caption } = useLeaveRequestLabels(request);
-  const { status, daysByYear, reason, decisionReason, createdAt } = request;
+  const { status, daysByYear, workingDates, reason, decisionReason, createdAt } = request;
   const requestDate = getServiceDate(new Date(createdAt));
   const yearShares = Object.entries(daysByYear).map(([year, count]) =>
     t('leave.detail.daysInYear', { year, count }),
@@ -49,6 +49,12 @@ function RequestDetails({ request }: { request: LeaveRequest }): ReactNode {
           labelTone={LEAVE_STATUS_TONES[status]}
         />
       ) : null}
+      {workingDates && (
+        <LabeledText
+          label={t('leave.rosteredDays')}
+          text={joinCaption(...workingDates.map(formatDateWithWeekday))}
+        />
+      )}
       {yearShares.length > 1 && (
         <LabeledText label={t('leave.workingDays')} text={joinCaption(...yearShares)} />
       )}
@@ -77,21 +83,14 @@ export function LeaveRequestScreen(): ReactNode {
           trailing={status && <LeaveStatusPill status={status} />}
         />
       }
-      footer={
-        status === 'pending' && (
-          <Button
-            variant="secondary"
-            tone="danger"
-            label={t('leave.cancel.action')}
-            onPress={cancelSheet.open}
-          />
-        )
-      }
       onRefresh={requestQuery.refetch}
     >
       <QueryState query={requestQuery} skeleton={['page']}>
         {(request) => <RequestDetails request={request} />}
       </QueryState>
+      {status === 'pending' && (
+        <TextButton tone="danger" label={t('leave.cancel.action')} onPress={cancelSheet.open} />
+      )}
       {cancelSheet.isOpen && <CancelRequestSheet requestId={id} onClose={cancelSheet.close} />}
     </Screen>
   );

@@ -7,9 +7,11 @@ import { PreviewList } from '@/components/preview-list';
 import { QueryState } from '@/components/query-state';
 import { Section } from '@/components/section';
 import { useApiList } from '@/lib/api/use-api-query';
+import { getServiceToday } from '@/lib/clock';
 import { BalanceCard } from './balance-card';
 import { LeaveRequestRow } from './leave-request-row';
 import { getCurrentLeaveYear, useLeaveBalance } from './queries';
+import { sortByRelevance } from './sort-requests';
 
 export function LeaveSection(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export function LeaveSection(): ReactNode {
           <>
             <BalanceCard year={year} query={balanceQuery} />
             <PreviewList
-              items={requests}
+              items={sortByRelevance(requests, getServiceToday())}
               renderItem={(request) => <LeaveRequestRow request={request} />}
               emptyRow={{
                 icon: CalendarPlus,

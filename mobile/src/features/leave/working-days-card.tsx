@@ -1,43 +1,75 @@
-import { type LeaveType, leaveApi } from '@sonbit/contract/leave';
-import {
-  countWorkingDays,
-  getYearOfDate,
-  type LeavePeriod,
-  type SkippedRange,
-  type WorkingDayCount,
-} from '@sonbit/contract/leave-rules';
+import type { IsoDate } from '@sonbit/contract/dates';
+import type { LeaveCalendar, LeaveType } from '@sonbit/contract/leave';
+import { countWorkingDays, type LeavePeriod, type SkippedRange } from '@sonbit/contract/leave-rules';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
-import { QueryState } from '@/components/query-state';
 import { Text } from '@/components/text';
-import { useApiQuery } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
 import { useLeaveBalance } from './queries';
+import { RosterPicker } from './roster-picker';
 
 function BalanceCaption({ year, requestedDays }: { year: number; requestedDays: number }): ReactNode {
   const { t } = useTranslation();
   const { data: balance } = useLeaveBalance(year);
   if (balance === undefined) return null;
   const remainingDays = balance?.remainingDays ?? 0;
+  const daysAfter = remainingDays - requestedDays;
   return (
-    <Text variant="caption" color={requestedDays > remainingDays ? 'danger' : 'muted'}>
-      {t('leave.form.balanceUse', { year, requestedDays, remainingDays })}
+    <Text variant="label" color={daysAfter < 0 ? 'danger' : 'muted'}>
+      {daysAfter < 0
+        ? t('leave.form.balanceUse', { year, remainingDays, requestedDays })
+        : t('leave.form.balanceAfter', { year, remainingDays, daysAfter })}
     </Text>
   );
 }
 
-function CountSummary({ count, type }: { count: WorkingDayCount; type: LeaveType }): ReactNode {
+function RangesCaption({
+  ranges,
+  textKey,
+}: {
+  ranges: SkippedRange[];
+  textKey: 'notCounted' | 'holidays';
+}): ReactNode {
   const { t } = useTranslation();
-  const { formatDateRange, formatNumber } = useFormatter();
-  const { days, daysByYear, skippedRanges, yearWithoutHolidays } = count;
-  const label = t('leave.workingDays');
+  const { formatDateRange } = useFormatter();
+  if (ranges.length === 0) return null;
+  const descriptions = ranges.map(({ start, end, holidayName }) =>
+    t('leave.form.skippedRange', {
+      dates: formatDateRange(start, end),
+      cause: holidayName ?? t('leave.form.dayOff'),
+    }),
+  );
+  return (
+    <Text variant="caption">
+      {t(`leave.form.${textKey}`, { dates: descriptions.join(t('leave.form.rangeSeparator')) })}
+    </Text>
+  );
+}
 
-  function describeRange({ start, end, holidayName }: SkippedRange): string {
-    const cause = holidayName ?? t('leave.form.dayOff');
-    return t('leave.form.skippedRange', { dates: formatDateRange(start, end), cause });
-  }
+interface WorkingDaysCardProps {
+  /** Must be valid. */
+  period: LeavePeriod;
+  workingDates: IsoDate[] | undefined;
+  calendar: LeaveCalendar;
+  type: LeaveType;
+  onToggleDate(date: IsoDate): void;
+}
+
+/** Counts a request on the device, with the rule that the server applies. Rostered staff mark their days here. */
+export function WorkingDaysCard({
+  period,
+  workingDates,
+  calendar,
+  type,
+  onToggleDate,
+}: WorkingDaysCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { days, daysByYear, yearWithoutHolidays } = countWorkingDays({ ...period, workingDates }, calendar);
+  const usualDaysOff = countWorkingDays(period, calendar).skippedRanges;
+  const label = t(workingDates ? 'leave.rosteredDays' : 'leave.workingDays');
 
   return (
     <Card>
@@ -53,12 +85,14 @@ function CountSummary({ count, type }: { count: WorkingDayCount; type: LeaveType
           {formatNumber(days)}
         </Text>
       </Row>
-      {skippedRanges.length > 0 && (
-        <Text variant="caption">
-          {t('leave.form.notCounted', {
-            dates: skippedRanges.map(describeRange).join(t('leave.form.rangeSeparator')),
-          })}
-        </Text>
+      {workingDates ? (
+        <>
+          <RosterPicker period={period} markedDates={workingDates} onToggle={onToggleDate} />
+          <Text variant="caption">{t('leave.form.rosterHint')}</Text>
+          <RangesCaption textKey="holidays" ranges={usualDaysOff.filter(({ holidayName }) => holidayName)} />
+        </>
+      ) : (
+        <RangesCaption textKey="notCounted" ranges={usualDaysOff} />
       )}
       {yearWithoutHolidays !== undefined && (
         <Text variant="caption" color="warning">
@@ -70,17 +104,5 @@ function CountSummary({ count, type }: { count: WorkingDayCount; type: LeaveType
           <BalanceCaption key={year} year={Number(year)} requestedDays={requestedDays} />
         ))}
     </Card>
-  );
-}
-
-/** Counts a valid `period` on the device, with the rule that the server applies. */
-export function WorkingDaysCard({ period, type }: { period: LeavePeriod; type: LeaveType }): ReactNode {
-  const calendarQuery = useApiQuery(leaveApi.getCalendar, {
-    query: { startYear: getYearOfDate(period.start) },
-  });
-  return (
-    <QueryState query={calendarQuery} skeleton={['card']}>
-      {(calendar) => <CountSummary count={countWorkingDays(period, calendar)} type={type} />}
-    </QueryState>
   );
 }

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ChipGroup } from '@/components/chip';
+import { Chip, ChipRow } from '@/components/chip';
 import { TabHeader } from '@/components/header';
 import { GatedState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
@@ -30,10 +30,13 @@ export function RecordsScreen(): ReactNode {
   const account = useAccount();
   const params = useLocalSearchParams<{ segment?: string }>();
   const availableSegments = RECORD_SEGMENTS.filter((name) => canUseFeature(account, name));
-  // Held in state, so that a segment whose flag is turned off says so and is not silently replaced.
-  const [defaultSegment] = useState(availableSegments[0]);
-  const segment = RECORD_SEGMENTS.find((name) => name === params.segment) ?? defaultSegment;
-  const Content = segment && availableSegments.includes(segment) ? SEGMENT_LISTS[segment] : GatedState;
+  // Selecting the tab again clears the route's parameters, so the segment is also held in state.
+  const [lastSegment, setLastSegment] = useState<RecordSegment>();
+  const findSegment = (name?: string): RecordSegment | undefined =>
+    availableSegments.find((candidate) => candidate === name);
+  const segment = findSegment(params.segment) ?? findSegment(lastSegment) ?? availableSegments[0];
+  if (segment !== lastSegment) setLastSegment(segment);
+  const Content = segment ? SEGMENT_LISTS[segment] : GatedState;
 
   return (
     <Screen
@@ -42,12 +45,17 @@ export function RecordsScreen(): ReactNode {
     >
       <View style={styles.segments}>
         <CompactFontScale>
-          <ChipGroup
-            label={t('common.tabs.records')}
-            options={availableSegments.map((value) => ({ value, label: t(`records.segments.${value}`) }))}
-            value={segment}
-            onChange={(value) => router.setParams({ segment: value })}
-          />
+          <ChipRow role="radiogroup" aria-label={t('common.tabs.records')}>
+            {availableSegments.map((name) => (
+              <Chip
+                key={name}
+                role="radio"
+                label={t(`records.segments.${name}`)}
+                isSelected={name === segment}
+                onPress={() => router.setParams({ segment: name })}
+              />
+            ))}
+          </ChipRow>
         </CompactFontScale>
       </View>
       <Content />

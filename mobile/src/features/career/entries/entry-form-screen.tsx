@@ -1,33 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentType, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { FormLoader } from '@/components/form-loader';
-import { FormScreen, type MutationState } from '@/components/form-screen';
+import { FormScreen } from '@/components/form-screen';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useDisclosure } from '@/lib/use-disclosure';
 import type { EntryKind } from './entry-kinds';
+import type { EntryForm } from './use-entry-form';
 
-interface EntryFormScreenProps<Entry, Fields> {
+interface EntryFormScreenProps<Entry, Fields extends FieldValues> {
   kind: EntryKind<Entry, Fields>;
-  /** Absent for a new entry. */
-  entryId: string | undefined;
-  saveMutation: MutationState;
-  isDirty: boolean;
-  onSubmit(): void;
+  form: EntryForm<Entry, Fields>;
   children: ReactNode;
 }
 
 /** The frame of an entry's form. A saved entry also gets a delete button. */
-export function EntryFormScreen<Entry, Fields>({
+export function EntryFormScreen<Entry, Fields extends FieldValues>({
   kind,
-  entryId,
-  saveMutation,
+  form: { entryId, saveMutation, isDirty, submitForm },
   children,
-  ...formProps
 }: EntryFormScreenProps<Entry, Fields>): ReactNode {
   const { t } = useTranslation();
   const deleteSheet = useDisclosure();
@@ -38,7 +34,6 @@ export function EntryFormScreen<Entry, Fields>({
   });
   return (
     <FormScreen
-      {...formProps}
       title={t(`career.${kind.name}.${entryId ? 'edit' : 'add'}`)}
       parentHref={kind.href}
       headerTrailing={
@@ -48,6 +43,8 @@ export function EntryFormScreen<Entry, Fields>({
       }
       submitLabel={t('common.save')}
       mutation={deleteEntry.isSuccess ? deleteEntry : saveMutation}
+      isDirty={isDirty}
+      onSubmit={submitForm}
     >
       {children}
       {entryId && deleteSheet.isOpen ? (

@@ -4,20 +4,18 @@ import {
   qualificationsApi,
 } from '@sonbit/contract/career-entries';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/date-field';
 import { TextField } from '@/components/text-field';
 import { FileField } from '@/features/files/upload/file-field';
-import type { PreparedUpload } from '@/features/files/upload/prepare-upload';
 import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
-import { useEditForm } from '../use-edit-form';
 import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
 import { QUALIFICATIONS } from './entry-kinds';
 import { EntryListScreen } from './entry-list-screen';
 import { formatMonth } from './format-period';
-import { useSaveEntry } from './use-save-entry';
+import { useEntryForm } from './use-entry-form';
 import { VERIFY_STATUS_STYLES, VerifyStatusCard, VerifyStatusPill } from './verify-status';
 
 const EMPTY_FIELDS: QualificationFields = { name: '', issuer: '', issuedOn: '', proofUrl: null };
@@ -39,29 +37,10 @@ export function QualificationsScreen(): ReactNode {
 
 export function QualificationFormScreen({ entry }: { entry?: Qualification }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(
-    qualificationsApi.createEntry.body,
-    entry ?? EMPTY_FIELDS,
-  );
-  const saveEntry = useSaveEntry(qualificationsApi, entry?.id);
-  const [upload, setUpload] = useState<PreparedUpload | null>(null);
-  const savedProof = entry && watch('proofUrl') ? entry.proof : null;
-
-  function changeProof(pickedUpload: PreparedUpload | null): void {
-    setUpload(pickedUpload);
-    setValue('proofUrl', null, { shouldDirty: true });
-    // The last error may be about the file that was just replaced.
-    saveEntry.reset();
-  }
-
+  const form = useEntryForm(qualificationsApi, entry?.id, entry ?? EMPTY_FIELDS);
+  const { control, saveMutation } = form;
   return (
-    <EntryFormScreen
-      kind={QUALIFICATIONS}
-      entryId={entry?.id}
-      saveMutation={saveEntry}
-      isDirty={isDirty || upload !== null}
-      onSubmit={handleSubmit((values) => saveEntry.mutate({ values, upload }))}
-    >
+    <EntryFormScreen kind={QUALIFICATIONS} form={form}>
       {entry && <VerifyStatusCard qualification={entry} />}
       <TextField
         control={control}
@@ -79,9 +58,8 @@ export function QualificationFormScreen({ entry }: { entry?: Qualification }): R
       <FileField
         label={t('career.qualifications.proof')}
         hint={`${t('files.limits')}\n${t('career.qualifications.proofHint')}`}
-        value={upload ?? savedProof}
-        uploadProgress={saveEntry.uploadProgress}
-        onChange={changeProof}
+        savedFile={entry?.proof}
+        {...saveMutation.fileControl}
       />
     </EntryFormScreen>
   );

@@ -2,11 +2,10 @@ import { type Skill, type SkillFields, skillsApi } from '@sonbit/contract/career
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/text-field';
-import { useEditForm } from '../use-edit-form';
 import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
 import { SKILLS } from './entry-kinds';
 import { EntryListScreen } from './entry-list-screen';
-import { useSaveEntry } from './use-save-entry';
+import { useEntryForm } from './use-entry-form';
 
 const EMPTY_FIELDS: SkillFields = { name: '' };
 
@@ -16,17 +15,10 @@ export function SkillsScreen(): ReactNode {
 
 export function SkillFormScreen({ entry }: { entry?: Skill }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, isDirty } = useEditForm(skillsApi.createEntry.body, entry ?? EMPTY_FIELDS);
-  const saveEntry = useSaveEntry(skillsApi, entry?.id);
-  const submitForm = handleSubmit((values) => saveEntry.mutate({ values }));
+  const form = useEntryForm(skillsApi, entry?.id, entry ?? EMPTY_FIELDS);
+  const { control, submitForm } = form;
   return (
-    <EntryFormScreen
-      kind={SKILLS}
-      entryId={entry?.id}
-      saveMutation={saveEntry}
-      isDirty={isDirty}
-      onSubmit={submitForm}
-    >
+    <EntryFormScreen kind={SKILLS} form={form}>
       <TextField
         control={control}
         name="name"

@@ -6,13 +6,13 @@ import { DateField } from '@/components/date-field';
 import { ListCard } from '@/components/list-card';
 import { SwitchRow } from '@/components/selection-rows';
 import { TextField } from '@/components/text-field';
+import { getServiceToday } from '@/lib/clock';
 import { useFormatter } from '@/lib/format';
-import { useEditForm } from '../use-edit-form';
 import { EditEntryScreen, EntryFormScreen } from './entry-form-screen';
 import { WORK_HISTORY } from './entry-kinds';
 import { EntryListScreen } from './entry-list-screen';
 import { formatPeriod } from './format-period';
-import { useSaveEntry } from './use-save-entry';
+import { useEntryForm } from './use-entry-form';
 
 const EMPTY_FIELDS: PositionFields = { employer: '', role: '', startDate: '', endDate: null };
 
@@ -31,20 +31,11 @@ export function WorkHistoryScreen(): ReactNode {
 
 export function PositionFormScreen({ entry }: { entry?: WorkPosition }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(
-    workHistoryApi.createEntry.body,
-    entry ?? EMPTY_FIELDS,
-  );
-  const saveEntry = useSaveEntry(workHistoryApi, entry?.id);
+  const form = useEntryForm(workHistoryApi, entry?.id, entry ?? EMPTY_FIELDS);
+  const { control, setValue, watch } = form;
   const [startDate, endDate] = watch(['startDate', 'endDate']);
   return (
-    <EntryFormScreen
-      kind={WORK_HISTORY}
-      entryId={entry?.id}
-      saveMutation={saveEntry}
-      isDirty={isDirty}
-      onSubmit={handleSubmit((values) => saveEntry.mutate({ values }))}
-    >
+    <EntryFormScreen kind={WORK_HISTORY} form={form}>
       <TextField
         control={control}
         name="employer"
@@ -59,7 +50,12 @@ export function PositionFormScreen({ entry }: { entry?: WorkPosition }): ReactNo
         icon={Briefcase}
         autoComplete="organization-title"
       />
-      <DateField control={control} name="startDate" label={t('career.workHistory.startDate')} />
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('career.workHistory.startDate')}
+        maxDate={getServiceToday()}
+      />
       <ListCard>
         <SwitchRow
           title={t('career.workHistory.isCurrent')}

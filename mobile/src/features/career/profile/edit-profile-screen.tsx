@@ -9,7 +9,7 @@ import { careerHomeApi } from '@sonbit/contract/career-home';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Eye from 'lucide-react-native/icons/eye';
 import User from 'lucide-react-native/icons/user';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormLoader } from '@/components/form-loader';
@@ -17,26 +17,23 @@ import { FormScreen } from '@/components/form-screen';
 import { SelectField } from '@/components/select-field';
 import { TextField } from '@/components/text-field';
 import { useImageUri } from '@/features/files/queries';
-import type { PreparedUpload } from '@/features/files/upload/prepare-upload';
 import { type UploadMutation, useUploadMutation } from '@/features/files/upload/use-upload-mutation';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useAccount, useSession } from '@/lib/session/session-provider';
 import { setSessionAccount } from '@/lib/session/session-store';
 import { useDisclosure } from '@/lib/use-disclosure';
-import { useEditForm } from '../use-edit-form';
+import { useEditForm } from '@/lib/use-edit-form';
 import { PhotoField } from './photo-field';
 import { ProfilePreviewSheet } from './profile-preview-sheet';
 import { VISIBILITY_ICONS } from './visibility-icons';
 
-function useSaveProfile(): UploadMutation<ProfileFields, Profile> {
+function useSaveProfile(): UploadMutation<Partial<ProfileFields>, Profile> {
   const session = useSession();
   const account = useAccount();
   return useUploadMutation({
-    save: (values: ProfileFields, uploadUrl) =>
-      session.api.call(careerApi.updateProfile, {
-        body: { ...values, photoUrl: uploadUrl ?? values.photoUrl },
-      }),
+    save: (changes: Partial<ProfileFields>, photoUrl) =>
+      session.api.call(careerApi.updateProfile, { body: { ...changes, photoUrl } }),
     invalidates: [careerHomeApi.getHome],
     onSuccess(profile) {
       session.queryClient.setQueryData(getQueryKey(careerApi.getProfile, {}), profile);
@@ -47,13 +44,13 @@ function useSaveProfile(): UploadMutation<ProfileFields, Profile> {
 
 function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit, isDirty, setValue, watch } = useEditForm(profileFieldsSchema, profile);
+  const { control, handleSubmit, isDirty, pickChanges, watch } = useEditForm(profileFieldsSchema, profile);
   const saveProfile = useSaveProfile();
   const previewSheet = useDisclosure();
-  const [upload, setUpload] = useState<PreparedUpload | null>(null);
-  const { displayName, headline, visibility, photoUrl } = watch();
-  const savedPhotoUri = useImageUri(photoUrl);
-  const photoUri = upload?.uri ?? savedPhotoUri;
+  const { displayName, headline, visibility } = watch();
+  const { fileControl, hasFileChange } = saveProfile;
+  const savedPhotoUri = useImageUri(profile.photoUrl);
+  const photoUri = hasFileChange ? fileControl.change?.uri : savedPhotoUri;
   const visibilityOptions = VISIBILITY_LEVELS.map((value) => ({
     value,
     icon: VISIBILITY_ICONS[value],
@@ -61,28 +58,16 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
     caption: t(`career.visibility.${value}.hint`),
   }));
 
-  function changePhoto(pickedUpload: PreparedUpload | null): void {
-    setUpload(pickedUpload);
-    setValue('photoUrl', null, { shouldDirty: true });
-    // The last error may be about the photo that was just replaced.
-    saveProfile.reset();
-  }
-
   return (
     <FormScreen
       title={t('career.profile.edit')}
       parentHref="/career"
       submitLabel={t('common.save')}
       mutation={saveProfile}
-      isDirty={isDirty || upload !== null}
-      onSubmit={handleSubmit((values) => saveProfile.mutate({ values, upload }))}
+      isDirty={isDirty || hasFileChange}
+      onSubmit={handleSubmit((values) => saveProfile.mutate(pickChanges(values)))}
     >
-      <PhotoField
-        displayName={displayName}
-        photoUri={photoUri}
-        uploadProgress={saveProfile.uploadProgress}
-        onChange={changePhoto}
-      />
+      <PhotoField displayName={displayName} photoUri={photoUri} {...fileControl} />
       <TextField
         control={control}
         name="displayName"

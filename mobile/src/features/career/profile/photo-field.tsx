@@ -7,16 +7,14 @@ import { ErrorBanner } from '@/components/banner';
 import { TextButton } from '@/components/button';
 import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/progress';
-import type { PreparedUpload } from '@/features/files/upload/prepare-upload';
 import { useFilePicker } from '@/features/files/upload/use-file-picker';
+import type { FileControl } from '@/features/files/upload/use-upload-mutation';
 
 const PHOTO_SIZE = 88;
 
-interface PhotoFieldProps {
+interface PhotoFieldProps extends FileControl {
   displayName: string;
   photoUri: string | undefined;
-  uploadProgress: number | undefined;
-  onChange(upload: PreparedUpload | null): void;
 }
 
 export function PhotoField({ displayName, photoUri, uploadProgress, onChange }: PhotoFieldProps): ReactNode {

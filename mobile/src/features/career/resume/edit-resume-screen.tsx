@@ -18,13 +18,13 @@ import { getQueryKey } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
-import { useEditForm } from '../use-edit-form';
+import { useEditForm } from '@/lib/use-edit-form';
 import { formatSalary, getEmploymentOptions, getRegionOptions } from './condition-labels';
 
 const salaryTextSchema = z
   .string()
   .trim()
-  .transform((text) => (text === '' ? null : Number(text.replaceAll(',', ''))))
+  .transform((text) => (text === '' ? null : Number(text.normalize('NFKC').replaceAll(',', ''))))
   .pipe(resumeFieldsSchema.shape.prefMinSalaryKrw);
 const formSchema = resumeFieldsSchema.extend({ prefMinSalaryKrw: salaryTextSchema });
 
@@ -36,8 +36,8 @@ function ResumeForm({ resume }: { resume: Resume }): ReactNode {
     () => ({ ...resume, prefMinSalaryKrw: String(resume.prefMinSalaryKrw ?? '') }),
     [resume],
   );
-  const { control, handleSubmit, isDirty, watch } = useEditForm(formSchema, savedValues);
-  const saveResume = useApiMutation(careerApi.replaceResume, {
+  const { control, handleSubmit, isDirty, pickChanges, watch } = useEditForm(formSchema, savedValues);
+  const saveResume = useApiMutation(careerApi.updateResume, {
     invalidates: [careerHomeApi.getHome],
     hasInlineError: true,
     onSuccess: (savedResume) => queryClient.setQueryData(getQueryKey(careerApi.getResume, {}), savedResume),
@@ -52,7 +52,7 @@ function ResumeForm({ resume }: { resume: Resume }): ReactNode {
       submitLabel={t('common.save')}
       mutation={saveResume}
       isDirty={isDirty}
-      onSubmit={handleSubmit((body) => saveResume.mutate({ body }))}
+      onSubmit={handleSubmit((values) => saveResume.mutate({ body: pickChanges(values) }))}
     >
       <TextField
         control={control}

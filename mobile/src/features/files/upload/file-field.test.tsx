@@ -73,7 +73,7 @@ beforeEach(() => {
   });
   render(
     <QueryClientProvider client={createQueryClient()}>
-      <FileField label="Proof" value={null} uploadProgress={undefined} onChange={onChange} />
+      <FileField label="Proof" change={undefined} uploadProgress={undefined} onChange={onChange} />
       <PortalHost />
     </QueryClientProvider>,
   );

@@ -17,6 +17,9 @@ type UploadableFile = LocalFile & { mime: (typeof UPLOAD_MIME_TYPES)[number] };
 /** A picked file that is resized, within the limits, and ready to send. */
 export type PreparedUpload = UploadableFile & { form: FormData; sizeBytes: number };
 
+/** A form's edit to a file: an upload replaces the saved file, null deletes it, and `undefined` keeps it. */
+export type FileChange = PreparedUpload | null | undefined;
+
 /** Limits the long side, and converts every format but PNG, such as HEIC, to JPEG. */
 async function resizeImage({ uri, name, mime }: LocalFile): Promise<UploadableFile> {
   const context = ImageManipulator.manipulate(uri);
