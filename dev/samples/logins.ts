@@ -4,6 +4,7 @@ export const SAMPLE_LOGINS = {
   member: { authSubject: 'seoyeon@example.com', description: 'member with weeks of history' },
   newMember: { authSubject: 'jiwoo@example.com', description: 'new member, e-mail not verified' },
   staff: { authSubject: 'hanbit/n-017', description: 'staff with every feature' },
+  rosteredStaff: { authSubject: 'hanbit/n-021', description: 'staff on a roster' },
   staffWithoutLeave: { authSubject: 'onyu/s-004', description: 'staff with leave turned off' },
   operator: { authSubject: 'hanbit/admin', description: 'operator' },
 };

@@ -183,7 +183,7 @@ test('See all opens the job list with the preferred conditions as filters', asyn
   await member.call(careerApi.replaceResume, { body: { prefMinSalaryKrw: 42_000_000 } });
   await app.open('/career', member);
   await app.pressButton('See all');
-  await expect(app.getButton(/₩42,000,000 or more/)).toBeVisible();
+  await expect(app.getButton(/₩42,000,000 or more/)).toBeInViewport({ ratio: 1 });
   await expect(app.getButton(/Maru Clinic/)).toHaveText([/Head nurse/]);
 });
 

@@ -1,6 +1,6 @@
 import { leaveApi } from '@sonbit/contract/leave';
 import { runAdmin } from '@sonbit/server/test/admin';
-import { createStaffWithLeave, requestLeave } from '@sonbit/server/test/work';
+import { createStaffWithLeave, requestLeave, setSchedule } from '@sonbit/server/test/work';
 import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
 import { dropNextResponse } from '../support/network';
@@ -36,7 +36,7 @@ test('acceptance check 9: a half-day saves as pending with 0.5 days', async ({ a
   await app.pressButton('Send request');
 
   await expect(app.getText('Leave request sent')).toBeVisible();
-  await expect(app.getButton('Jan 11 Annual · Half day Pending')).toBeVisible();
+  await expect(app.getButton('Jan 11 Annual · Half day · Morning Pending')).toBeVisible();
   await expect(app.getByRole('group', 'Pending: 0.5')).toBeVisible();
   expect((await staff.call(leaveApi.listRequests)).items).toMatchObject([
     { start: '2027-01-11', end: '2027-01-11', status: 'pending', days: 0.5 },
@@ -53,6 +53,18 @@ test('shows the count and the skipped days before sending', async ({ app, server
   await expect(
     app.getText(/^Not counted: Sep 14 – .*16 \(Chuseok\), Sep 18 – .*19 \(day off\)$/),
   ).toBeVisible();
+});
+
+test('rostered staff take sick leave on a Sunday', async ({ app, server }) => {
+  const staff = await createStaffWithLeave(server);
+  await setSchedule(server, staff, { own: { rostered: true } });
+  await app.open('/leave-requests/new', staff);
+  await app.getByRole('radio', 'Sick').click();
+  await pickDate(app, 'Start', '2027-01-10');
+  await app.getByRole('checkbox', 'Sunday, January 10, 2027').click();
+  await app.pressButton('Send request');
+
+  await expect(app.getButton('Jan 10 Sick · 1 day Pending')).toBeVisible();
 });
 
 test('a refusal clears when the dates change, and the corrected request is sent', async ({ app, server }) => {

@@ -23,6 +23,19 @@ test('each kind of record’s alert opens its segment', async ({ app, server }) 
   }
 });
 
+test('every segment is on screen', async ({ app, server }) => {
+  await app.open('/records', await createStaff(server));
+  await expect(app.getByRole('radio', 'Reports')).toBeInViewport({ ratio: 1 });
+});
+
+test('the tab keeps its segment', async ({ app, server }) => {
+  await app.open('/records', await createStaff(server));
+  await app.getByRole('radio', 'Missions').click();
+  await app.selectTab('Me');
+  await app.selectTab('Records');
+  await expect(app.getByRole('radio', 'Missions')).toBeChecked();
+});
+
 test('Mark done asks first, then moves the mission to Done', async ({ app, server }) => {
   const staff = await createStaff(server);
   await importRecords(server, staff, 'missions');

@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { careerApi } from '@sonbit/contract/career';
 import { qualificationsApi, workHistoryApi } from '@sonbit/contract/career-entries';
 import { jobsApi } from '@sonbit/contract/jobs';
+import { createMember } from '@sonbit/server/test/accounts';
+import { buildJob, createApplicant, importJobs } from '@sonbit/server/test/career';
+import { createImage } from '@sonbit/server/test/files';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
 async function getJobPath({ api }: ScreenContext, title = 'Laser room nurse') {
@@ -54,6 +59,20 @@ export default [
     path: '/qualifications/new',
     prepare: ({ app, t }) => app.pressButton(t('files.choose')),
   },
+  {
+    name: 'career-proof-picked',
+    login: 'member',
+    path: '/qualifications/new',
+    async prepare({ app, t }) {
+      await app.pressButton(t('files.choose'));
+      await app.pickFile(t('files.sources.library'), {
+        name: 'licence.png',
+        mimeType: 'image/png',
+        buffer: await createImage(),
+      });
+      await app.getButton(t('files.replace')).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'career-resume', login: 'member', path: '/resume' },
   { name: 'career-resume-empty', login: 'newMember', path: '/resume' },
   { name: 'career-resume-edit', login: 'member', path: '/resume/edit' },
@@ -69,6 +88,30 @@ export default [
     name: 'career-job-closed',
     login: 'member',
     path: (context) => getJobPath(context, 'Seasonal vaccination nurse'),
+  },
+  {
+    name: 'career-job-archived',
+    path: '/',
+    async prepare({ app, server, t }) {
+      const key = randomUUID();
+      const { [key]: jobId } = await importJobs(server, [buildJob('Night nurse', { key })]);
+      const applicant = await createApplicant(server);
+      await applicant.call(jobsApi.createApplication, { body: { jobId } });
+      await importJobs(server, [buildJob('Night nurse', { key, archived: true })]);
+      await app.open(`/jobs/${jobId}`, applicant);
+      await app.getText(t('jobs.archivedHint')).waitFor();
+    },
+  },
+  {
+    name: 'career-apply-incomplete',
+    path: '/',
+    async prepare(context) {
+      const { app, server, t } = context;
+      const member = await createMember(server);
+      await member.call(careerApi.updateResume, { body: {} });
+      await app.open(await getApplyPath({ ...context, api: member }), member);
+      await app.pressButton(t('jobs.apply.submit'));
+    },
   },
   { name: 'career-apply', login: 'member', path: getApplyPath },
   { name: 'career-apply-without-resume', login: 'newMember', path: getApplyPath },

@@ -29,7 +29,12 @@ export default [
       await app.getText(t('leave.empty')).waitFor();
     },
   },
-  { name: 'work-leave-form', login: 'staff', path: '/leave-requests/new' },
+  {
+    name: 'work-leave-form',
+    login: 'staff',
+    path: '/leave-requests/new',
+    prepare: ({ app }) => app.getByRole('switch').click(),
+  },
   {
     name: 'work-leave-calendar',
     login: 'staff',
@@ -38,6 +43,18 @@ export default [
       await openDateField(context, 'start');
       await pressDay(context, 13);
       await openDateField(context, 'end');
+    },
+  },
+  {
+    name: 'work-leave-rostered',
+    login: 'rosteredStaff',
+    path: '/leave-requests/new',
+    async prepare(context) {
+      await openDateField(context, 'start');
+      await context.app.pressButton(context.t('common.calendar.nextMonth'));
+      await pressDay(context, 8);
+      await openDateField(context, 'end');
+      await pressDay(context, 14);
     },
   },
   {

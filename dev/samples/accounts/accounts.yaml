@@ -20,6 +20,11 @@ organizations:
       { learning: true, leave: false, documents: true, idCard: true, missions: true, feedback: true }
 staff:
   - { organization: hanbit, staffId: n-017, displayName: Minjun Park }
+  - organization: hanbit
+    staffId: n-021
+    displayName: Yuna Jung
+    workWeek: [tue, wed, thu, fri, sat]
+    rostered: true
   - { organization: onyu, staffId: s-004, displayName: Haeun Lee }
 operators:
   - { organization: hanbit, staffId: admin, displayName: Sample Administrator }

@@ -12,6 +12,8 @@ leaveBalances:
   - { organization: hanbit, staffId: n-017, year: "{{year:-1}}", grantedDays: 15, usedDays: 8 }
   - { organization: hanbit, staffId: n-017, year: "{{year:0}}", grantedDays: 15 }
   - { organization: hanbit, staffId: n-017, year: "{{year:+1}}", grantedDays: 16 }
+  - { organization: hanbit, staffId: n-021, year: "{{year:0}}", grantedDays: 15, usedDays: 2.5 }
+  - { organization: hanbit, staffId: n-021, year: "{{year:+1}}", grantedDays: 15 }
 holidays:
   - { audience: hanbit, date: "{{year:0}}-04-12", name: Clinic anniversary }
 conductRecords:

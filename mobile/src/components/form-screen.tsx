@@ -95,7 +95,7 @@ export function FormScreen({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty && !mutation.isSuccess, ({ data }) => {
     // A write that is already sent may still be stored, so it cannot be offered for discarding.
-    if (mutation.isPending && !mutation.tryCancel?.()) showToast(t('common.discard.stillSaving'));
+    if (mutation.isPending && !mutation.tryCancel?.()) showToast(t('common.discard.stillSaving'), 'primary');
     else setBlockedAction(data.action);
   });
 

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { useZodForm } from './use-zod-form';
 
 export interface EditForm<Input extends FieldValues, Output> extends UseFormReturn<Input, unknown, Output> {
   isDirty: boolean;
-  /** Returns the fields of `values` that the user edited. Sending others would undo another device's changes. */
+  /** Call on submit. Returns the edited fields of `values`: sending others would undo another device's changes. */
   pickChanges(values: Output): Partial<Output>;
 }
 
@@ -22,9 +22,12 @@ export function useEditForm<Input extends FieldValues, Output extends FieldValue
   useEffect(() => reset(savedValues, { keepDirtyValues: true }), [reset, savedValues]);
   // keepDirtyValues requires a subscription to dirtyFields.
   const dirtyNames = Object.keys(formState.dirtyFields);
+  // A request whose response was lost may be stored, so a field that is then changed back must be sent again.
+  const [sentNames] = useState(() => new Set<string>());
 
   function pickChanges(values: Output): Partial<Output> {
-    const changedEntries = Object.entries(values).filter(([name]) => dirtyNames.includes(name));
+    for (const name of dirtyNames) sentNames.add(name);
+    const changedEntries = Object.entries(values).filter(([name]) => sentNames.has(name));
     return Object.fromEntries(changedEntries) as Partial<Output>;
   }
 

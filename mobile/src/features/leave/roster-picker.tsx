@@ -1,4 +1,4 @@
-import { addDaysToDate, type IsoDate, WEEKDAYS } from '@sonbit/contract/dates';
+import { addDaysToDate, countDaysBetween, type IsoDate, WEEKDAYS } from '@sonbit/contract/dates';
 import { listDates } from '@sonbit/contract/leave-rules';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -68,8 +68,8 @@ function DayToggle({
 function splitIntoWeeks(period: DateRange): DateRange[] {
   const weeks: DateRange[] = [];
   for (let start = period.start; start <= period.end; start = addDaysToDate(start, WEEKDAYS.length)) {
-    const weekEnd = addDaysToDate(start, WEEKDAYS.length - 1);
-    weeks.push({ start, end: weekEnd < period.end ? weekEnd : period.end });
+    const endOffset = Math.min(WEEKDAYS.length - 1, countDaysBetween(start, period.end));
+    weeks.push({ start, end: addDaysToDate(start, endOffset) });
   }
   return weeks;
 }
