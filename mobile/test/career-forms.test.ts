@@ -11,15 +11,13 @@ const PHOTO = { id: ID, url: `/files/${ID}`, name: 'licence.jpg', mime: 'image/j
 const PROFILE = { accountId: ID, displayName: 'Mina', photoUrl: null, headline: '', visibility: 'private' };
 
 beforeEach(() => {
-  jest
-    .mocked(prepareUpload)
-    .mockResolvedValue({
-      uri: 'file:///new.jpg',
-      name: 'new.jpg',
-      mime: 'image/jpeg',
-      sizeBytes: 1024,
-      form: new FormData(),
-    });
+  jest.mocked(prepareUpload).mockResolvedValue({
+    uri: 'file:///new.jpg',
+    name: 'new.jpg',
+    mime: 'image/jpeg',
+    sizeBytes: 1024,
+    form: new FormData(),
+  });
 });
 
 function openForm(path: string, savedValues: object, initialUrl = path) {

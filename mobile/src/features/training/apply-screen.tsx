@@ -1,10 +1,4 @@
-import {
-  type BookingSummary,
-  newBookingSchema,
-  type Program,
-  type ProgramQuestion,
-  trainingApi,
-} from '@sonbit/contract/training';
+import { newBookingSchema, type Program, type ProgramQuestion, trainingApi } from '@sonbit/contract/training';
 import { createAnswerSchema } from '@sonbit/contract/training-rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -24,8 +18,8 @@ import { TextField } from '@/components/text-field';
 import { invalidateEndpoints } from '@/lib/api/query-keys';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiQuery } from '@/lib/api/use-api-query';
+import { showCreateResult } from '@/lib/create-result';
 import { joinCaption } from '@/lib/format';
-import { showToast } from '@/lib/toast';
 import { useClientId } from '@/lib/use-client-id';
 import { useZodForm } from '@/lib/use-zod-form';
 import { canApplyForSession, describeAvailability } from './availability';
@@ -44,15 +38,6 @@ function createFormSchema(questions: ProgramQuestion[]): z.ZodType<FormOutput, F
     questions.map((question) => [question.id, createAnswerSchema(question)]),
   );
   return z.object({ sessionId: newBookingSchema.shape.sessionId, answers: z.object(answerSchemas) });
-}
-
-/** A retry after a lost response returns the first booking, without the edits made since. */
-function matchesInput(booking: BookingSummary, { sessionId, answers = {} }: Partial<FormOutput>): boolean {
-  const storedAnswers = new Map(booking.answers.map(({ questionId, answer }) => [questionId, answer]));
-  return (
-    booking.sessionId === sessionId &&
-    Object.entries(answers).every(([questionId, answer]) => (storedAnswers.get(questionId) ?? '') === answer)
-  );
 }
 
 interface QuestionFieldProps {
@@ -99,8 +84,15 @@ function ApplyForm({
     hasInlineError: true,
     onSuccess(booking, { body }) {
       cacheBooking(queryClient, booking);
-      if (matchesInput(booking, body)) showToast(t('training.apply.sent'));
-      else showToast(t('training.apply.sentBeforeEdit'), 'danger');
+      const storedAnswers = Object.fromEntries(
+        booking.answers.map(({ questionId, answer }) => [questionId, answer]),
+      );
+      showCreateResult({
+        sentFields: { ...body.answers, sessionId: body.sessionId },
+        storedFields: { ...storedAnswers, sessionId: booking.sessionId },
+        successMessage: t('training.apply.sent'),
+        mismatchMessage: t('training.apply.sentBeforeEdit'),
+      });
     },
   });
 
