@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ACCOUNT_TYPES, featureFlagsSchema } from './access';
-import { alertCategorySchema } from './alerts';
+import { type AlertCategory, alertCategorySchema } from './alerts';
 import { idSchema, noContentSchema } from './common';
 import { timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -9,6 +9,7 @@ import { createTextSchema, createUntrimmedTextSchema } from './text';
 import { withMessage } from './validation';
 
 export const PASSWORD_LIMITS = { min: 10, max: 128 };
+export const CODE_LIFETIME_MINUTES = 10;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const displayNameSchema = createTextSchema({ min: 1, max: 80 });
@@ -19,6 +20,8 @@ const newPasswordSchema = createUntrimmedTextSchema(PASSWORD_LIMITS);
 const existingPasswordSchema = createUntrimmedTextSchema({ min: 1, max: PASSWORD_LIMITS.max });
 const codeSchema = z
   .string()
+  // Japanese and Chinese keyboards type full-width digits.
+  .normalize('NFKC')
   .trim()
   .refine(
     (code) => /^\d{6}$/.test(code),
@@ -44,6 +47,8 @@ const accountSchema = z.object({
   organizationName: z.string().nullable(),
   featureFlags: featureFlagsSchema,
   locale: localeSchema,
+  /** False while `locale` is only the default of an imported account. */
+  hasChosenLocale: z.boolean().default(false),
   verified: z.boolean(),
   mustChangePassword: z.boolean(),
   /** Categories whose notifications and reminders are off. The inbox keeps their alerts. */
@@ -55,6 +60,28 @@ export type Account = z.infer<typeof accountSchema>;
 const credentialsSchema = z.object({ token: z.string(), account: accountSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
+const accountChangesSchema = z
+  .object({
+    locale: localeSchema,
+    displayName: displayNameSchema,
+    mutedCategories: mutedCategoriesSchema,
+    /** Turns the named categories on or off, and leaves the others as they are. */
+    notifications: z.partialRecord(alertCategorySchema, z.boolean()),
+  })
+  .partial();
+export type AccountChanges = z.infer<typeof accountChangesSchema>;
+
+/** Returns `mutedCategories` after the changes in `notifications`. */
+export function applyNotificationChanges(
+  mutedCategories: AlertCategory[],
+  notifications: NonNullable<AccountChanges['notifications']>,
+): AlertCategory[] {
+  return alertCategorySchema.options.filter((category) => {
+    const isEnabled = notifications[category] ?? !mutedCategories.includes(category);
+    return !isEnabled;
+  });
+}
+
 export const authApi = {
   signUp: defineEndpoint({
     method: 'POST',
@@ -62,7 +89,8 @@ export const authApi = {
     summary: 'Create a member account, sign it in and mail a verification code',
     access: 'public',
     body: z.object({ email: emailSchema, password: newPasswordSchema, displayName: displayNameSchema }),
-    response: credentialsSchema,
+    // `codeSent` is false when the mail server did not accept the code.
+    response: credentialsSchema.extend({ codeSent: z.boolean().optional() }),
     status: 201,
   }),
   signInMember: defineEndpoint({
@@ -119,13 +147,7 @@ export const authApi = {
     path: '/me',
     summary: 'Change the language, the muted categories, or a member’s name',
     access: 'account',
-    body: z
-      .object({
-        locale: localeSchema,
-        displayName: displayNameSchema,
-        mutedCategories: mutedCategoriesSchema,
-      })
-      .partial(),
+    body: accountChangesSchema,
     response: accountSchema,
   }),
   deleteAccount: defineEndpoint({
@@ -144,6 +166,22 @@ export const authApi = {
     body: z.object({ currentPassword: existingPasswordSchema, newPassword: newPasswordSchema }),
     response: noContentSchema,
   }),
+  requestEmailChange: defineEndpoint({
+    method: 'POST',
+    path: '/me/email',
+    summary: 'Check the password, and mail a code to a new e-mail address',
+    access: 'membership',
+    body: z.object({ email: emailSchema, password: existingPasswordSchema }),
+    response: noContentSchema,
+  }),
+  confirmEmailChange: defineEndpoint({
+    method: 'POST',
+    path: '/me/email/confirm',
+    summary: 'Replace the e-mail address with the one that received the code, and verify it',
+    access: 'membership',
+    body: z.object({ email: emailSchema, code: codeSchema }),
+    response: accountSchema,
+  }),
   requestPasswordReset: defineEndpoint({
     method: 'POST',
     path: '/auth/password/forgot',
@@ -155,7 +193,7 @@ export const authApi = {
   resetPassword: defineEndpoint({
     method: 'POST',
     path: '/auth/password/reset',
-    summary: 'Set a new password with a mailed code, and revoke every token',
+    summary: 'Set a new password with a mailed code, verify the address and revoke every token',
     access: 'public',
     body: z.object({ email: emailSchema, code: codeSchema, password: newPasswordSchema }),
     response: noContentSchema,

@@ -1,5 +1,6 @@
 import { type FastifyBaseLogger, type FastifyInstance, fastify } from 'fastify';
 import type { AppContext } from './context';
+import { registerAppVersionCheck } from './http/app-version';
 import { registerAuthorization } from './http/authorization';
 import { commonErrors } from './http/common-errors';
 import { handleError } from './http/error-handler';
@@ -30,6 +31,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   });
   await registerResponseHeaders(app, context.clock);
   await registerSchemas(app);
+  registerAppVersionCheck(app, context.settings.MIN_APP_VERSION);
   registerAuthorization(app, context);
   for (const module of MODULES) {
     app.register(async (scope) => module.registerRoutes?.(scope, context, MODULES));

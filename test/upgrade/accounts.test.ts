@@ -14,7 +14,12 @@ test('members and staff sign in with their passwords', async () => {
     body: { organizationCode: 'hanbit', staffId: 'n-017', password },
   });
 
-  expect(member.account).toMatchObject({ verified: true, locale: 'en', mutedCategories: ['application'] });
+  expect(member.account).toMatchObject({
+    verified: true,
+    locale: 'en',
+    hasChosenLocale: true,
+    mutedCategories: ['application'],
+  });
   expect(staff.account).toMatchObject({ organizationName: 'Sample Clinic', featureFlags: { idCard: true } });
 });
 

@@ -1,7 +1,8 @@
+import { markVerified } from '@sonbit/server/modules/auth/accounts';
 import { replacePassword } from '@sonbit/server/modules/auth/password-changes';
 import { createMember } from '@sonbit/server/modules/auth/sign-up';
 import { accounts } from '@sonbit/server/modules/auth/tables';
-import { eq, ne } from 'drizzle-orm';
+import { ne } from 'drizzle-orm';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../logins';
 import type { SampleContext } from '../sample-context';
 
@@ -13,16 +14,16 @@ export async function createSampleAccounts({ appContext, setDay, importFile }: S
     await replacePassword(db, id, { password: SAMPLE_PASSWORD });
   }
 
-  const defaults = { password: SAMPLE_PASSWORD, locale: 'en' as const };
+  // With no `locale`, a sample member signs in in the device's language.
   const { account } = await createMember(appContext, {
-    ...defaults,
+    password: SAMPLE_PASSWORD,
     email: SAMPLE_LOGINS.member.authSubject,
     displayName: 'Seoyeon Kim',
   });
-  await db.update(accounts).set({ verified: true }).where(eq(accounts.id, account.id));
+  await markVerified(db, account.id);
   setDay(0);
   await createMember(appContext, {
-    ...defaults,
+    password: SAMPLE_PASSWORD,
     email: SAMPLE_LOGINS.newMember.authSubject,
     displayName: 'Jiwoo Choi',
   });

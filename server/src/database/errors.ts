@@ -11,6 +11,7 @@ const NETWORK_SYSCALLS = ['getaddrinfo', 'connect'];
 const DRIVER_CONNECTION_ERROR =
   /^Connection terminated|not queryable|timeout exceeded when trying to connect|^Query read timeout/;
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 
 /** The connection failed during `COMMIT`, so the transaction may have committed. Any other error means it did not. */
 export class UnconfirmedCommitError extends Error {
@@ -58,4 +59,9 @@ export function isDeletedAccountError(error: unknown): boolean {
     cause.code === FOREIGN_KEY_VIOLATION &&
     /_accounts_id_fk$/.test(cause.constraint ?? '')
   );
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION;
 }

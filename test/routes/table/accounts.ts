@@ -21,5 +21,7 @@ export const ACCOUNTS_ROUTES = {
   'GET /me': ANY_ACCOUNT,
   'PATCH /me': { ...ANY_ACCOUNT, body: { locale: 'ja', mutedCategories: ['work'] } },
   'DELETE /me': { ...MEMBERS, body: { password: PASSWORD } },
+  'POST /me/email': { ...MEMBERS, body: { email: EMAIL, password: PASSWORD } },
+  'POST /me/email/confirm': { ...MEMBERS, body: { email: EMAIL, code: '000000' } },
   'POST /me/password': { ...ANY_ACCOUNT, body: { currentPassword: 'wrong', newPassword: PASSWORD } },
 };

@@ -1,10 +1,13 @@
 import type { FeatureFlags } from '@sonbit/contract/access';
-import type { Account } from '@sonbit/contract/auth';
+import { type Account, type AccountChanges, applyNotificationChanges } from '@sonbit/contract/auth';
+import type { Locale } from '@sonbit/contract/locale';
 import { and, eq, not, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
+import type { Database, Executor } from '../../database/connection';
 import type { OwnedTable } from '../../database/idempotency';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { accounts, organizations } from './tables';
+
+export const DEFAULT_ACCOUNT_LOCALE = 'ko';
 
 /** Select these from `accounts` left-joined to `organizations`, and convert with `toAccount`. */
 export const accountColumns = {
@@ -24,13 +27,20 @@ export const accountColumns = {
   createdAt: accounts.createdAt,
 };
 
-type AccountRow = Omit<Account, 'featureFlags' | 'createdAt'> & {
+type AccountRow = Omit<Account, 'featureFlags' | 'locale' | 'hasChosenLocale' | 'createdAt'> & {
+  locale: Locale | null;
   featureFlags: FeatureFlags | null;
   createdAt: Date;
 };
 
 export function toAccount(row: AccountRow): Account {
-  return { ...row, featureFlags: row.featureFlags ?? {}, createdAt: row.createdAt.toISOString() };
+  return {
+    ...row,
+    featureFlags: row.featureFlags ?? {},
+    locale: row.locale ?? DEFAULT_ACCOUNT_LOCALE,
+    hasChosenLocale: row.locale !== null,
+    createdAt: row.createdAt.toISOString(),
+  };
 }
 
 export function buildStaffSubject(organizationCode: string, staffId: string): string {
@@ -60,14 +70,28 @@ export async function lockAccount(tx: Executor, accountId: string): Promise<void
   await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('no key update');
 }
 
+export async function markVerified(tx: Executor, accountId: string): Promise<void> {
+  await tx.update(accounts).set({ verified: true }).where(eq(accounts.id, accountId));
+}
+
 export async function updateAccount(
-  db: Executor,
+  db: Database,
   account: Account,
-  changes: Partial<Pick<Account, 'locale' | 'displayName' | 'mutedCategories'>>,
+  { notifications = {}, ...values }: AccountChanges,
 ): Promise<Account> {
   // A staff name appears on the ID card, so only the organization's import sets it.
-  if (changes.displayName && account.type !== 'member') throw commonErrors.create('account_type');
-  if (Object.keys(changes).length === 0) return account;
-  await db.update(accounts).set(changes).where(eq(accounts.id, account.id));
-  return getAccount(db, account.id);
+  if (values.displayName && account.type !== 'member') throw commonErrors.create('account_type');
+  return db.transaction(async (tx) => {
+    await lockAccount(tx, account.id);
+    const current = await getAccount(tx, account.id);
+    const mutedCategories = applyNotificationChanges(
+      values.mutedCategories ?? current.mutedCategories,
+      notifications,
+    );
+    await tx
+      .update(accounts)
+      .set({ ...values, mutedCategories })
+      .where(eq(accounts.id, account.id));
+    return getAccount(tx, account.id);
+  });
 }

@@ -1,6 +1,7 @@
+import { CODE_LIFETIME_MINUTES } from '@sonbit/contract/auth';
 import { formatMessage, type Locale, type LocalizedText } from '@sonbit/contract/locale';
 import type { AppContext } from '../../context';
-import { CODE_LIFETIME_MINUTES, type CodePurpose, issueCode } from './codes';
+import { type CodePurpose, type CodeScope, issueCode } from './codes';
 
 const SUBJECTS: Record<CodePurpose, LocalizedText> = {
   'verify-email': {
@@ -9,6 +10,13 @@ const SUBJECTS: Record<CodePurpose, LocalizedText> = {
     ja: 'Sonbitメール認証コード',
     'zh-Hans': 'Sonbit 邮箱验证码',
     'zh-Hant': 'Sonbit 電子郵件驗證碼',
+  },
+  'change-email': {
+    en: 'Confirm your new Sonbit e-mail address',
+    ko: 'Sonbit 이메일 변경 인증 코드',
+    ja: 'Sonbitメールアドレス変更の認証コード',
+    'zh-Hans': 'Sonbit 更换邮箱验证码',
+    'zh-Hant': 'Sonbit 變更電子郵件驗證碼',
   },
   'reset-password': {
     en: 'Your Sonbit password reset code',
@@ -27,9 +35,7 @@ const BODY: LocalizedText = {
   'zh-Hant': '驗證碼：{code}\n\n請在 {minutes} 分鐘內於 Sonbit App 輸入。若非本人操作，請忽略此郵件。',
 };
 
-interface CodeMail {
-  accountId: string;
-  purpose: CodePurpose;
+interface CodeMail extends CodeScope {
   email: string;
   locale: Locale;
 }
@@ -48,7 +54,10 @@ export async function sendCodeMail(
     });
     return true;
   } catch (error) {
-    context.logger.error({ err: error, ...scope }, 'mail delivery failed');
+    context.logger.error(
+      { err: error, accountId: scope.accountId, purpose: scope.purpose },
+      'mail delivery failed',
+    );
     return false;
   }
 }

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { CODE_LIFETIME_MINUTES } from '@sonbit/contract/auth';
 import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, gt } from 'drizzle-orm';
 import type { AppContext } from '../../context';
@@ -9,18 +10,22 @@ import { authErrors } from './errors';
 import { accounts, verificationCodes } from './tables';
 import { runThrottled } from './throttle';
 
-export const CODE_LIFETIME_MINUTES = 10;
-
 export type CodePurpose = typeof verificationCodes.$inferSelect.purpose;
 
-interface CodeScope {
+export interface CodeScope {
   accountId: string;
   purpose: CodePurpose;
+  /** For `change-email`: the code is valid only for this address. */
+  newEmail?: string;
 }
 
 /** Keyed, because a plain hash of six digits can be reversed by enumeration. */
-function hashCode({ settings }: AppContext, { accountId, purpose }: CodeScope, code: string): string {
-  return computeSignature(settings, [purpose, accountId, code]);
+function hashCode(
+  { settings }: AppContext,
+  { accountId, purpose, newEmail }: CodeScope,
+  code: string,
+): string {
+  return computeSignature(settings, [purpose, accountId, code, ...(newEmail ? [newEmail] : [])]);
 }
 
 /** Replaces any earlier code of the same scope. */
@@ -32,7 +37,7 @@ export async function issueCode(context: AppContext, scope: CodeScope): Promise<
   };
   await context.db
     .insert(verificationCodes)
-    .values({ ...scope, ...values })
+    .values({ accountId: scope.accountId, purpose: scope.purpose, ...values })
     .onConflictDoUpdate({ target: [verificationCodes.accountId, verificationCodes.purpose], set: values });
   return code;
 }
@@ -49,13 +54,13 @@ export async function revokeCodes(tx: Executor, accountId: string, purpose?: Cod
 /** Consumes `code` and runs `applyChange` in the same transaction, or counts a failed attempt and throws. */
 export async function redeemCode(
   context: AppContext,
-  { email, purpose, code }: { email: string; purpose: CodePurpose; code: string },
+  { email, code, ...scope }: Omit<CodeScope, 'accountId'> & { email: string; code: string },
   applyChange: (tx: Executor, accountId: string) => Promise<unknown>,
 ): Promise<void> {
   const isRedeemed = await runThrottled(context, { action: 'check-code', authSubject: email }, async (tx) => {
     const [account] = await tx.select({ id: accounts.id }).from(accounts).where(isActiveAccount(email));
     if (!account) return undefined;
-    const codeHash = hashCode(context, { accountId: account.id, purpose }, code);
+    const codeHash = hashCode(context, { ...scope, accountId: account.id }, code);
     const { rowCount } = await tx
       .delete(verificationCodes)
       .where(

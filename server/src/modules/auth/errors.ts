@@ -34,6 +34,14 @@ export const authErrors = defineErrors({
     'zh-Hans': '该邮箱已注册',
     'zh-Hant': '此電子郵件已註冊',
   },
+  email_unchanged: {
+    status: 400,
+    en: 'This is already your e-mail address',
+    ko: '지금 사용 중인 이메일이에요',
+    ja: '現在のメールアドレスと同じです',
+    'zh-Hans': '这已是您当前的邮箱',
+    'zh-Hant': '這已是您目前的電子郵件',
+  },
   common_password: {
     status: 400,
     en: 'This password is too common. Choose another.',

@@ -60,6 +60,19 @@ describe('password reset', () => {
     expect(getOutcome(await signIn(newPassword))).toBe('200');
   });
 
+  it('verifies the address', async () => {
+    await createMember(server, { email: 'lee@example.com', verified: false });
+    const body = { email: 'lee@example.com', password: newPassword };
+    await server.anonymous.call(authApi.requestPasswordReset, { body });
+    await resetPassword({ ...body, code: await waitForCode(body.email) });
+    expect((await server.anonymous.call(authApi.signInMember, { body })).account.verified).toBe(true);
+  });
+
+  it('accepts a code in full-width digits', async () => {
+    const code = (await requestResetCode()).replace(/\d/g, (digit) => '０１２３４５６７８９'[Number(digit)]);
+    expect(await resetPassword({ code })).toBe('204');
+  });
+
   it('revokes every token', async () => {
     await resetPassword({ code: await requestResetCode() });
     expect(getOutcome(await member.send(authApi.getAccount))).toBe('401 unauthenticated');

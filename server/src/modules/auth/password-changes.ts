@@ -2,7 +2,7 @@ import type { Account } from '@sonbit/contract/auth';
 import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { isActiveAccount } from './accounts';
+import { DEFAULT_ACCOUNT_LOCALE, isActiveAccount, markVerified } from './accounts';
 import { sendCodeMail } from './code-mail';
 import { redeemCode, revokeCodes } from './codes';
 import { authErrors } from './errors';
@@ -18,7 +18,7 @@ interface PasswordUpdate {
   keptSessionId?: string;
 }
 
-/** Stores the password and revokes any reset code and every session except `keptSessionId`. */
+/** Stores the password and revokes any reset or address-change code, and every session except `keptSessionId`. */
 export async function replacePassword(
   tx: Executor,
   accountId: string,
@@ -30,6 +30,7 @@ export async function replacePassword(
     .set({ passwordHash, mustChangePassword: isTemporary })
     .where(eq(accounts.id, accountId));
   await revokeCodes(tx, accountId, 'reset-password');
+  await revokeCodes(tx, accountId, 'change-email');
   await revokeAccountSessions(tx, accountId, keptSessionId);
 }
 
@@ -69,10 +70,11 @@ export async function requestPasswordReset(
     accountId: account.id,
     purpose: 'reset-password',
     email,
-    locale: requestLocale ?? account.locale,
+    locale: requestLocale ?? account.locale ?? DEFAULT_ACCOUNT_LOCALE,
   }).catch((error: unknown) => context.logger.error({ err: error }, 'reset code was not issued'));
 }
 
+/** The code proves access to the address, so a reset also verifies it. */
 export async function resetPassword(
   context: AppContext,
   { email, code, password }: { email: string; code: string; password: string },
@@ -80,6 +82,7 @@ export async function resetPassword(
   assertUncommonPassword(password);
   await redeemCode(context, { email, purpose: 'reset-password', code }, async (tx, accountId) => {
     await replacePassword(tx, accountId, { password });
+    await markVerified(tx, accountId);
     await clearAttempts(tx, context.settings, email, 'check-password');
   });
 }

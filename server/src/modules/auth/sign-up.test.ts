@@ -1,5 +1,5 @@
 import { authApi } from '@sonbit/contract/auth';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createApiClient, getOutcome } from '../../../test/api-client';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { getLatestCode } from '../../../test/smtp-server';
@@ -45,6 +45,19 @@ describe('sign-up', () => {
   ])('rejects password %#', async (password, expectedReason) => {
     const response = await server.anonymous.send(authApi.signUp, { body: { ...signUpBody, password } });
     expect(response.json().reason).toBe(expectedReason);
+  });
+
+  it('reports that the code was sent', async () => {
+    expect(await server.anonymous.call(authApi.signUp, { body: signUpBody })).toMatchObject({
+      codeSent: true,
+    });
+  });
+
+  it('reports that the code was not sent when the mail server is down', async () => {
+    vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValueOnce(new Error('Connection refused'));
+    expect(await server.anonymous.call(authApi.signUp, { body: signUpBody })).toMatchObject({
+      codeSent: false,
+    });
   });
 
   it('mails the code in the request language', async () => {

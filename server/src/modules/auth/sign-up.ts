@@ -1,7 +1,7 @@
 import type { Account, Credentials } from '@sonbit/contract/auth';
 import type { Locale } from '@sonbit/contract/locale';
-import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { markVerified } from './accounts';
 import { sendCodeMail } from './code-mail';
 import { redeemCode } from './codes';
 import { authErrors } from './errors';
@@ -14,15 +14,19 @@ interface SignUpInput {
   email: string;
   password: string;
   displayName: string;
-  locale: Locale;
+  locale?: Locale;
 }
 
-function sendVerificationCode(context: AppContext, member: Account): Promise<boolean> {
+function sendVerificationCode(
+  context: AppContext,
+  member: Account,
+  locale: Locale = member.locale,
+): Promise<boolean> {
   return sendCodeMail(context, {
     accountId: member.id,
     purpose: 'verify-email',
     email: member.authSubject,
-    locale: member.locale,
+    locale,
   });
 }
 
@@ -45,22 +49,26 @@ export async function createMember(
 }
 
 /** Succeeds even when the mail server is down: the member can request the code again. */
-export async function signUpMember(context: AppContext, input: SignUpInput): Promise<Credentials> {
+export async function signUpMember(
+  context: AppContext,
+  input: SignUpInput,
+): Promise<Credentials & { codeSent: boolean }> {
   const credentials = await createMember(context, input);
-  await sendVerificationCode(context, credentials.account);
-  return credentials;
+  return { ...credentials, codeSent: await sendVerificationCode(context, credentials.account) };
 }
 
-export async function resendVerificationCode(context: AppContext, account: Account): Promise<void> {
+export async function resendVerificationCode(
+  context: AppContext,
+  account: Account,
+  requestLocale?: Locale,
+): Promise<void> {
   if (account.verified) return;
   await countCodeRequest(context, account.authSubject);
-  const isSent = await sendVerificationCode(context, account);
+  const isSent = await sendVerificationCode(context, account, requestLocale);
   if (!isSent) throw authErrors.create('mail_unavailable');
 }
 
 export async function verifyEmail(context: AppContext, account: Account, code: string): Promise<Account> {
-  await redeemCode(context, { email: account.authSubject, purpose: 'verify-email', code }, (tx) =>
-    tx.update(accounts).set({ verified: true }).where(eq(accounts.id, account.id)),
-  );
+  await redeemCode(context, { email: account.authSubject, purpose: 'verify-email', code }, markVerified);
   return { ...account, verified: true };
 }

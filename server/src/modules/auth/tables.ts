@@ -33,7 +33,8 @@ export const accounts = pgTable(
     /** Null until a password is issued; such an account cannot sign in. */
     passwordHash: text(),
     mustChangePassword: boolean().notNull().default(false),
-    locale: text({ enum: LOCALES }).notNull().default('ko'),
+    /** Null until the person signs up in a language or chooses one. */
+    locale: text({ enum: LOCALES }),
     mutedCategories: jsonb().$type<AlertCategory[]>().notNull().default([]),
     verified: boolean().notNull().default(false),
     disabled: boolean().notNull().default(false),
@@ -64,7 +65,7 @@ export const verificationCodes = pgTable(
   'verification_codes',
   {
     accountId: createAccountIdColumn(),
-    purpose: text({ enum: ['verify-email', 'reset-password'] }).notNull(),
+    purpose: text({ enum: ['verify-email', 'reset-password', 'change-email'] }).notNull(),
     codeHash: text().notNull(),
     expiresAt: createTimestampColumn().notNull(),
   },

@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { healthApi } from '@sonbit/contract/health';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
@@ -11,19 +12,16 @@ async function rejectAfterTimeout(): Promise<never> {
 }
 
 export function registerHealthRoutes(app: FastifyInstance, context: AppContext): void {
-  app.get(
-    '/health',
-    { config: { access: 'public' }, schema: { summary: 'Check the database connection', security: [] } },
-    async (request, reply) => {
-      try {
-        await Promise.race([context.db.execute(sql`select 1`), rejectAfterTimeout()]);
-        return { status: 'ok' };
-      } catch (error) {
-        request.log.warn({ err: error }, 'health check failed');
-        return reply.code(503).send({ status: 'database_unavailable' });
-      }
-    },
-  );
+  const { path, access, summary } = healthApi.getHealth;
+  app.get(path, { config: { access }, schema: { summary, security: [] } }, async (request, reply) => {
+    try {
+      await Promise.race([context.db.execute(sql`select 1`), rejectAfterTimeout()]);
+      return { status: 'ok' };
+    } catch (error) {
+      request.log.warn({ err: error }, 'health check failed');
+      return reply.code(503).send({ status: 'database_unavailable' });
+    }
+  });
   app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, async () =>
     app.swagger(),
   );
