@@ -2,6 +2,8 @@ const { version } = require('./package.json');
 const { ios: permissionTexts } = require('./src/locales/en/permissions.json');
 
 const APPLICATION_ID = 'app.sonbit';
+// Opens the App Store. Replace it with the URL of the app's listing once there is one.
+const APP_STORE_URL = 'itms-apps://apps.apple.com';
 const LOCALES = ['ko', 'en', 'ja', 'zh-Hans', 'zh-Hant'];
 const COLORS = { brand: '#0F5BC4', lightSurface: '#E9EFF7', darkSurface: '#0A182C' };
 
@@ -23,11 +25,13 @@ function createAppConfig(mobileDirectory) {
     ),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      appStoreUrl: APP_STORE_URL,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
       // The cache holds licences and staff records, which must not reach a cloud backup.
       allowBackup: false,
       adaptiveIcon: {

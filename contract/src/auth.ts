@@ -57,6 +57,14 @@ const accountSchema = z.object({
 });
 export type Account = z.infer<typeof accountSchema>;
 
+export type LoginName = { email: string } | { organizationCode: string; staffId: string };
+
+/** Returns what the account's owner types on Sign-in. A staff subject is `organizationCode/staffId`. */
+export function getLoginName({ authSubject, staffId }: Account): LoginName {
+  if (!staffId) return { email: authSubject };
+  return { organizationCode: authSubject.slice(0, authSubject.indexOf('/')), staffId };
+}
+
 const credentialsSchema = z.object({ token: z.string(), account: accountSchema });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { setApiUrl } from '@/lib/api/app-client';
+import { isServerReachable, setApiUrl } from '@/lib/api/app-client';
 import { trackAppFocus, trackConnectivity } from '@/lib/connectivity';
 import { type Device, setDevice } from '@/lib/device';
 
@@ -15,7 +15,7 @@ export function start(device: Device, apiUrl: string | undefined): void {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
   setDevice(device);
   setApiUrl(apiUrl);
-  trackConnectivity();
+  trackConnectivity(isServerReachable);
   trackAppFocus();
   void preventAutoHideAsync();
   registerRootComponent(App);

@@ -6,7 +6,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRejection, isPermanentFailure } from '@/lib/api/request-error';
-import { useIsOnline } from '@/lib/connectivity';
+import { checkConnection, useIsOnline } from '@/lib/connectivity';
 import { getErrorMessage } from '@/lib/error-message';
 import { navigateHome } from '@/lib/navigation';
 import { ErrorBanner } from './banner';
@@ -87,6 +87,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
         tone="warning"
         title={t('common.notSavedOffline')}
         message={t('common.notSavedOfflineHint')}
+        action={{ label: t('common.retry'), onPress: checkConnection }}
       />
     );
   if (query.error) return <FailedState error={query.error} onRetry={query.refetch} />;

@@ -1,3 +1,4 @@
+import type { Account } from '@sonbit/contract/auth';
 import { type Locale, resolveLocale } from '@sonbit/contract/locale';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
@@ -6,10 +7,19 @@ import { TRANSLATION_LOADERS } from '@/locales';
 import { logFailure } from './log';
 import { usePreferences } from './preferences';
 
+function getDeviceLocale(): Locale {
+  return resolveLocale(getLocales().map(({ languageTag }) => languageTag));
+}
+
 export function getLocale(): Locale {
-  return (
-    usePreferences.getState().locale ?? resolveLocale(getLocales().map(({ languageTag }) => languageTag))
-  );
+  return usePreferences.getState().locale ?? getDeviceLocale();
+}
+
+/** Replaces the previous person's language with that of `account`, unless one was chosen for this sign-in. */
+export function adoptAccountLocale(account: Account): void {
+  if (usePreferences.getState().isLocaleUnsaved) return;
+  const followsDevice = !account.hasChosenLocale || account.locale === getDeviceLocale();
+  usePreferences.setState({ locale: followsDevice ? null : account.locale });
 }
 
 export function useLocale(): Locale {

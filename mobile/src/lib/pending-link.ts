@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { NotificationTarget } from './device';
 
-const ENTRY_ROUTE = /^\/(welcome|sign-in|sign-up|forgot-password)?(\?|$)/;
+const ENTRY_ROUTE = /^\/(welcome|sign-in|sign-up|forgot-password|privacy-notice)?(\?|$)/;
 const APP_ROUTE = /^\/[a-z]/;
 
 interface PendingLink extends NotificationTarget {
@@ -9,8 +9,14 @@ interface PendingLink extends NotificationTarget {
   accountId?: string;
 }
 
-/** A link that waits for a sign-in. */
-export const usePendingLink = create<{ link: PendingLink | null }>(() => ({ link: null }));
+interface PendingNavigation {
+  /** A link that waits for a sign-in. */
+  link: PendingLink | null;
+  /** A route to open after the sign-in, on top of the link's target. */
+  modalRoute: string | null;
+}
+
+export const usePendingLink = create<PendingNavigation>(() => ({ link: null, modalRoute: null }));
 
 /** Whether `route` only leads into the app, so that it is never a link's target. */
 export function isEntryRoute(route: string): boolean {

@@ -8,20 +8,29 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 interface Preferences {
   /** Null follows the device language. */
   locale: Locale | null;
+  /** Whether the person now at the device chose `locale`, and their account does not have it yet. */
+  isLocaleUnsaved: boolean;
   appearance: (typeof APPEARANCES)[number];
   hasAcceptedDisclaimer: boolean;
   /** Server time minus device time. */
   clockOffsetMs: number;
+  /** The organization code of the last account to sign out. Null after a member. */
+  organizationCode: string | null;
+  /** A password reset that waits for its mailed code. */
+  passwordReset: { email: string; expiresAtMs: number } | null;
 }
 
 const DEFAULT_PREFERENCES: Preferences = {
   locale: null,
+  isLocaleUnsaved: false,
   appearance: 'system',
   hasAcceptedDisclaimer: false,
   clockOffsetMs: 0,
+  organizationCode: null,
+  passwordReset: null,
 };
 
-/** Device-wide settings. They hold no account data, so they survive sign-out. */
+/** Device-wide settings and the state of the signed-out screens. They survive sign-out. */
 export const usePreferences = create<Preferences>()(
   persist(() => DEFAULT_PREFERENCES, {
     name: 'preferences',

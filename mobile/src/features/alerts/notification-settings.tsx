@@ -1,6 +1,6 @@
 import { canUseFeature, type Feature, TAB_FEATURES } from '@sonbit/contract/access';
 import { type AlertCategory, alertCategorySchema } from '@sonbit/contract/alerts';
-import { authApi } from '@sonbit/contract/auth';
+import { applyNotificationChanges, authApi } from '@sonbit/contract/auth';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/list-card';
@@ -8,7 +8,7 @@ import { Section } from '@/components/section';
 import { SwitchRow } from '@/components/selection-rows';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useAccount, useSession } from '@/lib/session/session-provider';
-import { setSessionAccount } from '@/lib/session/session-store';
+import { setSessionAccount, useSessionStore } from '@/lib/session/session-store';
 import { CATEGORY_STYLES } from './category-styles';
 import { NotificationPermissionBanner } from './notification-permission-banner';
 
@@ -19,27 +19,38 @@ const CATEGORY_FEATURES: Record<AlertCategory, Feature[]> = {
   work: [...TAB_FEATURES.work, ...TAB_FEATURES.records],
 };
 
-export function NotificationSettings(): ReactNode {
+/** Sends and stores only its own category, so that it cannot undo another switch or another device. */
+function CategorySwitch({ category }: { category: AlertCategory }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const account = useAccount();
-  const updateAccount = useApiMutation(authApi.updateAccount, {
-    onSuccess: (updated) => setSessionAccount(session, updated),
+  const { mutedCategories } = useAccount();
+  const { mutate, isPending, variables } = useApiMutation(authApi.updateAccount, {
+    onSuccess(_, { body: { notifications = {} } }) {
+      const account = useSessionStore.getState().signedIn?.account;
+      if (!account) return;
+      setSessionAccount(session, {
+        ...account,
+        mutedCategories: applyNotificationChanges(account.mutedCategories, notifications),
+      });
+    },
   });
-  const pendingCategories = updateAccount.isPending
-    ? updateAccount.variables.body.mutedCategories
-    : undefined;
-  const mutedCategories = pendingCategories ?? account.mutedCategories;
+  const pendingValue = isPending ? variables.body.notifications?.[category] : undefined;
+  return (
+    <SwitchRow
+      {...CATEGORY_STYLES[category]}
+      title={t(`alerts.categories.${category}`)}
+      value={pendingValue ?? !mutedCategories.includes(category)}
+      onChange={(isEnabled) => mutate({ body: { notifications: { [category]: isEnabled } } })}
+    />
+  );
+}
+
+export function NotificationSettings(): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
   const categories = alertCategorySchema.options.filter((category) =>
     CATEGORY_FEATURES[category].some((feature) => canUseFeature(account, feature)),
   );
-
-  function setCategoryEnabled(category: AlertCategory, isEnabled: boolean): void {
-    const otherCategories = mutedCategories.filter((muted) => muted !== category);
-    updateAccount.mutate({
-      body: { mutedCategories: isEnabled ? otherCategories : [...otherCategories, category] },
-    });
-  }
 
   if (categories.length === 0) return null;
   return (
@@ -47,13 +58,7 @@ export function NotificationSettings(): ReactNode {
       <NotificationPermissionBanner message={t('alerts.permission.deniedTitle')} />
       <ListCard>
         {categories.map((category) => (
-          <SwitchRow
-            key={category}
-            {...CATEGORY_STYLES[category]}
-            title={t(`alerts.categories.${category}`)}
-            value={!mutedCategories.includes(category)}
-            onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
-          />
+          <CategorySwitch key={category} category={category} />
         ))}
       </ListCard>
     </Section>

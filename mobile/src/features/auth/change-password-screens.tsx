@@ -1,4 +1,4 @@
-import { authApi, PASSWORD_LIMITS } from '@sonbit/contract/auth';
+import { authApi, getLoginName, PASSWORD_LIMITS } from '@sonbit/contract/auth';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { useAccount, useSession } from '@/lib/session/session-provider';
 import { setSessionAccount } from '@/lib/session/session-store';
 import { showToast } from '@/lib/toast';
 import { useZodForm } from '@/lib/use-zod-form';
+import { confirmPassword } from './confirm-password';
 import { INTERMEDIATE_FIELD } from './field-presets';
 import { SignOutButton } from './sign-out-button';
 
@@ -33,6 +34,10 @@ function usePasswordForm(currentPasswordLabel: string): PasswordForm {
   });
   const mutation = useApiMutation(authApi.changePassword, {
     hasInlineError: true,
+    lostResponse: {
+      repeatCode: 'wrong_password',
+      recoverResponse: ({ body }) => confirmPassword(getLoginName(account), body.newPassword),
+    },
     onSuccess() {
       setSessionAccount(session, { ...account, mustChangePassword: false });
       showToast(t('auth.change.done'));

@@ -1,5 +1,6 @@
 import { authApi, PASSWORD_LIMITS } from '@sonbit/contract/auth';
-import { type ReactNode, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
 import { FormScreen, SubmitFooter } from '@/components/form-screen';
@@ -11,14 +12,20 @@ import { PasswordField, TextField } from '@/components/text-field';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { showToast } from '@/lib/toast';
 import { useZodForm } from '@/lib/use-zod-form';
+import { confirmPassword } from './confirm-password';
 import { CODE_FIELD, EMAIL_FIELD } from './field-presets';
+import { clearPendingReset, findPendingResetEmail, savePendingReset } from './pending-reset';
 
 function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(authApi.requestPasswordReset.body, { email: '' });
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { control, handleSubmit } = useZodForm(authApi.requestPasswordReset.body, { email });
   const requestCode = useApiMutation(authApi.requestPasswordReset, {
     hasInlineError: true,
-    onSuccess: (_, { body }) => onCodeSent(body.email),
+    onSuccess(_, { body }) {
+      savePendingReset(body.email);
+      onCodeSent(body.email);
+    },
   });
   const submitForm = handleSubmit((body) => requestCode.mutate({ body }));
   return (
@@ -48,10 +55,17 @@ function NewPasswordStep({ email }: { email: string }): ReactNode {
     password: '',
   });
   const resendCode = useApiMutation(authApi.requestPasswordReset, {
-    onSuccess: () => showToast(t('auth.codeSent')),
+    onSuccess() {
+      savePendingReset(email);
+      showToast(t('auth.codeSent'));
+    },
   });
   const resetPassword = useApiMutation(authApi.resetPassword, {
     hasInlineError: true,
+    lostResponse: {
+      repeatCode: 'wrong_code',
+      recoverResponse: ({ body }) => confirmPassword({ email }, body.password),
+    },
     onSuccess: () => showToast(t('auth.reset.done')),
   });
   const submitForm = handleSubmit((body) => resetPassword.mutate({ body }));
@@ -84,6 +98,8 @@ function NewPasswordStep({ email }: { email: string }): ReactNode {
 }
 
 export function ForgotPasswordScreen(): ReactNode {
-  const [email, setEmail] = useState<string>();
+  const [email, setEmail] = useState(findPendingResetEmail);
+  // Closing the screen ends the reset, whether or not it succeeded.
+  useEffect(() => clearPendingReset, []);
   return email ? <NewPasswordStep email={email} /> : <EmailStep onCodeSent={setEmail} />;
 }

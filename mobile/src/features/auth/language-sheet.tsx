@@ -15,7 +15,7 @@ export function LanguageSheet({ onClose }: { onClose(): void }): ReactNode {
       label={t('settings.language')}
       options={OPTIONS}
       value={useLocale()}
-      onChange={(locale) => usePreferences.setState({ locale })}
+      onChange={(locale) => usePreferences.setState({ locale, isLocaleUnsaved: true })}
       onClose={onClose}
     />
   );

@@ -9,6 +9,7 @@ import type { MutationState } from '@/components/form-screen';
 import { Column, Row } from '@/components/layout';
 import { PasswordField, TextField } from '@/components/text-field';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
+import { usePreferences } from '@/lib/preferences';
 import { beginSession } from '@/lib/session/session-store';
 import { useZodForm } from '@/lib/use-zod-form';
 import { SPACING } from '@/theme/tokens';
@@ -22,12 +23,21 @@ interface SignInForm {
 
 export function useMemberSignInForm(): SignInForm {
   const { t } = useTranslation();
-  const { control, handleSubmit, setFocus } = useZodForm(authApi.signInMember.body, {
+  const { control, getValues, handleSubmit, reset, setFocus } = useZodForm(authApi.signInMember.body, {
     email: '',
     password: '',
   });
   const mutation = useApiMutation(authApi.signInMember, { hasInlineError: true, onSuccess: beginSession });
   const onSubmit = handleSubmit((body) => mutation.mutate({ body }));
+
+  function openPasswordReset(): void {
+    const email = getValues('email');
+    // After the reset, the typed password and its error would be out of date.
+    reset({ email, password: '' });
+    mutation.reset();
+    router.navigate({ pathname: '/forgot-password', params: { email } });
+  }
+
   const fields = (
     <>
       <TextField
@@ -48,7 +58,7 @@ export function useMemberSignInForm(): SignInForm {
           onSubmitEditing={onSubmit}
         />
         <Row justify="flex-end">
-          <TextButton label={t('auth.forgotPassword')} onPress={() => router.navigate('/forgot-password')} />
+          <TextButton label={t('auth.forgotPassword')} onPress={openPasswordReset} />
         </Row>
       </Column>
     </>
@@ -59,7 +69,7 @@ export function useMemberSignInForm(): SignInForm {
 export function useStaffSignInForm(): SignInForm {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useZodForm(authApi.signInStaff.body, {
-    organizationCode: '',
+    organizationCode: usePreferences.getState().organizationCode ?? '',
     staffId: '',
     password: '',
   });

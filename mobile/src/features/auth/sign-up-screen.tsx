@@ -1,18 +1,23 @@
 import { authApi, PASSWORD_LIMITS } from '@sonbit/contract/auth';
+import { router } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '@/components/button';
 import { FormScreen } from '@/components/form-screen';
 import { Text } from '@/components/text';
 import { PasswordField, TextField } from '@/components/text-field';
+import { useApi } from '@/lib/api/api-provider';
 import { useApiMutation } from '@/lib/api/use-api-mutation';
-import { setPendingLink } from '@/lib/pending-link';
+import { usePendingLink } from '@/lib/pending-link';
 import { beginSession } from '@/lib/session/session-store';
 import { useZodForm } from '@/lib/use-zod-form';
 import { EMAIL_FIELD, INTERMEDIATE_FIELD } from './field-presets';
 
 export function SignUpScreen(): ReactNode {
   const { t } = useTranslation();
+  const api = useApi();
   const { control, handleSubmit, setFocus, formState } = useZodForm(authApi.signUp.body, {
     displayName: '',
     email: '',
@@ -20,8 +25,13 @@ export function SignUpScreen(): ReactNode {
   });
   const signUp = useApiMutation(authApi.signUp, {
     hasInlineError: true,
-    onSuccess(credentials) {
-      setPendingLink({ targetRoute: '/verify-email' });
+    lostResponse: {
+      repeatCode: 'email_in_use',
+      recoverResponse: (input) => api.call(authApi.signInMember, input),
+    },
+    onSuccess({ codeSent, ...credentials }) {
+      const query = codeSent === undefined ? '' : `?codeSent=${codeSent}`;
+      usePendingLink.setState({ modalRoute: `/verify-email${query}` });
       return beginSession(credentials);
     },
   });
@@ -61,6 +71,11 @@ export function SignUpScreen(): ReactNode {
         hint={t('auth.passwordHint', PASSWORD_LIMITS)}
         autoComplete="new-password"
         onSubmitEditing={submitForm}
+      />
+      <TextButton
+        icon={ShieldCheck}
+        label={t('settings.privacyNotice.title')}
+        onPress={() => router.navigate('/privacy-notice')}
       />
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { careerApi } from '@sonbit/contract/career';
+import { staffCardApi } from '@sonbit/contract/staff-card';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
@@ -20,7 +21,8 @@ export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, email, organizationName, staffId, verified } = useAccount();
   const profileQuery = useApiQuery(careerApi.getProfile, {}, { isEnabled: useCanUseFeature('career') });
-  const photoUri = useImageUri(profileQuery.data?.photoUrl);
+  const cardQuery = useApiQuery(staffCardApi.getCard, {}, { isEnabled: useCanUseFeature('idCard') });
+  const photoUri = useImageUri((profileQuery.data ?? cardQuery.data)?.photoUrl);
   const isVeryNarrow = useIsVeryNarrow();
   return (
     <Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
+import { useLocaleSync } from '@/features/auth/use-locale-sync';
 import { useNoteSync } from '@/features/notes/queries';
 import { useDueItemsPrefetch } from '@/features/review/use-due-items';
 import { StaffCardPrefetch } from '@/features/staff-card/staff-card-prefetch';
@@ -8,6 +9,7 @@ import { getOutbox } from '@/lib/outbox/outbox';
 import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
 import { useBackgroundSync } from '@/lib/use-background-sync';
 import { usePendingLinkNavigation } from './link-navigation';
+import { useLockedTabRedirect } from './use-locked-tab-redirect';
 import { useReminderSchedule } from './use-reminder-schedule';
 
 /** Runs for the whole session. A component of its own, so that its updates re-render no screen. */
@@ -18,6 +20,8 @@ export function BackgroundTasks(): ReactNode {
   useOfflineBookings();
   usePushChannel();
   useReminderSchedule();
+  useLocaleSync();
+  useLockedTabRedirect();
   usePendingLinkNavigation();
   return useCanUseFeature('idCard') && <StaffCardPrefetch />;
 }

@@ -32,7 +32,7 @@ export function useLinkCapture(): void {
 export function usePendingLinkNavigation(): void {
   const session = useSession();
   const pathname = usePathname();
-  const link = usePendingLink((state) => state.link);
+  const { link, modalRoute } = usePendingLink();
   // The first route after sign-in redirects to a tab, which would replace a link opened earlier.
   const hasRedirected = !isEntryRoute(pathname);
 
@@ -43,6 +43,12 @@ export function usePendingLinkNavigation(): void {
     if (link.alertId) markAlertRead(session, link.alertId);
     router.navigate(link.targetRoute);
   }, [link, hasRedirected, session]);
+
+  useEffect(() => {
+    if (!modalRoute || link || !hasRedirected) return;
+    usePendingLink.setState({ modalRoute: null });
+    router.navigate(modalRoute);
+  }, [modalRoute, link, hasRedirected]);
 
   useEffect(
     () =>

@@ -21,6 +21,9 @@ export interface ApiClientOptions {
   isOnline(): boolean;
   onServerTime(serverTimeMs: number): void;
   onUnauthorized?(): void;
+  onForbidden?(): void;
+  /** Observes every failed call. */
+  onFailure?(error: unknown): void;
 }
 
 /** Bound to one token for its lifetime, so a late response cannot affect another account. */
@@ -71,29 +74,43 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
+  async function callEndpoint(
+    endpoint: Endpoint,
+    { params, query, body }: UntypedInput,
+    overrides?: AxiosRequestConfig,
+  ): Promise<unknown> {
+    const response = await sendRequest({
+      method: endpoint.method,
+      url: buildPath(endpoint, params),
+      params: query,
+      data: body,
+      ...overrides,
+    });
+
+    const serverTimeMs = Number(response.headers['server-time']);
+    if (serverTimeMs) options.onServerTime(serverTimeMs);
+    if (response.status === 401) options.onUnauthorized?.();
+    if (response.status === 403) options.onForbidden?.();
+    if (isAlreadyDeleted(endpoint, response)) return undefined;
+    if (response.status >= 400) throw toResponseError(response);
+
+    const result = parseResponse(endpoint.response, response.status === 204 ? undefined : response.data);
+    if (!result.success) throw new RequestError('invalid_response');
+    return result.data;
+  }
+
   return {
     baseUrl,
     authHeaders,
     async call(endpoint, input, overrides) {
-      const { params, query, body } = input as UntypedInput;
-      const url = buildPath(endpoint, params);
-      const response = await sendRequest({
-        method: endpoint.method,
-        url,
-        params: query,
-        data: body,
-        ...overrides,
-      });
-
-      const serverTimeMs = Number(response.headers['server-time']);
-      if (serverTimeMs) options.onServerTime(serverTimeMs);
-      if (response.status === 401) options.onUnauthorized?.();
-      if (isAlreadyDeleted(endpoint, response)) return undefined as EndpointResponse<typeof endpoint>;
-      if (response.status >= 400) throw toResponseError(response);
-
-      const result = parseResponse(endpoint.response, response.status === 204 ? undefined : response.data);
-      if (!result.success) throw new RequestError('invalid_response');
-      return result.data as EndpointResponse<typeof endpoint>;
+      try {
+        return (await callEndpoint(endpoint, input as UntypedInput, overrides)) as EndpointResponse<
+          typeof endpoint
+        >;
+      } catch (error) {
+        options.onFailure?.(error);
+        throw error;
+      }
     },
   };
 }

@@ -1,3 +1,5 @@
+import { UPDATE_REQUIRED_STATUS } from '@sonbit/contract/app-version';
+
 type RequestErrorKind = 'rejected' | 'offline' | 'timeout' | 'network' | 'invalid_response';
 
 interface Rejection {
@@ -8,7 +10,7 @@ interface Rejection {
 }
 
 const UNANSWERED_KINDS: RequestErrorKind[] = ['offline', 'timeout', 'network'];
-const RETRYABLE_STATUSES = [401, 408, 429];
+const RETRYABLE_STATUSES = [401, 408, UPDATE_REQUIRED_STATUS, 429];
 
 export class RequestError extends Error {
   readonly kind: RequestErrorKind;
@@ -36,6 +38,11 @@ export function isUnanswered(error: unknown): boolean {
 /** Whether the API gave no usable response, as behind a captive portal. */
 export function isConnectionFailure(error: unknown): boolean {
   return error instanceof RequestError && error.kind !== 'rejected';
+}
+
+/** Whether the request was sent and got no usable response, so that the server may have handled it. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return error instanceof RequestError && error.kind !== 'rejected' && error.kind !== 'offline';
 }
 
 /** Whether sending the same request again would fail in the same way. */

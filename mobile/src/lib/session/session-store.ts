@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Account, Credentials } from '@sonbit/contract/auth';
-import Constants from 'expo-constants';
+import { type Account, authApi, type Credentials, getLoginName } from '@sonbit/contract/auth';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { createQueryClient } from '../api/api-provider';
 import { createAppClient } from '../api/app-client';
+import { invalidateEndpoints } from '../api/query-keys';
+import { APP_VERSION } from '../app-version';
 import { getDevice } from '../device';
+import { adoptAccountLocale } from '../i18n';
 import { logFailure } from '../log';
 import { migrateStateQueues } from '../outbox/stored-entries';
+import { usePreferences } from '../preferences';
 import { createAccountStorage, removeSessionData } from '../storage/account-storage';
 import { persistQueries } from '../storage/query-persistence';
 import type { Session } from './session';
@@ -38,14 +41,19 @@ async function openSession({ token, account }: Credentials): Promise<void> {
   const session: Session = {
     accountId: account.id,
     signal,
-    api: createAppClient({ token, signal, onUnauthorized: () => void endSession(session, 'expired') }),
+    api: createAppClient({
+      token,
+      signal,
+      onUnauthorized: () => void endSession(session, 'expired'),
+      // The stored account allowed the request, so its flags may be outdated.
+      onForbidden: () => void invalidateEndpoints(session.queryClient, [authApi.getAccount]),
+    }),
     queryClient: createQueryClient(),
     storage: createAccountStorage(AsyncStorage, account.id, signal),
   };
   abortControllers.set(session, abortController);
   await migrateStateQueues(session.storage).catch(logFailure('Queue migration'));
-  const appVersion = Constants.expoConfig?.version ?? '';
-  await persistQueries(session.queryClient, session.storage, appVersion).catch(
+  await persistQueries(session.queryClient, session.storage, APP_VERSION).catch(
     logFailure('Query cache restore'),
   );
   useSessionStore.setState({ signedIn: { session, account }, hasExpired: false });
@@ -85,13 +93,22 @@ export function beginSession(credentials: Credentials): Promise<void> {
     await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(credentials.account)).catch(
       logFailure('Account write'),
     );
+    adoptAccountLocale(credentials.account);
     await openSession(credentials);
   });
+}
+
+function prepareNextSignIn(account: Account): void {
+  const login = getLoginName(account);
+  const organizationCode = 'organizationCode' in login ? login.organizationCode : null;
+  usePreferences.setState({ organizationCode, isLocaleUnsaved: false });
 }
 
 /** An expired session keeps its outbox and drafts. A sign-out removes them, even if it met a 401. */
 export async function endSession(session: Session, cause: 'signed-out' | 'expired'): Promise<void> {
   if (session.signal.aborted && cause === 'expired') return;
+  const { signedIn } = useSessionStore.getState();
+  if (signedIn) prepareNextSignIn(signedIn.account);
   abortControllers.get(session)?.abort();
   useSessionStore.setState({ signedIn: null, hasExpired: cause === 'expired' });
   await enqueueTask(async () => {
