@@ -25,6 +25,7 @@ export const MEMBER: Account = {
   organizationName: null,
   featureFlags: {},
   locale: 'en',
+  hasChosenLocale: true,
   verified: true,
   mustChangePassword: false,
   mutedCategories: [],
@@ -32,6 +33,7 @@ export const MEMBER: Account = {
 };
 export const STAFF: Account = {
   ...MEMBER,
+  authSubject: 'clinic/n-101',
   type: 'staff',
   email: null,
   staffId: 'n-101',
@@ -45,6 +47,8 @@ interface LaunchOptions {
   account?: Account;
   token?: string;
   initialUrl?: string;
+  /** AsyncStorage values by key, as an earlier launch left them. */
+  storedValues?: Record<string, unknown>;
   /** Response bodies by path. A request for any other path stays pending. */
   responses?: Record<string, unknown>;
   /** Receives the requests that `responses` does not answer. */
@@ -61,6 +65,7 @@ export async function launchApp({
   account,
   token = 'stored-token',
   initialUrl,
+  storedValues = {},
   responses,
   handleRequest,
 }: LaunchOptions = {}): Promise<void> {
@@ -77,6 +82,8 @@ export async function launchApp({
   usePreferences.setState(usePreferences.getInitialState());
   await AsyncStorage.clear();
   if (account) await beginSession({ token, account });
+  for (const [key, value] of Object.entries(storedValues))
+    await AsyncStorage.setItem(key, JSON.stringify(value));
   // The app must restore the session from storage.
   useSessionStore.setState(useSessionStore.getInitialState());
 

@@ -62,6 +62,6 @@ for (const flag of FEATURE_FLAGS) {
     await setFeatureFlags(server, staff, { [flag]: false });
     await app.returnToForeground();
 
-    await expect(app.getByRole('heading', 'Not available for your account')).toBeVisible();
+    await expect(app.getText('Not available for your account').first()).toBeVisible();
   });
 }

@@ -38,6 +38,20 @@ export default [
     },
   },
   { name: 'verify-email', login: 'newMember', path: '/verify-email' },
+  { name: 'verify-email-not-sent', login: 'newMember', path: '/verify-email?codeSent=false' },
+  { name: 'change-email', login: 'newMember', path: '/change-email' },
+  { name: 'privacy-notice', path: '/privacy-notice' },
+  {
+    name: 'update-required',
+    login: 'member',
+    path: '/me',
+    async prepare({ app, t }) {
+      const json = { code: 'update_required', reason: 'Update Sonbit' };
+      await app.page.route('**/api/me', (route) => route.fulfill({ status: 426, json }));
+      await app.relaunch('/me');
+      await app.getText(t('auth.update.title')).waitFor();
+    },
+  },
   { name: 'operator-notice', login: 'operator', path: '/' },
   {
     name: 'required-password',

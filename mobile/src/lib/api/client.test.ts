@@ -1,9 +1,12 @@
 import { alertsApi } from '@sonbit/contract/alerts';
+import { documentsApi } from '@sonbit/contract/documents';
 import { mockNetwork } from '../../../test/network';
 import { type ApiClientOptions, createApiClient } from './client';
 
-function getUnreadCount(options?: Partial<ApiClientOptions>) {
-  const client = createApiClient({
+const DELETE_INPUT = { params: { id: '00000000-0000-4000-8000-000000000001' } };
+
+function createClient(options?: Partial<ApiClientOptions>) {
+  return createApiClient({
     baseUrl: 'https://api.example.com',
     token: 'secret-token',
     getHeaders: () => ({}),
@@ -11,7 +14,10 @@ function getUnreadCount(options?: Partial<ApiClientOptions>) {
     onServerTime: jest.fn(),
     ...options,
   });
-  return client.call(alertsApi.getUnreadCount, {});
+}
+
+function getUnreadCount(options?: Partial<ApiClientOptions>) {
+  return createClient(options).call(alertsApi.getUnreadCount, {});
 }
 
 test('sends the bearer token and a 15-second timeout to the native module', async () => {
@@ -71,4 +77,18 @@ test("rejects a captive portal's page that arrives with status 200", async () =>
   mockNetwork((request) => request.respond(200, '<html>Sign in to Wi-Fi</html>'));
 
   await expect(getUnreadCount()).rejects.toMatchObject({ kind: 'invalid_response' });
+});
+
+test('a repeated DELETE that finds no row succeeds', async () => {
+  mockNetwork((request) => request.respond(404, { code: 'not_found', reason: 'Not found' }));
+
+  await expect(createClient().call(documentsApi.deleteDocument, DELETE_INPUT)).resolves.toBeUndefined();
+});
+
+test("a DELETE fails on a proxy's 404 page", async () => {
+  mockNetwork((request) => request.respond(404, '<html>Not found</html>'));
+
+  await expect(createClient().call(documentsApi.deleteDocument, DELETE_INPUT)).rejects.toMatchObject({
+    kind: 'network',
+  });
 });
