@@ -220,6 +220,8 @@ describe('a password reset', () => {
     const storedValues = await readStoredValues();
     screen.unmount();
     await startApp({ storedValues });
+    // The form opens after Sign-in has rendered, and its double-tap guard must expire.
+    await flushUpdates();
 
     await setNewPassword();
 

@@ -50,7 +50,8 @@ test('each flag hides its own feature and no other', async ({ app, server }) => 
   }
 });
 
-for (const flag of FEATURE_FLAGS) {
+// Records falls back to another of its segments.
+for (const flag of ['learning', 'leave', 'documents', 'idCard']) {
   test(`turning ${flag} off while its screen is open says that it is not available`, async ({
     app,
     server,
