@@ -7,7 +7,20 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   'p-limit',
   'standard-navigation',
+  'd3-',
+  'internmap',
+  'victory',
   'yocto-queue',
+];
+
+// React Native itself is written in Flow, which needs the preset's Babel transform.
+const ESBUILD_FILES = '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$';
+
+// Only tests of code that differs between the two phones run under both presets.
+const PLATFORM_DEPENDENT_TESTS = [
+  '<rootDir>/src/native/**/*.test.ts',
+  '<rootDir>/src/features/files/**/*.test.tsx',
+  '<rootDir>/test/routes.test.ts',
 ];
 
 /** @param {'ios' | 'android'} platform */
@@ -17,7 +30,7 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['<rootDir>/test/setup.ts'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: { [ESBUILD_FILES]: ['<rootDir>/test/esbuild-transformer.js', { platform }] },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
@@ -28,8 +41,9 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), { ...createProject('android'), testMatch: PLATFORM_DEPENDENT_TESTS }],
   // Most of a first run is spent transforming libraries, which every further worker would repeat.
   maxWorkers: 1,
-  testTimeout: 120_000,
+  // The first test of a file also compiles the modules that it loads.
+  testTimeout: 600_000,
 };

@@ -21,7 +21,11 @@ export interface ScreenContext {
 export interface ScreenSpec {
   name: string;
   login?: SampleLogin;
-  path: string | ((context: ScreenContext) => Promise<string>);
+  path: string | ((context: Pick<ScreenContext, 'api' | 'server'>) => Promise<string>);
+  /** A glob of the URLs whose requests fail. */
+  blockedRequests?: string;
+  /** Set when another screen has the same parts, so that axe need not check this one. */
+  repeatsLayout?: boolean;
   prepare?(context: ScreenContext): Promise<unknown>;
 }
 
@@ -39,7 +43,7 @@ export const test = baseTest.extend<object, { sampleServer: TestServer }>({
       await use(server);
       await server.stop();
     },
-    { scope: 'worker', timeout: 180_000 },
+    { scope: 'worker', timeout: 600_000 },
   ],
   server: ({ sampleServer }, use) => use(sampleServer),
 });
@@ -67,6 +71,7 @@ export async function openScreen(
     api: createApiClient(server.app, user?.token),
     t: (key: string) => translate(locale, key),
   };
+  if (screen.blockedRequests) await page.route(screen.blockedRequests, (route) => route.abort());
   await app.open(typeof screen.path === 'string' ? screen.path : await screen.path(context), user);
   await expect(page.locator('[role=heading]').first()).toBeAttached();
   await screen.prepare?.(context);

@@ -84,10 +84,8 @@ export default [
   {
     name: 'learn-courses-failed',
     login: 'member',
-    async path({ app }) {
-      await app.page.route('**/api/courses*', (route) => route.abort());
-      return '/courses';
-    },
+    path: '/courses',
+    blockedRequests: '**/api/courses*',
     prepare: ({ app, t }) => app.getButton(t('common.retry')).waitFor(),
   },
   { name: 'learn-materials', login: 'staff', path: '/materials' },
@@ -141,11 +139,9 @@ export default [
   {
     name: 'learn-video-offline',
     login: 'member',
-    async path({ app, server }) {
-      // A buffered video would keep playing offline.
-      await app.page.route('**/api/files/**', (route) => route.abort());
-      return `/materials/${await getMaterialId(server.context, 'laser-safety-basics')}`;
-    },
+    path: async ({ server }) => `/materials/${await getMaterialId(server.context, 'laser-safety-basics')}`,
+    // A buffered video would keep playing offline.
+    blockedRequests: '**/api/files/**',
     async prepare({ app, t }) {
       await app.getButton(t('common.retry')).waitFor();
       await app.goOffline();
