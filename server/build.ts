@@ -5,6 +5,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     admin: 'src/admin/main.ts',
+    'parser-worker': 'src/import/parser-worker.ts',
     'pdf-worker': 'src/modules/files/pdf-worker.ts',
   },
   outdir: 'dist',

@@ -35,6 +35,9 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
         client.destroy();
       } else if (state === 'forwarding') client.write(data);
     });
+    upstream.on('end', () => {
+      if (state === 'forwarding') client.end();
+    });
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => {

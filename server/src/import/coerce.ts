@@ -1,6 +1,8 @@
+import { weekdaySchema } from '@sonbit/contract/dates';
 import * as z from 'zod';
 import { parseDate, parseTimestamp } from './text-dates';
 import { findName, parseBoolean, parseDecimal, parseInteger } from './text-values';
+import { parseWeekdays } from './text-weekdays';
 
 type Schema = z.core.$ZodType;
 
@@ -26,9 +28,8 @@ function parseScalar(schema: Schema, text: string): unknown {
     return schema.format === 'safeint' ? parseInteger(token) : parseDecimal(token);
   if (schema instanceof z.ZodBoolean) return parseBoolean(token);
   if (schema instanceof z.ZodEnum) return findName(schema.options.map(String), token);
-  // A spreadsheet cell holds a list of names, such as a work week, as one text.
-  if (schema instanceof z.ZodArray && schema.element instanceof z.ZodEnum)
-    return token.match(/[^\s,;]+/g)?.map((name) => coerceValue(schema.element, name));
+  // A spreadsheet cell holds a work week as one text.
+  if (schema instanceof z.ZodArray && schema.element === weekdaySchema) return parseWeekdays(token);
   if (schema instanceof z.ZodLiteral) return findName([...schema.values].map(String), token);
   return text;
 }

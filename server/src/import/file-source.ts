@@ -9,6 +9,8 @@ export interface InputFile {
   name: string;
   /** The absolute path of its bytes. */
   path: string;
+  /** Set for a file from someone with a shell on the server, which is parsed without time or memory limits. */
+  isTrusted?: boolean;
   /** Resolves the paths that this file names. */
   files: FileSource;
 }
@@ -33,7 +35,7 @@ export function createDiskFileSource(directory: string): FileSource {
       } catch (cause) {
         throw new InputFileError('No permission to read the file', { cause });
       }
-      return { name: path, path, files: createDiskFileSource(dirname(path)) };
+      return { name: path, path, isTrusted: true, files: createDiskFileSource(dirname(path)) };
     },
   };
 }

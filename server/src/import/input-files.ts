@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { type FileSource, InputFileError } from './file-source';
 import type { ImportSource } from './section';
 
@@ -22,12 +23,13 @@ export function readInputBytes(path: string): Promise<Buffer> {
 }
 
 /** `formatNames` is what the error tells the user to save a file in another encoding as. */
-export async function readInputText(path: string, formatNames: string): Promise<string> {
+export async function readInputText(path: string, formatNames: string, encoding = 'UTF-8'): Promise<string> {
   const bytes = await readInputBytes(path);
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes).replace(/\r+\n|\r/g, '\n');
+    // Node 20's own decoder misreads CP949, even with `fatal`.
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes).replace(/\r\r?\n|\r/g, '\n');
   } catch (cause) {
-    throw new InputFileError(`The text is not UTF-8. Save the file as ${formatNames}`, { cause });
+    throw new InputFileError(`The text is not ${encoding}. Save the file as ${formatNames}`, { cause });
   }
 }
 

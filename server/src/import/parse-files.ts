@@ -1,11 +1,13 @@
 import * as z from 'zod';
 import { coerceValue } from './coerce';
+import { yieldToEventLoop } from './event-loop';
 import type { FileSource } from './file-source';
 import { catchFileError, createImportSource } from './input-files';
 import { parseRow } from './parse-row';
 import { RejectedRows } from './rejected-rows';
 import { getNestedSource, type ImportDiagnostics, type ImportRow, type ImportSection } from './section';
 import { readSpreadsheet } from './spreadsheets/read-spreadsheet';
+import { isSheetReference } from './spreadsheets/sheet-options';
 import { normalizeName } from './text-values';
 import { validateRow } from './validate-row';
 import { readYamlFile } from './yaml-file';
@@ -30,7 +32,7 @@ async function readSectionRows(
   const content = list.value ?? [];
   if (Array.isArray(content))
     return content.map((value, index) => ({ ...getNestedSource(list, [index]), value }));
-  if (typeof content !== 'string') {
+  if (!isSheetReference(content)) {
     diagnostics.reportError(
       list,
       [],
@@ -38,7 +40,11 @@ async function readSectionRows(
     );
     return undefined;
   }
-  const rows = await readSpreadsheet(diagnostics, { ...list, value: content }, section.rowSchema);
+  const rows = await readSpreadsheet(
+    diagnostics,
+    { ...list, value: content },
+    { rowSchema: section.rowSchema, kind: 'section' },
+  );
   // A spreadsheet row cannot omit a column, so an empty cell is how it keeps a stored value.
   return rows?.map((row) => ({
     ...row,
@@ -86,6 +92,7 @@ export async function parseImportFiles(
       if (validRow) rowsBySection.get(section)?.push(validRow);
       else rejectedRows.addRow(section.name, coerceValue(section.rowSchema, row.value));
       diagnostics.reportProgress(`Checking ${section.name}: ${index + 1} of ${rows.length}`);
+      await yieldToEventLoop();
     }
   }
 

@@ -1,4 +1,5 @@
 import { coerceValue, isMapping } from './coerce';
+import { yieldToEventLoop } from './event-loop';
 import {
   getNestedSource,
   type ImportDiagnostics,
@@ -7,6 +8,7 @@ import {
   type ImportSource,
 } from './section';
 import { readSpreadsheet } from './spreadsheets/read-spreadsheet';
+import { isSheetReference } from './spreadsheets/sheet-options';
 import { validateRow } from './validate-row';
 
 /**
@@ -21,14 +23,19 @@ export async function parseRow(
   if (!section.spreadsheetFields) return validateRow(diagnostics, row, section.rowSchema);
   const value = coerceValue(section.rowSchema, row.value);
   const spreadsheetSources: Record<string, ImportSource[]> = {};
-  for (const { parentName, name, rowSchema } of section.spreadsheetFields) {
+  for (const { parentName, name, kind, rowSchema } of section.spreadsheetFields) {
     const parent = parentName && isMapping(value) ? value[parentName] : value;
-    if (!isMapping(parent) || typeof parent[name] !== 'string') continue;
+    if (!isMapping(parent) || !isSheetReference(parent[name])) continue;
 
     const listPath = parentName ? [parentName, name] : [name];
     const reference = { ...getNestedSource(row, listPath), value: parent[name] };
-    const sheetRows = (await readSpreadsheet(diagnostics, reference, rowSchema)) ?? [];
-    const validRows = sheetRows.flatMap((sheetRow) => validateRow(diagnostics, sheetRow, rowSchema) ?? []);
+    const sheetRows = (await readSpreadsheet(diagnostics, reference, { rowSchema, kind })) ?? [];
+    const validRows: ImportRow<unknown>[] = [];
+    for (const sheetRow of sheetRows) {
+      const validRow = validateRow(diagnostics, sheetRow, rowSchema);
+      if (validRow) validRows.push(validRow);
+      await yieldToEventLoop();
+    }
     parent[name] = validRows.length > 0 ? validRows.map((validRow) => validRow.value) : undefined;
     spreadsheetSources[listPath.join('.')] = validRows;
   }

@@ -5,6 +5,7 @@ import type { Actor, OperatorRole } from '../modules/auth/actor';
 import type { MediaStaging } from '../modules/files/media-staging';
 import type { FileSource } from './file-source';
 import type { RowReference } from './rejected-rows';
+import type { SheetKind } from './spreadsheets/headings';
 
 export type FieldPath = readonly PropertyKey[];
 
@@ -61,6 +62,8 @@ interface SpreadsheetField {
   /** The field that holds the list, if it is not directly in the row. */
   parentName?: string;
   name: string;
+  /** Selects the usual headings. */
+  kind: SheetKind;
   /** Its fields are the columns, and its output is one item of the list. */
   rowSchema: z.ZodType;
 }

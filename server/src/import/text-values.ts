@@ -1,12 +1,11 @@
-import * as z from 'zod';
-
 // Each parser returns `undefined` for text that it cannot read in exactly one way.
 
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const COMMA_GROUPED_INTEGER = /^\d{1,3}(,\d{3})+$/;
 const DOT_GROUPED_INTEGER = /^\d{1,3}\.\d{3}$/;
 
-const booleanTextSchema = z.stringbool();
+const TRUE_TEXT = /^(true|yes|y|on|enabled|1|○|예|네|はい|是)$/i;
+const FALSE_TEXT = /^(false|no|n|off|disabled|0|×|아니[요오]|いいえ|否)$/i;
 
 /** The form in which field names and enum values are compared: `Staff ID` and `staff_id` equal `staffId`. */
 export function normalizeName(name: string): string {
@@ -33,5 +32,6 @@ export function parseInteger(text: string): number | undefined {
 }
 
 export function parseBoolean(text: string): boolean | undefined {
-  return booleanTextSchema.safeParse(text).data;
+  if (TRUE_TEXT.test(text)) return true;
+  return FALSE_TEXT.test(text) ? false : undefined;
 }

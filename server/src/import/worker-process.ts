@@ -11,7 +11,7 @@ type Tasks = Record<string, (input: never) => Promise<unknown>>;
 
 type WorkerReply = { result: unknown } | { fileErrorMessage: string } | { error: unknown };
 
-type TaskRunner<WorkerTasks extends Tasks> = <Name extends keyof WorkerTasks & string>(
+export type TaskRunner<WorkerTasks extends Tasks> = <Name extends keyof WorkerTasks & string>(
   name: Name,
   input: Parameters<WorkerTasks[Name]>[0],
 ) => Promise<Awaited<ReturnType<WorkerTasks[Name]>>>;

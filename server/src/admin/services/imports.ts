@@ -35,8 +35,14 @@ interface ImportInput {
   reportProgress: ImportDiagnostics['reportProgress'];
 }
 
+/** Drops a repeated message, such as that of an invalid default, which every row reports. */
 function createMessageCollector(messages: string[]): ImportDiagnostics['reportError'] {
-  return (source, fieldPath, message) => messages.push(`${source.describeLocation(fieldPath)}: ${message}`);
+  const seenMessages = new Set<string>();
+  return (source, fieldPath, cause) => {
+    const message = `${source.describeLocation(fieldPath)}: ${cause}`;
+    if (!seenMessages.has(message)) messages.push(message);
+    seenMessages.add(message);
+  };
 }
 
 function listAllowedSections({ role }: Actor): ImportSection[] {

@@ -70,11 +70,11 @@ describe('errors', () => {
       'staff.csv: The text is not UTF-8. Save the file as CSV UTF-8 or .xlsx',
     ],
     ['an empty file', '', 'staff.csv: No header row'],
-    ['no header', ROW, 'It needs the columns organization, staffId, displayName'],
+    ['no header', 'hanbit,n-1,김하나', 'It needs the columns organization, staffId, displayName'],
     ['only a header', HEADER, 'staff.csv: No rows below the header'],
     [
       'a missing column',
-      ROSTER.replace('displayName', 'Name'),
+      ROSTER.replace('displayName', 'Person'),
       'row 1: The header has no column "displayName"',
     ],
     [

@@ -1,34 +1,28 @@
-import Papa from 'papaparse';
-import { InputFileError } from '../file-source';
 import { readInputText } from '../input-files';
-import { findBestTable, MAX_HEADER_ROW_COUNT, type Table } from './table';
+import { parseAnkiExport, parseQuizletExport } from './deck-exports';
+import { parseRows, previewRows } from './delimited-text';
+import { findBestTable, type HeaderPattern, hasCompleteHeader, type Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const ENCODING_ADVICE =
+  'CSV UTF-8 or .xlsx, or name its encoding: { file: …, encoding: euc-kr } for Korean Excel’s plain CSV, or utf-16 for Unicode text';
 
-/** The parser recognizes a quote only directly after a delimiter, but people type `a, "b, c"`. */
-function trimAroundQuotedFields(text: string, delimiter: string): string {
-  const boundary = `[${delimiter}\\n]`;
-  return text.replace(new RegExp(`(?<=^|${boundary}) *("[^"]*(?:""[^"]*)*") *(?=$|${boundary})`, 'g'), '$1');
+interface CsvFileInput {
+  path: string;
+  headerPattern: HeaderPattern;
+  encoding: string | undefined;
+  /** Whether the file may be a flash-card app's export, which has no header. */
+  isDeck: boolean;
 }
 
-export async function readCsvFile(path: string, requiredColumns: string[]): Promise<Table> {
-  const text = await readInputText(path, 'CSV UTF-8 or .xlsx');
-  // The header selects the delimiter, because title rows and commas in sentences mislead the parser's guess.
-  const previews = DELIMITERS.map((delimiter) => ({
-    delimiter,
-    rows: Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: MAX_HEADER_ROW_COUNT }).data,
-  }));
-  const delimiter = findBestTable(previews, requiredColumns)?.delimiter ?? ',';
-
-  const { data, errors } = Papa.parse<string[]>(trimAroundQuotedFields(text, delimiter), {
-    delimiter,
-    newline: '\n',
-  });
-  const [quoteError] = errors;
-  if (quoteError) {
-    throw new InputFileError(
-      `A quoted cell in row ${(quoteError.row ?? 0) + 1} does not end with its closing quote. Inside quotes, write " as ""`,
-    );
+export async function readCsvFile({ path, headerPattern, encoding, isDeck }: CsvFileInput): Promise<Table> {
+  const text = await readInputText(path, ENCODING_ADVICE, encoding);
+  const previews = DELIMITERS.map((delimiter) => ({ delimiter, rows: previewRows(text, delimiter) }));
+  if (isDeck) {
+    const hasHeader = previews.some((preview) => hasCompleteHeader(preview, headerPattern));
+    const deck = parseAnkiExport(text) ?? (hasHeader ? undefined : parseQuizletExport(text, headerPattern));
+    if (deck) return deck;
   }
-  return { rows: data };
+  // The header selects the delimiter, because title rows and commas in sentences mislead the parser's guess.
+  return { rows: parseRows(text, findBestTable(previews, headerPattern)?.delimiter ?? ',') };
 }

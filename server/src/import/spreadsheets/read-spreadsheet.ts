@@ -1,98 +1,70 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 import { type InputFile, InputFileError } from '../file-source';
 import { catchFileError, createImportSource } from '../input-files';
+import { selectParser } from '../parsers';
 import type { ImportDiagnostics, ImportRow, ImportSource } from '../section';
-import { findConversionError, formatCell } from './cells';
-import { type Column, listFields, listHeaderErrors, matchColumns } from './columns';
-import { readCsvFile } from './csv-file';
-import { type Cell, findHeader, getCellText, type Table } from './table';
-import { readXlsxFile } from './xlsx-file';
+import { buildHeaderPattern, type Column, listHeaderErrors, matchColumns, needsColumn } from './columns';
+import { readDataRows, type SpreadsheetRow } from './data-rows';
+import { type Field, listFields } from './fields';
+import type { SheetKind } from './headings';
+import { parseSheetOptions, type SheetOptions, type SheetReference } from './sheet-options';
+import { findHeader, getCellText, type HeaderPattern, type Table, type TableRow } from './table';
 
-/** Cell text by field name. An empty cell is null. */
-type SpreadsheetRow = ImportRow<Record<string, string | null>>;
+interface TableOptions {
+  headerPattern: HeaderPattern;
+  sheetName: string | undefined;
+  encoding: string | undefined;
+  isDeck: boolean;
+}
 
-function readTable(
-  { name, path }: InputFile,
-  requiredColumns: string[],
-  sheetName: string | undefined,
-): Promise<Table> {
-  if (/\.xls[xm]$/i.test(name)) return readXlsxFile(path, requiredColumns, sheetName);
-  if (/\.(csv|tsv|txt)$/i.test(name)) return readCsvFile(path, requiredColumns);
+function readTable(file: InputFile, options: TableOptions): Promise<Table> {
+  const runParser = selectParser(file);
+  const input = { ...options, path: file.path };
+  if (/\.xls[xm]$/i.test(file.name)) return runParser('readXlsxFile', input);
+  if (/\.(csv|tsv|txt)$/i.test(file.name)) return runParser('readCsvFile', input);
   throw new InputFileError('Save the file as CSV UTF-8 or .xlsx');
 }
 
-/** False for an empty row, and for a header that is repeated on each printed page. */
-function isDataRow(cells: Cell[], columns: Column[]): boolean {
-  return (
-    cells.some(getCellText) && columns.some(({ heading }, index) => getCellText(cells[index]) !== heading)
-  );
+/** A header can be repeated on each printed page. */
+function isRepeatedHeader({ cells }: TableRow, columns: Column[]): boolean {
+  return columns.every(({ heading }, index) => getCellText(cells[index]) === heading);
 }
 
-function reportColumnWarnings(
-  diagnostics: ImportDiagnostics,
-  header: ImportSource,
-  columns: Column[],
-  rows: ImportRow<Cell[]>[],
-): void {
-  for (const [index, { heading, field }] of columns.entries()) {
-    if (!field && rows.some(({ value }) => getCellText(value[index])))
-      diagnostics.reportWarning(header, [heading || index + 1], 'Not a known field, so it was ignored');
-    const numericRow = rows.find(({ value }) => typeof value[index] === 'number');
-    if (numericRow && field?.baseSchema instanceof z.ZodString) {
-      const message = `Number cells are read without their display format: this one as ${formatCell(numericRow.value[index])}. If the sheet shows leading zeros or a unit, save it as CSV UTF-8`;
-      diagnostics.reportWarning(numericRow, [field.name], message);
-    }
-  }
-}
-
-function readRow(diagnostics: ImportDiagnostics, row: ImportRow<Cell[]>, columns: Column[]): SpreadsheetRow {
-  const extraText = row.value.slice(columns.length).map(getCellText).find(Boolean);
-  if (extraText)
-    diagnostics.reportError(
-      row,
-      [],
-      `"${extraText}" is in a column with no heading. In a CSV file, put quotes around text that has the separator`,
-    );
-
-  const value: SpreadsheetRow['value'] = {};
-  for (const [index, { field }] of columns.entries()) {
-    if (!field) continue;
-    const conversionError = findConversionError(row.value[index], field.baseSchema);
-    if (conversionError) diagnostics.reportError(row, [field.name], conversionError);
-    value[field.name] = formatCell(row.value[index]);
-  }
-  return { ...row, value, isMalformed: extraText !== undefined };
+function describeMissingHeader(fields: Field[], options: SheetOptions): string {
+  const names = fields.filter((field) => needsColumn(field, options)).map(({ name }) => name);
+  return `No header row. It needs the columns ${names.join(', ')}. Name other headings as in { file: ${options.file}, columns: { ${names[0]}: HEADING } }`;
 }
 
 async function readRows(
   diagnostics: ImportDiagnostics,
-  reference: ImportRow<string>,
-  rowSchema: z.ZodType,
+  options: ImportRow<SheetOptions>,
+  fields: Field[],
+  kind: SheetKind,
 ): Promise<SpreadsheetRow[] | undefined> {
-  const fields = listFields(rowSchema);
-  const requiredColumns = fields.filter(({ isRequired }) => isRequired).map(({ name }) => name);
-  const [relativePath = '', sheetName] = reference.value.trim().split(/(?<=\.xls[xm])#/i);
-  const file = reference.files.locateFile(relativePath);
-  const table = await readTable(file, requiredColumns, sheetName);
+  const [relativePath = '', sheetName] = options.value.file.split(/(?<=\.xls[xm])#/i);
+  const file = options.files.locateFile(relativePath);
+  const headerPattern = buildHeaderPattern(fields, options.value);
+  const isDeck = kind === 'deck';
+  const table = await readTable(file, { headerPattern, sheetName, encoding: options.value.encoding, isDeck });
 
   const location = sheetName ? `${file.name}#${sheetName}` : file.name;
-  const rows = table.rows.map((value, index) => ({
-    ...createImportSource(file.files, `${location} row ${index + 1}`),
-    value,
-  }));
-  const { headerIndex, missingColumns } = findHeader(table, requiredColumns);
-  const header = rows[headerIndex];
-  if (!header || missingColumns.length === requiredColumns.length)
-    throw new InputFileError(`No header row. It needs the columns ${requiredColumns.join(', ')}`);
-  const columns = matchColumns(header.value, fields);
-  const headerErrors = listHeaderErrors(columns, fields);
-  for (const message of headerErrors) diagnostics.reportError(header, [], message);
+  const locateRow = ({ number }: TableRow): ImportSource =>
+    createImportSource(file.files, number > 0 ? `${location} row ${number}` : location);
+  const { headerIndex, matchedCount } = findHeader(table, headerPattern);
+  const header = table.rows[headerIndex];
+  if (!header || matchedCount === 0) throw new InputFileError(describeMissingHeader(fields, options.value));
+  const columns = matchColumns(header.cells, fields, options.value);
+  const headerErrors = listHeaderErrors(columns, fields, options.value);
+  for (const message of headerErrors) diagnostics.reportError(locateRow(header), [], message);
   if (headerErrors.length > 0) return undefined;
 
-  const dataRows = rows.slice(headerIndex + 1).filter(({ value }) => isDataRow(value, columns));
+  // In an export with no header, a card such as "question, answer" looks like one.
+  if (isDeck && table.rows[headerIndex - 1]?.cells.filter(getCellText).length === columns.length)
+    diagnostics.reportWarning(locateRow(header), [], 'Read as the header, so the rows above it were ignored');
+
+  const dataRows = table.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row, columns));
   if (dataRows.length === 0) throw new InputFileError('No rows below the header');
-  reportColumnWarnings(diagnostics, header, columns, dataRows);
-  return dataRows.map((row) => readRow(diagnostics, row, columns));
+  return readDataRows(diagnostics, { options, columns, header, dataRows, locateRow });
 }
 
 /**
@@ -101,11 +73,16 @@ async function readRows(
  */
 export function readSpreadsheet(
   diagnostics: ImportDiagnostics,
-  reference: ImportRow<string>,
-  rowSchema: z.ZodType,
+  reference: ImportRow<SheetReference>,
+  { rowSchema, kind }: { rowSchema: z.ZodType; kind: SheetKind },
 ): Promise<SpreadsheetRow[] | undefined> {
+  const value = typeof reference.value === 'string' ? { file: reference.value } : reference.value;
   return catchFileError(
-    () => readRows(diagnostics, reference, rowSchema),
-    (message) => diagnostics.reportError(reference, [], `${reference.value}: ${message}`),
+    async () => {
+      const fields = listFields(rowSchema, kind);
+      const options = parseSheetOptions(diagnostics, { ...reference, value }, fields);
+      return options && readRows(diagnostics, options, fields, kind);
+    },
+    (message) => diagnostics.reportError(reference, [], `${value.file}: ${message}`),
   );
 }

@@ -1,9 +1,17 @@
+import readExcelFile from 'read-excel-file/node';
 import { InputFileError } from '../file-source';
 import { readInputBytes } from '../input-files';
-import { findBestTable, findHeader, type Table } from './table';
+import { findBestTable, type HeaderPattern, hasCompleteHeader, type Table, toTableRow } from './table';
+import { compactWorkbook } from './xlsx-archive';
 
 interface Worksheet extends Table {
   name: string;
+}
+
+interface XlsxFileInput {
+  path: string;
+  headerPattern: HeaderPattern;
+  sheetName: string | undefined;
 }
 
 function listNames(worksheets: Worksheet[]): string {
@@ -11,35 +19,33 @@ function listNames(worksheets: Worksheet[]): string {
 }
 
 async function readWorksheets(path: string): Promise<Worksheet[]> {
-  // Loaded on demand, so that the server and other commands start without it.
-  const { default: readExcelFile } = await import('read-excel-file/node');
-  const sheets = await readExcelFile(await readInputBytes(path)).catch((cause: unknown) => {
+  try {
+    const sheets = await readExcelFile(await compactWorkbook(await readInputBytes(path)));
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet.trim().normalize('NFC'),
+      rows: data.flatMap((cells, index) => toTableRow(index + 1, cells) ?? []),
+    }));
+  } catch (cause) {
+    if (cause instanceof InputFileError) throw cause;
     throw new InputFileError(
       'The workbook cannot be read. Save it as .xlsx without a password, or as CSV UTF-8',
       { cause },
     );
-  });
-  return sheets.map(({ sheet, data }) => ({ name: sheet.trim().normalize('NFC'), rows: data }));
+  }
 }
 
-/** Without `sheetName`, reads the only worksheet that has `requiredColumns`. */
-export async function readXlsxFile(
-  path: string,
-  requiredColumns: string[],
-  sheetName: string | undefined,
-): Promise<Table> {
+/** Without `sheetName`, reads the only worksheet that matches `headerPattern`. */
+export async function readXlsxFile({ path, headerPattern, sheetName }: XlsxFileInput): Promise<Table> {
   const worksheets = await readWorksheets(path);
   const candidates = worksheets.filter(
     ({ name }) => !sheetName || name.toLowerCase() === sheetName.toLowerCase(),
   );
-  const matches = candidates.filter(
-    (sheet) => findHeader(sheet, requiredColumns).missingColumns.length === 0,
-  );
+  const matches = candidates.filter((sheet) => hasCompleteHeader(sheet, headerPattern));
   if (matches.length > 1)
     throw new InputFileError(
       `The sheets ${listNames(matches)} all have the columns. Add "#" and one sheet's name to the path`,
     );
-  const worksheet = findBestTable(candidates, requiredColumns);
+  const worksheet = findBestTable(candidates, headerPattern);
   if (!worksheet) throw new InputFileError(`No such sheet. The workbook has ${listNames(worksheets)}`);
   return worksheet;
 }

@@ -55,7 +55,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
   name: 'materials',
   roles: ['organization', 'publisher'],
   rowSchema,
-  spreadsheetFields: [{ name: 'cards', rowSchema: cardRowSchema }],
+  spreadsheetFields: [{ name: 'cards', kind: 'deck', rowSchema: cardRowSchema }],
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, materials, rows.length);
     const records = [];

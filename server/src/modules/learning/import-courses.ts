@@ -42,8 +42,8 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
   roles: ['organization', 'publisher'],
   rowSchema,
   spreadsheetFields: [
-    { parentName: 'exam', name: 'questions', rowSchema: spreadsheetQuestionSchema },
-    { name: 'practice', rowSchema: spreadsheetQuestionSchema },
+    { parentName: 'exam', name: 'questions', kind: 'bank', rowSchema: spreadsheetQuestionSchema },
+    { name: 'practice', kind: 'bank', rowSchema: spreadsheetQuestionSchema },
   ],
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, courses, rows.length);

@@ -25,7 +25,7 @@ function parseAnswerCell(answer: string): number[] {
 function findAnswerCellError(answer: string, optionCells: OptionCells): string | undefined {
   const indexes = parseAnswerCell(answer);
   if (indexes.length === 0 || indexes.includes(-1) || new Set(indexes).size < indexes.length)
-    return `Found "${answer}", expected the letters of the correct options, such as B or A,C`;
+    return `Found "${answer}", expected the letters of the correct options, such as B or A,C, or circled digits such as ②`;
   if (indexes.length > 1 && optionCells.some((cell) => cell?.toUpperCase() === answer.toUpperCase()))
     return `"${answer}" is also the text of an option. Give that option’s letter, or several letters as A/C`;
   const emptyIndex = indexes.find((index) => index >= optionCells.length);
