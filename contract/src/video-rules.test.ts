@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { computePlayedPercent, mergeRanges } from './video-rules';
+import {
+  computePlayedPercent,
+  findCueIndexAt,
+  getCueTextAt,
+  mergeRanges,
+  selectSubtitleTrack,
+} from './video-rules';
 
 const createRange = (start, end) => ({ start, end });
 
@@ -37,4 +43,31 @@ describe('computePlayedPercent', () => {
   it('ignores seconds past the end of a video that has become shorter', () => {
     expect(computePlayedPercent([createRange(50, 300)], 100)).toBe(50);
   });
+});
+
+describe('the cue at a time', () => {
+  const cues = [
+    { startMs: 1000, endMs: 4000, text: 'Wash' },
+    { startMs: 3000, endMs: 5000, text: 'Dry' },
+  ];
+
+  it.each([
+    [0, '', -1],
+    [0.99, 'Wash', 0],
+    [3.5, 'Wash\nDry', 1],
+    [6, '', 1],
+  ])('at %d s has the text %j and the index %i', (timeSec, text, index) => {
+    expect([getCueTextAt(cues, timeSec), findCueIndexAt(cues, timeSec)]).toEqual([text, index]);
+  });
+});
+
+it.each([
+  ['ko', ['en', 'ko'], 'ko'],
+  ['zh-Hant', ['en', 'zh-Hans', 'zh-Hant'], 'zh-Hant'],
+  ['zh-Hant', ['en', 'zh-Hans'], 'zh-Hans'],
+  ['ja', ['ko', 'en'], 'en'],
+  ['ja', ['ko'], 'ko'],
+])('selectSubtitleTrack for %s among %j selects %s', (locale, languages, expected) => {
+  const tracks = languages.map((language) => ({ language }));
+  expect(selectSubtitleTrack(tracks, locale)).toEqual({ language: expected });
 });

@@ -2,6 +2,7 @@ import type { Device } from '@/lib/device';
 import { showToast } from '@/lib/toast';
 import { browserFileStore } from './browser-file-store';
 import { browserNotifications } from './browser-notifications';
+import { browserPdfjsUrls } from './browser-pdfjs-files';
 
 const SECRET_KEY_PREFIX = 'secret/';
 
@@ -13,6 +14,7 @@ export const browserDevice: Device = {
   },
   fileStore: browserFileStore,
   notifications: browserNotifications,
+  pdfjsUrls: browserPdfjsUrls,
   // A browser cannot change the screen's brightness, so the state is only recorded on the root element.
   brightness: {
     maximizeBrightness: async () => document.documentElement.setAttribute('data-brightness', 'maximum'),

@@ -3,6 +3,7 @@ import { isDeviceOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import { useSessionStore } from '@/lib/session/session-store';
 import { getScheduledReminders } from './browser-notifications';
+import { preloadPdfjsFiles } from './browser-pdfjs-files';
 import { injectAlert } from './polling-push-channel';
 
 const PRELOAD_DELAY_MS = 2000;
@@ -12,7 +13,7 @@ const MANUAL_PRELOAD_KEY = 'preview/manual-preload';
 /** A phone holds all of its code. A browser must fetch the lazy chunks before it goes offline. */
 async function preloadLazyModules(): Promise<void> {
   const lazyModules = require.context('../../mobile/src', true, /\.lazy\.tsx?$/, 'lazy');
-  await Promise.all(lazyModules.keys().map((key) => lazyModules(key)));
+  await Promise.all([preloadPdfjsFiles(), ...lazyModules.keys().map((key) => lazyModules(key))]);
 }
 
 export function setUpBrowserPreview(): void {

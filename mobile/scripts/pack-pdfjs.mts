@@ -1,13 +1,14 @@
-import { existsSync } from 'node:fs';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { transform } from 'esbuild';
+import type { PdfjsFileName } from '../src/features/files/pdf/pdfjs-files';
 
-// Packs pdf.js into one JSON module, because a DOM component can neither `import()` nor fetch local assets.
+// Writes pdf.js into `public/` of the Expo project in the working directory. A phone build copies that directory
+// into the app beside the WebView's page, which then loads only the files that a document needs.
 
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
-const OUTPUT_FILE = new URL('../src/features/files/pdf/pdfjs.generated.json', import.meta.url);
+const OUTPUT_DIRECTORY = 'public/pdfjs';
 
 function readText(path: string): Promise<string> {
   return readFile(join(PDFJS_DIRECTORY, path), 'utf8');
@@ -24,30 +25,26 @@ async function packScript(path: string): Promise<string> {
   return code;
 }
 
-/** Returns base64 contents by file name. */
-async function packDirectory(directory: string, namePattern: RegExp): Promise<Record<string, string>> {
+/** Returns a JSON object of base64 contents by file name. */
+async function packDirectory(directory: string, namePattern: RegExp): Promise<string> {
   const names = (await readdir(join(PDFJS_DIRECTORY, directory))).filter((name) => namePattern.test(name));
   const entries = names.map(async (name) => [
     name,
     await readFile(join(PDFJS_DIRECTORY, directory, name), 'base64'),
   ]);
-  return Object.fromEntries(await Promise.all(entries));
+  return JSON.stringify(Object.fromEntries(await Promise.all(entries)));
 }
 
 const stylesheet = (await readText('legacy/web/pdf_viewer.css')).replace(/url\("?images\/[^)]*\)/g, 'none');
-const pack = {
-  library: await packScript('legacy/build/pdf.mjs'),
-  worker: await packScript('legacy/build/pdf.worker.mjs'),
-  viewer: await packScript('legacy/web/pdf_viewer.mjs'),
-  stylesheet: (await transform(stylesheet, { loader: 'css', minify: true })).code,
-  assets: {
-    ...(await packDirectory('cmaps', /\.bcmap$/)),
-    ...(await packDirectory('wasm', /\.wasm$/)),
-    // System fonts replace the other standard fonts.
-    ...(await packDirectory('standard_fonts', /Symbol|Dingbats/)),
-  },
+const contentsByName: Record<PdfjsFileName, string> = {
+  'library.js': await packScript('legacy/build/pdf.mjs'),
+  'worker.js': await packScript('legacy/build/pdf.worker.mjs'),
+  'viewer.js': await packScript('legacy/web/pdf_viewer.mjs'),
+  'viewer.css': (await transform(stylesheet, { loader: 'css', minify: true })).code,
+  'cmaps.json': await packDirectory('cmaps', /\.bcmap$/),
+  'decoders.json': await packDirectory('wasm', /^(jbig2|openjpeg)\.wasm$/),
+  'fonts.json': await packDirectory('standard_fonts', /\.(pfb|ttf)$/),
 };
-const json = JSON.stringify(pack);
-// An unchanged file is not rewritten, because another build may be reading it.
-const isCurrent = existsSync(OUTPUT_FILE) && (await readFile(OUTPUT_FILE, 'utf8')) === json;
-if (!isCurrent) await writeFile(OUTPUT_FILE, json);
+await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+for (const [name, contents] of Object.entries(contentsByName))
+  await writeFile(join(OUTPUT_DIRECTORY, name), contents);

@@ -15,10 +15,14 @@ export function readTestVideo(): Promise<Buffer> {
 }
 
 /** Page N holds the text "Test page N". */
-export async function createPdf(pageCount = 1, { password }: { password?: string } = {}): Promise<Buffer> {
+export async function createPdf(
+  pageCount = 1,
+  { password, isLandscape }: { password?: string; isLandscape?: boolean } = {},
+): Promise<Buffer> {
   const document = await PDFDocument.create();
+  const [width, height] = isLandscape ? [842, 595] : [595, 842];
   for (let number = 1; number <= pageCount; number++)
-    document.addPage().drawText(`Test page ${number}`, { x: 60, y: 760 });
+    document.addPage([width, height]).drawText(`Test page ${number}`, { x: 60, y: height - 82 });
   if (password) document.encrypt({ userPassword: password, ownerPassword: password });
   return Buffer.from(await document.save());
 }

@@ -35,6 +35,6 @@ for (const platform of ['ios', 'android']) {
 test('the WebView bundle holds no module from dev/, the server or the tests', async () => {
   const sources = await listProjectSources('www.bundle');
 
-  expect(sources).toContain('/mobile/src/features/files/pdf/pdf-controller.ts');
+  expect(sources).toContain('/mobile/src/features/files/pdf/webview/pdf-controller.ts');
   expect(sources.filter((source) => NON_PRODUCT_SOURCE.test(source))).toEqual([]);
 });

@@ -2,12 +2,20 @@
 const FONTS = {
   Korean: { name: 'HYSMyeongJo-Medium', encoding: 'UniKS-UCS2-H', ordering: 'Korea1' },
   Japanese: { name: 'HeiseiMin-W3', encoding: 'UniJIS-UCS2-H', ordering: 'Japan1' },
+  'Simplified Chinese': { name: 'STSong-Light', encoding: 'UniGB-UCS2-H', ordering: 'GB1' },
+  'Traditional Chinese': { name: 'MSung-Light', encoding: 'UniCNS-UCS2-H', ordering: 'CNS1' },
 };
 
 interface PdfOptions {
   language?: keyof typeof FONTS;
   /** The size of an unreferenced stream that precedes the pages. */
   paddingBytes?: number;
+  /** The text of a comment annotation on every page. */
+  comment?: string;
+}
+
+function toUtf16Hex(text: string): string {
+  return Buffer.from(text, 'utf16le').swap16().toString('hex');
 }
 
 function formatStream(content: string): string {
@@ -35,22 +43,31 @@ function serializePdf(objects: string[]): Buffer {
   return Buffer.from(body + crossReferences + trailer);
 }
 
-/** Returns an A4 PDF with one line of text on each page, in a font that is not embedded. */
+/** Returns an A4 PDF with one line of text on each page, in a font that is not embedded. The outline lists each line. */
 export function createPdf(
   pageTexts: string[],
-  { language = 'Korean', paddingBytes = 0 }: PdfOptions = {},
+  { language = 'Korean', paddingBytes = 0, comment }: PdfOptions = {},
 ): Buffer {
   const getPageObjectNumber = (pageIndex: number): number => 5 + 2 * pageIndex;
   const pageReferences = pageTexts.map((_, index) => `${getPageObjectNumber(index)} 0 R`);
+  const outlineNumber = getPageObjectNumber(pageTexts.length);
+  const annotation =
+    comment &&
+    `<< /Subtype /Text /Name /Comment /Rect [540 720 570 750] /Contents <FEFF${toUtf16Hex(comment)}> >>`;
   return serializePdf([
-    '<< /Type /Catalog /Pages 2 0 R >>',
+    `<< /Type /Catalog /Pages 2 0 R /Outlines ${outlineNumber} 0 R >>`,
     `<< /Type /Pages /Kids [${pageReferences.join(' ')}] /Count ${pageTexts.length}
       /MediaBox [0 0 595 842] /Resources << /Font << /F1 3 0 R >> >> >>`,
     formatFont(language),
     formatStream(' '.repeat(paddingBytes)),
     ...pageTexts.flatMap((text, index) => [
-      `<< /Type /Page /Parent 2 0 R /Contents ${getPageObjectNumber(index) + 1} 0 R >>`,
-      formatStream(`BT /F1 48 Tf 60 720 Td <${Buffer.from(text, 'utf16le').swap16().toString('hex')}> Tj ET`),
+      `<< /Type /Page /Parent 2 0 R /Annots [${annotation ?? ''}] /Contents ${getPageObjectNumber(index) + 1} 0 R >>`,
+      formatStream(`BT /F1 48 Tf 60 720 Td <${toUtf16Hex(text)}> Tj ET`),
     ]),
+    `<< /Type /Outlines /First ${outlineNumber + 1} 0 R >>`,
+    ...pageTexts.map((text, index) => {
+      const next = index + 1 < pageTexts.length ? `/Next ${outlineNumber + index + 2} 0 R` : '';
+      return `<< /Title <FEFF${toUtf16Hex(text)}> /Dest [${pageReferences[index]} /Fit] ${next} >>`;
+    }),
   ]);
 }

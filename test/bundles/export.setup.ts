@@ -1,4 +1,6 @@
 import { execFile } from 'node:child_process';
+import { cp } from 'node:fs/promises';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { test as setup } from '@playwright/test';
 import { API_URL, EXPORT_DIRECTORY, MOBILE_DIRECTORY } from './exported-files';
@@ -15,4 +17,6 @@ setup('export the iOS and Android bundles', async () => {
       env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
     },
   );
+  // A native build puts `public/` beside the WebView's page. `expo export` puts it one level up.
+  await cp(join(EXPORT_DIRECTORY, 'pdfjs'), join(EXPORT_DIRECTORY, 'www.bundle/pdfjs'), { recursive: true });
 });

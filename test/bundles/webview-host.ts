@@ -4,7 +4,8 @@ import { findExportedFile } from './exported-files';
 
 // Stands in for the native side of Expo's DOM component bridge, with the same messages.
 
-type ActionName = 'readBase64' | 'onPageChange' | 'onZoomChange' | 'onFailure';
+type ActionName =
+  'readBase64' | 'onPageChange' | 'onZoomChange' | 'onOutlineLoad' | 'onFindResult' | 'onFailure';
 
 interface WebViewHost {
   /** The arguments of each call that the page made across the bridge. */
@@ -18,9 +19,19 @@ export async function openPdfViewer(
   pdf: Buffer,
   initialProps: object = {},
 ): Promise<WebViewHost> {
-  const calls: WebViewHost['calls'] = { readBase64: [], onPageChange: [], onZoomChange: [], onFailure: [] };
+  const calls: WebViewHost['calls'] = {
+    readBase64: [],
+    onPageChange: [],
+    onZoomChange: [],
+    onOutlineLoad: [],
+    onFindResult: [],
+    onFailure: [],
+  };
   const names = Object.keys(calls);
   const props = {
+    mode: 'reader',
+    usesSystemFonts: false,
+    encodedFindRequest: { query: '', sequence: 0, isBackward: false },
     encodedLabel: 'guide.pdf',
     backgroundColor: 'silver',
     sizeBytes: pdf.length,

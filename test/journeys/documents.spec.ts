@@ -25,7 +25,7 @@ test('an uploaded document is listed under its file name and opens in the viewer
   await expect(app.getText('Document uploaded')).toBeVisible();
   await app.pressButton(/^Contract PDF/);
 
-  await expect(app.getText('Page 1 of 2')).toBeVisible();
+  await expect(app.getButton('Page 1 of 2')).toBeVisible();
 });
 
 test('choosing a file keeps a title that was typed', async ({ app, server }) => {

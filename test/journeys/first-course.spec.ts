@@ -39,16 +39,17 @@ test('a new member signs up, finishes a course, takes its exam, reviews and writ
     await app
       .getByRole('document', 'handbook.pdf')
       .evaluate((element) => element.scrollTo(0, element.scrollHeight));
-    await expect(app.getText('Page 3 of 3')).toBeVisible();
-    await app.pressButton(/^Clip/);
+    await expect(app.getButton('Page 3 of 3')).toBeVisible();
+    await app.pressButton('Up next');
   });
 
   await test.step('finish the video', async () => {
     await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
     await page.locator('video').evaluate((video: HTMLVideoElement) => {
-      video.currentTime = video.duration - 1;
+      video.playbackRate = 16;
       return video.play();
     });
+    await expect(page.locator('video')).toHaveJSProperty('ended', true, { timeout: 60_000 });
     await app.pressButton(/^Take the exam/);
   });
 

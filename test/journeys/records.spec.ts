@@ -70,5 +70,5 @@ test('a report opens in the viewer', async ({ app, server }) => {
   await importRecords(server, staff, 'reports');
   await app.open('/records?segment=reports', staff);
   await app.pressButton(/^Learning report/);
-  await expect(app.getText('Page 1 of 1')).toBeVisible();
+  await expect(app.getButton('Page 1 of 1')).toBeVisible();
 });

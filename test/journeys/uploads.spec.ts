@@ -65,7 +65,7 @@ test('a saved PDF proof opens in the viewer', async ({ app, server }) => {
   await saveWithProof(app, pdfFile);
   await app.pressButton(/^Midwife licence.*Pending/);
   await app.pressButton(/^licence PDF/);
-  await expect(app.getText('Page 1 of 1')).toBeVisible();
+  await expect(app.getButton('Page 1 of 1')).toBeVisible();
 });
 
 test('a sideways photo with GPS tags is stored upright, within 1600 px and without them', async ({

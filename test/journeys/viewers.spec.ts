@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { learningApi } from '@sonbit/contract/learning';
 import { createMember } from '@sonbit/server/test/accounts';
 import { createImage, createPdf, sendUpload } from '@sonbit/server/test/files';
 import { buildMaterial, importCatalog } from '@sonbit/server/test/learning';
@@ -10,6 +11,11 @@ async function swipeHorizontally(page: Page, fromX: number, toX: number) {
   await page.mouse.down();
   await page.mouse.move(toX, 400, { steps: 8 });
   await page.mouse.up();
+}
+
+async function importDocument(server, pdf) {
+  const materials = [buildMaterial('Manual', { type: 'document', file: 'manual.pdf' })];
+  return (await importCatalog(server, { materials }, { 'manual.pdf': pdf })).Manual;
 }
 
 test('swiping turns cards in both directions', async ({ app, page, server }) => {
@@ -38,20 +44,74 @@ test('a deck reopens from Continue at the card where it was left', async ({ app,
 });
 
 test('a document reopens at the page where it was left', async ({ app, page, server }) => {
-  const materials = [buildMaterial('Manual', { type: 'document', file: 'manual.pdf' })];
-  const ids = await importCatalog(server, { materials }, { 'manual.pdf': await createPdf(12) });
+  const id = await importDocument(server, await createPdf(12));
   const member = await createMember(server);
-  await app.open(`/materials/${ids.Manual}`, member);
+  await app.open(`/materials/${id}`, member);
   await expect(app.getText('Test page 1')).toBeVisible();
   await page.locator('[data-page-number="7"]').evaluate((element) => element.scrollIntoView());
-  await expect(app.getText('Page 7 of 12')).toBeVisible();
+  await expect(app.getButton('Page 7 of 12')).toBeVisible();
 
-  await app.relaunch(`/materials/${ids.Manual}`);
+  await app.relaunch(`/materials/${id}`);
 
   await expect(app.getText('Test page 7')).toBeInViewport();
-  await expect
-    .poll(() => getServerProgress(member, ids.Manual))
-    .toMatchObject({ pageIndex: 6, completed: false });
+  await expect.poll(() => getServerProgress(member, id)).toMatchObject({ pageIndex: 6, completed: false });
+});
+
+test('a landscape document left on page 5 of 6 reopens there, and completes only when scrolled on', async ({
+  app,
+  server,
+}) => {
+  const id = await importDocument(server, await createPdf(6, { isLandscape: true }));
+  const member = await createMember(server);
+  await member.call(learningApi.saveProgress, { params: { id }, body: { pageIndex: 4 } });
+
+  await app.open(`/materials/${id}`, member);
+  await expect(app.getText('Test page 6')).toBeInViewport();
+  await expect(app.getButton('Page 5 of 6')).toBeVisible();
+  expect(app.apiRequests).not.toContain(`PUT /materials/${id}/progress`);
+
+  await app.getByRole('document', 'manual.pdf').press('End');
+  await expect.poll(() => getServerProgress(member, id)).toMatchObject({ pageIndex: 5, completed: true });
+});
+
+test('going to the last page by its number or by find completes nothing', async ({ app, server }) => {
+  const id = await importDocument(server, await createPdf(12));
+  const member = await createMember(server);
+  const expectSavedPage = (pageIndex) =>
+    expect.poll(() => getServerProgress(member, id)).toMatchObject({ pageIndex, completed: false });
+  await app.open(`/materials/${id}`, member);
+
+  for (const pageNumber of [12, 3]) {
+    await app.pressButton('Contents');
+    await app.fillFields({ 'Page, 1 to 12': String(pageNumber) });
+    await app.pressButton('Go');
+    await expectSavedPage(pageNumber - 1);
+  }
+  await app.pressButton('Find');
+  await app.getByRole('searchbox', 'Find').fill('PAGE12');
+
+  await expect(app.getText('1 / 1')).toBeVisible();
+  await expect(app.page.locator('.highlight.selected')).toBeInViewport();
+  await expectSavedPage(11);
+});
+
+test('leaving a document while its pages load logs no error', async ({ app, page, server }) => {
+  const id = await importDocument(server, await createPdf(300));
+  // Presses Back in the task that mounts pdf.js's viewer, before its worker can answer.
+  await page.addInitScript(() => {
+    const observer = new MutationObserver(() => {
+      if (!document.querySelector('.pdfViewer')) return;
+      observer.disconnect();
+      document.querySelector<HTMLElement>('[aria-label=Back]').click();
+    });
+    observer.observe(document, { childList: true, subtree: true });
+  });
+
+  await app.open(`/materials/${id}?position=150`, await createMember(server));
+
+  await expect(page).toHaveURL(/learn$/);
+  await expect.poll(() => page.workers()).toEqual([]);
+  expect(app.problems).toEqual([]);
 });
 
 test('on a narrow screen, a document marked complete links to the next lesson', async ({
@@ -63,6 +123,7 @@ test('on a narrow screen, a document marked complete links to the next lesson', 
   await page.setViewportSize({ width: 320, height: 640 });
   await app.open(`/materials/${ids.Handbook}`, await createMember(server));
 
+  await app.pressButton('Contents');
   await app.pressButton('Mark complete');
   await app.pressButton('Up next');
 
@@ -70,19 +131,14 @@ test('on a narrow screen, a document marked complete links to the next lesson', 
 });
 
 test('a password-protected PDF says so, and can still be marked complete', async ({ app, server }) => {
-  const materials = [buildMaterial('Manual', { type: 'document', file: 'manual.pdf' })];
-  const ids = await importCatalog(
-    server,
-    { materials },
-    { 'manual.pdf': await createPdf(2, { password: 'secret' }) },
-  );
+  const id = await importDocument(server, await createPdf(2, { password: 'secret' }));
   const member = await createMember(server);
 
-  await app.open(`/materials/${ids.Manual}`, member);
+  await app.open(`/materials/${id}`, member);
   await expect(app.getText('This PDF is password-protected')).toBeVisible();
   await app.pressButton('Mark complete');
 
-  await expect.poll(() => getServerProgress(member, ids.Manual)).toMatchObject({ completed: true });
+  await expect.poll(() => getServerProgress(member, id)).toMatchObject({ completed: true });
 });
 
 test('the image viewer shows a picture and zooms it', async ({ app, server }) => {

@@ -1,6 +1,6 @@
 import { type LessonProgress, learningApi } from '@sonbit/contract/learning';
 import type { ApiClient } from '@sonbit/server/test/api-client';
-import { createPdf, readTestVideo, TEST_VIDEO_DURATION_SEC } from '@sonbit/server/test/files';
+import { createPdf, readTestVideo } from '@sonbit/server/test/files';
 import { buildCourse, buildExam, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
 import type { TestServer } from '@sonbit/server/test/test-server';
 
@@ -13,7 +13,7 @@ export async function importBasicsCourse(server: TestServer): Promise<Record<str
     materials: [
       buildMaterial('Deck', { requiresVerified: true }),
       buildMaterial('Handbook', { type: 'document', file: 'handbook.pdf' }),
-      buildMaterial('Clip', { type: 'video', file: 'clip.mp4', durationSec: TEST_VIDEO_DURATION_SEC }),
+      buildMaterial('Clip', { type: 'video', file: 'clip.mp4' }),
     ],
     courses: [buildCourse('Basics', ['Deck', 'Handbook', 'Clip'], { exam: buildExam(2, { passScore: 50 }) })],
   };

@@ -28,7 +28,7 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-function HeaderBar({ children, trailing }: { children: ReactNode; trailing?: ReactNode }): ReactNode {
+export function HeaderBar({ children, trailing }: { children: ReactNode; trailing?: ReactNode }): ReactNode {
   const paddingTop = Math.max(useSafeAreaInsets().top, SPACING.md) + SPACING.xs;
   return (
     <Row style={[styles.bar, { paddingTop }]}>
@@ -60,7 +60,7 @@ interface BackButtonProps {
   isModal?: boolean;
 }
 
-const BackButton = memo(function BackButton({ parentHref, isModal }: BackButtonProps): ReactNode {
+export const BackButton = memo(function BackButton({ parentHref, isModal }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
   return (
     <IconButton

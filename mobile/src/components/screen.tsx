@@ -28,6 +28,10 @@ interface ScreenProps extends ScrollBodyProps {
   layout?: 'scroll' | 'fixed' | 'list';
   /** Replaces the text of the offline banner, to say what being offline means on this screen. */
   offlineMessage?: string;
+  /** Uses the whole width of a tablet or a turned phone. */
+  isFullWidth?: boolean;
+  /** Gives the children the whole window, safe areas included, without remounting them. */
+  isFullScreen?: boolean;
 }
 
 export function Screen({
@@ -35,6 +39,8 @@ export function Screen({
   footer,
   layout = 'scroll',
   offlineMessage,
+  isFullWidth,
+  isFullScreen,
   children,
   ...scrollProps
 }: ScreenProps): ReactNode {
@@ -52,15 +58,17 @@ export function Screen({
   return (
     // Android draws edge to edge and no longer resizes the window, so both platforms need padding.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
-      <View style={[styles.column, safeArea]}>
-        <CompactFontScale>
-          {header}
-          {!isOnline && (
-            <View style={styles.padded}>
-              <Banner icon={WifiOff} tone="warning" message={offlineMessage ?? t('common.offlineBanner')} />
-            </View>
-          )}
-        </CompactFontScale>
+      <View style={isFullScreen ? styles.fill : [isFullWidth ? styles.fill : styles.column, safeArea]}>
+        {!isFullScreen && (
+          <CompactFontScale>
+            {header}
+            {!isOnline && (
+              <View style={styles.padded}>
+                <Banner icon={WifiOff} tone="warning" message={offlineMessage ?? t('common.offlineBanner')} />
+              </View>
+            )}
+          </CompactFontScale>
+        )}
         {layout === 'scroll' ? (
           <ScrollBody {...scrollProps} contentStyle={styles.padded}>
             {children}
@@ -68,7 +76,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, layout === 'fixed' && styles.padded]}>{children}</View>
         )}
-        {footer ? (
+        {footer && !isFullScreen ? (
           <View style={[styles.padded, styles.footer, layout !== 'fixed' && styles.scrollEdge]}>
             <CompactFontScale>{footer}</CompactFontScale>
           </View>

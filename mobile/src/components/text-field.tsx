@@ -45,7 +45,8 @@ interface InputProps extends Omit<TextInputProps, 'maxLength' | 'style' | 'onFoc
   isInvalid?: boolean;
 }
 
-function Input({ icon, trailing, isInvalid, onBlur, ...inputProps }: InputProps): ReactNode {
+/** A text box outside a form. */
+export function Input({ icon, trailing, isInvalid, onBlur, ...inputProps }: InputProps): ReactNode {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const maxFontScale = useMaxFontScale();

@@ -99,6 +99,8 @@ export interface Device {
   brightness: Brightness;
   openSettings(): Promise<void>;
   pushChannel?: PushChannel;
+  /** The URLs of pdf.js's files by name, where they are not those in the app's `public/` directory. */
+  pdfjsUrls?: Record<string, string>;
 }
 
 let currentDevice: Device | undefined;

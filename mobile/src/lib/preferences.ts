@@ -12,6 +12,7 @@ interface Preferences {
   isLocaleUnsaved: boolean;
   appearance: (typeof APPEARANCES)[number];
   hasAcceptedDisclaimer: boolean;
+  playbackRate: number;
   /** Server time minus device time. */
   clockOffsetMs: number;
   /** The organization code of the last account to sign out. Null after a member. */
@@ -25,6 +26,7 @@ const DEFAULT_PREFERENCES: Preferences = {
   isLocaleUnsaved: false,
   appearance: 'system',
   hasAcceptedDisclaimer: false,
+  playbackRate: 1,
   clockOffsetMs: 0,
   organizationCode: null,
   passwordReset: null,

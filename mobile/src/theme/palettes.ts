@@ -13,7 +13,11 @@ export interface Theme {
 export const FIXED_COLORS = {
   paper: '#FFFFFF',
   print: '#000000',
+  selectedMatch: '#FFA53D',
   video: '#0B1B36',
+  onVideo: '#FFFFFF',
+  videoScrim: 'rgba(0,0,0,0.65)',
+  videoTrack: 'rgba(255,255,255,0.4)',
   brand: '#0F5BC4',
   brandAccent: '#FFD98A',
 };

@@ -14,6 +14,7 @@ export const SIZE = {
   veryNarrowBreakpoint: 240,
   narrowBreakpoint: 360,
   wideBreakpoint: 600,
+  shortBreakpoint: 480,
 } as const;
 
 export const MOTION_DURATION_MS = 200;

@@ -15,3 +15,9 @@ export function useIsNarrow(): boolean {
 export function useIsVeryNarrow(): boolean {
   return useScaledWidth() < SIZE.veryNarrowBreakpoint;
 }
+
+/** Whether the window is that of a phone on its side, where height is scarce. */
+export function useIsPhoneLandscape(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && height < SIZE.shortBreakpoint;
+}

@@ -1,4 +1,4 @@
-import { type FileDetails, filesApi } from '@sonbit/contract/files';
+import { filesApi } from '@sonbit/contract/files';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -13,18 +13,14 @@ import { showErrorToast } from '@/lib/toast';
 import { removeExtension } from './file-name';
 import { HealthDisclaimer } from './health-disclaimer';
 import { ImageViewer } from './image-viewer';
-import { PdfViewer } from './pdf/pdf-viewer';
+import { PdfReader } from './pdf/pdf-reader';
 import { useStoredFile } from './queries';
-import { VideoViewer } from './video/video-viewer';
-
-function FileContent({ file }: { file: FileDetails }): ReactNode {
-  if (file.mime === 'application/pdf') return <PdfViewer file={file} />;
-  return file.mime === 'video/mp4' ? <VideoViewer fileId={file.id} /> : <ImageViewer file={file} />;
-}
+import { useSeekRequest } from './seek-request';
+import { VideoScreen } from './video/video-screen';
 
 export function FileScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id, title } = useLocalSearchParams<{ id: string; title?: string }>();
+  const { id, title: linkTitle } = useLocalSearchParams<{ id: string; title?: string }>();
   const fileQuery = useApiQuery(filesApi.getFileDetails, { params: { id } });
   const file = getVisibleData(fileQuery);
   const storedFile = useStoredFile(id);
@@ -35,20 +31,18 @@ export function FileScreen(): ReactNode {
       onPress={() => getDevice().fileStore.shareFile(storedFile, file).catch(showErrorToast)}
     />
   );
+  const [seekRequest, requestSeek] = useSeekRequest();
+  const title = linkTitle ?? (file ? removeExtension(file.name) : t('files.file'));
+  const headerProps = { title, parentHref: '/', trailing: shareButton } as const;
 
+  if (file?.mime === 'application/pdf')
+    return <PdfReader {...headerProps} file={file} seekRequest={seekRequest} onSeek={requestSeek} />;
+  const frameProps = { header: <DetailHeader {...headerProps} />, footer: <HealthDisclaimer /> };
+  if (file?.mime === 'video/mp4')
+    return <VideoScreen {...frameProps} fileId={file.id} seekRequest={seekRequest} />;
   return (
-    <Screen
-      layout={file && file.mime !== 'video/mp4' ? 'fixed' : 'scroll'}
-      header={
-        <DetailHeader
-          title={title ?? (file ? removeExtension(file.name) : t('files.file'))}
-          parentHref="/"
-          trailing={shareButton}
-        />
-      }
-      footer={<HealthDisclaimer />}
-    >
-      {file ? <FileContent file={file} /> : <QueryFallback query={fileQuery} skeleton={['page']} />}
+    <Screen {...frameProps} layout={file ? 'list' : 'scroll'}>
+      {file ? <ImageViewer file={file} /> : <QueryFallback query={fileQuery} skeleton={['page']} />}
     </Screen>
   );
 }

@@ -1,10 +1,19 @@
+import { useCallback, useState } from 'react';
+
 /** Asks a viewer to go to `position`. A new `sequence` repeats the request, even for the same position. */
 export interface SeekRequest {
   position: number;
   sequence: number;
 }
 
-export const SEEK_TO_START: SeekRequest = { position: 0, sequence: 0 };
+export function useSeekRequest(initialPosition = 0): [SeekRequest, requestSeek: (position: number) => void] {
+  const [seekRequest, setSeekRequest] = useState({ position: initialPosition, sequence: 0 });
+  const requestSeek = useCallback(
+    (position: number) => setSeekRequest(({ sequence }) => ({ position, sequence: sequence + 1 })),
+    [],
+  );
+  return [seekRequest, requestSeek];
+}
 
 /** `resumeRequest` holds the position reached since the request with its `sequence`. A newer request wins. */
 export function selectLatestRequest(

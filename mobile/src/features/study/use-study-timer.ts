@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { getLocalToday } from '@/lib/clock';
 import { useIsAppActive } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
@@ -46,10 +45,4 @@ export function useStudyTimer(): void {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   useTimer(isFocused && isAppActive);
-}
-
-/** Android plays fullscreen video in another activity, where `useStudyTimer` sees the app as inactive. */
-export function useFullscreenStudyTimer(isVideoPlaying: boolean): void {
-  const isAppActive = useIsAppActive();
-  useTimer(Platform.OS === 'android' && isVideoPlaying && !isAppActive);
 }

@@ -1,30 +1,32 @@
-import type { VideoPlayer } from 'expo-video';
+import type { PlayedRange } from '@sonbit/contract/video';
+import type { VideoPlayer, VideoSource } from 'expo-video';
 
-const TIME_UPDATE_INTERVAL_SECONDS = 0.5;
+const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+// How far the time may run ahead of the clock, through late events, and still count as played.
+const PLAYED_TOLERANCE_SECONDS = 1;
 
-export interface PlaybackListeners {
-  onPositionChange?(seconds: number): void;
-  onPlayingChange?(isPlaying: boolean): void;
-  onEnd?(): void;
-}
-
-export interface PlaybackHandlers extends PlaybackListeners {
-  /** Returns a new signed URL for the same video. */
-  renewUrl(): Promise<string>;
-  onFailure(error: unknown, position: number): void;
+export interface PlaybackHandlers {
+  /** Returns a new source for the same video. */
+  renewSource(): Promise<VideoSource>;
+  onTimeChange(timeSec: number): void;
+  /** Called when the whole second changes. `playedRange` is absent if a seek changed it. */
+  onPositionChange?(positionSec: number, movement: { playedRange?: PlayedRange }): void;
+  onFailure(error: unknown, timeSec: number): void;
 }
 
 export interface PlaybackController {
-  seekTo(seconds: number): void;
+  seekTo(timeSec: number): void;
+  setPlaybackRate(rate: number): void;
   dispose(): void;
 }
 
-/** Applies seeks once the player is ready, reports only real positions, and renews an expired URL. */
+/** Applies seeks once the player is ready, reports only real positions, and renews a source that fails. */
 export function createPlaybackController(
   player: VideoPlayer,
   getHandlers: () => PlaybackHandlers,
 ): PlaybackController {
-  let position = 0;
+  let timeSec = 0;
+  let timeUpdatedAtMs = 0;
   // Until the source has loaded, the player's own time is not the viewer's position and must not be reported.
   let isLoaded = player.status === 'readyToPlay';
   let isRenewing = false;
@@ -33,58 +35,80 @@ export function createPlaybackController(
   let isResuming = false;
   let playbackRate = 1;
 
-  function handleReady(): void {
-    if (isLoaded) return;
-    isLoaded = true;
-    isResuming = position > 0;
-    player.currentTime = position;
-    if (!isRenewing) return;
-    isRenewing = false;
+  function reportTime(newTimeSec: number, { isPlayed }: { isPlayed: boolean }): void {
+    const range = { start: Math.floor(timeSec), end: Math.floor(newTimeSec) };
+    timeSec = newTimeSec;
+    timeUpdatedAtMs = performance.now();
+    getHandlers().onTimeChange(timeSec);
+    if (isLoaded && range.end !== range.start)
+      getHandlers().onPositionChange?.(range.end, isPlayed ? { playedRange: range } : {});
+  }
+
+  /** A step counts as played only if playback could have covered it in the time that has elapsed. */
+  function handleTimeUpdate(currentTime: number): void {
+    const elapsedSec = (performance.now() - timeUpdatedAtMs) / 1000;
+    const stepSec = currentTime - timeSec;
+    const isContinuous =
+      stepSec > 0 && stepSec <= (elapsedSec + PLAYED_TOLERANCE_SECONDS) * player.playbackRate;
+    reportTime(currentTime, { isPlayed: isContinuous && (wasPlaying || player.playing) });
+    wasPlaying = player.playing;
+  }
+
+  function applyPlaybackRate(shouldPlay: boolean): void {
     player.playbackRate = playbackRate;
-    if (wasPlaying) player.play();
+    // On iOS, setting the rate also starts playback.
+    if (shouldPlay) player.play();
     else player.pause();
   }
 
-  /** The player does not say why it failed, so every failure gets one attempt with a new URL. */
+  function handleReady(): void {
+    if (isLoaded) return;
+    isLoaded = true;
+    isResuming = timeSec > 0;
+    player.currentTime = timeSec;
+    if (isRenewing) applyPlaybackRate(wasPlaying);
+    isRenewing = false;
+  }
+
+  /** The player does not say why it failed, so every failure gets one attempt with a new source. */
   async function handleError(): Promise<void> {
-    if (isRenewing) throw new Error('Video playback failed after its URL was renewed');
+    if (isRenewing) throw new Error('Video playback failed after its source was renewed');
     isRenewing = true;
     isLoaded = false;
-    const url = await getHandlers().renewUrl();
-    playbackRate = player.playbackRate;
-    await player.replaceAsync(url);
+    await player.replaceAsync(await getHandlers().renewSource());
   }
 
   const subscriptions = [
     player.addListener('statusChange', ({ status }) => {
       if (status === 'readyToPlay') handleReady();
       if (status === 'error')
-        handleError().catch((error: unknown) => getHandlers().onFailure(error, position));
+        handleError().catch((error: unknown) => getHandlers().onFailure(error, timeSec));
     }),
     player.addListener('timeUpdate', ({ currentTime }) => {
       if (!isLoaded || player.status !== 'readyToPlay') return;
       if (isResuming && currentTime === 0) return;
       isResuming = false;
-      wasPlaying = player.playing;
-      if (Math.floor(currentTime) !== Math.floor(position))
-        getHandlers().onPositionChange?.(Math.floor(currentTime));
-      position = currentTime;
+      handleTimeUpdate(currentTime);
     }),
-    player.addListener('playingChange', ({ isPlaying }) => getHandlers().onPlayingChange?.(isPlaying)),
+    // Android is idle at the end, so no time update covers the last second.
     player.addListener('playToEnd', () => {
-      if (isLoaded) getHandlers().onEnd?.();
+      if (isLoaded) handleTimeUpdate(Math.ceil(player.duration));
     }),
   ];
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
 
   return {
-    seekTo(seconds) {
-      position = seconds;
-      if (isLoaded) player.currentTime = seconds;
+    seekTo(newTimeSec) {
+      reportTime(newTimeSec, { isPlayed: false });
+      isResuming &&= newTimeSec > 0;
+      if (isLoaded) player.currentTime = newTimeSec;
+    },
+    setPlaybackRate(rate) {
+      playbackRate = rate;
+      applyPlaybackRate(player.playing);
     },
     dispose() {
       for (const subscription of subscriptions) subscription.remove();
-      getHandlers().onPlayingChange?.(false);
     },
   };
 }

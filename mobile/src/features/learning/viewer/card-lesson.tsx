@@ -64,7 +64,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
             isDisabled={index === 0}
             onPress={() => reportPosition(index - 1)}
           />
-          {isLast ? (
+          {isLast && material.progress?.completed ? (
             <IconCaption icon={CircleCheck} color="success" text={t('learning.lessonComplete')} />
           ) : (
             <Text variant="caption" isCentered>

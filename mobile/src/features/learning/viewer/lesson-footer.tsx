@@ -4,19 +4,14 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components/button';
 import { HealthDisclaimer } from '@/features/files/health-disclaimer';
-
-interface LessonFooterProps {
-  isMarking: boolean;
-  onAddNote(): void;
-  onMarkForReview(): void;
-}
+import type { LessonActions } from './use-lesson-actions';
 
 /** Memoized, because a viewer renders again for each card, page and second of video. */
 export const LessonFooter = memo(function LessonFooter({
   isMarking,
   onAddNote,
   onMarkForReview,
-}: LessonFooterProps): ReactNode {
+}: LessonActions): ReactNode {
   const { t } = useTranslation();
   return (
     <>

@@ -6,13 +6,10 @@ import { IconButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Sheet } from '@/components/sheet';
-import { useNoteEditor } from '@/features/notes/use-note-editor';
-import { useMarkForReview } from '@/features/study/review-marks';
-import { useStudyTimer } from '@/features/study/use-study-timer';
 import { useDisclosure } from '@/lib/use-disclosure';
-import { useStableCallback } from '@/lib/use-stable-callback';
 import { LessonFooter } from './lesson-footer';
 import { LessonNotes, useLessonNotes } from './lesson-notes';
+import { useLessonActions } from './use-lesson-actions';
 import type { LessonPosition } from './use-lesson-position';
 
 interface LessonFrameProps {
@@ -24,37 +21,26 @@ interface LessonFrameProps {
   children: ReactNode;
 }
 
-/** The common layout of the three viewers. It also runs the study timer. */
+/** The header, actions and notes around a deck of cards. */
 export function LessonFrame({
   material,
-  lessonPosition: { position, seekRequest, seekTo },
+  lessonPosition: { position, seekTo },
   cardId,
   headerStatus,
   children,
 }: LessonFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { id, title, type } = material;
-  const notes = useLessonNotes(id);
+  const notes = useLessonNotes(material);
   const notesSheet = useDisclosure();
-  const editor = useNoteEditor();
-  const markForReview = useMarkForReview();
-  useStudyTimer();
+  const { actions, noteSheet } = useLessonActions(material, { position, cardId });
 
-  // A video lists its notes under the player. The other viewers fill the screen, so theirs are in a sheet.
-  const isVideo = type === 'video';
   const trailing = (
     <>
       {headerStatus}
-      {!isVideo && notes.length > 0 && (
+      {notes.length > 0 && (
         <IconButton icon={NotebookPen} label={t('notes.here')} onPress={notesSheet.open} />
       )}
     </>
-  );
-  const addNote = useStableCallback(() =>
-    editor.createNote({ materialId: id, material: { title, type }, position, cardId: cardId ?? null }),
-  );
-  const markPosition = useStableCallback(() =>
-    markForReview.mutate({ body: { sourceType: 'card', sourceId: cardId ?? id, position } }),
   );
 
   function selectPosition(notePosition: number): void {
@@ -64,20 +50,12 @@ export function LessonFrame({
 
   return (
     <Screen
-      layout={isVideo ? 'scroll' : 'fixed'}
-      header={<DetailHeader title={title} parentHref="/learn" trailing={trailing} />}
-      footer={
-        <LessonFooter
-          isMarking={markForReview.isPending}
-          onAddNote={addNote}
-          onMarkForReview={markPosition}
-        />
-      }
-      // A note below the player seeks the video, which must then be in view.
-      scrollResetKey={seekRequest.sequence}
+      layout="fixed"
+      header={<DetailHeader title={material.title} parentHref="/learn" trailing={trailing} />}
+      footer={<LessonFooter {...actions} />}
     >
       {children}
-      {editor.sheet}
+      {noteSheet}
       {notesSheet.isOpen && (
         <Sheet title={t('notes.here')} onClose={notesSheet.close}>
           <LessonNotes material={material} notes={notes} onSelect={selectPosition} />

@@ -8,25 +8,32 @@ import { useNotes } from '@/features/notes/queries';
 import { describePosition } from '@/features/study/material-labels';
 import { resolveAnchor } from './use-lesson-position';
 
-export function useLessonNotes(materialId: string): Note[] {
+export type LessonNote = Note & { position: number };
+
+/** The learner's notes on `material`, in the order of their positions. */
+export function useLessonNotes(material: Material): LessonNote[] {
   const notes = useNotes();
-  return useMemo(() => notes.filter((note) => note.materialId === materialId), [notes, materialId]);
+  return useMemo(
+    () =>
+      notes
+        .filter((note) => note.materialId === material.id)
+        .map((note) => ({ ...note, position: resolveAnchor(material, note) ?? 0 }))
+        .sort((a, b) => a.position - b.position),
+    [notes, material],
+  );
 }
 
 interface LessonNotesProps {
   material: Material;
-  notes: Note[];
+  notes: LessonNote[];
   onSelect(position: number): void;
 }
 
 export function LessonNotes({ material, notes, onSelect }: LessonNotesProps): ReactNode {
   const { t } = useTranslation();
-  const rows = notes
-    .map((note) => ({ ...note, position: resolveAnchor(material, note) ?? 0 }))
-    .sort((a, b) => a.position - b.position);
   return (
     <ListCard>
-      {rows.map(({ id, text, position }) => (
+      {notes.map(({ id, text, position }) => (
         <ListRow
           key={id}
           leading={<Pill tone="primary" label={describePosition(t, material.type, position)} />}

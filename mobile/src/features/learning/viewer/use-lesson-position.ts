@@ -1,21 +1,32 @@
 import type { Material } from '@sonbit/contract/learning';
 import { getPositionField, getResumePosition, isCompletingPosition } from '@sonbit/contract/learning-rules';
+import type { PlayedRange } from '@sonbit/contract/video';
+import { isVideoCompleted, mergeRanges } from '@sonbit/contract/video-rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { SeekRequest } from '@/features/files/seek-request';
+import { type SeekRequest, useSeekRequest } from '@/features/files/seek-request';
 import { useIsAppActive } from '@/lib/connectivity';
 import { useSession } from '@/lib/session/session-provider';
 import { recordProgress } from '../progress-outbox';
 
 const VIDEO_SAVE_INTERVAL_SECONDS = 5;
 
+/** How a viewer reached a position. */
+interface Movement {
+  /** A jump to the last card or page completes nothing. */
+  jumped?: boolean;
+  playedRange?: PlayedRange;
+}
+
 export interface LessonPosition {
   position: number;
+  /** The played seconds of a video, from this sitting and earlier ones. */
+  playedRanges: PlayedRange[];
   seekRequest: SeekRequest;
-  /** Asks the viewer to go to `position`. */
+  /** Asks the viewer to jump to `position`, which in a video may be a fraction of a second. */
   seekTo(position: number): void;
   /** Called by the viewer with the position that it shows. */
-  reportPosition(position: number): void;
+  reportPosition(position: number, movement?: Movement): void;
   markComplete(): void;
 }
 
@@ -44,66 +55,80 @@ export function useLessonPosition(material: Material): LessonPosition {
   const isAppActive = useIsAppActive();
   const linkedPosition = useLinkedPosition(material);
   const resumePosition = getResumePosition(material);
-  const [seekRequest, setSeekRequest] = useState({ position: linkedPosition ?? resumePosition, sequence: 0 });
+  const [seekRequest, requestSeek] = useSeekRequest(linkedPosition ?? resumePosition);
   const [position, setPosition] = useState(seekRequest.position);
+  const [sittingRanges, setSittingRanges] = useState<PlayedRange[]>([]);
   const savedPosition = useRef(position);
+  const unsavedRanges = useRef<PlayedRange[]>([]);
   const shouldApplyServerPosition = useRef(linkedPosition === undefined);
+  const playedRanges = [...(material.progress?.playedRanges ?? []), ...sittingRanges];
 
-  function isNewCompletion(newPosition: number): boolean {
-    return !material.progress?.completed && isCompletingPosition(material, newPosition);
-  }
-
-  function savePosition(newPosition: number): void {
-    savedPosition.current = newPosition;
+  function savePosition(newPosition: number, change: { completed?: true; jumped: boolean }): void {
+    const details = material.type === 'video' ? { playedRanges: mergeRanges(unsavedRanges.current) } : {};
     recordProgress(session, material, {
       [getPositionField(material.type)]: newPosition,
-      ...(isNewCompletion(newPosition) && { completed: true }),
+      ...details,
+      ...change,
     });
+    savedPosition.current = newPosition;
+    unsavedRanges.current = [];
   }
 
-  function reportPosition(newPosition: number): void {
+  function isCompleting(newPosition: number, { jumped, playedRange }: Movement): boolean {
+    if (material.progress?.completed) return false;
+    if (playedRange) return isVideoCompleted([...playedRanges, playedRange], material.length);
+    return !jumped && isCompletingPosition(material, newPosition);
+  }
+
+  function reportPosition(newPosition: number, movement: Movement = {}): void {
+    const { jumped = false, playedRange } = movement;
     if (newPosition !== position) shouldApplyServerPosition.current = false;
     setPosition(newPosition);
+    if (playedRange) {
+      unsavedRanges.current.push(playedRange);
+      setSittingRanges((ranges) => mergeRanges([...ranges, playedRange]));
+    }
     const saveInterval = material.type === 'video' ? VIDEO_SAVE_INTERVAL_SECONDS : 1;
-    if (Math.abs(newPosition - savedPosition.current) >= saveInterval || isNewCompletion(newPosition))
-      savePosition(newPosition);
-  }
-
-  function requestSeek(newPosition: number): void {
-    setPosition(newPosition);
-    setSeekRequest(({ sequence }) => ({ position: newPosition, sequence: sequence + 1 }));
+    if (isCompleting(newPosition, movement)) savePosition(newPosition, { jumped, completed: true });
+    else if (Math.abs(newPosition - savedPosition.current) >= saveInterval)
+      savePosition(newPosition, { jumped });
   }
 
   // A cached material opens at once; its refresh may then bring a later position from another device.
   const applyServerPosition = useEffectEvent((serverPosition: number) => {
     if (!shouldApplyServerPosition.current || serverPosition === position) return;
     savedPosition.current = serverPosition;
+    setPosition(serverPosition);
     requestSeek(serverPosition);
   });
   useEffect(() => applyServerPosition(resumePosition), [resumePosition]);
 
   // Sends no position, which could overwrite a later one that this device has not seen.
   const recordOpening = useEffectEvent(() => {
-    if (material.type === 'card' && isNewCompletion(position))
+    if (material.type === 'card' && isCompleting(0, {}))
       recordProgress(session, material, { completed: true });
     else if (material.type !== 'video' && !material.progress) recordProgress(session, material, {});
   });
   useEffect(() => recordOpening(), []);
 
   const saveLastPosition = useEffectEvent(() => {
-    if (position !== savedPosition.current) savePosition(position);
+    if (position !== savedPosition.current || unsavedRanges.current.length > 0)
+      savePosition(position, { jumped: true });
   });
   useEffect(() => (isAppActive ? () => saveLastPosition() : undefined), [isAppActive]);
 
   return {
     position,
+    playedRanges,
     seekRequest,
     reportPosition,
     seekTo(newPosition) {
-      reportPosition(newPosition);
+      reportPosition(Math.floor(newPosition), { jumped: true });
       requestSeek(newPosition);
     },
     markComplete() {
+      // Completion moves the resume position to the start, which the open viewer must not follow.
+      shouldApplyServerPosition.current = false;
       if (!material.progress?.completed) recordProgress(session, material, { completed: true });
     },
   };

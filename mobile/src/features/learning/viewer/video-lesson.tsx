@@ -1,54 +1,56 @@
 import type { Material } from '@sonbit/contract/learning';
-import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/banner';
-import { Section } from '@/components/section';
-import { VideoViewer } from '@/features/files/video/video-viewer';
-import { useFullscreenStudyTimer } from '@/features/study/use-study-timer';
-import { formatDuration } from '@/lib/format';
-import { LessonFrame } from './lesson-frame';
-import { LessonNotes, useLessonNotes } from './lesson-notes';
+import { computePlayedPercent } from '@sonbit/contract/video-rules';
+import type { ReactNode } from 'react';
+import { DetailHeader } from '@/components/header';
+import { VideoScreen } from '@/features/files/video/video-screen';
+import { LessonFooter } from './lesson-footer';
+import { useLessonNotes } from './lesson-notes';
 import { LessonStatus } from './lesson-status';
+import { SubtitleChip } from './subtitle-chip';
 import { UpNextSection } from './up-next';
+import { useLessonActions } from './use-lesson-actions';
 import { useLessonPosition } from './use-lesson-position';
+import { useSubtitles } from './use-subtitles';
+import { VideoTimeline } from './video-timeline';
+import { WatchedShare } from './watched-share';
 
 export function VideoLesson({ material }: { material: Material<'video'> }): ReactNode {
-  const { t } = useTranslation();
   const { file, videoUrl, videoUrlExpiresAt } = material.body;
-  const lessonPosition = useLessonPosition(material);
-  const { seekRequest, seekTo, reportPosition } = lessonPosition;
-  const notes = useLessonNotes(material.id);
-  const [isPlaying, setIsPlaying] = useState(false);
-  useFullscreenStudyTimer(isPlaying);
+  const { position, playedRanges, seekRequest, seekTo, reportPosition } = useLessonPosition(material);
+  const { actions, noteSheet } = useLessonActions(material, { position });
+  const subtitles = useSubtitles(material.body.subtitles);
+  const notes = useLessonNotes(material);
 
   return (
-    <LessonFrame
-      material={material}
-      lessonPosition={lessonPosition}
-      headerStatus={<LessonStatus material={material} />}
-    >
-      <VideoViewer
+    <>
+      <VideoScreen
+        header={
+          <DetailHeader
+            title={material.title}
+            parentHref="/learn"
+            trailing={<LessonStatus material={material} />}
+          />
+        }
+        footer={<LessonFooter {...actions} />}
         fileId={file.id}
         signedUrl={{ url: videoUrl, expiresAt: videoUrlExpiresAt }}
         seekRequest={seekRequest}
+        cues={subtitles.shownLanguage ? subtitles.cuesQuery.data : undefined}
+        subtitleChip={subtitles.tracks.length > 0 && <SubtitleChip {...subtitles} />}
+        shouldPause={Boolean(noteSheet)}
         onPositionChange={reportPosition}
-        onPlayingChange={setIsPlaying}
-        onEnd={() => reportPosition(material.length)}
       >
-        {seekRequest.position > 0 && (
-          <Banner
-            icon={RotateCcwClock}
-            message={t('learning.resumedFrom', { time: formatDuration(seekRequest.position) })}
-          />
-        )}
-      </VideoViewer>
-      {notes.length > 0 && (
-        <Section title={t('notes.here')}>
-          <LessonNotes material={material} notes={notes} onSelect={seekTo} />
-        </Section>
-      )}
-      <UpNextSection material={material} />
-    </LessonFrame>
+        <VideoTimeline
+          subtitles={subtitles}
+          notes={notes}
+          header={
+            <WatchedShare material={material} percent={computePlayedPercent(playedRanges, material.length)} />
+          }
+          footer={<UpNextSection material={material} />}
+          onSeek={seekTo}
+        />
+      </VideoScreen>
+      {noteSheet}
+    </>
   );
 }

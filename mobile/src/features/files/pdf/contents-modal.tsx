@@ -1,0 +1,116 @@
+import List from 'lucide-react-native/icons/list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { IconButton } from '@/components/button';
+import { HeaderBar } from '@/components/header';
+import { Screen } from '@/components/screen';
+import { Segments } from '@/components/segments';
+import { Text } from '@/components/text';
+import { SPACING } from '@/theme/tokens';
+import { PositionList } from '../position-list';
+import type { OutlineEntry, PageChange } from './bridge-messages';
+import { PageNumberField } from './page-number-field';
+
+const MAX_INDENT_DEPTH = 4;
+
+export interface PageNote {
+  text: string;
+  /** The zero-based page. */
+  position: number;
+}
+
+interface ContentsModalProps {
+  currentPage: PageChange;
+  /** Undefined while it loads. */
+  outline: OutlineEntry[] | undefined;
+  /** In page order. */
+  notes: PageNote[] | undefined;
+  footer: ReactNode;
+  onSelectPage(pageIndex: number): void;
+  onClose(): void;
+}
+
+function renderEntry({ title, depth, pageIndex }: OutlineEntry, isCurrent: boolean): ReactNode {
+  const marginLeft = Math.min(depth, MAX_INDENT_DEPTH) * SPACING.lg;
+  return (
+    <>
+      <Text
+        variant={isCurrent ? 'strong' : 'body'}
+        color={isCurrent ? 'primary' : 'ink'}
+        numberOfLines={3}
+        style={{ flex: 1, marginLeft }}
+      >
+        {title}
+      </Text>
+      <Text variant="caption">{pageIndex + 1}</Text>
+    </>
+  );
+}
+
+/** Covers the reader without unmounting its WebView. */
+export function ContentsModal({
+  currentPage,
+  outline,
+  notes,
+  footer,
+  onSelectPage,
+  onClose,
+}: ContentsModalProps): ReactNode {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<'outline' | 'myNotes'>(
+    notes?.length && !outline?.length ? 'myNotes' : 'outline',
+  );
+  const noteEntries = useMemo(
+    () => notes?.map(({ text, position }) => ({ title: text, depth: 0, pageIndex: position })),
+    [notes],
+  );
+  const listsByTab = {
+    outline: {
+      items: outline,
+      currentIndex: outline?.findLastIndex(({ pageIndex }) => pageIndex <= currentPage.pageIndex),
+      empty: { icon: List, text: t('files.noOutline') },
+    },
+    myNotes: { items: noteEntries, empty: { icon: NotebookPen, text: t('files.noNotes') } },
+  };
+  const tabs = (['outline', 'myNotes'] as const).map((value) => ({ value, label: t(`files.${value}`) }));
+
+  function selectPage(pageIndex: number): void {
+    onClose();
+    onSelectPage(pageIndex);
+  }
+
+  const header = (
+    <HeaderBar>
+      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      <Text role="heading" variant="section">
+        {t('files.contents')}
+      </Text>
+    </HeaderBar>
+  );
+  const toolbar = (
+    <>
+      <PageNumberField pageCount={currentPage.pageCount} onSelectPage={selectPage} />
+      {notes && <Segments label={t('files.contents')} options={tabs} value={tab} onChange={setTab} />}
+    </>
+  );
+  return (
+    <Modal
+      aria-label={t('files.contents')}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Screen layout="list" header={header} footer={footer}>
+        <PositionList
+          listKey={tab}
+          {...listsByTab[tab]}
+          toolbar={toolbar}
+          renderItem={renderEntry}
+          onSelect={({ pageIndex }) => selectPage(pageIndex)}
+        />
+      </Screen>
+    </Modal>
+  );
+}

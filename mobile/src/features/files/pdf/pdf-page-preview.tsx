@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStylesHook } from '@/theme/theme-provider';
+import { RADIUS } from '@/theme/tokens';
+import type { FileReference } from '../file-cache';
+import { PdfWebView } from './pdf-web-view';
+
+const A4_ASPECT_RATIO = 210 / 297;
+
+const useStyles = createStylesHook(({ tints }) => ({
+  frame: {
+    aspectRatio: A4_ASPECT_RATIO,
+    overflow: 'hidden',
+    borderRadius: RADIUS.tile,
+    backgroundColor: tints.muted,
+  },
+}));
+
+/** One page of `file`, as wide as its parent, with its own loading, offline and failed states. */
+export function PdfPagePreview({ file, pageIndex }: { file: FileReference; pageIndex: number }): ReactNode {
+  return (
+    <View style={useStyles().frame}>
+      <PdfWebView key={file.id} mode="preview" file={file} pageIndex={pageIndex} />
+    </View>
+  );
+}

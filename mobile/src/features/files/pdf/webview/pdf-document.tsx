@@ -1,0 +1,69 @@
+'use dom';
+
+import type { DOMProps } from 'expo/dom';
+import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { PdfFailure } from '../bridge-messages';
+import { PageCanvas } from './page-canvas';
+import { PageScroller, type PageScrollerProps } from './page-scroller';
+import { decodeBase64, loadPdfDocument, type RuntimeOptions } from './pdfjs-runtime';
+
+// The modules of this directory run inside the WebView.
+
+// The bridge copies each message as a string, so a whole PDF in one message could exhaust memory.
+const CHUNK_BYTES = 768 * 1024;
+
+const FAILURES_BY_ERROR_NAME: Record<string, PdfFailure> = {
+  PasswordException: 'passwordProtected',
+  InvalidPDFException: 'unreadable',
+  UnknownErrorException: 'unreadable',
+};
+
+/** A `preview` is one page that does not scroll. */
+export type PdfModeProps = ({ mode: 'reader' } & PageScrollerProps) | { mode: 'preview'; pageIndex: number };
+
+/** Function props cross the WebView bridge, so they are asynchronous and take only JSON values. */
+interface PdfSourceProps extends RuntimeOptions {
+  dom?: DOMProps;
+  /** URI-encoded, because react-native-webview pastes the initial props into a template literal unescaped. */
+  encodedLabel: string;
+  sizeBytes: number;
+  readBase64(offset: number, length: number): Promise<string>;
+  onFailure(failure: PdfFailure): void;
+}
+
+async function readBytes({ sizeBytes, readBase64 }: PdfSourceProps): Promise<Uint8Array> {
+  const bytes = new Uint8Array(sizeBytes);
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+    bytes.set(decodeBase64(await readBase64(offset, Math.min(CHUNK_BYTES, sizeBytes - offset))), offset);
+  }
+  return bytes;
+}
+
+export default function PdfDocument(props: PdfSourceProps & PdfModeProps): ReactNode {
+  const [pdfDocument, setPdfDocument] = useState<PDFDocumentProxy>();
+
+  const openDocument = useEffectEvent(async (signal: AbortSignal) => {
+    try {
+      const loadedDocument = await loadPdfDocument(readBytes(props), props, signal);
+      // Rejects if the page tree is damaged.
+      await loadedDocument.getPage(1);
+      setPdfDocument(loadedDocument);
+    } catch (error) {
+      if (!signal.aborted) props.onFailure(FAILURES_BY_ERROR_NAME[(error as Error).name] ?? 'rendererFailed');
+    }
+  });
+  useEffect(() => {
+    const abortController = new AbortController();
+    void openDocument(abortController.signal);
+    return () => abortController.abort();
+  }, []);
+
+  if (!pdfDocument) return null;
+  const label = decodeURIComponent(props.encodedLabel);
+  return props.mode === 'reader' ? (
+    <PageScroller {...props} pdfDocument={pdfDocument} label={label} />
+  ) : (
+    <PageCanvas key={props.pageIndex} {...props} pdfDocument={pdfDocument} label={label} />
+  );
+}

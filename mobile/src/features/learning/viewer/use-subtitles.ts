@@ -1,0 +1,39 @@
+import type { Locale } from '@sonbit/contract/locale';
+import { type Cue, type SubtitleTrack, videoApi } from '@sonbit/contract/video';
+import { selectSubtitleTrack } from '@sonbit/contract/video-rules';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { QueryResult } from '@/components/query-state';
+import { useApi } from '@/lib/api/api-provider';
+import { buildQueryOptions } from '@/lib/api/use-api-query';
+import { useLocale } from '@/lib/i18n';
+
+export interface Subtitles {
+  tracks: SubtitleTrack[];
+  /** The language over the video, or null when that is off. The transcript then keeps the last one. */
+  shownLanguage: Locale | null;
+  cuesQuery: QueryResult<Cue[]>;
+  selectLanguage(language: Locale | null): void;
+}
+
+/** Starts in the app's language, if one of `tracks` has it. */
+export function useSubtitles(tracks: SubtitleTrack[]): Subtitles {
+  const [preferredLanguage, setPreferredLanguage] = useState(useLocale());
+  const [isOff, setIsOff] = useState(false);
+  const track = selectSubtitleTrack(tracks, preferredLanguage);
+  const cuesQuery = useQuery({
+    ...buildQueryOptions(useApi(), videoApi.getSubtitles, { params: { id: track?.id ?? '' } }),
+    enabled: track !== undefined,
+    staleTime: 'static',
+    select: ({ cues }) => cues,
+  });
+  return {
+    tracks,
+    shownLanguage: track && !isOff ? track.language : null,
+    cuesQuery,
+    selectLanguage(language) {
+      setIsOff(language === null);
+      if (language) setPreferredLanguage(language);
+    },
+  };
+}
