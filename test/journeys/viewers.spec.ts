@@ -97,8 +97,9 @@ test('going to the last page by its number or by find completes nothing', async 
 
 test('leaving a document while its pages load logs no error', async ({ app, page, server }) => {
   const id = await importDocument(server, await createPdf(300));
+  await app.open('/learn', await createMember(server));
   // Presses Back in the task that mounts pdf.js's viewer, before its worker can answer.
-  await page.addInitScript(() => {
+  await page.evaluate(() => {
     const observer = new MutationObserver(() => {
       if (!document.querySelector('.pdfViewer')) return;
       observer.disconnect();
@@ -107,10 +108,10 @@ test('leaving a document while its pages load logs no error', async ({ app, page
     observer.observe(document, { childList: true, subtree: true });
   });
 
-  await app.open(`/materials/${id}?position=150`, await createMember(server));
+  const [worker] = await Promise.all([page.waitForEvent('worker'), app.pressButton(/^Manual/)]);
 
+  await expect.poll(() => page.workers().includes(worker)).toBe(false);
   await expect(page).toHaveURL(/learn$/);
-  await expect.poll(() => page.workers()).toEqual([]);
   expect(app.problems).toEqual([]);
 });
 

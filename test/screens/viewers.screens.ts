@@ -1,7 +1,7 @@
 import { getMaterialId } from '../../dev/samples/learning/catalog-lookup';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
-async function getManualPath({ server }: ScreenContext): Promise<string> {
+async function getManualPath({ server }: Pick<ScreenContext, 'server'>): Promise<string> {
   return `/materials/${await getMaterialId(server.context, 'reprocessing-manual')}?position=7`;
 }
 

@@ -57,6 +57,8 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
   } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousIndex = useRef(currentIndex);
+  // A list that holds the toolbar opens at the toolbar.
+  const hasShownCurrentRow = useRef(!toolbar);
   // The row above the current one stays in view.
   const topIndex = currentIndex - 1;
 
@@ -68,7 +70,9 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
     // Playback does not pull back a person who has scrolled away. A seek does.
     const isScrolledAway =
       currentIndex === fromIndex + 1 && (currentIndex < startIndex || fromIndex > endIndex);
-    if (!isScrolledAway) void listRef.current.scrollToIndex({ index: Math.max(topIndex, 0) });
+    if (isScrolledAway && hasShownCurrentRow.current) return;
+    hasShownCurrentRow.current = true;
+    void listRef.current.scrollToIndex({ index: Math.max(topIndex, 0) });
   }, [currentIndex, topIndex]);
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {

@@ -23,7 +23,7 @@ const END_TOLERANCE_SECONDS = 0.1;
 const styles = StyleSheet.create({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   top: { padding: SPACING.md },
-  middle: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  middle: { flex: 1, zIndex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   button: { alignItems: 'center', justifyContent: 'center' },
   playButton: { width: 56, height: 56, borderRadius: RADIUS.full, backgroundColor: FIXED_COLORS.videoScrim },
   bar: { paddingLeft: SPACING.lg, backgroundColor: FIXED_COLORS.videoScrim },

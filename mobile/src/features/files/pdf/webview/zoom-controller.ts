@@ -43,12 +43,12 @@ export function createZoomController(
   let fittedWidth = 0;
 
   /** `origin` is the point that stays in place. */
-  function setZoom(nextZoom: number, origin?: number[]): void {
+  function setZoom(nextZoom: number, origin = [container.clientWidth / 2, container.clientHeight / 2]): void {
     if (clampZoom(nextZoom) === zoom) return;
     zoom = clampZoom(nextZoom);
     const scaleFactor = (fitWidthScale * zoom) / viewer.currentScale;
     viewer.updateScale({ scaleFactor, origin, drawingDelay: REDRAW_DELAY_MS });
-    // `updateScale` rounds the scale, which could leave the page a pixel too wide.
+    // `updateScale` rounds the scale, which could leave the page a few pixels too wide.
     if (zoom === MIN_ZOOM) viewer.currentScale = fitWidthScale;
   }
 
