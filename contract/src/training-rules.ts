@@ -8,7 +8,6 @@ import {
   type SessionTime,
 } from './training';
 
-/** These statuses also give access to the program's notices. */
 export const SEAT_HOLDING_STATUSES: BookingStatus[] = ['applied', 'confirmed', 'attended'];
 
 /** A booking with one of these statuses follows its session's changes, and can be cancelled. */
@@ -25,6 +24,16 @@ export interface Coordinates {
 
 export function holdsSeat(status: BookingStatus): boolean {
   return SEAT_HOLDING_STATUSES.includes(status);
+}
+
+export function canReadNotices({
+  status,
+  calledOff,
+}: {
+  status: BookingStatus;
+  calledOff: boolean;
+}): boolean {
+  return holdsSeat(status) || calledOff;
 }
 
 export function hasSessionStarted({ start }: SessionTime, now: Date): boolean {

@@ -85,6 +85,7 @@ const programFilterSchema = z.object({
 });
 export type ProgramFilter = z.infer<typeof programFilterSchema>;
 
+// The defaults in a notice and a booking let the app read the offline copies that an earlier version stored.
 const programNoticeSchema = z.object({
   id: idSchema,
   programId: idSchema,
@@ -95,9 +96,9 @@ const programNoticeSchema = z.object({
   attachments: z.array(fileDetailsSchema),
   publishedAt: timestampSchema,
   /** The time of the latest correction to the title, body or attachments. */
-  updatedAt: timestampSchema.nullable(),
+  updatedAt: timestampSchema.nullable().default(null),
   /** Starts at 1, and rises with each correction. */
-  revision: z.int(),
+  revision: z.int().default(1),
   /** Whether the account has read this revision. */
   read: z.boolean(),
   /** The body and attachments are withheld until the booking is confirmed. */
@@ -117,7 +118,7 @@ const bookingSummarySchema = z.object({
   answers: z.array(bookingAnswerSchema),
   status: bookingStatusSchema,
   /** Whether the booking is cancelled because the organizer called its session off. */
-  calledOff: z.boolean(),
+  calledOff: z.boolean().default(false),
   /** The reason given with the latest decision. */
   decisionReason: z.string().nullable(),
   createdAt: timestampSchema,
@@ -132,9 +133,9 @@ const bookingSummarySchema = z.object({
   }),
   session: sessionTimeSchema,
   /** The session's time before the organizer last moved it. */
-  previousTime: sessionTimeSchema.nullable(),
+  previousTime: sessionTimeSchema.nullable().default(null),
   /** The venue before the organizer last changed it. */
-  previousVenue: venueSchema.nullable(),
+  previousVenue: venueSchema.nullable().default(null),
   unreadNoticeCount: z.int(),
 });
 export type BookingSummary = z.infer<typeof bookingSummarySchema>;
@@ -143,7 +144,7 @@ const bookingSchema = bookingSummarySchema.extend({
   /** Latest change first. Empty after a rejection, or a cancellation by the member. */
   notices: z.array(programNoticeSchema),
   /** For a booking without a seat, the account's booking of the same program that holds one. */
-  replacementId: idSchema.nullable(),
+  replacementId: idSchema.nullable().default(null),
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

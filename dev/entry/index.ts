@@ -10,7 +10,9 @@ if (Platform.OS === 'web') {
   const { browserDevice } = require('./browser-device') as typeof import('./browser-device');
   const { setUpBrowserPreview } = require('./browser-preview') as typeof import('./browser-preview');
   setUpBrowserPreview();
-  start({ ...browserDevice, pushChannel: pollingPushChannel }, apiUrl);
+  // With this key the preview has no push channel, like the released app.
+  const pushChannel = localStorage.getItem('preview/no-push') ? undefined : pollingPushChannel;
+  start({ ...browserDevice, pushChannel }, apiUrl);
 } else {
   const { nativeDevice } = require('@/native/device') as typeof import('@/native/device');
   // On a phone, the API is on the computer that serves this bundle.

@@ -60,8 +60,9 @@ test('clearing offline data removes lessons and files, and keeps notes readable 
   await app.goOffline();
 
   await app.pressButton(/^Offline data [1-9]/);
+  await app.pressButton('Clear recently opened');
   await app.pressButton('Clear');
-  await expect(app.getButton('Offline data 0 KB')).toBeVisible();
+  await expect(app.getText('0 KB')).toBeVisible();
 
   await app.relaunch(`/materials/${ids.Handbook}`);
   await expect(app.getText('Not saved on this device')).toBeVisible();

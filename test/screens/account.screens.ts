@@ -74,7 +74,7 @@ export default [
     name: 'me-offline-data',
     login: 'member',
     path: '/me',
-    prepare: ({ app, t }) => app.getText(t('settings.offlineData.title')).click(),
+    prepare: ({ app, t }) => app.getText(t('offline.title')).click(),
   },
   {
     name: 'me-notification-permission',

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView, ViewProps } from 'react-native';
 import { useDisclosure } from '@/lib/use-disclosure';
+import type { Tone } from '@/theme/palettes';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { HorizontalScroll } from './horizontal-scroll';
@@ -33,6 +34,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'switch';
   isSelected?: boolean;
   icon?: IconComponent;
+  /** Colors the icon and label of a chip that is not selected. */
+  tone?: Tone;
   /** Shows that the chip opens a sheet. */
   hasMenu?: boolean;
   onLayout?(event: LayoutChangeEvent): void;
@@ -45,11 +48,12 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
+  tone,
   hasMenu,
   onLayout,
 }: ChipProps): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'onSolid' : 'ink';
+  const color = isSelected ? 'onSolid' : (tone ?? 'ink');
   return (
     <Touchable
       role={role}

@@ -1,4 +1,5 @@
 import type { Alert } from '@sonbit/contract/alerts';
+import type { KeyValueStore } from './storage/storage-area';
 
 type Unsubscribe = () => void;
 
@@ -8,21 +9,25 @@ export interface SecretStore {
   removeSecret(key: string): Promise<void>;
 }
 
+/** A `cached` file can be evicted at any time. A `saved` file stays until it is removed. */
+export type FileArea = 'cached' | 'saved';
+
 export interface StoredFile {
   id: string;
+  area: FileArea;
   uri: string;
   sizeBytes: number;
   savedAtMs: number;
 }
 
-interface FileDownload {
-  id: string;
-  /** The file name that other apps see when the file is shared. */
-  name: string;
+interface ChunkDownload {
+  fileId: string;
+  /** Whether the response continues the partial file. Otherwise it replaces it. */
+  isContinuation: boolean;
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
-  onProgress(fraction: number): void;
+  onProgress(progress: { bytesWritten: number; totalBytes: number }): void;
 }
 
 /** A file that the user picked. */
@@ -36,13 +41,26 @@ export interface FileStore {
   /** Returns a multipart form that holds `file` in the field `file`. */
   createUploadForm(file: LocalFile): Promise<{ form: FormData; sizeBytes: number }>;
   listFiles(accountId: string): Promise<StoredFile[]>;
-  /** Stores nothing unless the whole file arrives. */
-  downloadFile(accountId: string, download: FileDownload): Promise<StoredFile>;
+  getFreeBytes(): Promise<number>;
+  /** The size of an unfinished download, or 0. */
+  getPartialSize(fileId: string): Promise<number>;
+  /** Streams a response into the partial file, which changes only if the whole response arrives. */
+  downloadChunk(download: ChunkDownload): Promise<void>;
+  /** Turns the partial file into a stored one. Other apps see `name` when the file is shared. */
+  completeDownload(
+    accountId: string,
+    file: { id: string; name: string },
+    area: FileArea,
+  ): Promise<StoredFile>;
+  moveToSavedArea(accountId: string, file: StoredFile): Promise<StoredFile>;
   readBase64(file: StoredFile, range: { offset: number; length: number }): Promise<string>;
   shareFile(file: StoredFile, details: { name: string; mime: string }): Promise<void>;
+  /** Also removes the partial file. */
   removeFile(accountId: string, fileId: string): Promise<void>;
-  /** Removes the files of every account, and the copies that pickers left behind. */
+  /** Removes the files of every account, `keyValueStore`, and the copies that pickers left behind. */
   removeAllFiles(): Promise<void>;
+  /** Keeps each value in a file of its own, so AsyncStorage's size limits do not apply. */
+  keyValueStore: KeyValueStore;
 }
 
 interface PermissionStatus {

@@ -83,11 +83,14 @@ function createFormatter(locale: Locale): Formatter {
   };
 }
 
-export function useFormatter(): Formatter {
-  const locale = useLocale();
+export function getFormatter(locale: Locale): Formatter {
   const formatter = formattersByLocale.get(locale) ?? createFormatter(locale);
   formattersByLocale.set(locale, formatter);
   return formatter;
+}
+
+export function useFormatter(): Formatter {
+  return getFormatter(useLocale());
 }
 
 /** "5:40", or "1:05:40" from one hour. */

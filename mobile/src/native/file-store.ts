@@ -1,12 +1,12 @@
-import { MAX_DOCUMENT_MEGABYTES } from '@sonbit/contract/files';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { FileStore, StoredFile } from '@/lib/device';
-import { StorageFullError } from '@/lib/storage/account-storage';
+import type { FileArea, FileStore, StoredFile } from '@/lib/device';
+import { createDirectory, removeEntry } from './file-entries';
+import { fileKeyValueStore, getValueDirectory } from './file-key-value-store';
 
-const LARGEST_DOWNLOAD_BYTES = MAX_DOCUMENT_MEGABYTES * 1024 ** 2;
+const FILE_AREAS: FileArea[] = ['cached', 'saved'];
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 // The pickers and the image manipulator keep their copies in these cache subdirectories.
 const TEMPORARY_DIRECTORY_NAMES = [
@@ -16,24 +16,42 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'ImageManipulator',
 ];
 
-/** The layout is `files/<accountId>/<fileId>/<name>`. */
-function getDirectory(...segments: string[]): Directory {
+/** The layout of an area is `<accountId>/<fileId>/<name>`. */
+function getAreaDirectory(area: FileArea, ...segments: string[]): Directory {
+  // Both systems empty the cache directory when space is low.
+  if (area === 'saved') return new Directory(Paths.document, 'saved-files', ...segments);
   // iOS copies its document directory to iCloud backups. Android has backups off, and purges a running app's cache.
-  const root = Platform.OS === 'ios' ? Paths.cache : Paths.document;
-  return new Directory(root, 'files', ...segments);
+  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'files', ...segments);
 }
 
-function createDirectory(directory: Directory): Directory {
-  directory.create({ intermediates: true, idempotent: true });
-  return directory;
+function getDownloadFile(fileId: string, extension: 'partial' | 'chunk'): File {
+  return new File(
+    createDirectory(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME)),
+    `${fileId}.${extension}`,
+  );
 }
 
-function removeDirectory(directory: Directory): void {
-  if (directory.exists) directory.delete();
+function toStoredFile(id: string, area: FileArea, file: File): StoredFile {
+  return { id, area, uri: file.uri, sizeBytes: file.size, savedAtMs: file.lastModified ?? 0 };
 }
 
-function toStoredFile(id: string, file: File): StoredFile {
-  return { id, uri: file.uri, sizeBytes: file.size, savedAtMs: file.lastModified ?? 0 };
+function listAreaFiles(accountId: string, area: FileArea): StoredFile[] {
+  const accountDirectory = getAreaDirectory(area, accountId);
+  if (!accountDirectory.exists) return [];
+  return accountDirectory.list().flatMap((entry) => {
+    const file = entry instanceof Directory ? entry.list()[0] : undefined;
+    return file instanceof File ? [toStoredFile(entry.name, area, file)] : [];
+  });
+}
+
+/** Uses a handle because, on a full iOS disk, `File.write` with `append` raises a native exception. */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
 }
 
 /** Keeps the extension, and stays within the 255-byte file name limit in any script. */
@@ -51,31 +69,43 @@ export const nativeFileStore: FileStore = {
     return { form, sizeBytes: new File(uri).size };
   },
 
-  async listFiles(accountId) {
-    const accountDirectory = getDirectory(accountId);
-    if (!accountDirectory.exists) return [];
-    return accountDirectory.list().flatMap((entry) => {
-      const file = entry instanceof Directory ? entry.list()[0] : undefined;
-      return file instanceof File ? [toStoredFile(entry.name, file)] : [];
-    });
+  listFiles: async (accountId) => FILE_AREAS.flatMap((area) => listAreaFiles(accountId, area)),
+
+  getFreeBytes: async () => Paths.availableDiskSpace,
+
+  async getPartialSize(fileId) {
+    const partialFile = getDownloadFile(fileId, 'partial');
+    return partialFile.exists ? partialFile.size : 0;
   },
 
-  async downloadFile(accountId, { id, name, url, headers, signal, onProgress }) {
-    // Android leaves a partial file when a download fails, so the file is moved in only once complete.
-    const file = new File(createDirectory(new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME)), id);
-    await File.downloadFileAsync(url, file, {
-      headers,
-      signal,
-      idempotent: true,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-    }).catch((cause: unknown) => {
-      const isDiskFull = Paths.availableDiskSpace < LARGEST_DOWNLOAD_BYTES;
-      throw isDiskFull ? new StorageFullError(`No disk space for file ${id}`, { cause }) : cause;
-    });
-    const destination = new File(createDirectory(getDirectory(accountId, id)), toSafeFileName(name));
-    await file.move(destination, { overwrite: true });
-    return toStoredFile(id, destination);
+  async downloadChunk({ fileId, isContinuation, url, ...options }) {
+    // Android leaves what it has received when a download fails, so a chunk has a file of its own.
+    const chunkFile = getDownloadFile(fileId, 'chunk');
+    await File.downloadFileAsync(url, chunkFile, { ...options, idempotent: true });
+    const partialFile = getDownloadFile(fileId, 'partial');
+    if (isContinuation) {
+      appendBytes(partialFile, await chunkFile.bytes());
+      chunkFile.delete();
+    } else {
+      await chunkFile.move(partialFile, { overwrite: true });
+    }
+  },
+
+  async completeDownload(accountId, { id, name }, area) {
+    const destination = new File(
+      createDirectory(getAreaDirectory(area, accountId, id)),
+      toSafeFileName(name),
+    );
+    await getDownloadFile(id, 'partial').move(destination, { overwrite: true });
+    return toStoredFile(id, area, destination);
+  },
+
+  async moveToSavedArea(accountId, { id, area, uri }) {
+    const source = new File(uri);
+    const destination = new File(createDirectory(getAreaDirectory('saved', accountId, id)), source.name);
+    await source.move(destination, { overwrite: true });
+    removeEntry(getAreaDirectory(area, accountId, id));
+    return toStoredFile(id, 'saved', destination);
   },
 
   // Only the legacy API reads a byte range as base64 without copying it through JavaScript.
@@ -85,11 +115,16 @@ export const nativeFileStore: FileStore = {
   shareFile: (file, { name, mime }) => shareAsync(file.uri, { mimeType: mime, dialogTitle: name }),
 
   async removeFile(accountId, fileId) {
-    removeDirectory(getDirectory(accountId, fileId));
+    for (const area of FILE_AREAS) removeEntry(getAreaDirectory(area, accountId, fileId));
+    removeEntry(getDownloadFile(fileId, 'partial'));
+    removeEntry(getDownloadFile(fileId, 'chunk'));
   },
 
   async removeAllFiles() {
-    removeDirectory(getDirectory());
-    for (const name of TEMPORARY_DIRECTORY_NAMES) removeDirectory(new Directory(Paths.cache, name));
+    for (const area of FILE_AREAS) removeEntry(getAreaDirectory(area));
+    removeEntry(getValueDirectory());
+    for (const name of TEMPORARY_DIRECTORY_NAMES) removeEntry(new Directory(Paths.cache, name));
   },
+
+  keyValueStore: fileKeyValueStore,
 };

@@ -5,3 +5,6 @@ export const getForegroundPermissionsAsync = jest.fn(async () => ({
   granted: false,
   canAskAgain: true,
 }));
+export const getLastKnownPositionAsync = jest.fn(async () => null);
+export const getCurrentPositionAsync = jest.fn();
+export const Accuracy = { Balanced: 3 };

@@ -8,6 +8,7 @@ export const LEARNING_ROUTES = {
   'GET /subtitles/:id': { ...LEARNERS, row: 'subtitleTrack' },
   'GET /courses': LEARNERS,
   'GET /courses/:id': { ...LEARNERS, row: 'course' },
+  'GET /courses/:id/manifest': { ...LEARNERS, row: 'course' },
   'POST /study-sessions': { ...LEARNERS, body: { seconds: 60 } },
   'GET /progress': LEARNERS,
   'GET /progress/history': LEARNERS,

@@ -1,108 +1,119 @@
-import { getFilePath } from '@sonbit/contract/files';
-import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { RequestError } from '@/lib/api/request-error';
-import { runWithStallTimeout } from '@/lib/api/stall-timeout';
-import { isDeviceOnline } from '@/lib/connectivity';
-import { getDevice, type StoredFile } from '@/lib/device';
-import { LocalizedError } from '@/lib/error-message';
+import { type FileArea, getDevice, type StoredFile } from '@/lib/device';
 import { logFailure } from '@/lib/log';
 import { defineSessionService, type Session } from '@/lib/session/session';
-import { StorageFullError } from '@/lib/storage/account-storage';
+import { downloadFile, type FileReference } from './file-download';
 
-const BUDGET_BYTES = 500 * 1024 ** 2;
+export type { FileReference };
 
-export interface FileReference {
-  id: string;
-  name: string;
-}
+const CACHE_BUDGET_BYTES = 500 * 1024 ** 2;
 
-interface FileCacheState {
-  files: StoredFile[];
+export interface FileCacheState {
+  filesById: Record<string, StoredFile>;
   /** The completed fraction of each running download, by file id. */
   progress: Record<string, number | undefined>;
 }
 
+/** The account's files on this device, both cached and saved. */
 interface FileCache {
   store: StoreApi<FileCacheState>;
   listFiles(): Promise<StoredFile[]>;
-  /** Returns the stored file, downloading it first if necessary. */
-  saveFile(file: FileReference): Promise<StoredFile>;
+  /** Returns the stored file, downloading it first if necessary. A saved file stays saved. */
+  saveFile(file: FileReference, area?: FileArea): Promise<StoredFile>;
+  /** Also cancels the file's download. */
   removeFile(fileId: string): Promise<void>;
-  removeAllFiles(): Promise<void>;
+  /** Removes the oldest cached files until at most `maxBytes` of them remain. */
+  evictFiles(maxBytes: number): Promise<void>;
 }
 
-function createFileCache({ accountId, api, signal: sessionSignal }: Session): FileCache {
+interface Transfer {
+  result: Promise<StoredFile>;
+  abortController: AbortController;
+}
+
+function createFileCache(session: Session): FileCache {
+  const { accountId } = session;
   const { fileStore } = getDevice();
-  const store = createStore<FileCacheState>(() => ({ files: [], progress: {} }));
-  const runningDownloads = new Map<string, Promise<StoredFile>>();
-  const initialLoad = fileStore
-    .listFiles(accountId)
-    .then((files) => store.setState({ files }), logFailure('File listing'));
+  const store = createStore<FileCacheState>(() => ({ filesById: {}, progress: {} }));
+  const transfersByFileId = new Map<string, Transfer>();
+  const initialLoad = fileStore.listFiles(accountId).then(addFiles, logFailure('File listing'));
+  session.signal.addEventListener('abort', () => {
+    for (const { abortController } of transfersByFileId.values()) abortController.abort();
+  });
+
+  function addFiles(files: StoredFile[]): void {
+    const addedFiles = Object.fromEntries(files.map((file) => [file.id, file]));
+    store.setState(({ filesById }) => ({ filesById: { ...filesById, ...addedFiles } }));
+  }
 
   async function listFiles(): Promise<StoredFile[]> {
     await initialLoad;
-    return store.getState().files;
+    return Object.values(store.getState().filesById);
   }
 
   function setProgress(fileId: string, fraction: number | undefined): void {
     store.setState(({ progress }) => ({ progress: { ...progress, [fileId]: fraction } }));
   }
 
-  async function removeFile(fileId: string): Promise<void> {
-    await initialLoad;
+  async function deleteFile(fileId: string): Promise<void> {
     await fileStore.removeFile(accountId, fileId);
-    store.setState(({ files }) => ({ files: files.filter(({ id }) => id !== fileId) }));
+    store.setState(({ filesById: { [fileId]: _deletedFile, ...filesById } }) => ({ filesById }));
   }
 
-  async function evictOldestFiles(): Promise<void> {
+  async function evictFiles(maxBytes: number): Promise<void> {
+    const cachedFiles = (await listFiles()).filter(
+      ({ id, area }) => area === 'cached' && !transfersByFileId.has(id),
+    );
     let totalBytes = 0;
-    for (const file of [...store.getState().files].sort((a, b) => b.savedAtMs - a.savedAtMs)) {
+    for (const file of cachedFiles.sort((a, b) => b.savedAtMs - a.savedAtMs)) {
       totalBytes += file.sizeBytes;
-      if (totalBytes > BUDGET_BYTES) await removeFile(file.id);
+      if (totalBytes > maxBytes) await deleteFile(file.id);
     }
   }
 
-  async function downloadFile({ id, name }: FileReference): Promise<StoredFile> {
-    if (!isDeviceOnline()) throw new RequestError('offline');
-    setProgress(id, 0);
-    // The URL is built from the id, so the token can only go to the API's own origin.
-    const request = { id, name, url: api.baseUrl + getFilePath(id), headers: api.authHeaders };
-    const file = await runWithStallTimeout(sessionSignal, (signal, reportActivity) => {
-      function onProgress(fraction: number): void {
-        reportActivity();
-        setProgress(id, fraction);
-      }
-      return fileStore.downloadFile(accountId, { ...request, signal, onProgress }).catch((error: unknown) => {
-        logFailure(`Download of file ${id}`)(error);
-        throw error instanceof StorageFullError
-          ? new LocalizedError(t('files.noSpace'))
-          : new RequestError('network');
-      });
-    });
-    store.setState(({ files }) => ({ files: [...files, file] }));
-    await evictOldestFiles();
-    return file;
+  async function transferFile(file: FileReference, area: FileArea, signal: AbortSignal): Promise<StoredFile> {
+    const cachedFile = store.getState().filesById[file.id];
+    const onProgress = (fraction: number): void => setProgress(file.id, fraction);
+    try {
+      const storedFile = cachedFile
+        ? await fileStore.moveToSavedArea(accountId, cachedFile)
+        : await downloadFile(session, file, { area, signal, onProgress });
+      addFiles([storedFile]);
+      return storedFile;
+    } finally {
+      transfersByFileId.delete(file.id);
+      setProgress(file.id, undefined);
+    }
   }
 
-  return {
-    store,
-    listFiles,
-    removeFile,
-    async saveFile(file) {
-      const existing = (await listFiles()).find(({ id }) => id === file.id) ?? runningDownloads.get(file.id);
-      if (existing) return existing;
-      const download = downloadFile(file).finally(() => {
-        runningDownloads.delete(file.id);
-        setProgress(file.id, undefined);
-      });
-      runningDownloads.set(file.id, download);
-      return download;
-    },
-    async removeAllFiles() {
-      for (const { id } of await listFiles()) await removeFile(id);
-    },
-  };
+  function startTransfer(file: FileReference, area: FileArea): Transfer {
+    const abortController = new AbortController();
+    if (session.signal.aborted) abortController.abort();
+    const transfer = { result: transferFile(file, area, abortController.signal), abortController };
+    transfersByFileId.set(file.id, transfer);
+    return transfer;
+  }
+
+  async function saveFile(file: FileReference, area: FileArea = 'cached'): Promise<StoredFile> {
+    await initialLoad;
+    let storedFile = store.getState().filesById[file.id];
+    // A running download may be to the cache, in which case a second transfer moves the file.
+    while (!storedFile || (area === 'saved' && storedFile.area === 'cached')) {
+      storedFile = await (transfersByFileId.get(file.id) ?? startTransfer(file, area)).result;
+      if (area === 'cached') await evictFiles(CACHE_BUDGET_BYTES);
+    }
+    return storedFile;
+  }
+
+  async function removeFile(fileId: string): Promise<void> {
+    await initialLoad;
+    const transfer = transfersByFileId.get(fileId);
+    transfer?.abortController.abort();
+    await Promise.allSettled([transfer?.result]);
+    await deleteFile(fileId);
+  }
+
+  return { store, listFiles, saveFile, removeFile, evictFiles };
 }
 
 export const getFileCache = defineSessionService(createFileCache);

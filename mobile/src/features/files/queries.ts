@@ -2,7 +2,7 @@ import { parseFileId } from '@sonbit/contract/files';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { QueryResult } from '@/components/query-state';
-import type { StoredFile } from '@/lib/device';
+import type { FileArea, StoredFile } from '@/lib/device';
 import { useSession } from '@/lib/session/session-provider';
 import { type FileReference, getFileCache } from './file-cache';
 
@@ -13,7 +13,9 @@ export function toImageReference(url: string | null | undefined): FileReference 
 
 /** The file's copy on this device, if there is one. */
 export function useStoredFile(fileId: string | undefined): StoredFile | undefined {
-  return useStore(getFileCache(useSession()).store, ({ files }) => files.find(({ id }) => id === fileId));
+  return useStore(getFileCache(useSession()).store, ({ filesById }) =>
+    fileId ? filesById[fileId] : undefined,
+  );
 }
 
 /** The completed fraction of a running download. */
@@ -22,12 +24,16 @@ export function useDownloadProgress(fileId: string): number | undefined {
 }
 
 /** The file's copy on this device, which is downloaded when it is missing. */
-export function useDownloadedFile(file: FileReference | undefined): QueryResult<StoredFile> {
+export function useDownloadedFile(
+  file: FileReference | undefined,
+  area: FileArea = 'cached',
+): QueryResult<StoredFile> {
   const fileCache = getFileCache(useSession());
   const storedFile = useStoredFile(file?.id);
+  const isStored = storedFile?.area === 'saved' || storedFile?.area === area;
   const { error, refetch } = useQuery({
-    queryKey: ['file-download', file?.id],
-    queryFn: file && !storedFile ? () => fileCache.saveFile(file) : skipToken,
+    queryKey: ['file-download', file?.id, area],
+    queryFn: file && !isStored ? () => fileCache.saveFile(file, area) : skipToken,
     gcTime: 0,
     meta: { isTransient: true },
   });
@@ -35,6 +41,6 @@ export function useDownloadedFile(file: FileReference | undefined): QueryResult<
 }
 
 /** Returns a local URI for an image's API `url`, so that the image also shows offline. */
-export function useImageUri(url: string | null | undefined): string | undefined {
-  return useDownloadedFile(toImageReference(url)).data?.uri;
+export function useImageUri(url: string | null | undefined, area?: FileArea): string | undefined {
+  return useDownloadedFile(toImageReference(url), area).data?.uri;
 }

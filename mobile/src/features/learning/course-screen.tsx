@@ -2,7 +2,6 @@ import { type Course, learningApi, type MaterialType } from '@sonbit/contract/le
 import { type PracticeTopic, practiceApi } from '@sonbit/contract/practice';
 import { useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
@@ -29,6 +28,7 @@ import { useApiQuery } from '@/lib/api/use-api-query';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
+import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
 
 // The estimated time for one unit of a material's length: a card, a page or a second.
 const SECONDS_PER_UNIT: Record<MaterialType, number> = { card: 30, document: 120, video: 1 };
@@ -59,7 +59,6 @@ function CourseContent({
       </Text>
       <Row isWrapping>
         <Pill tone={FIELD_STYLES[fieldTag].tone} label={t(`common.fields.${fieldTag}`)} />
-        <IconCaption icon={BookOpen} text={t('learning.lessonCount', { count: lessons.length })} />
         {totalSeconds > 0 && (
           <IconCaption
             icon={Clock}
@@ -68,7 +67,9 @@ function CourseContent({
         )}
         {course.examPassed && <Pill tone="success" icon={Award} label={t('exams.passed')} />}
         {assignmentStatus && <Pill {...assignmentStatus} />}
+        <SaveCourseButton courseId={course.id} />
       </Row>
+      <SaveCourseProgress courseId={course.id} />
       {course.description ? <Markdown text={course.description} /> : null}
       <Card>
         <Row>

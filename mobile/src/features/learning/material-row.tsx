@@ -9,6 +9,7 @@ import { IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
 import { Pill } from '@/components/pill';
 import { useStoredFile } from '@/features/files/queries';
+import { useIsPartSaved } from '@/features/files/saved/use-saved-items';
 import { describeLength, describeRemainingLength, MATERIAL_ICONS } from '@/features/study/material-labels';
 import { openMaterial } from '@/features/study/material-links';
 import { getQueryKey } from '@/lib/api/query-keys';
@@ -21,7 +22,8 @@ import { useAssignmentStatus } from './assignment-status';
 function useIsAvailableOffline(id: string): boolean {
   const material = useQueryClient().getQueryData(getQueryKey(learningApi.getMaterial, { params: { id } }));
   const storedFile = useStoredFile(material?.type === 'document' ? material.body.file.id : undefined);
-  return material?.type === 'card' || storedFile !== undefined;
+  const isSaved = useIsPartSaved(id);
+  return isSaved || material?.type === 'card' || storedFile !== undefined;
 }
 
 interface MaterialRowProps {

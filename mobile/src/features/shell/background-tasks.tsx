@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
 import { useLocaleSync } from '@/features/auth/use-locale-sync';
+import { useSavedCourseSync } from '@/features/learning/saved/use-saved-course-sync';
 import { useNoteSync } from '@/features/notes/queries';
 import { useDueItemsPrefetch } from '@/features/review/use-due-items';
 import { StaffCardPrefetch } from '@/features/staff-card/staff-card-prefetch';
@@ -18,6 +19,7 @@ export function BackgroundTasks(): ReactNode {
   useNoteSync();
   useDueItemsPrefetch();
   useOfflineBookings();
+  useSavedCourseSync();
   usePushChannel();
   useReminderSchedule();
   useLocaleSync();

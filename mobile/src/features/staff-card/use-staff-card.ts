@@ -11,7 +11,7 @@ const EXPIRY_CHECK_INTERVAL_MS = 10_000;
 /** Loads the card and its photo, and keeps both on the device for offline use. */
 export function useStaffCard(): { query: UseQueryResult<StaffCard>; photoUri: string | undefined } {
   const query = useApiQuery(staffCardApi.getCard, {});
-  return { query, photoUri: useImageUri(getVisibleData(query)?.photoUrl) };
+  return { query, photoUri: useImageUri(getVisibleData(query)?.photoUrl, 'saved') };
 }
 
 function subscribeToClock(onTick: () => void): () => void {

@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { Banner } from '@/components/banner';
@@ -23,6 +23,7 @@ import { joinCaption } from '@/lib/format';
 import { useClientId } from '@/lib/use-client-id';
 import { useZodForm } from '@/lib/use-zod-form';
 import { canApplyForSession, describeAvailability } from './availability';
+import { OverlapWarning } from './overlap-warning';
 import { cacheBooking, SEAT_READS } from './queries';
 import { useTrainingFormatter } from './use-training-formatter';
 
@@ -71,14 +72,16 @@ function ApplyForm({
   const queryClient = useQueryClient();
   const id = useClientId();
   const sessions = program.sessions.filter(canApplyForSession);
-  const initialSession =
-    sessions.find((session) => session.id === initialSessionId) ??
-    sessions.find(({ booked, capacity }) => booked < capacity) ??
-    sessions[0];
+  const onlySession = sessions.length === 1 ? sessions[0] : undefined;
+  const initialSession = initialSessionId
+    ? sessions.find((session) => session.id === initialSessionId)
+    : onlySession;
   const { control, handleSubmit, formState } = useZodForm(createFormSchema(program.questions), {
     sessionId: initialSession?.id,
     answers: Object.fromEntries(program.questions.map((question) => [question.id, ''])),
   });
+  const selectedId = useWatch({ control, name: 'sessionId' });
+  const selectedSession = sessions.find((session) => session.id === selectedId);
   const createBooking = useApiMutation(trainingApi.createBooking, {
     invalidates: SEAT_READS,
     hasInlineError: true,
@@ -102,11 +105,15 @@ function ApplyForm({
     createBooking.mutate({ body: { ...values, id, programId: program.id } }, { onError });
   }
 
-  if (!initialSession && createBooking.isIdle) return <Redirect href={`/programs/${program.id}`} />;
+  if (sessions.length === 0 && createBooking.isIdle) return <Redirect href={`/programs/${program.id}`} />;
   const sessionOptions = sessions.map((session) => ({
     value: session.id,
     label: formatSessionDates(session),
-    caption: joinCaption(formatSessionTimes(session), describeAvailability(session, t).label),
+    caption: joinCaption(
+      formatSessionTimes(session),
+      session.venueName,
+      describeAvailability(session, t).label,
+    ),
   }));
   return (
     <FormScreen
@@ -121,7 +128,7 @@ function ApplyForm({
       <Card>
         <Column gap="xs">
           <Text variant="section">{program.title}</Text>
-          <Text variant="caption">{program.venueName}</Text>
+          <Text variant="caption">{selectedSession?.venueName ?? program.venueName}</Text>
           <Text variant="strong" color="primary">
             {formatCost(program.costKrw)}
           </Text>
@@ -135,6 +142,7 @@ function ApplyForm({
         variant="list"
         options={sessionOptions}
       />
+      {selectedSession && <OverlapWarning session={selectedSession} />}
       {program.questions.map((question) => (
         <QuestionField key={question.id} control={control} question={question} />
       ))}

@@ -15,8 +15,10 @@ import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { useImageUri } from '@/features/files/queries';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
+import { joinCaption } from '@/lib/format';
 import { canApplyForSession, describeAvailability } from './availability';
 import { BookingStatusPill } from './booking-status';
 import { useTrainingFormatter } from './use-training-formatter';
@@ -36,7 +38,7 @@ function SessionRow({
   return (
     <ListRow
       title={formatSessionDates(session)}
-      caption={formatSessionTimes(session)}
+      caption={joinCaption(formatSessionTimes(session), session.venueName, session.venueAddress)}
       pill={
         booking ? (
           <BookingStatusPill status={booking.status} />
@@ -94,7 +96,7 @@ function ProgramContent({ program }: { program: Program }): ReactNode {
   );
 }
 
-function MainAction({ program }: { program: Program }): ReactNode {
+function MainAction({ program, sessionId }: { program: Program; sessionId?: string }): ReactNode {
   const { t } = useTranslation();
   const canApply = program.sessions.some(canApplyForSession);
   const latestBooking = program.sessions.flatMap(({ booking }) => booking ?? []).at(-1);
@@ -110,25 +112,29 @@ function MainAction({ program }: { program: Program }): ReactNode {
     <Button
       label={t(canApply ? 'training.apply.submit' : 'training.apply.closed')}
       isDisabled={!canApply}
-      onPress={() => router.navigate(`/programs/${program.id}/apply`)}
+      onPress={() =>
+        router.navigate({ pathname: '/programs/[id]/apply', params: { id: program.id, session: sessionId } })
+      }
     />
   );
 }
 
 export function ProgramScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  // `session` is the one that the program's card showed.
+  const { id, session } = useLocalSearchParams<{ id: string; session?: string }>();
   const programQuery = useApiQuery(trainingApi.getProgram, { params: { id } });
   const program = getVisibleData(programQuery);
+  const coverUri = useImageUri(program?.coverUrl);
   const header = program ? (
-    <CoverHeader parentHref="/training" fieldTag={program.fieldTag} />
+    <CoverHeader parentHref="/training" fieldTag={program.fieldTag} uri={coverUri} />
   ) : (
     <DetailHeader title={t('common.tabs.training')} parentHref="/training" />
   );
   return (
     <Screen
       header={header}
-      footer={program && <MainAction program={program} />}
+      footer={program && <MainAction program={program} sessionId={session} />}
       onRefresh={programQuery.refetch}
     >
       <QueryState query={programQuery} skeleton={['coverCard', 'card', 'heading', 'rows']}>

@@ -9,6 +9,8 @@ import { IconButton } from '@/components/button';
 import { ListCard, ListRow } from '@/components/list-card';
 import { Section } from '@/components/section';
 import { showErrorToast, showToast } from '@/lib/toast';
+import { CONTACT_ICONS, openContactLink } from './contact-actions';
+import { findContactLinks } from './contact-links';
 
 function CopyButton({ label, text }: { label: string; text: string }): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +27,8 @@ export function VenueSection({
 }): ReactNode {
   const { t } = useTranslation();
   const { venueName, venueAddress, contact } = program;
+  const links = findContactLinks(contact);
+  const isSingleLink = links[0]?.text === contact;
   return (
     <Section title={t('training.venue.title')}>
       <ListCard>
@@ -34,7 +38,7 @@ export function VenueSection({
           caption={venueAddress}
           action={<CopyButton label={t('training.venue.copyAddress')} text={venueAddress || venueName} />}
         />
-        {contact ? (
+        {contact && !isSingleLink ? (
           <ListRow
             icon={MessageCircle}
             tone="teal"
@@ -43,6 +47,17 @@ export function VenueSection({
             action={<CopyButton label={t('training.venue.copyContact')} text={contact} />}
           />
         ) : null}
+        {links.map((link) => (
+          <ListRow
+            key={link.text}
+            icon={CONTACT_ICONS[link.type]}
+            tone="teal"
+            title={t(`training.venue.actions.${link.type}`)}
+            caption={link.text}
+            action={<CopyButton label={t('training.venue.copyContact')} text={link.text} />}
+            onPress={() => openContactLink(link)}
+          />
+        ))}
       </ListCard>
     </Section>
   );

@@ -9,6 +9,7 @@ import jobs from './jobs.json';
 import learning from './learning.json';
 import leave from './leave.json';
 import notes from './notes.json';
+import offline from './offline.json';
 import practice from './practice.json';
 import questions from './questions.json';
 import records from './records.json';
@@ -29,6 +30,7 @@ export const translation = {
   learning,
   leave,
   notes,
+  offline,
   practice,
   questions,
   records,

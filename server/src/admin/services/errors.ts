@@ -23,7 +23,7 @@ export const adminErrors = defineErrors({
     ko: '"{kind}" 종류는 프로그램으로 필터링할 수 없어요',
     ja: '種類「{kind}」はプログラムで絞り込めません',
     'zh-Hans': '类型“{kind}”无法按项目筛选',
-    'zh-Hant': '類型「{kind}」無法依課程篩選',
+    'zh-Hant': '類型「{kind}」無法依研習篩選',
   },
   unknown_account: {
     status: 404,

@@ -1,3 +1,4 @@
+import { courseDownloadApi } from '@sonbit/contract/course-download';
 import { learningApi } from '@sonbit/contract/learning';
 import { videoApi } from '@sonbit/contract/video';
 import type { FastifyInstance } from 'fastify';
@@ -5,6 +6,7 @@ import type { AppContext } from '../../context';
 import { getLearnerToday } from '../../http/request-headers';
 import { addRoute } from '../../http/route';
 import { getSubtitles } from '../catalog/subtitles';
+import { getCourseManifest } from './course-manifest';
 import { getCourse, listCourses } from './courses';
 import { listHistory } from './history';
 import { getLearnHome } from './home';
@@ -28,6 +30,9 @@ export function registerLearningRoutes(app: FastifyInstance, context: AppContext
   );
   addRoute(app, learningApi.listCourses, ({ account, query }) => listCourses(context, account, query));
   addRoute(app, learningApi.getCourse, ({ account, params }) => getCourse(context, account, params.id));
+  addRoute(app, courseDownloadApi.getManifest, ({ account, params }) =>
+    getCourseManifest(context, account, params.id),
+  );
   addRoute(app, learningApi.reportStudyTime, ({ account, body, request }) =>
     recordStudyTime(context, account, body, getLearnerToday(request, clock)),
   );

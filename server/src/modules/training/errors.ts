@@ -71,7 +71,7 @@ export const trainingErrors = defineErrors({
     ko: '"{programKey}" 프로그램을 찾을 수 없어요',
     ja: 'プログラム「{programKey}」が見つかりません',
     'zh-Hans': '未找到项目“{programKey}”',
-    'zh-Hant': '找不到課程「{programKey}」',
+    'zh-Hant': '找不到研習「{programKey}」',
   },
   invalid_answer: {
     status: 400,

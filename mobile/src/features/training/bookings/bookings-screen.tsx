@@ -1,29 +1,39 @@
 import { BOOKING_PERIODS, type BookingPeriod, type BookingSummary } from '@sonbit/contract/training';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
 import { DetailHeader } from '@/components/header';
-import { Row } from '@/components/layout';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { VirtualList } from '@/components/virtual-list';
 import { joinCaption } from '@/lib/format';
 import { navigateBack } from '@/lib/navigation';
-import { BookingStatusPill } from '../booking-status';
+import { BookingStatusPill, getDisplayStatus } from '../booking-status';
 import { useBookingList } from '../queries';
-import { BookingCard } from './booking-card';
+import { BookingSummaryText } from './booking-summary';
 
 function BookingListItem({ booking }: { booking: BookingSummary }): ReactNode {
   const { t } = useTranslation();
   const count = booking.unreadNoticeCount;
   return (
-    <BookingCard booking={booking} href={`/bookings/${booking.id}`}>
+    <Card onPress={() => router.navigate(`/bookings/${booking.id}`)}>
+      <Row>
+        <Column isFlexible>
+          <BookingSummaryText booking={booking} />
+        </Column>
+        <Icon icon={ChevronRight} size={18} />
+      </Row>
       <Row gap="sm" isWrapping>
-        <BookingStatusPill status={booking.status} />
+        <BookingStatusPill status={getDisplayStatus(booking)} />
         {count > 0 && <Pill tone="primary" label={t('training.notices.unreadCount', { count })} />}
       </Row>
-    </BookingCard>
+    </Card>
   );
 }
 

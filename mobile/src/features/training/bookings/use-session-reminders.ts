@@ -15,16 +15,16 @@ export function getReminderTime({ start }: SessionTime): Date {
 export function useSessionReminders(isEnabled: boolean): Reminder[] {
   const bookings = useBookingList('upcoming').data;
   const { t } = useTranslation();
-  const { formatSessionTimes } = useTrainingFormatter();
+  const { formatSession } = useTrainingFormatter();
   return useMemo(() => {
     if (!isEnabled || !bookings) return [];
     return bookings
       .filter(({ status }) => status === 'confirmed')
       .map(({ id, program, session }) => ({
         title: t('training.reminder.title', { title: program.title }),
-        body: joinCaption(formatSessionTimes(session), program.venueName),
+        body: joinCaption(formatSession(session), program.venueName),
         date: getReminderTime(session),
         target: { targetRoute: `/bookings/${id}` },
       }));
-  }, [bookings, isEnabled, formatSessionTimes, t]);
+  }, [bookings, isEnabled, formatSession, t]);
 }

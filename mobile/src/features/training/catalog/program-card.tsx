@@ -13,6 +13,7 @@ import { IconCaption } from '@/components/icon-caption';
 import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { useImageUri } from '@/features/files/queries';
 import { getCurrentTime } from '@/lib/clock';
 import { joinCaption, useFormatter } from '@/lib/format';
 import { CompactFontScale } from '@/theme/font-scale';
@@ -37,16 +38,26 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const { formatSession, formatCost } = useTrainingFormatter();
-  const { distanceKm } = program;
+  const coverUri = useImageUri(program.coverUrl);
+  const { distanceKm, nextOpenStart } = program;
   const [nextSession, ...otherSessions] = program.sessions;
-  const distance = distanceKm !== undefined && `${formatNumber(roundDistance(distanceKm))} km`;
+  const venueName = nextSession?.venueName ?? program.venueName;
+  // The coordinates are those of the program's venue.
+  const distance =
+    distanceKm !== undefined &&
+    venueName === program.venueName &&
+    `${formatNumber(roundDistance(distanceKm))} km`;
+  const formatStart = (start: string): string => formatDate(getServiceDate(new Date(start)));
   const laterDates = otherSessions
     .filter((session) => !hasSessionStarted(session, getCurrentTime()))
-    .map(({ start }) => formatDate(getServiceDate(new Date(start))));
+    .map(({ start }) => formatStart(start));
+  // Set when the next session is full and a later one is not. The card then stands for no single session.
+  const laterOpenStart = nextSession && nextSession.booked >= nextSession.capacity ? nextOpenStart : null;
+  const params = { id: program.id, session: laterOpenStart ? undefined : nextSession?.id };
 
   return (
-    <Card variant="flush" onPress={() => router.navigate(`/programs/${program.id}`)}>
-      <Cover fieldTag={program.fieldTag} iconSize={36} style={styles.cover} />
+    <Card variant="flush" onPress={() => router.navigate({ pathname: '/programs/[id]', params })}>
+      <Cover fieldTag={program.fieldTag} uri={coverUri} iconSize={36} style={styles.cover} />
       <Column gap="xs" style={styles.body}>
         <Text variant="section" numberOfLines={3}>
           {program.title}
@@ -55,12 +66,16 @@ export function ProgramCard({ program }: { program: ListedProgram }): ReactNode 
         {laterDates.length > 0 && (
           <IconCaption icon={Repeat} text={t('training.laterDates', { dates: joinCaption(...laterDates) })} />
         )}
-        <IconCaption icon={MapPin} text={joinCaption(distance, program.venueName)} />
+        <IconCaption icon={MapPin} text={joinCaption(distance, venueName)} />
         <Row gap="sm" justify="space-between" isWrapping>
           <Text variant="section" color="primary">
             {formatCost(program.costKrw)}
           </Text>
-          {nextSession && <Pill {...describeAvailability(nextSession, t)} />}
+          {laterOpenStart ? (
+            <Pill tone="success" label={t('training.seatsOn', { date: formatStart(laterOpenStart) })} />
+          ) : (
+            nextSession && <Pill {...describeAvailability(nextSession, t)} />
+          )}
         </Row>
       </Column>
       <Row style={styles.kind}>

@@ -9,6 +9,7 @@ import { usePermissionPrompt } from '@/components/use-permission-prompt';
 import { showToast } from '@/lib/toast';
 
 const MAX_POSITION_AGE_MS = 600_000;
+const POSITION_TIMEOUT_MS = 15_000;
 
 export interface NearMe {
   /** Set while the list is sorted by distance. */
@@ -27,6 +28,19 @@ async function getDeviceCoordinates(): Promise<Coordinates> {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+/** expo-location has no timeout, and indoors a position may never arrive. */
+function getCoordinatesWithTimeout(): Promise<Coordinates> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`No position after ${POSITION_TIMEOUT_MS} ms`)),
+      POSITION_TIMEOUT_MS,
+    );
+    getDeviceCoordinates()
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
 export function useNearMe(): NearMe {
   const { t } = useTranslation();
   // A query, so that it is checked again when the app returns from Settings.
@@ -37,7 +51,7 @@ export function useNearMe(): NearMe {
     meta: { isTransient: true },
   });
   const locateDevice = useMutation({
-    mutationFn: getDeviceCoordinates,
+    mutationFn: getCoordinatesWithTimeout,
     onError: () => showToast(t('training.location.failed'), 'danger'),
   });
   const message = t('training.location.message');

@@ -1,47 +1,43 @@
 import type { FileDetails } from '@sonbit/contract/files';
-import { useMutation } from '@tanstack/react-query';
+import type { Booking } from '@sonbit/contract/training';
 import Download from 'lucide-react-native/icons/download';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/button';
 import { ProgressBar } from '@/components/progress';
-import { getFileCache } from '@/features/files/file-cache';
 import { removeExtension } from '@/features/files/file-name';
 import { FileRow } from '@/features/files/file-row';
 import { useDownloadProgress, useStoredFile } from '@/features/files/queries';
+import { listPartFiles } from '@/features/files/saved/saved-item';
+import { useSaveStatus } from '@/features/files/saved/use-saved-items';
 import { useOpenFile } from '@/features/files/use-open-file';
 import { useIsOnline } from '@/lib/connectivity';
-import { useSession } from '@/lib/session/session-provider';
-import { showErrorToast } from '@/lib/toast';
 import { SIZE, SPACING } from '@/theme/tokens';
 import { SavedFileButton } from './saved-file-button';
+import { getBookingRoute } from './saved-handouts';
+import { useSaveHandouts } from './use-save-handouts';
 
 const PROGRESS_STYLE = { width: SIZE.touchTarget, paddingRight: SPACING.sm };
 
-export function canSaveOffline({ mime }: FileDetails): boolean {
-  return mime !== 'video/mp4';
+interface AttachmentRowProps {
+  booking: Booking;
+  file: FileDetails;
 }
 
 /** Returns the caption and the control for the state of the file's offline copy. */
-function useOfflineStatus(file: FileDetails): { detail?: string; action?: ReactNode } {
+function useOfflineStatus({ booking, file }: AttachmentRowProps): { detail?: string; action?: ReactNode } {
   const { t } = useTranslation();
-  const fileCache = getFileCache(useSession());
+  const isOnline = useIsOnline();
   const storedFile = useStoredFile(file.id);
-  const progress = useDownloadProgress(file.id);
-  const saveFile = useMutation({ mutationFn: () => fileCache.saveFile(file), onError: showErrorToast });
-  const connectionHint = useIsOnline() ? undefined : t('common.needsConnection');
-  const name = removeExtension(file.name);
+  const progress = useDownloadProgress(file.id) ?? 0;
+  const saveStatus = useSaveStatus(getBookingRoute(booking.id));
+  const saveHandouts = useSaveHandouts(booking);
 
-  if (!canSaveOffline(file)) return { detail: connectionHint };
-  if (storedFile) {
-    return {
-      detail: t('common.savedOffline'),
-      action: <SavedFileButton file={file} storedFile={storedFile} />,
-    };
-  }
-  if (progress !== undefined) {
+  if (storedFile?.area === 'saved')
+    return { detail: t('offline.saved'), action: <SavedFileButton file={file} storedFile={storedFile} /> };
+  const isQueued = saveStatus && listPartFiles(saveStatus.item.parts).some(({ id }) => id === file.id);
+  if (isQueued && isOnline && !saveStatus.error) {
     return {
       detail: `${Math.round(progress * 100)}%`,
       action: (
@@ -51,36 +47,22 @@ function useOfflineStatus(file: FileDetails): { detail?: string; action?: ReactN
       ),
     };
   }
-  if (saveFile.isError) {
-    return {
-      detail: t('training.materials.failed'),
-      action: (
-        <IconButton
-          icon={RotateCcw}
-          label={t('training.materials.retry', { name })}
-          color="danger"
-          isPlain
-          onPress={saveFile.mutate}
-        />
-      ),
-    };
-  }
   return {
-    detail: connectionHint,
+    detail: isOnline || storedFile ? undefined : t('common.needsConnection'),
     action: (
       <IconButton
         icon={Download}
-        label={t('training.materials.save', { name })}
+        label={t('training.materials.save', { name: removeExtension(file.name) })}
         color="primary"
         isPlain
-        onPress={saveFile.mutate}
+        onPress={() => saveHandouts([file.id])}
       />
     ),
   };
 }
 
-export function AttachmentRow({ file }: { file: FileDetails }): ReactNode {
+export function AttachmentRow({ booking, file }: AttachmentRowProps): ReactNode {
   const openFile = useOpenFile();
-  const offlineStatus = useOfflineStatus(file);
+  const offlineStatus = useOfflineStatus({ booking, file });
   return <FileRow file={file} {...offlineStatus} onPress={() => openFile(file)} />;
 }

@@ -1,7 +1,7 @@
-import type { ProgramNotice } from '@sonbit/contract/training';
+import type { Booking, ProgramNotice } from '@sonbit/contract/training';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/layout';
 import { ListCard } from '@/components/list-card';
 import { Markdown } from '@/components/markdown';
 import { Pill } from '@/components/pill';
+import { ScrollToViewContext } from '@/components/scroll-body';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { joinCaption, useFormatter } from '@/lib/format';
@@ -24,29 +25,49 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });
 
-/** Expanding the card marks its notice read. A linked card is expanded until the user collapses it. */
-export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLinked: boolean }): ReactNode {
+interface NoticeCardProps {
+  booking: Booking;
+  notice: ProgramNotice;
+  /** A linked card is scrolled to, and expanded until the user collapses it. */
+  isLinked: boolean;
+}
+
+function UnreadPill({ isUpdated }: { isUpdated: boolean }): ReactNode {
+  const { t } = useTranslation();
+  if (isUpdated) return <Pill tone="warning" label={t('training.notices.updated')} />;
+  return <Pill tone="primary" label={t('training.notices.new')} />;
+}
+
+/** Expanding the card marks its notice read. */
+export function NoticeCard({ booking, notice, isLinked }: NoticeCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDay, formatTime } = useFormatter();
   const session = useSession();
   const isNarrow = useIsNarrow();
   const [expandedByUser, setExpandedByUser] = useState<boolean>();
   const isExpanded = expandedByUser ?? isLinked;
-  const { id, revision, read, body, publishedAt, attachments } = notice;
+  const { id, revision, read, body, publishedAt, updatedAt, attachments } = notice;
+  const cardRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
 
+  useEffect(() => {
+    if (isLinked) scrollToView?.(cardRef.current);
+  }, [isLinked, scrollToView]);
   useEffect(() => {
     if (isExpanded && !read) recordNoticeRead(session, id, revision);
   }, [isExpanded, read, session, id, revision]);
 
   const caption = joinCaption(
-    formatRelativeDay(publishedAt),
-    formatTime(publishedAt),
+    updatedAt
+      ? t('training.notices.updatedOn', { day: formatRelativeDay(updatedAt) })
+      : formatRelativeDay(publishedAt),
+    formatTime(updatedAt ?? publishedAt),
     attachments.length > 0 && t('training.notices.fileCount', { count: attachments.length }),
   );
-  const unreadPill = !read && <Pill tone="primary" label={t('training.notices.new')} />;
+  const unreadPill = !read && <UnreadPill isUpdated={updatedAt !== null} />;
   return (
     <ListCard>
-      <View>
+      <View ref={cardRef}>
         <Touchable
           feedback="highlight"
           aria-expanded={isExpanded}
@@ -68,7 +89,7 @@ export function NoticeCard({ notice, isLinked }: { notice: ProgramNotice; isLink
           </View>
         ) : null}
       </View>
-      {isExpanded && attachments.map((file) => <AttachmentRow key={file.id} file={file} />)}
+      {isExpanded && attachments.map((file) => <AttachmentRow key={file.id} booking={booking} file={file} />)}
     </ListCard>
   );
 }

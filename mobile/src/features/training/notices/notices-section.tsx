@@ -1,4 +1,4 @@
-import type { ProgramNotice } from '@sonbit/contract/training';
+import type { Booking } from '@sonbit/contract/training';
 import Lock from 'lucide-react-native/icons/lock';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
@@ -9,13 +9,14 @@ import { Section } from '@/components/section';
 import { NoticeCard } from './notice-card';
 
 interface NoticesSectionProps {
-  notices: ProgramNotice[];
+  booking: Booking;
   /** The notice that an alert links to. */
   linkedNoticeId: string | undefined;
 }
 
-export function NoticesSection({ notices, linkedNoticeId }: NoticesSectionProps): ReactNode {
+export function NoticesSection({ booking, linkedNoticeId }: NoticesSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { notices } = booking;
   return (
     <Section title={t('training.notices.title')}>
       {notices.map((notice) =>
@@ -28,7 +29,13 @@ export function NoticesSection({ notices, linkedNoticeId }: NoticesSectionProps)
             />
           </ListCard>
         ) : (
-          <NoticeCard key={notice.id} notice={notice} isLinked={notice.id === linkedNoticeId} />
+          // A correction remounts the card, so that it is collapsed and unread again, or scrolled to.
+          <NoticeCard
+            key={`${notice.id}/${notice.revision}`}
+            booking={booking}
+            notice={notice}
+            isLinked={notice.id === linkedNoticeId}
+          />
         ),
       )}
       {notices.length === 0 && (

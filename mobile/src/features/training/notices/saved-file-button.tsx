@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/button';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { getFileCache } from '@/features/files/file-cache';
 import { removeExtension } from '@/features/files/file-name';
 import { getDevice, type StoredFile } from '@/lib/device';
 import { useSession } from '@/lib/session/session-provider';
 import { showErrorToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
+import { removeHandout } from './saved-handouts';
 
 /** Shows that `file` is saved, and offers to share or remove the copy. */
 export function SavedFileButton({
@@ -22,7 +22,7 @@ export function SavedFileButton({
   storedFile: StoredFile;
 }): ReactNode {
   const { t } = useTranslation();
-  const fileCache = getFileCache(useSession());
+  const session = useSession();
   const sheet = useDisclosure();
   const name = removeExtension(file.name);
 
@@ -33,7 +33,7 @@ export function SavedFileButton({
 
   function removeFile(): void {
     sheet.close();
-    fileCache.removeFile(file.id).catch(showErrorToast);
+    removeHandout(session, file.id).catch(showErrorToast);
   }
 
   return (

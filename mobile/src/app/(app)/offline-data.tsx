@@ -1,0 +1,1 @@
+export { OfflineDataScreen as default } from '@/features/settings/offline-data-screen';
