@@ -151,7 +151,7 @@ test('a confirmed session has a reminder the day before, which cancelling remove
   await expect.poll(getReminders).toEqual([
     {
       title: 'Tomorrow: Workshop',
-      body: '10:00–17:00 · Gangnam Training Hall',
+      body: 'Sat, Feb 13 · 10:00–17:00 · Gangnam Training Hall',
       date: new Date('2027-02-12T10:00:00+09:00'),
       target: { targetRoute: bookingPath },
     },

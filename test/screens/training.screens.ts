@@ -8,10 +8,10 @@ function buildProgramPath(title: string, suffix = '') {
   };
 }
 
-function buildBookingPath(status: BookingStatus) {
+function buildBookingPath(status: BookingStatus, { calledOff = false } = {}) {
   return async ({ api }: ScreenContext) => {
     const { items } = await api.call(trainingApi.listBookings);
-    return `/bookings/${items.find((booking) => booking.status === status)?.id}`;
+    return `/bookings/${items.find((booking) => booking.status === status && booking.calledOff === calledOff)?.id}`;
   };
 }
 
@@ -74,6 +74,7 @@ export default [
     path: buildBookingPath('applied'),
     prepare: ({ app }) => app.pressButton(/^The itinerary is ready/),
   },
+  { name: 'training-booking-called-off', login: 'member', path: buildBookingPath('cancelled', { calledOff: true }) },
   { name: 'training-booking-rejected', login: 'member', path: buildBookingPath('rejected') },
   {
     name: 'training-booking-cancel',
@@ -86,7 +87,6 @@ export default [
     login: 'member',
     path: buildBookingPath('confirmed'),
     async prepare({ app, t }) {
-      await app.pressButton(t('training.materials.save').replace('{{name}}', 'Floor plan'));
       await app.pressButton(t('training.materials.manage').replace('{{name}}', 'Floor plan'));
     },
   },

@@ -44,8 +44,9 @@ export class AppDriver {
   }
 
   /** Starts the app past the first-launch disclaimer, signed in as `user` if one is given. */
-  async open(path: string, user?: Credentials): Promise<void> {
+  async open(path: string, user?: Credentials, storedEntries?: Record<string, string>): Promise<void> {
     const entries = {
+      ...storedEntries,
       preferences: JSON.stringify({ state: { hasAcceptedDisclaimer: true }, version: 0 }),
       'preview/manual-preload': 'true',
       ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),

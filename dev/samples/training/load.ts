@@ -78,9 +78,10 @@ export default async function loadTrainingSamples(samples: SampleContext): Promi
   ]);
   const rejectedId = await applyForProgram('Operating theatre observation day');
   const cancelledId = await applyForProgram('Difficult conversations at the front desk');
+  const calledOffId = await applyForProgram('Scalp and hair consultation', ['Under a year']);
 
   setDay(-18, '11:20');
-  await runCommand(['decide', 'booking', attendedId, 'confirmed']);
+  await runCommand(['decide', 'booking', `${attendedId},${calledOffId}`, 'confirmed']);
   await runCommand([
     'decide',
     'booking',
@@ -101,5 +102,5 @@ export default async function loadTrainingSamples(samples: SampleContext): Promi
   setDay(-1, '09:12');
   await runCommand(['decide', 'booking', confirmedId, 'confirmed']);
   setDay(0, '08:05');
-  await importFile(new URL('room-change.yaml', import.meta.url));
+  await importFile(new URL('changes.yaml', import.meta.url));
 }

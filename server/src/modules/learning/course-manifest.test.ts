@@ -15,7 +15,7 @@ const files = {
   'video.vtt': buildSubtitles('Hello'),
 };
 const revisedHandbook = await createPdf(2);
-const card = { key: 'dermis', title: 'Dermis', text: '진피', image: 'skin.png' };
+const card = { key: 'dermis', title: 'Dermis', text: '진피', picture: 'skin.png' };
 const deck = buildMaterial('Deck', { cards: [card], requiresVerified: true });
 const handbook = buildMaterial('Handbook', { type: 'document', file: 'handbook.pdf' });
 const clip = buildVideo('Clip', { subtitles: { en: 'video.vtt' } });

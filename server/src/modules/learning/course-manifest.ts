@@ -6,7 +6,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { requireFound } from '../../http/common-errors';
 import { isVisibleTo } from '../catalog/access';
-import { cards, courses, materials, subtitleCues, subtitleTracks } from '../catalog/tables';
+import { IS_LESSON_OF_COURSE } from '../catalog/course-progress';
+import { cards, courseLessons, courses, materials, subtitleCues, subtitleTracks } from '../catalog/tables';
 import { getFileDetailsById } from '../files/file-reads';
 
 const lessonCards = sql`${cards} where ${cards.materialId} = ${materials.id} and not ${cards.archived}`;
@@ -41,9 +42,10 @@ export async function getCourseManifest(
       fileIds: lessonFileIds,
     })
     .from(courses)
-    .innerJoin(materials, and(sql`${materials.id} = any(${courses.lessonIds})`, isVisibleTo(materials, account)))
+    .innerJoin(courseLessons, IS_LESSON_OF_COURSE)
+    .innerJoin(materials, eq(materials.id, courseLessons.materialId))
     .where(and(eq(courses.id, courseId), isVisibleTo(courses, account)))
-    .orderBy(sql`array_position(${courses.lessonIds}, ${materials.id})`);
+    .orderBy(courseLessons.position);
   const { title, coverFileId } = requireFound(rows[0]).course;
   const lessons = rows.filter((row) => !isContentLocked(account, row));
   const coverIds = coverFileId ? [coverFileId] : [];
