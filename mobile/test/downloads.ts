@@ -67,5 +67,9 @@ export function createSession(call?: ApiClient['call']): Session {
 
 export async function listStoredNames(session: Session): Promise<string[]> {
   const files = await getFileCache(session).listFiles();
-  return files.map(({ uri }) => new File(uri)).filter((file) => file.exists).map(({ name }) => name).sort();
+  return files
+    .map(({ uri }) => new File(uri))
+    .filter((file) => file.exists)
+    .map(({ name }) => name)
+    .sort();
 }

@@ -8,8 +8,17 @@ export function buildSessionTime(date: string): SessionTime {
 
 export function buildNotice(values: Partial<ProgramNotice> = {}): ProgramNotice {
   return {
-    id: randomUUID(), programId: randomUUID(), title: 'Where we meet', body: 'Room 402', attachmentUrls: [], attachments: [],
-    publishedAt: '2026-01-05T00:00:00.000Z', updatedAt: null, revision: 1, read: false, locked: false,
+    id: randomUUID(),
+    programId: randomUUID(),
+    title: 'Where we meet',
+    body: 'Room 402',
+    attachmentUrls: [],
+    attachments: [],
+    publishedAt: '2026-01-05T00:00:00.000Z',
+    updatedAt: null,
+    revision: 1,
+    read: false,
+    locked: false,
     ...values,
   };
 }
@@ -17,10 +26,29 @@ export function buildNotice(values: Partial<ProgramNotice> = {}): ProgramNotice 
 /** An upcoming confirmed booking. */
 export function buildBooking(values: Partial<Booking> = {}): Booking {
   return {
-    id: randomUUID(), programId: randomUUID(), sessionId: randomUUID(), accountId: randomUUID(), answers: [],
-    status: 'confirmed', calledOff: false, decisionReason: null, createdAt: '2026-01-05T00:00:00.000Z',
-    program: { title: 'Workshop', fieldTag: 'nursing', costKrw: 0, venueName: 'Gangnam Hall', venueAddress: '', contact: 'Front desk: 02-000-0000' },
-    session: buildSessionTime('2099-02-05'), previousTime: null, previousVenue: null, unreadNoticeCount: 0, notices: [], replacementId: null,
+    id: randomUUID(),
+    programId: randomUUID(),
+    sessionId: randomUUID(),
+    accountId: randomUUID(),
+    answers: [],
+    status: 'confirmed',
+    calledOff: false,
+    decisionReason: null,
+    createdAt: '2026-01-05T00:00:00.000Z',
+    program: {
+      title: 'Workshop',
+      fieldTag: 'nursing',
+      costKrw: 0,
+      venueName: 'Gangnam Hall',
+      venueAddress: '',
+      contact: 'Front desk: 02-000-0000',
+    },
+    session: buildSessionTime('2099-02-05'),
+    previousTime: null,
+    previousVenue: null,
+    unreadNoticeCount: 0,
+    notices: [],
+    replacementId: null,
     ...values,
   };
 }

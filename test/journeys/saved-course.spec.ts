@@ -17,24 +17,38 @@ async function createLargeVideo() {
 }
 
 async function importCourse(server: TestServer) {
-  const cards = [{ title: 'Dermis', text: 'The middle layer', picture: 'skin.png' }, { title: 'Fat', text: 'The deepest layer' }];
+  const cards = [
+    { title: 'Dermis', text: 'The middle layer', picture: 'skin.png' },
+    { title: 'Fat', text: 'The deepest layer' },
+  ];
   const materials = [
     buildMaterial('Deck', { cards }),
     buildMaterial('Handbook', { type: 'document', file: 'handbook.pdf' }),
     buildVideo('Clip', { subtitles: { en: 'video.vtt' } }),
   ];
-  return importCatalog(server, { materials, courses: [buildCourse('Basics', ['Deck', 'Handbook', 'Clip'])] }, {
-    'skin.png': await createImage(),
-    'handbook.pdf': await createPdf(3),
-    'video.mp4': await createLargeVideo(),
-    'video.vtt': 'WEBVTT\n\n00:00.000 --> 00:05.000\nWash your hands first\n',
-  });
+  return importCatalog(
+    server,
+    { materials, courses: [buildCourse('Basics', ['Deck', 'Handbook', 'Clip'])] },
+    {
+      'skin.png': await createImage(),
+      'handbook.pdf': await createPdf(3),
+      'video.mp4': await createLargeVideo(),
+      'video.vtt': 'WEBVTT\n\n00:00.000 --> 00:05.000\nWash your hands first\n',
+    },
+  );
 }
 
-test('a saved course is finished after a restart with no connection and an empty cache', async ({ app, page, server }) => {
+test('a saved course is finished after a restart with no connection and an empty cache', async ({
+  app,
+  page,
+  server,
+}) => {
   const ids = await importCourse(server);
   const member = await createMember(server);
-  await member.call(learningApi.saveProgress, { params: { id: ids.Clip }, body: { playedRanges: [{ start: 22, end: 200 }] } });
+  await member.call(learningApi.saveProgress, {
+    params: { id: ids.Clip },
+    body: { playedRanges: [{ start: 22, end: 200 }] },
+  });
   await app.open(`/courses/${ids.Basics}`, member);
 
   await app.pressButton(/^Save · 9(\.\d)? MB$/);
@@ -64,16 +78,24 @@ test('a saved course is finished after a restart with no connection and an empty
     await app.pressButton(/^3\. Clip/);
     await expect(app.getText('Wash your hands first').first()).toBeVisible();
     await app.pressButton('Play');
-    await expect.poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(4);
+    await expect
+      .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+      .toBeGreaterThan(4);
     await app.pressButton('Back');
   });
 
   await expect(app.getText('3 of 3 lessons done')).toBeVisible();
   await app.goOnline();
-  await expect.poll(() => member.call(learningApi.getCourse, { params: { id: ids.Basics } })).toMatchObject({ completionPercent: 100 });
+  await expect
+    .poll(() => member.call(learningApi.getCourse, { params: { id: ids.Basics } }))
+    .toMatchObject({ completionPercent: 100 });
 });
 
-test('saving continues after a restart without fetching a chunk twice, and Me removes the course', async ({ app, page, server }) => {
+test('saving continues after a restart without fetching a chunk twice, and Me removes the course', async ({
+  app,
+  page,
+  server,
+}) => {
   const ids = await importCourse(server);
   const ranges: string[] = [];
   await page.route('**/api/files/*', async (route) => {
@@ -95,5 +117,7 @@ test('saving continues after a restart without fetching a chunk twice, and Me re
   await app.pressButton('Remove from this device: Basics');
   await app.pressButton('Remove');
   await expect(app.getText('Nothing saved yet')).toBeVisible();
-  await expect.poll(() => page.evaluate(async () => (await (await caches.open('files')).keys()).length)).toBe(0);
+  await expect
+    .poll(() => page.evaluate(async () => (await (await caches.open('files')).keys()).length))
+    .toBe(0);
 });

@@ -74,7 +74,11 @@ export default [
     path: buildBookingPath('applied'),
     prepare: ({ app }) => app.pressButton(/^The itinerary is ready/),
   },
-  { name: 'training-booking-called-off', login: 'member', path: buildBookingPath('cancelled', { calledOff: true }) },
+  {
+    name: 'training-booking-called-off',
+    login: 'member',
+    path: buildBookingPath('cancelled', { calledOff: true }),
+  },
   { name: 'training-booking-rejected', login: 'member', path: buildBookingPath('rejected') },
   {
     name: 'training-booking-cancel',

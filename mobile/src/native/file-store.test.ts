@@ -58,7 +58,10 @@ test('stores saved files where the system does not purge them', async () => {
 });
 
 test('moves a cached file to the saved area under its name', async () => {
-  await nativeFileStore.moveToSavedArea('account-1', await downloadFile('account-1', { name: '감염 관리.pdf' }));
+  await nativeFileStore.moveToSavedArea(
+    'account-1',
+    await downloadFile('account-1', { name: '감염 관리.pdf' }),
+  );
 
   const [file, ...otherFiles] = await nativeFileStore.listFiles('account-1');
   expect([file.area, new File(file.uri).name, otherFiles]).toEqual(['saved', '감염 관리.pdf', []]);
@@ -72,7 +75,11 @@ test('joins the chunks that arrived whole', async () => {
   mockNextDownload('second');
   await downloadChunk('file-1', { isContinuation: true });
 
-  const { uri } = await nativeFileStore.completeDownload('account-1', { id: 'file-1', name: 'a.mp4' }, 'saved');
+  const { uri } = await nativeFileStore.completeDownload(
+    'account-1',
+    { id: 'file-1', name: 'a.mp4' },
+    'saved',
+  );
 
   expect(await new File(uri).text()).toBe('first second');
 });
@@ -96,7 +103,9 @@ test('replaces a value, and lists it under its key', async () => {
   await keyValueStore.setItem('account-1/item/a', 'old');
   await keyValueStore.setItem('account-1/item/a', '새 값');
 
-  expect(await keyValueStore.multiGet(await keyValueStore.getAllKeys())).toEqual([['account-1/item/a', '새 값']]);
+  expect(await keyValueStore.multiGet(await keyValueStore.getAllKeys())).toEqual([
+    ['account-1/item/a', '새 값'],
+  ]);
 });
 
 test.each([

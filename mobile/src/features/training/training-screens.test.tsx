@@ -6,22 +6,44 @@ import { flushUpdates, launchApp, MEMBER } from '../../../test/launch-app';
 import { buildBooking, buildNotice, buildSessionTime } from '../../../test/training';
 
 function buildSession(date, values = {}) {
-  return { id: randomUUID(), ...buildSessionTime(date), capacity: 20, booked: 0, venueName: null, venueAddress: null, booking: null, ...values };
+  return {
+    id: randomUUID(),
+    ...buildSessionTime(date),
+    capacity: 20,
+    booked: 0,
+    venueName: null,
+    venueAddress: null,
+    booking: null,
+    ...values,
+  };
 }
 
 const januarySession = buildSession('2099-01-15', { booked: 20 });
 const februarySession = buildSession('2099-02-05');
 const program = {
   ...buildBooking().program,
-  id: randomUUID(), kind: 'program', title: 'Seminar', coverUrl: null, lat: 37.5, lng: 127, conditions: '', description: '', questions: [],
+  id: randomUUID(),
+  kind: 'program',
+  title: 'Seminar',
+  coverUrl: null,
+  lat: 37.5,
+  lng: 127,
+  conditions: '',
+  description: '',
+  questions: [],
   sessions: [januarySession, februarySession],
   nextOpenStart: februarySession.start,
 };
 
 const buildPage = (items) => ({ items, nextCursor: null });
 
-function openScreen(initialUrl, responses = {}) {
-  return launchApp({ account: MEMBER, initialUrl, responses: { '/programs': buildPage([program]), [`/programs/${program.id}`]: program, ...responses } });
+async function openScreen(initialUrl, responses = {}) {
+  await launchApp({
+    account: MEMBER,
+    initialUrl,
+    responses: { '/programs': buildPage([program]), [`/programs/${program.id}`]: program, ...responses },
+  });
+  await flushUpdates();
 }
 
 function openBooking(values) {
@@ -67,7 +89,9 @@ describe('the form', () => {
   });
 
   test('warns of an overlapping booking', async () => {
-    await openScreen(`/programs/${program.id}/apply?session=${februarySession.id}`, { '/bookings': buildPage([buildBooking()]) });
+    await openScreen(`/programs/${program.id}/apply?session=${februarySession.id}`, {
+      '/bookings': buildPage([buildBooking()]),
+    });
     expect(screen.getByText(/^This overlaps your booking of Workshop/)).toBeVisible();
   });
 });
@@ -94,7 +118,10 @@ describe('a booking', () => {
     const notice = buildNotice();
     const replacement = buildBooking({ notices: [notice] });
     const cancelled = buildBooking({ status: 'cancelled', replacementId: replacement.id });
-    await openScreen(`/bookings/${cancelled.id}?notice=${notice.id}`, { [`/bookings/${cancelled.id}`]: cancelled, [`/bookings/${replacement.id}`]: replacement });
+    await openScreen(`/bookings/${cancelled.id}?notice=${notice.id}`, {
+      [`/bookings/${cancelled.id}`]: cancelled,
+      [`/bookings/${replacement.id}`]: replacement,
+    });
     await flushUpdates();
     expect(screen.getByText('Room 402')).toBeVisible();
   });

@@ -63,5 +63,7 @@ it('omits an archived lesson', async () => {
 
 it('refuses an archived course', async () => {
   await importCatalog(server, { courses: [{ ...course, archived: true }] });
-  expect(getOutcome(await member.send(courseDownloadApi.getManifest, { params: { id: ids.Basics } }))).toBe('404 not_found');
+  expect(getOutcome(await member.send(courseDownloadApi.getManifest, { params: { id: ids.Basics } }))).toBe(
+    '404 not_found',
+  );
 });

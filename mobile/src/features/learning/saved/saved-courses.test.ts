@@ -8,6 +8,7 @@ import { removeSavedItem } from '@/features/files/saved/saved-items';
 import { getQueryKey } from '@/lib/api/query-keys';
 import { RequestError } from '@/lib/api/request-error';
 import { nativeFileStore } from '@/native/file-store';
+import type { Session } from '@/lib/session/session';
 import { createSession, listStoredNames, setUpFileServer } from '../../../../test/downloads';
 import { getCourseRoute, refreshSavedCourses, resumeCourseDownloads, saveCourse } from './saved-courses';
 import { restoreSavedResponse } from './saved-responses';
@@ -18,9 +19,9 @@ const LESSON_KEY = getQueryKey(learningApi.getMaterial, { params: { id: LESSON_I
 const server = setUpFileServer();
 const manual = server.addFile('Manual.pdf');
 const revisedManual = server.addFile('Manual 2.pdf');
-let lessonFile;
-let apiError;
-let session;
+let lessonFile = manual;
+let apiError: Error | undefined;
+let session: Session;
 
 function buildManifest() {
   const lesson = { id: LESSON_ID, version: lessonFile.id, textBytes: 0, files: [lessonFile] };
@@ -29,8 +30,16 @@ function buildManifest() {
 
 function buildLesson() {
   return {
-    id: LESSON_ID, orgId: null, type: 'document', title: 'Manual', fieldTag: 'nursing', requiresVerified: false, length: 3,
-    progress: null, assignment: null, courseId: COURSE_ID,
+    id: LESSON_ID,
+    orgId: null,
+    type: 'document',
+    title: 'Manual',
+    fieldTag: 'nursing',
+    requiresVerified: false,
+    length: 3,
+    progress: null,
+    assignment: null,
+    courseId: COURSE_ID,
     body: { documentUrl: lessonFile.url, file: lessonFile },
   };
 }
@@ -70,7 +79,9 @@ test('continues an interrupted file from its last whole chunk after a restart', 
   await resumeCourseDownloads(session);
 
   expect(server.requests).toEqual([0, 1, 1, 2].map(formatRequest));
-  expect(await nativeFileStore.listFiles(session.accountId)).toMatchObject([{ sizeBytes: lessonFile.sizeBytes }]);
+  expect(await nativeFileStore.listFiles(session.accountId)).toMatchObject([
+    { sizeBytes: lessonFile.sizeBytes },
+  ]);
 });
 
 test('says how much space is missing, and downloads nothing', async () => {

@@ -2,6 +2,7 @@ import { trainingApi } from '@sonbit/contract/training';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { getFileCache } from '@/features/files/file-cache';
+import type { Session } from '@/lib/session/session';
 import { createSession, listStoredNames, setUpFileServer } from '../../../../test/downloads';
 import { buildBooking, buildNotice, buildSessionTime } from '../../../../test/training';
 import { AUTO_SAVE_BYTES } from './handout-selection';
@@ -14,7 +15,7 @@ const clip = server.addFile('Clip.mp4');
 const notice = buildNotice({ attachments: [handbook, clip] });
 const booking = buildBooking({ notices: [notice] });
 const cancelledBooking = { ...booking, status: 'cancelled', notices: [] };
-let session;
+let session: Session;
 
 beforeEach(() => {
   session = createSession();
