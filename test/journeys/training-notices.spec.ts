@@ -54,7 +54,7 @@ async function cancelBooking(app: AppDriver) {
   await expect(app.getText(/^This booking was cancelled/)).toBeVisible();
 }
 
-test('a member applies, is confirmed, follows a notice alert, saves the handout and reads it offline', async ({
+test('a member applies, is confirmed, follows a notice alert, and reads its handout offline without saving it', async ({
   app,
   server,
 }) => {
@@ -74,12 +74,12 @@ test('a member applies, is confirmed, follows a notice alert, saves the handout 
   await decideBooking(server, booking.id, 'confirmed');
   await updateWorkshop(server, { notices: [roomNotice] }, files);
 
-  await test.step('open the notice from its alert, and save the handout', async () => {
+  await test.step('open the notice from its alert', async () => {
     await app.relaunch('/alerts');
     await app.pressButton(/^New notice/);
     await expect(app.getText('Confirmed')).toBeVisible();
     await expect(app.getText('We meet in room 402.')).toBeVisible();
-    await saveHandout(app);
+    await expect(app.getButton(/^Handout PDF.*Saved/).first()).toBeVisible();
   });
 
   await test.step('restart offline, and read both', async () => {

@@ -50,9 +50,10 @@ export function NoticeCard({ booking, notice, isLinked }: NoticeCardProps): Reac
   const cardRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
 
-  useEffect(() => {
-    if (isLinked) scrollToView?.(cardRef.current);
-  }, [isLinked, scrollToView]);
+  function handleLayout(): void {
+    if (isLinked && expandedByUser === undefined) scrollToView?.(cardRef.current);
+  }
+
   useEffect(() => {
     if (isExpanded && !read) recordNoticeRead(session, id, revision);
   }, [isExpanded, read, session, id, revision]);
@@ -66,30 +67,33 @@ export function NoticeCard({ booking, notice, isLinked }: NoticeCardProps): Reac
   );
   const unreadPill = !read && <UnreadPill isUpdated={updatedAt !== null} />;
   return (
-    <ListCard>
-      <View ref={cardRef}>
-        <Touchable
-          feedback="highlight"
-          aria-expanded={isExpanded}
-          onPress={() => setExpandedByUser(!isExpanded)}
-        >
-          <Row gap="sm" style={styles.heading}>
-            <Column gap="none" isFlexible>
-              <Text variant="strong">{notice.title}</Text>
-              <Text variant="caption">{caption}</Text>
-              {isNarrow && unreadPill && <Row style={styles.stackedPill}>{unreadPill}</Row>}
-            </Column>
-            {!isNarrow && unreadPill}
-            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
-          </Row>
-        </Touchable>
-        {isExpanded && body ? (
-          <View style={styles.body}>
-            <Markdown text={body} />
-          </View>
-        ) : null}
-      </View>
-      {isExpanded && attachments.map((file) => <AttachmentRow key={file.id} booking={booking} file={file} />)}
-    </ListCard>
+    <View ref={cardRef} onLayout={handleLayout}>
+      <ListCard>
+        <View>
+          <Touchable
+            feedback="highlight"
+            aria-expanded={isExpanded}
+            onPress={() => setExpandedByUser(!isExpanded)}
+          >
+            <Row gap="sm" style={styles.heading}>
+              <Column gap="none" isFlexible>
+                <Text variant="strong">{notice.title}</Text>
+                <Text variant="caption">{caption}</Text>
+                {isNarrow && unreadPill && <Row style={styles.stackedPill}>{unreadPill}</Row>}
+              </Column>
+              {!isNarrow && unreadPill}
+              <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={18} />
+            </Row>
+          </Touchable>
+          {isExpanded && body ? (
+            <View style={styles.body}>
+              <Markdown text={body} />
+            </View>
+          ) : null}
+        </View>
+        {isExpanded &&
+          attachments.map((file) => <AttachmentRow key={file.id} booking={booking} file={file} />)}
+      </ListCard>
+    </View>
   );
 }
