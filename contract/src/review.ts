@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { idParamsSchema, idSchema, noContentSchema } from './common';
-import { dateSchema } from './dates';
+import { addDaysToDate, dateSchema, type IsoDate } from './dates';
 import { defineEndpoint } from './endpoint';
 import { materialTypeSchema, positionSchema } from './learning';
 import { createPageSchema, DEFAULT_PAGE_SIZE, pageQuerySchema } from './pagination';
@@ -19,6 +19,16 @@ export type ReviewResult = z.infer<typeof reviewResultSchema>;
 
 export function computeNextInterval(intervalDays: number, result: ReviewResult): number {
   return result === 'again' ? FIRST_INTERVAL_DAYS : Math.min(intervalDays * 2, MAX_INTERVAL_DAYS);
+}
+
+/** Returns the interval and the due date of an item after it is graded on `today`. */
+export function computeSchedule(
+  item: Pick<ReviewItem, 'intervalDays'>,
+  result: ReviewResult,
+  today: IsoDate,
+): Pick<ReviewItem, 'intervalDays' | 'dueDate'> {
+  const intervalDays = computeNextInterval(item.intervalDays, result);
+  return { intervalDays, dueDate: addDaysToDate(today, intervalDays) };
 }
 
 const reviewItemSchema = z.object({
@@ -73,6 +83,8 @@ export const reviewApi = {
     access: 'learning',
     query: pageQuerySchema.extend({
       limit: z.coerce.number<number>().int().min(1).max(MAX_DUE_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+      /** Also lists the items that become due within this many days. `dueCount` does not count them. */
+      daysAhead: z.coerce.number<number>().int().min(0).max(MAX_INTERVAL_DAYS).default(0),
     }),
     response: createPageSchema(reviewItemSchema).extend({ dueCount: z.int() }),
   }),

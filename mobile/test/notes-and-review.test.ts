@@ -216,6 +216,16 @@ describe('a review sitting', () => {
     expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
   });
 
+  test('offline on the next day, shows the card that has become due', async () => {
+    await openReview(1);
+    for (const buttonName of ['Again', 'Got it']) await pressButton(buttonName);
+
+    jest.setSystemTime(Date.now() + 24 * 3_600_000);
+    act(() => onlineManager.setOnline(false));
+
+    expect(screen.getByText('Prompt 1')).toBeOnTheScreen();
+  });
+
   test('offline, pages through every due card and offers no grading', async () => {
     await openReview(21);
     act(() => onlineManager.setOnline(false));

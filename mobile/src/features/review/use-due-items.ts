@@ -1,15 +1,23 @@
 import { learningApi } from '@sonbit/contract/learning';
-import { MAX_DUE_PAGE_SIZE, type ReviewItem, type ReviewResult, reviewApi } from '@sonbit/contract/review';
+import {
+  computeSchedule,
+  MAX_DUE_PAGE_SIZE,
+  type ReviewItem,
+  type ReviewResult,
+  reviewApi,
+} from '@sonbit/contract/review';
 import { useState } from 'react';
 import type { QueryResult } from '@/components/query-state';
 import type { ApiClient } from '@/lib/api/client';
 import { getQueryKey, invalidateEndpoints } from '@/lib/api/query-keys';
 import { useApiQuery } from '@/lib/api/use-api-query';
+import { getLocalToday } from '@/lib/clock';
 import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
 
 // The next page is requested while this many loaded items remain.
 const REFILL_THRESHOLD = 20;
-const FIRST_PAGE = { query: { limit: MAX_DUE_PAGE_SIZE } };
+// The next days' items are cached too, in case the device is offline when they become due.
+const FIRST_PAGE = { query: { limit: MAX_DUE_PAGE_SIZE, daysAhead: 2 } };
 const QUERY_KEY = getQueryKey(reviewApi.listDueItems, FIRST_PAGE);
 
 interface DueItems {
@@ -17,8 +25,13 @@ interface DueItems {
   dueCount: number;
   /** Takes `item` out of the list at once. If the server has not graded it, puts it back and rejects. */
   gradeItem(item: ReviewItem, result: ReviewResult): Promise<void>;
-  /** Call once the server no longer lists `item` as due. */
+  /** Call once the server has removed `item`. */
   dropItem(item: ReviewItem): Promise<void>;
+}
+
+function filterDueItems(items: ReviewItem[]): ReviewItem[] {
+  const today = getLocalToday();
+  return items.filter(({ dueDate }) => dueDate <= today);
 }
 
 /** A failed request counts as sent if the item is no longer due, as when only the response was lost. */
@@ -27,7 +40,7 @@ async function sendGrade(api: ApiClient, { id }: ReviewItem, result: ReviewResul
     await api.call(reviewApi.gradeItem, { params: { id }, body: { result } });
   } catch (error) {
     const { items } = await api.call(reviewApi.listDueItems, FIRST_PAGE);
-    if (items.some((item) => item.id === id)) throw error;
+    if (filterDueItems(items).some((item) => item.id === id)) throw error;
   }
 }
 
@@ -40,23 +53,21 @@ export function useDueItems(): DueItems {
   const { api, queryClient } = useSession();
   const { data: page, error, refetch } = useApiQuery(reviewApi.listDueItems, FIRST_PAGE);
   const [pendingIds, setPendingIds] = useState<string[]>([]);
-  const items = page?.items.filter(({ id }) => !pendingIds.includes(id));
-  const dueCount = page && items ? page.dueCount - (page.items.length - items.length) : 0;
+  const loadedItems = filterDueItems(page?.items ?? []);
+  const items = loadedItems.filter(({ id }) => !pendingIds.includes(id));
+  const unloadedCount = page?.nextCursor ? Math.max(page.dueCount - loadedItems.length, 0) : 0;
 
-  async function dropItem(item: ReviewItem): Promise<void> {
-    // A response that is in flight can still list the item.
+  /** Removes the due item `id` from the cached page, and appends `replacements`, which are not due. */
+  async function replaceCachedItem(id: string, replacements: ReviewItem[]): Promise<void> {
+    // A response that is in flight can still list the item as due.
     const wasFetching = queryClient.isFetching({ queryKey: QUERY_KEY }) > 0;
     await queryClient.cancelQueries({ queryKey: QUERY_KEY });
-    const updatedPage = queryClient.setQueryData(QUERY_KEY, (cached) => {
-      if (!cached?.items.some(({ id }) => id === item.id)) return cached;
-      return {
-        ...cached,
-        items: cached.items.filter(({ id }) => id !== item.id),
-        dueCount: cached.dueCount - 1,
-      };
+    queryClient.setQueryData(QUERY_KEY, (cached) => {
+      if (!cached || !filterDueItems(cached.items).some((item) => item.id === id)) return cached;
+      const otherItems = cached.items.filter((item) => item.id !== id);
+      return { ...cached, items: [...otherItems, ...replacements], dueCount: cached.dueCount - 1 };
     });
-    const needsRefill = updatedPage?.nextCursor && updatedPage.items.length <= REFILL_THRESHOLD;
-    if (wasFetching || needsRefill) void refetch();
+    if (wasFetching || (unloadedCount > 0 && items.length <= REFILL_THRESHOLD)) void refetch();
     void invalidateEndpoints(queryClient, [reviewApi.getSchedule, reviewApi.listItems, learningApi.getHome]);
   }
 
@@ -64,12 +75,17 @@ export function useDueItems(): DueItems {
     setPendingIds((ids) => [...ids, item.id]);
     try {
       await sendGrade(api, item, result);
-      await dropItem(item);
+      await replaceCachedItem(item.id, [{ ...item, ...computeSchedule(item, result, getLocalToday()) }]);
     } finally {
       setPendingIds((ids) => ids.filter((id) => id !== item.id));
     }
   }
 
-  const isRefilling = items?.length === 0 && Boolean(page?.nextCursor);
-  return { query: { data: isRefilling ? undefined : items, error, refetch }, dueCount, gradeItem, dropItem };
+  const isLoading = !page || (items.length === 0 && unloadedCount > 0);
+  return {
+    query: { data: isLoading ? undefined : items, error, refetch },
+    dueCount: items.length + unloadedCount,
+    gradeItem,
+    dropItem: ({ id }) => replaceCachedItem(id, []),
+  };
 }

@@ -3,18 +3,19 @@ import { reviewApi } from '@sonbit/contract/review';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/button';
+import { TextButton } from '@/components/button';
+import { Row } from '@/components/layout';
 import { MutationSheet } from '@/components/mutation-sheet';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { REVIEW_READS } from './review-marks';
 
-/** Adds every card of `deck` to review, after asking. */
+/** Adds every card of `deck` to review, after asking. It sits at the bottom of a `PageCard`. */
 export function AddDeckButton({ deck }: { deck: Pick<MaterialSummary, 'id' | 'length'> }): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   return (
-    <>
-      <IconButton icon={Repeat} label={t('review.deck.add')} onPress={sheet.open} />
+    <Row style={{ marginTop: 'auto' }}>
+      <TextButton icon={Repeat} label={t('review.deck.add')} onPress={sheet.open} />
       {sheet.isOpen && (
         <MutationSheet
           endpoint={reviewApi.addDeck}
@@ -29,6 +30,6 @@ export function AddDeckButton({ deck }: { deck: Pick<MaterialSummary, 'id' | 'le
           onClose={sheet.close}
         />
       )}
-    </>
+    </Row>
   );
 }

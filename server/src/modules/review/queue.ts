@@ -1,7 +1,7 @@
 import { addDaysToDate, dateSchema } from '@sonbit/contract/dates';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import {
-  computeNextInterval,
+  computeSchedule,
   type ReviewItem,
   type ReviewResult,
   type ReviewSchedule,
@@ -44,12 +44,12 @@ export function listAllItems(
 export async function listDueItems(
   context: AppContext,
   learner: Learner,
-  query: PageQuery,
+  { daysAhead, ...pageQuery }: PageQuery & { daysAhead: number },
 ): Promise<Page<ReviewItem> & { dueCount: number }> {
-  const isDue = isDueFor(learner.account.id, learner.today);
+  const { account, today } = learner;
   const [page, dueCount] = await Promise.all([
-    listItemPage(context, learner, query, isDue),
-    context.db.$count(reviewItems, isDue),
+    listItemPage(context, learner, pageQuery, isDueFor(account.id, addDaysToDate(today, daysAhead))),
+    context.db.$count(reviewItems, isDueFor(account.id, today)),
   ]);
   return { ...page, dueCount };
 }
@@ -75,8 +75,7 @@ export async function gradeReviewItem(
 ): Promise<ReviewItem> {
   const { account, today } = learner;
   const item = await getReviewItem(context, learner, itemId);
-  const intervalDays = computeNextInterval(item.intervalDays, result);
-  const schedule = { intervalDays, dueDate: addDaysToDate(today, intervalDays) };
+  const schedule = computeSchedule(item, result, today);
   const { rowCount } = await context.db
     .update(reviewItems)
     .set(schedule)

@@ -137,6 +137,15 @@ describe('the queue', () => {
     });
   });
 
+  it('lists, but does not count, the items that become due within daysAhead', async () => {
+    await gradeItem(member, await markNewNote(), 'again');
+    await gradeItem(member, await markNewNote(), 'got-it');
+    expect(await member.call(reviewApi.listDueItems, { query: { daysAhead: 1 } })).toMatchObject({
+      items: [{ dueDate: '2027-01-09' }],
+      dueCount: 0,
+    });
+  });
+
   it('loses an item that is removed', async () => {
     const { id } = await markNewNote();
     await member.call(reviewApi.removeItem, { params: { id } });

@@ -12,6 +12,7 @@ import { Markdown } from '@/components/markdown';
 import { PageCard } from '@/components/page-card';
 import { ProgressBar } from '@/components/progress';
 import { Text } from '@/components/text';
+import { AddDeckButton } from '@/features/study/add-deck-button';
 import { CardImage } from '@/features/study/card-image';
 import { CompactFontScale } from '@/theme/font-scale';
 import { useIsNarrow } from '@/theme/use-is-narrow';
@@ -39,6 +40,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
         {card.title}
       </Text>
       <Markdown variant="reading" text={card.text} />
+      {cards.length > 1 && (index === 0 || isLast) && <AddDeckButton deck={material} />}
     </PageCard>
   );
 
