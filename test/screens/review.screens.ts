@@ -41,7 +41,7 @@ export default [
   },
   { name: 'review-items', login: 'member', path: '/review-items' },
   { name: 'review-page', path: '/', prepare: reviewPosition('cleaning-instruments', 1) },
-  { name: 'review-moment', path: '/', prepare: reviewPosition('gloves-and-masks', 5) },
+  { name: 'review-moment', path: '/', repeatsLayout: true, prepare: reviewPosition('gloves-and-masks', 5) },
   {
     name: 'review-offline',
     login: 'member',

@@ -12,6 +12,7 @@ import { Screen } from '@/components/screen';
 import { Segments } from '@/components/segments';
 import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
+import { useIsOnline } from '@/lib/connectivity';
 import { navigateHome } from '@/lib/navigation';
 import { useDebouncedValue } from '@/lib/use-debounced-value';
 import { CourseCard } from './course-card';
@@ -32,7 +33,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
   const q = useDebouncedValue(searchText.trim()) || undefined;
   const materialsQuery = useMaterialCatalog({ q, type }, catalog === 'materials');
   const coursesQuery = useCourseCatalog(q, catalog === 'courses');
-  const { isFromCache } = catalog === 'materials' ? materialsQuery : coursesQuery;
+  const isOnline = useIsOnline();
 
   function clearFilters(): void {
     setSearchText('');
@@ -68,7 +69,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
         />
       )}
       {catalog === 'materials' && <MaterialTypeFilter value={type} onChange={setType} />}
-      {q && isFromCache && <IconCaption icon={Info} text={t('learning.searchedSavedOnly')} />}
+      {q && !isOnline && <IconCaption icon={Info} text={t('learning.searchedSavedOnly')} />}
     </>
   );
 

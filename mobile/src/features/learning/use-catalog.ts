@@ -8,16 +8,10 @@ import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contra
 import { useQueryClient } from '@tanstack/react-query';
 import type { QueryResult } from '@/components/query-state';
 import { listCachedPages, listCachedResponses } from '@/lib/api/query-keys';
-import { isConnectionFailure } from '@/lib/api/request-error';
 import { useApiList } from '@/lib/api/use-api-query';
 import { useIsOnline } from '@/lib/connectivity';
 
 const { getHome, getCourse, getMaterial, listCourses, listMaterials } = learningApi;
-
-interface CatalogResult<Item> extends QueryResult<Item[]> {
-  /** Set when the server could not be asked, so that only cached items were searched. */
-  isFromCache?: boolean;
-}
 
 /** Removes duplicates, keeping the first one's index and the last one's value, and filters by title. */
 function searchByTitle<Item extends { id: string; title: string }>(
@@ -30,11 +24,11 @@ function searchByTitle<Item extends { id: string; title: string }>(
   return [...itemsById.values()].filter(({ title }) => matchesSearch(buildSearchText(title), words));
 }
 
-/** Lists the server's materials, or without a server, those in any cached response. */
+/** Lists the server's materials, or offline, those in any cached response. */
 export function useMaterialCatalog(
   { q, type }: { q?: string; type?: MaterialType },
   isEnabled: boolean,
-): CatalogResult<MaterialSummary> {
+): QueryResult<MaterialSummary[]> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const query = useApiList(
@@ -42,7 +36,7 @@ export function useMaterialCatalog(
     { query: { type, q } },
     { isEnabled, isTransient: q !== undefined },
   );
-  if (isOnline && !isConnectionFailure(query.error)) return query;
+  if (isOnline) return query;
 
   const materials = [
     ...(query.data ?? []),
@@ -52,15 +46,15 @@ export function useMaterialCatalog(
     ...listCachedResponses(queryClient, getHome).flatMap((home) => [...home.materials, ...home.continue]),
   ];
   const data = searchByTitle(materials, q)?.filter((material) => !type || material.type === type);
-  return { data, error: query.error, refetch: query.refetch, isFromCache: true };
+  return { data, error: query.error, refetch: query.refetch };
 }
 
-/** Lists the server's courses, or without a server, those in any cached response. */
-export function useCourseCatalog(q: string | undefined, isEnabled: boolean): CatalogResult<CourseSummary> {
+/** Lists the server's courses, or offline, those in any cached response. */
+export function useCourseCatalog(q: string | undefined, isEnabled: boolean): QueryResult<CourseSummary[]> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const query = useApiList(listCourses, { query: { q } }, { isEnabled, isTransient: q !== undefined });
-  if (isOnline && !isConnectionFailure(query.error)) return query;
+  if (isOnline) return query;
 
   const courses = [
     ...(query.data ?? []),
@@ -68,5 +62,5 @@ export function useCourseCatalog(q: string | undefined, isEnabled: boolean): Cat
     ...listCachedResponses(queryClient, getCourse),
     ...listCachedResponses(queryClient, getHome).flatMap((home) => home.courses),
   ];
-  return { data: searchByTitle(courses, q), error: query.error, refetch: query.refetch, isFromCache: true };
+  return { data: searchByTitle(courses, q), error: query.error, refetch: query.refetch };
 }

@@ -1,7 +1,6 @@
 import type { ReviewItem, ReviewResult } from '@sonbit/contract/review';
 import { useReducer, useState } from 'react';
 import { getVisibleData, type QueryResult } from '@/components/query-state';
-import { isConnectionFailure } from '@/lib/api/request-error';
 import { useIsOnline } from '@/lib/connectivity';
 import { showErrorToast } from '@/lib/toast';
 import { useStableCallback } from '@/lib/use-stable-callback';
@@ -15,7 +14,7 @@ interface SittingController {
   /** The due items that have not been graded, in this sitting and beyond it. */
   dueCount: number;
   card: SittingCard | undefined;
-  /** Set while the server is unreachable. All due cards can then be read, and none can be answered. */
+  /** Set while offline. All due cards can then be read, and none can be answered. */
   pager: CardPagerProps | undefined;
   answerCard(result: ReviewResult): void;
   /** Call once `item` has been removed from review. */
@@ -27,13 +26,13 @@ export function useSitting(): SittingController {
   const { query, dueCount, gradeItem, dropItem } = useDueItems();
   const [sitting, dispatch] = useReducer(reduceSitting, NEW_SITTING);
   const [requestedIndex, setRequestedIndex] = useState(0);
-  const canGrade = useIsOnline() && !isConnectionFailure(query.error);
+  const isOnline = useIsOnline();
   const dueItems = getVisibleData(query) ?? [];
 
   const readableItems = [...dueItems, ...sitting.repeats];
   const index = Math.min(requestedIndex, readableItems.length - 1);
   const readItem = readableItems[index];
-  const card = canGrade ? getCurrentCard(sitting, dueItems) : readItem && { item: readItem, isRepeat: false };
+  const card = isOnline ? getCurrentCard(sitting, dueItems) : readItem && { item: readItem, isRepeat: false };
 
   const answerCard = useStableCallback((result: ReviewResult) => {
     if (!card) return;
@@ -43,7 +42,6 @@ export function useSitting(): SittingController {
     gradeItem(item, result).catch((error: unknown) => {
       dispatch({ type: 'gradeFailed', item });
       showErrorToast(error);
-      void query.refetch();
     });
   });
 
@@ -52,7 +50,7 @@ export function useSitting(): SittingController {
     sitting,
     dueCount,
     card,
-    pager: canGrade ? undefined : { index, cardCount: readableItems.length, onChange: setRequestedIndex },
+    pager: isOnline ? undefined : { index, cardCount: readableItems.length, onChange: setRequestedIndex },
     answerCard,
     forgetItem(item) {
       dispatch({ type: 'removed', item });
