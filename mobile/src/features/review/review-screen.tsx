@@ -6,10 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
 import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { DetailHeader } from '@/components/header';
+import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { ProgressBar } from '@/components/progress';
 import { QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { CardPager } from './card-pager';
 import { GradeButtons } from './grade-buttons';
 import { RemoveItemSheet } from './remove-item-sheet';
@@ -22,13 +24,15 @@ export function ReviewScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, sitting, dueCount, card, pager, answerCard, forgetItem, startNextSitting } = useSitting();
   const [itemToRemove, setItemToRemove] = useState<ReviewItem>();
+  const isNarrow = useIsNarrow();
   const cardKey = `${card?.item.id}/${sitting.answerCount}`;
 
+  const remainingPill = (
+    <Pill tone="violet" label={t('review.leftToday', { count: dueCount + sitting.repeats.length })} />
+  );
   const headerTrailing = (
     <>
-      {card && (
-        <Pill tone="violet" label={t('review.leftToday', { count: dueCount + sitting.repeats.length })} />
-      )}
+      {card && !isNarrow && remainingPill}
       <IconButton icon={List} label={t('review.allItems')} onPress={() => router.navigate('/review-items')} />
     </>
   );
@@ -48,11 +52,16 @@ export function ReviewScreen(): ReactNode {
       footer={card && pager ? <CardPager {...pager} /> : gradeButtons}
     >
       {card && !pager && (
-        <ProgressBar
-          label={t('review.title')}
-          tone="violet"
-          fraction={computeSittingProgress(sitting, dueCount)}
-        />
+        <Row>
+          <Column isFlexible>
+            <ProgressBar
+              label={t('review.title')}
+              tone="violet"
+              fraction={computeSittingProgress(sitting, dueCount)}
+            />
+          </Column>
+          {isNarrow && remainingPill}
+        </Row>
       )}
       <QueryState query={query} skeleton={['page']}>
         {() =>
