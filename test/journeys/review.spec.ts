@@ -2,6 +2,7 @@ import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
 import { reviewItems } from '@sonbit/server/modules/review/tables';
 import { createMember } from '@sonbit/server/test/accounts';
+import { markSource } from '@sonbit/server/test/review';
 import { doubleTapButton } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
@@ -41,6 +42,20 @@ test('a marked card shows its answer on a tap, and links to its position in the 
 
   await app.pressButton('Deck · card 2');
   await expect(app.getText('2 / 3')).toBeVisible();
+});
+
+test('each marked page of a document is drawn on its own card', async ({ app, server }) => {
+  const ids = await importBasicsCourse(server);
+  const member = await createMember(server);
+  await markSource(member, 'card', ids.Handbook, { position: 1 });
+  server.clock.advanceTime({ days: 1 });
+  await markSource(member, 'card', ids.Handbook, { position: 0 });
+  await app.open('/review', member);
+  await expect(app.getText('Test page 2')).toBeInViewport();
+
+  await app.pressButton('Got it');
+
+  await expect(app.getText('Test page 1')).toBeInViewport();
 });
 
 test('an item removed on another device does not block the queue', async ({ app, server }) => {

@@ -27,6 +27,14 @@ test('renders each cell of a table', () => {
   for (const cell of ['Test', 'Result', 'HBsAg', '-']) expect(screen.getByText(cell)).toBeOnTheScreen();
 });
 
+test('shows each cell beside its header when a table is too wide', () => {
+  render(<Markdown text={'| A | B | C |\n|---|---|---|\n| 1 | 2 | 3 |\n| 4 | 5 | 6 |'} />);
+
+  fireEvent(screen.getByText('A'), 'layout', { nativeEvent: { layout: { width: 200 } } });
+
+  expect(screen.root).toHaveTextContent('A1B2C3A4B5C6');
+});
+
 test('renders bold text that a Korean particle follows', () => {
   render(<Markdown text="**손 위생(WHO)**은 중요합니다" />);
 

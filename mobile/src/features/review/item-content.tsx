@@ -7,6 +7,7 @@ import { IconCaption } from '@/components/icon-caption';
 import { Divider } from '@/components/layout';
 import { Markdown } from '@/components/markdown';
 import { Text } from '@/components/text';
+import { PdfPagePreview } from '@/features/files/pdf/pdf-page-preview';
 import { QuestionExplanation } from '@/features/questions/question-explanation';
 import { QuestionView } from '@/features/questions/question-view';
 import { CardImage } from '@/features/study/card-image';
@@ -57,13 +58,18 @@ function LessonCardContent({ item: { prompt, details, imageUrl }, isRevealed }: 
 }
 
 /** A marked page of a document, or second of a video. */
-function PositionContent({ item: { prompt, subtitle } }: { item: ReviewItem }): ReactNode {
+function PositionContent({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
+  const { prompt, documentFile, subtitle, material } = item;
   return (
     <>
       <Text variant="question">{prompt}</Text>
-      {subtitle && <Text variant="reading">{subtitle}</Text>}
-      <Text color="muted">{t('review.materialHint')}</Text>
+      {subtitle ? <Text variant="reading">{t('review.quotedSubtitle', { subtitle })}</Text> : null}
+      {documentFile ? (
+        <PdfPagePreview file={documentFile} pageIndex={material?.position ?? 0} />
+      ) : (
+        <Text color="muted">{t('review.materialHint')}</Text>
+      )}
     </>
   );
 }
