@@ -27,6 +27,8 @@ function createAppConfig(mobileDirectory) {
       bundleIdentifier: APPLICATION_ID,
       appStoreUrl: APP_STORE_URL,
       supportsTablet: true,
+      // The share sheet offers "Save Image", which ends the app if this text is missing.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription },
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -51,6 +53,8 @@ function createAppConfig(mobileDirectory) {
     },
     web: { favicon: `${assets}/favicon.png`, output: 'single' },
     plugins: [
+      // iOS 27 asserts at launch unless the app adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
@@ -77,7 +81,8 @@ function createAppConfig(mobileDirectory) {
           locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links CoreMotion, so the App Store rejects a build without this text.
+          motionUsagePermission: permissionTexts.NSMotionUsageDescription,
         },
       ],
       ['expo-notifications', { icon: `${assets}/notification-icon.png`, color: COLORS.brand }],

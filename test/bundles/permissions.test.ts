@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { LOCALES } from '@sonbit/contract/locale';
 import { expect, test } from 'vitest';
 import { MOBILE_DIRECTORY } from './exported-files';
 
@@ -25,6 +26,9 @@ function listLibraryPermissions() {
 }
 
 const { android, ios } = runJsonCommand('expo config --type introspect')._internal.modResults;
+const usageKeys = Object.keys(ios.infoPlist)
+  .filter((key) => key.endsWith('UsageDescription'))
+  .sort();
 
 test('Android asks only for the permissions that the app uses', () => {
   const names = new Set(listLibraryPermissions());
@@ -47,16 +51,30 @@ test('Android asks only for the permissions that the app uses', () => {
   ]);
 });
 
-test('iOS asks only for the camera, photos and foreground location', () => {
-  const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-
-  expect(usageKeys.sort()).toEqual([
+test('iOS has a usage text for each protected API that the app links, and no other', () => {
+  expect(usageKeys).toEqual([
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });
 
 test('iOS declares no background mode', () => {
   expect(ios.infoPlist).not.toHaveProperty('UIBackgroundModes');
+});
+
+test.each(LOCALES)('every iOS usage text is translated to %s', (locale) => {
+  const texts = JSON.parse(
+    readFileSync(join(MOBILE_DIRECTORY, `src/locales/${locale}/permissions.json`), 'utf8'),
+  );
+
+  expect(Object.keys(texts.ios).sort()).toEqual(usageKeys);
+});
+
+test('iOS adopts the scene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
+  );
 });

@@ -12,6 +12,7 @@ import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
+import { LiveText } from './live-text';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -176,9 +177,9 @@ export function Calendar(props: CalendarProps): ReactNode {
         {renderStep('previousYear')}
         {renderStep('previousMonth')}
         <Column isFlexible>
-          <Text variant="strong" aria-live="polite" isCentered>
+          <LiveText variant="strong" isCentered>
             {formatDateWith(monthStart, { year: 'numeric', month: 'long' })}
-          </Text>
+          </LiveText>
         </Column>
         {renderStep('nextMonth')}
         {renderStep('nextYear')}

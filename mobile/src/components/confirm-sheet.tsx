@@ -14,6 +14,7 @@ export interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  hasCancelButton?: boolean;
   icon?: IconComponent;
   tone?: 'danger' | 'primary';
   /** Keeps a double tap on the opening button from confirming. Defaults to true for the `danger` tone. */
@@ -29,6 +30,7 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
+  hasCancelButton = true,
   icon = TriangleAlert,
   tone = 'danger',
   isIrreversible = tone === 'danger',
@@ -40,7 +42,9 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const buttons = (
     <ButtonRow>
-      <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      {hasCancelButton && (
+        <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      )}
       <Button tone={tone} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
     </ButtonRow>
   );

@@ -5,6 +5,7 @@ import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { Icon, type IconComponent } from './icon';
 import { Column, Row } from './layout';
+import { FieldError } from './live-text';
 import { ScrollToViewContext } from './scroll-body';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -46,11 +47,7 @@ export function FieldFrame({
     <View ref={viewRef} style={{ gap: 6 }}>
       <Text variant="label">{label}</Text>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -36,6 +36,7 @@ export function ProgressBar({
   const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -5,7 +5,7 @@ import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme-provider';
 import { type TextVariant, TYPOGRAPHY } from '@/theme/tokens';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `muted` for captions, labels and footnotes, and to `ink` otherwise. */
   color?: ColorName;

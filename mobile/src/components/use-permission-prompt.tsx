@@ -48,22 +48,42 @@ export function usePermissionPrompt({
     else setStage('denied');
   }
 
-  function handleConfirm(): void {
+  function showSystemPrompt(): void {
     setStage('closed');
-    (stage === 'rationale' ? requestPermission() : getDevice().openSettings()).catch(showErrorToast);
+    requestPermission().catch(showErrorToast);
   }
 
-  return {
-    ensurePermission: () => void checkPermission().catch(showErrorToast),
-    sheet: stage !== 'closed' && (
+  function openSettings(): void {
+    setStage('closed');
+    getDevice().openSettings().catch(showErrorToast);
+  }
+
+  const sheetsByStage = {
+    closed: null,
+    // The App Store requires that every way out of this sheet leads to the system prompt.
+    rationale: (
       <ConfirmSheet
-        {...(stage === 'rationale' ? rationale : denied)}
+        {...rationale}
+        tone="primary"
+        hasCancelButton={false}
+        confirmLabel={t('common.continue')}
+        onConfirm={showSystemPrompt}
+        onClose={showSystemPrompt}
+      />
+    ),
+    denied: (
+      <ConfirmSheet
+        {...denied}
         tone="primary"
         cancelLabel={t('common.notNow')}
-        confirmLabel={t(stage === 'rationale' ? 'common.continue' : 'common.openSettings')}
-        onConfirm={handleConfirm}
+        confirmLabel={t('common.openSettings')}
+        onConfirm={openSettings}
         onClose={() => setStage('closed')}
       />
     ),
+  };
+  return {
+    ensurePermission: () => void checkPermission().catch(showErrorToast),
+    sheet: sheetsByStage[stage],
   };
 }

@@ -31,6 +31,16 @@ function createShadows(shade: string, shine: string): Theme['shadows'] {
   };
 }
 
+/** A dark shadow on a dark page is invisible at low brightness, so raised surfaces also get a line. */
+function addEdges(shadows: Theme['shadows'], edge: string): Theme['shadows'] {
+  return {
+    ...shadows,
+    raised: `0px 0px 0px 1px ${edge}, ${shadows.raised}`,
+    slight: `0px 0px 0px 1px ${edge}, ${shadows.slight}`,
+    bar: `0px -1px 0px ${edge}, ${shadows.bar}`,
+  };
+}
+
 export const LIGHT_THEME: Theme = {
   isDark: false,
   colors: {
@@ -88,5 +98,5 @@ export const DARK_THEME: Theme = {
     rose: '#34223F',
     teal: '#103141',
   },
-  shadows: createShadows('rgba(2,7,16,0.8)', 'rgba(34,66,116,0.42)'),
+  shadows: addEdges(createShadows('rgba(2,7,16,0.8)', 'rgba(34,66,116,0.42)'), '#2F4871'),
 };

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { usePreferences } from '@/lib/preferences';
 import { DARK_THEME, LIGHT_THEME, type Theme } from './palettes';
+import { addShadowFallbacks } from './shadow-fallback';
 
 const ThemeContext = createContext(LIGHT_THEME);
 
@@ -20,8 +21,10 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+  const createStyles = (theme: Theme): Styles =>
+    StyleSheet.create(addShadowFallbacks(buildStyles(theme), theme));
+  const lightStyles = createStyles(LIGHT_THEME);
+  const darkStyles = createStyles(DARK_THEME);
   // biome-ignore lint/correctness/noComponentHookFactories: called once per module, so the hook is stable
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;

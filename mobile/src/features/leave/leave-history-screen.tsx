@@ -9,9 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { Row } from '@/components/layout';
+import { LiveText } from '@/components/live-text';
 import { getVisibleData } from '@/components/query-state';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
 import { VirtualList } from '@/components/virtual-list';
 import { useApiList } from '@/lib/api/use-api-query';
 import { useFormatter } from '@/lib/format';
@@ -30,9 +30,7 @@ function YearStepper({ year, onChange }: { year: number; onChange(year: number):
         isPlain
         onPress={() => onChange(year - 1)}
       />
-      <Text variant="section" aria-live="polite">
-        {formatDateWith(`${year}-01-01`, { year: 'numeric' })}
-      </Text>
+      <LiveText variant="section">{formatDateWith(`${year}-01-01`, { year: 'numeric' })}</LiveText>
       <IconButton
         icon={ChevronRight}
         label={t('common.calendar.nextYear')}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Row } from '@/components/layout';
+import { LiveText } from '@/components/live-text';
 import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
 import { useLeaveBalance } from './queries';
@@ -73,17 +74,11 @@ export function WorkingDaysCard({
 
   return (
     <Card>
-      <Row
-        accessible
-        role="group"
-        aria-label={`${label}: ${formatNumber(days)}`}
-        aria-live="polite"
-        justify="space-between"
-      >
+      <Row accessible role="group" aria-label={`${label}: ${formatNumber(days)}`} justify="space-between">
         <Text variant="strong">{label}</Text>
-        <Text variant="number" color="primary">
+        <LiveText variant="number" color="primary">
           {formatNumber(days)}
-        </Text>
+        </LiveText>
       </Row>
       {workingDates ? (
         <>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
 import { Row } from '@/components/layout';
-import { Text } from '@/components/text';
+import { LiveText } from '@/components/live-text';
 
 export interface CardPagerProps {
   index: number;
@@ -22,7 +22,7 @@ export function CardPager({ index, cardCount, onChange }: CardPagerProps): React
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text variant="label" aria-live="polite">{`${index + 1} / ${cardCount}`}</Text>
+      <LiveText variant="label">{`${index + 1} / ${cardCount}`}</LiveText>
       <IconButton
         icon={ChevronRight}
         label={t('learning.nextCard')}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { usePushChannel } from '@/features/alerts/use-push-channel';
 import { useLocaleSync } from '@/features/auth/use-locale-sync';
+import { useInterruptedPickRecovery } from '@/features/files/upload/interrupted-pick';
 import { useSavedCourseSync } from '@/features/learning/saved/use-saved-course-sync';
 import { useNoteSync } from '@/features/notes/queries';
 import { useDueItemsPrefetch } from '@/features/review/use-due-items';
@@ -24,6 +25,7 @@ export function BackgroundTasks(): ReactNode {
   useReminderSchedule();
   useLocaleSync();
   useLockedTabRedirect();
+  useInterruptedPickRecovery();
   usePendingLinkNavigation();
   return useCanUseFeature('idCard') && <StaffCardPrefetch />;
 }

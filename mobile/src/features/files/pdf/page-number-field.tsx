@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/layout';
-import { Text } from '@/components/text';
+import { FieldError } from '@/components/live-text';
 import { Input } from '@/components/text-field';
 
 const styles = StyleSheet.create({ button: { minWidth: 76 } });
@@ -54,11 +54,7 @@ export function PageNumberField({
           <Button variant="secondary" label={t('files.goToPage')} onPress={submitPageNumber} />
         </View>
       </Row>
-      {isInvalid && (
-        <Text role="alert" variant="caption" color="danger">
-          {t('files.invalidPage', { pageCount })}
-        </Text>
-      )}
+      {isInvalid && <FieldError message={t('files.invalidPage', { pageCount })} />}
     </Column>
   );
 }

@@ -2,6 +2,8 @@ import { UPLOAD_MIME_TYPES } from '@sonbit/contract/files';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   getCameraPermissionsAsync,
+  getPendingResultAsync,
+  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -15,6 +17,13 @@ export const CAMERA_PERMISSION: Permission = {
   request: () => requestCameraPermissionsAsync(),
 };
 
+function toLocalFile({ assets }: ImagePickerResult): LocalFile | undefined {
+  const [asset] = assets ?? [];
+  return (
+    asset && { uri: asset.uri, name: asset.fileName ?? 'photo.jpg', mime: asset.mimeType ?? 'image/jpeg' }
+  );
+}
+
 /** Returns `undefined` when the user cancels. The system's photo and file pickers need no permission. */
 export async function pickFile(source: FileSource): Promise<LocalFile | undefined> {
   if (source === 'files') {
@@ -22,8 +31,11 @@ export async function pickFile(source: FileSource): Promise<LocalFile | undefine
     return asset && { uri: asset.uri, name: asset.name, mime: asset.mimeType ?? '' };
   }
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const [asset] = (await launchPicker({ mediaTypes: 'images' })).assets ?? [];
-  return (
-    asset && { uri: asset.uri, name: asset.fileName ?? 'photo.jpg', mime: asset.mimeType ?? 'image/jpeg' }
-  );
+  return toLocalFile(await launchPicker({ mediaTypes: 'images' }));
+}
+
+/** Returns the photo that arrived after Android had killed the app, once. */
+export async function takePendingPhoto(): Promise<LocalFile | undefined> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? toLocalFile(result) : undefined;
 }

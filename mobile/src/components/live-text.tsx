@@ -1,0 +1,31 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Text, type TextProps } from './text';
+
+// `aria-live` does nothing on a native `Text`, and nothing at all on iOS.
+
+/** Announces `message` to screen readers each time that it changes, but not when it first shows. */
+function useChangeAnnouncement(message: string): void {
+  const announcedMessage = useRef(message);
+  useEffect(() => {
+    if (message !== announcedMessage.current) AccessibilityInfo.announceForAccessibility(message);
+    announcedMessage.current = message;
+  }, [message]);
+}
+
+/** Text whose changes are announced, such as a page counter. */
+export function LiveText(props: TextProps & { children: string }): ReactNode {
+  useChangeAnnouncement(props.children);
+  return <Text {...props} />;
+}
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
+}
