@@ -4,7 +4,7 @@ import { equalsAny } from '../../database/queries';
 import { updateInBatches } from '../../import/bulk-update';
 import { groupBy } from '../../import/group-by';
 import type { ImportRun } from '../../import/section';
-import { selectStoredQuestions } from '../questions/import-questions';
+import { selectActiveQuestions } from '../questions/import-questions';
 import { hasSameWording } from '../questions/question-content';
 import type { QuestionRow } from '../questions/tables';
 import { getLatestKey } from './asked-questions';
@@ -68,9 +68,7 @@ export async function updateQuestionVersions(
   importedExams: { id: string; courseId: string }[],
 ): Promise<number[]> {
   const courseIds = importedExams.map(({ courseId }) => courseId);
-  const activeQuestions = (await selectStoredQuestions(run, 'exam', courseIds)).filter(
-    ({ archived }) => !archived,
-  );
+  const activeQuestions = await selectActiveQuestions(run, 'exam', courseIds);
   const questions = await attachVersions(run, activeQuestions);
   const correctedVersionIds = await correctVersions(run, questions);
 

@@ -5,7 +5,7 @@ import { updateStatistics } from '../../database/planner';
 import { equalsAny } from '../../database/queries';
 import { groupBy } from '../../import/group-by';
 import { getItemRows, type ImportRun } from '../../import/section';
-import { type ImportedCourse, importQuestions, selectStoredQuestions } from '../questions/import-questions';
+import { type ImportedCourse, importQuestions, selectActiveQuestions } from '../questions/import-questions';
 import { questionRowSchema } from '../questions/question-schema';
 import { type QuestionRow, questions } from '../questions/tables';
 import { regradePracticeAnswers } from './regrade';
@@ -44,6 +44,34 @@ async function replaceTopics(
   await insertInBatches(run.tx, practiceTopics, topics);
 }
 
+/** A practice question with the text, picture and options of an exam question reveals that question's key. */
+async function warnOfExamQuestions(
+  run: ImportRun,
+  courses: PracticeCourse[],
+  practiceQuestions: QuestionRow[],
+): Promise<void> {
+  const serializeQuestion = ({ courseId, text, imageFileId, options }: QuestionRow): string =>
+    JSON.stringify([courseId, text, imageFileId, options.toSorted()]);
+  const examQuestions = await selectActiveQuestions(
+    run,
+    'exam',
+    courses.map(({ id }) => id),
+  );
+  const serializedExamQuestions = new Set(examQuestions.map(serializeQuestion));
+  const repeatedQuestions = practiceQuestions.filter((question) =>
+    serializedExamQuestions.has(serializeQuestion(question)),
+  );
+  for (const { id, source } of courses) {
+    const question = repeatedQuestions.find(({ courseId }) => courseId === id);
+    if (question)
+      run.reportWarning(
+        source,
+        ['practice'],
+        `Practice shows the answer to the exam question "${question.text}"`,
+      );
+  }
+}
+
 /** Imports the `practice` field of courses. */
 export async function importPractice(run: ImportRun, importedCourses: PracticeCourse[]): Promise<void> {
   const courses = importedCourses.filter(({ source }) => source.value.practice !== undefined);
@@ -54,13 +82,12 @@ export async function importPractice(run: ImportRun, importedCourses: PracticeCo
     rows: getItemRows(course.source, ['practice'], course.source.value.practice ?? []),
   }));
 
-  const previousQuestions = await selectStoredQuestions(run, 'practice', courseIds);
+  const previousQuestions = await selectActiveQuestions(run, 'practice', courseIds);
   await importQuestions(run, 'practice', lists);
-  const activeQuestions = (await selectStoredQuestions(run, 'practice', courseIds)).filter(
-    ({ archived }) => !archived,
-  );
+  const activeQuestions = await selectActiveQuestions(run, 'practice', courseIds);
 
   await replaceTopics(run, courses, activeQuestions);
+  await warnOfExamQuestions(run, courses, activeQuestions);
   await regradePracticeAnswers(run, previousQuestions, activeQuestions);
   await updateStatistics(run.tx, questions, ['course_id', 'purpose', 'topic', 'archived']);
 }

@@ -116,6 +116,23 @@ it('refuses an answerIndex past the options', async () => {
   expect(stderr).toContain('exam.questions[0].answerIndex: The answer is not one of the options');
 });
 
+it.each([
+  [{}, 'answerIndex: Give answerIndex, or answerIndexes'],
+  [{ answerIndex: 0, answerIndexes: [0] }, 'answerIndexes: Give either'],
+  [{ answerIndexes: [1, 1] }, 'answerIndexes: An option is listed twice'],
+])('refuses the answer key %j', async (answerKey, expected) => {
+  const { stderr } = await importExam(
+    buildExam(0, { questions: [{ text: 'First?', options: ['a', 'b'], ...answerKey }] }),
+  );
+  expect(stderr).toContain(`exam.questions[0].${expected}`);
+});
+
+it('refuses a questionCount above the number of questions', async () => {
+  expect((await importExam(buildExam(3, { questionCount: 4 }))).stderr).toContain(
+    'exam.questionCount: More than the number of questions, which is 3',
+  );
+});
+
 it('refuses a new exam without questions', async () => {
   expect((await importExam(buildExam(0, { questions: undefined }))).stderr).toContain(
     'exam.questions: Required for a new exam',

@@ -6,6 +6,7 @@ import type { ImportRow, ImportRun } from '../../import/section';
 import { createKeyResolver } from '../catalog/import-catalog';
 import { materials } from '../catalog/tables';
 import { importOptionalFile } from '../files/import-file';
+import { isActiveQuestion } from './question-content';
 import type { ImportedQuestion } from './question-schema';
 import { type QuestionRow, questions } from './tables';
 
@@ -25,8 +26,8 @@ interface QuestionList {
   rows: ImportRow<ImportedQuestion>[];
 }
 
-/** Returns the exam or practice questions of `courseIds` in list order, archived ones included. */
-export function selectStoredQuestions(
+/** Returns the exam or practice questions of `courseIds` in list order. */
+export function selectActiveQuestions(
   run: ImportRun,
   purpose: QuestionPurpose,
   courseIds: string[],
@@ -34,7 +35,7 @@ export function selectStoredQuestions(
   return run.tx
     .select()
     .from(questions)
-    .where(and(equalsAny(questions.courseId, courseIds), eq(questions.purpose, purpose)))
+    .where(and(equalsAny(questions.courseId, courseIds), isActiveQuestion(purpose)))
     .orderBy(questions.position);
 }
 
