@@ -1,4 +1,4 @@
-import type { Answer } from '@sonbit/contract/questions';
+import type { Answer, SolvedQuestion } from '@sonbit/contract/questions';
 import type { AppContext } from '@sonbit/server/context';
 import { getOnlyRow } from '@sonbit/server/database/queries';
 import { cards, courses, materials } from '@sonbit/server/modules/catalog/tables';
@@ -35,6 +35,13 @@ export async function resolveAnchor(
   return { materialId, cardId: card?.id, position };
 }
 
+export function buildWrongAnswer({
+  answerIndexes,
+  options,
+}: Pick<SolvedQuestion, 'answerIndexes' | 'options'>): Answer {
+  return answerIndexes.map((answerIndex) => (answerIndex + 1) % options.length);
+}
+
 /** Returns an answer for each of `askedQuestions`, which is correct except at `wrongQuestionIndexes`. */
 export async function buildAnswers(
   { db }: AppContext,
@@ -44,9 +51,7 @@ export async function buildAnswers(
   const questionIds = askedQuestions.map(({ id }) => id);
   const rows = await db.select().from(questions).where(inArray(questions.id, questionIds));
   return questionIds.map((questionId, index) => {
-    const { answerIndexes, options } = getOnlyRow(rows.filter(({ id }) => id === questionId));
-    return wrongQuestionIndexes.includes(index)
-      ? answerIndexes.map((answerIndex) => (answerIndex + 1) % options.length)
-      : answerIndexes;
+    const question = getOnlyRow(rows.filter(({ id }) => id === questionId));
+    return wrongQuestionIndexes.includes(index) ? buildWrongAnswer(question) : question.answerIndexes;
   });
 }

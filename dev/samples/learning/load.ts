@@ -11,6 +11,7 @@ const CONTENT_FILES = [
   'salon-hygiene.yaml',
   'nail-anatomy.yaml',
   'patient-safety-ko.yaml',
+  'skin-care-foundations-ko.yaml',
 ];
 
 export default async function loadLearningSamples(samples: SampleContext): Promise<void> {
