@@ -81,25 +81,45 @@ for (const [direction, clockErrorMs] of [
   });
 }
 
-test('answers chosen without a connection block Submit, survive a kill and are sent on reconnect', async ({
+/** Chooses the right option just as the connection drops. */
+async function chooseOptionInFlight(app: AppDriver) {
+  await app.page.route('**/api/attempts/*/answers', (route) => route.abort());
+  await chooseOption(app, 'Right');
+  await expect(app.getText('Not sent yet')).toBeVisible();
+  await app.goOffline();
+  await app.page.unroute('**/api/attempts/*/answers');
+}
+
+test('an exam is blocked without a connection, and a choice in flight survives a kill', async ({
   app,
   server,
 }) => {
-  await startExam(app, server, buildExam(1));
-  await app.goOffline();
-  await chooseOption(app, 'Right');
-  await expect(app.getText('Not sent yet')).toBeVisible();
+  await startExam(app, server, buildExam(1, { timeLimitMin: 10 }));
+  await chooseOptionInFlight(app);
 
   await app.relaunch();
   await app.pressButton(/^Basics/);
   await app.pressButton('Resume the exam');
+  await expect(app.getText(/offline, and the clock is running/)).toBeVisible();
   await expect(app.getByRole('radio', /Right option/)).toBeChecked();
+  await expect(app.getByRole('radio', /Wrong option/)).toBeDisabled();
   await expect(app.getButton('Submit')).toBeDisabled();
 
   await app.goOnline();
   await expect(app.getText('Answer saved')).toBeVisible();
   await app.pressButton('Submit');
   await expect(app.getText('100')).toBeVisible();
+});
+
+test('the result says that a choice in flight missed the deadline', async ({ app, server }) => {
+  await startExam(app, server, buildExam(1, { timeLimitMin: 10 }));
+  await chooseOptionInFlight(app);
+
+  server.clock.advanceTime({ minutes: 11 });
+  await app.goOnline();
+
+  await expect(app.getText(/^1 answer arrived after the exam had ended/)).toBeVisible();
+  await expect(app.getText('Not answered')).toBeHidden();
 });
 
 test('an exam submits itself when its time runs out', async ({ app, page, server }) => {
@@ -161,6 +181,24 @@ test('a double tap on Next does not submit the exam', async ({ app, page, server
 
   await expect(app.getText('Prompt 2?')).toBeVisible();
   await expect(app.getByRole('dialog')).toBeHidden();
+});
+
+test('the second tap of a double tap on Submit does not close the result', async ({ app, page, server }) => {
+  await page.clock.install();
+  await startExam(app, server, buildExam(1));
+  await chooseOption(app, 'Right');
+  await expect(app.getText('Answer saved')).toBeVisible();
+  const { x, y, width, height } = await app.getButton('Submit').boundingBox();
+  await app.getButton('Submit').click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+
+  await app.pressButton('Submit');
+  // Each step runs only the timers that deliver the response, so the second tap follows within milliseconds.
+  await expect.poll(() => page.clock.runFor(1).then(() => app.getButton('Done').isVisible())).toBe(true);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
+
+  await expect(app.getByRole('heading', 'Passed')).toBeVisible();
 });
 
 test('an exam that starts after its screen was closed is offered on Learn home', async ({
