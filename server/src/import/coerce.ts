@@ -49,11 +49,11 @@ function coerceFields(shape: z.core.$ZodShape, fields: Record<string, unknown>):
 
 function findUnionOption(union: z.ZodUnion, value: unknown): Schema | undefined {
   return union.options.find((option) => {
-    const coerced = coerceValue(option, value);
-    if (!(union instanceof z.ZodDiscriminatedUnion && option instanceof z.ZodObject && isMapping(coerced)))
-      return z.safeParse(option, coerced).success;
+    if (!(union instanceof z.ZodDiscriminatedUnion && option instanceof z.ZodObject && isMapping(value)))
+      return z.safeParse(option, coerceValue(option, value)).success;
     const { discriminator } = union.def;
-    return z.safeParse(option.shape[discriminator], coerced[discriminator]).success;
+    const schema = option.shape[discriminator];
+    return z.safeParse(schema, coerceFields({ [discriminator]: schema }, value)[discriminator]).success;
   });
 }
 

@@ -30,6 +30,7 @@ it.each([
   ['empty rows', `\n${HEADER}\n,,,,,\n  \n${ROW}\n\n,,\n`],
   ['empty columns', `,${HEADER},,\n,${ROW},,`],
   ['a title with commas above semicolons', `Staff, January, 2027\n\n${replaceDelimiter(';')}`],
+  ['a Markdown code fence', `\`\`\`csv\n${ROSTER}\`\`\`\n`],
   ['a repeated header', `${ROSTER}${HEADER}`],
   ['a dotted date', ROSTER.replace('2027-12-31', '2027.12.31')],
   ['decomposed Hangul', ROSTER.normalize('NFD')],

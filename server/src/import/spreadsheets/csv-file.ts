@@ -15,8 +15,13 @@ interface CsvFileInput {
   isDeck: boolean;
 }
 
+/** Text copied from a chat or a wiki can be inside a Markdown code fence. The row numbers stay as they are. */
+function removeCodeFence(text: string): string {
+  return text.match(/^```\w*(\n.*\n)```\s*$/s)?.[1] ?? text;
+}
+
 export async function readCsvFile({ path, headerPattern, encoding, isDeck }: CsvFileInput): Promise<Table> {
-  const text = await readInputText(path, ENCODING_ADVICE, encoding);
+  const text = removeCodeFence(await readInputText(path, ENCODING_ADVICE, encoding));
   const previews = DELIMITERS.map((delimiter) => ({ delimiter, rows: previewRows(text, delimiter) }));
   if (isDeck) {
     const hasHeader = previews.some((preview) => hasCompleteHeader(preview, headerPattern));

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { equalsAny } from '../../database/queries';
 import { updateInBatches } from '../../import/bulk-update';
 import type { ImportRun } from '../../import/section';
@@ -6,6 +7,9 @@ import { generateTemporaryPassword, hashPassword } from '../auth/passwords';
 import { accounts, sessions } from '../auth/tables';
 
 type AccountRecord = UpsertRecord<typeof accounts> & { values: { authSubject: string } };
+
+// Sign-ins and file reads share Node's four pool threads with these hashes.
+const enqueueHash = pLimit(2);
 
 async function issueTemporaryPasswords(
   run: ImportRun,
@@ -16,7 +20,7 @@ async function issueTemporaryPasswords(
     newAccounts.map(async ({ id, values }) => {
       const password = generateTemporaryPassword();
       run.reportPassword(values.authSubject, password);
-      const passwordHash = await hashPassword(password);
+      const passwordHash = await enqueueHash(hashPassword, password);
       hashedCount += 1;
       run.reportProgress(`Creating passwords: ${hashedCount} of ${newAccounts.length}`);
       return { id, passwordHash };
