@@ -4,9 +4,9 @@ import type { Executor } from './connection';
 // Keeps a multi-row INSERT under PostgreSQL's limit of 65,535 parameters.
 const BATCH_SIZE = 1000;
 
-export function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / BATCH_SIZE) }, (_, index) =>
-    rows.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+export function splitIntoBatches<Row>(rows: Row[], batchSize = BATCH_SIZE): Row[][] {
+  return Array.from({ length: Math.ceil(rows.length / batchSize) }, (_, index) =>
+    rows.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
 
@@ -14,6 +14,7 @@ export async function insertInBatches<Table extends PgTable>(
   tx: Executor,
   table: Table,
   rows: Table['$inferInsert'][],
+  batchSize?: number,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await tx.insert<PgTable>(table).values(batch);
+  for (const batch of splitIntoBatches(rows, batchSize)) await tx.insert<PgTable>(table).values(batch);
 }

@@ -30,5 +30,6 @@ async function updateBatch(tx: Executor, table: KeyedTable, batch: RowUpdate[]):
 /** Sends one statement per batch of rows that change the same columns, and leaves other columns as they are. */
 export async function updateInBatches(tx: Executor, table: KeyedTable, updates: RowUpdate[]): Promise<void> {
   const groups = groupBy(updates, (update) => Object.keys(update).sort().join());
-  for (const batch of [...groups.values()].flatMap(splitIntoBatches)) await updateBatch(tx, table, batch);
+  for (const batch of [...groups.values()].flatMap((group) => splitIntoBatches(group)))
+    await updateBatch(tx, table, batch);
 }

@@ -1,6 +1,7 @@
 import { and, getTableColumns, not, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
+import { yieldToEventLoop } from './event-loop';
 import { createKeyMatcher } from './generated-keys';
 import type { ImportRow, ImportRun } from './section';
 import { type UpsertRecord, upsertRecords } from './upsert';
@@ -105,6 +106,7 @@ export async function importChildLists<
     const { source, parentId, position } = row;
     const listValues = { [parentColumnName]: parentId, key: getKey(row), position, archived: false };
     records.push({ source, values: { ...(await toValues(source)), ...listValues } });
+    await yieldToEventLoop();
   }
   const results = await upsertRecords(run, table, {
     label,

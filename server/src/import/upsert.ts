@@ -7,6 +7,9 @@ import { equalsAny } from '../database/queries';
 import { type KeyedTable, type RowUpdate, updateInBatches } from './bulk-update';
 import type { ImportOutcome, ImportRun, ImportSource } from './section';
 
+// Drizzle blocks the event loop while it builds an INSERT, for about 60 ms per 1,000 rows.
+const INSERT_BATCH_SIZE = 100;
+
 type ColumnName<Table extends KeyedTable> = keyof Table['$inferSelect'] & string;
 type UntypedRow = Record<string, unknown>;
 
@@ -110,7 +113,7 @@ export async function upsertRecords<Table extends KeyedTable, Input extends Upse
       results.push({ ...record, id, outcome, previous });
     }
     await updateInBatches(run.tx, table, updates);
-    await insertInBatches<PgTable>(run.tx, table, newRows);
+    await insertInBatches<PgTable>(run.tx, table, newRows, INSERT_BATCH_SIZE);
     run.reportProgress(`Writing ${label}: ${results.length} of ${uniqueRecords.length}`);
   }
   return results;
