@@ -51,6 +51,11 @@ test('the card raises the brightness until it is closed', async ({ app, server }
   await expect(app.page.locator('html')).not.toHaveAttribute('data-brightness');
 });
 
+test('Me shows the photo of the card', async ({ app, server }) => {
+  await app.open('/me', await createStaffWithCard(server));
+  await expect(getPhoto(app)).toBeVisible();
+});
+
 test('the card shows offline after a relaunch, with its photo and last update', async ({ app, server }) => {
   await app.open('/staff-card', await createStaffWithCard(server));
   await expect(getPhoto(app)).toBeVisible();

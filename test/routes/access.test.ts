@@ -16,6 +16,8 @@ const SUCCESS = /^2\d\d/;
 const HANDLER_REFUSALS = {
   'POST /auth/verify': '400 wrong_code',
   'DELETE /me': '400 wrong_password',
+  'POST /me/email': '400 wrong_password',
+  'POST /me/email/confirm': '400 wrong_code',
   'POST /me/password': '400 wrong_password',
   'POST /uploads': '400 file_missing',
   'POST /review-items': '404 not_found',

@@ -38,11 +38,17 @@ export default [
     },
   },
   { name: 'verify-email', login: 'newMember', path: '/verify-email' },
-  { name: 'verify-email-not-sent', login: 'newMember', path: '/verify-email?codeSent=false' },
-  { name: 'change-email', login: 'newMember', path: '/change-email' },
+  {
+    name: 'verify-email-not-sent',
+    login: 'newMember',
+    path: '/verify-email?codeSent=false',
+    repeatsLayout: true,
+  },
+  { name: 'change-email', login: 'newMember', path: '/change-email', repeatsLayout: true },
   { name: 'privacy-notice', path: '/privacy-notice' },
   {
     name: 'update-required',
+    repeatsLayout: true,
     login: 'member',
     path: '/me',
     async prepare({ app, t }) {

@@ -2,7 +2,7 @@ import { logFailure } from '../log';
 import type { StorageArea } from './storage-area';
 
 /** A storage area that tracks the size of its entries. Its writes log a failure, and never reject. */
-export interface MeasuredArea {
+interface MeasuredArea {
   getTotalBytes(): number;
   /** Returns 0 for a key that is not stored. */
   getSizeBytes(key: string): number;
