@@ -205,3 +205,29 @@ describe('the position form', () => {
     expect(screen.getByRole('button', { name: getDayName('2999-03-02') })).toBeDisabled();
   });
 });
+
+describe('an edit after a failed save', () => {
+  async function saveNewSkill() {
+    const writes = await launchForm({ account: MEMBER, initialUrl: '/skills/new' });
+    await fillField('Skill', 'Wound care');
+    await pressControl('button', 'Save');
+    return writes[0];
+  }
+
+  test('clears a refusal', async () => {
+    const write = await saveNewSkill();
+    await settleRequest(() => write.respond(409, { code: 'duplicate_skill', reason: 'Already added' }));
+    const refusal = screen.getByText('Already added');
+    await fillField('Skill', 'Laser care');
+
+    expect(refusal).not.toBeOnTheScreen();
+  });
+
+  test('keeps Retry after a lost response', async () => {
+    const write = await saveNewSkill();
+    await settleRequest(() => write.fail({ isTimeout: true }));
+    await fillField('Skill', 'Laser care');
+
+    expect(screen.getByText('Retry')).toBeOnTheScreen();
+  });
+});

@@ -32,16 +32,16 @@ export default [
     path: '/profile',
     prepare: ({ app, t }) => app.pressButton(t('career.profile.preview')),
   },
-  { name: 'career-work-history', login: 'member', path: '/work-history' },
+  { name: 'career-work-history', repeatsLayout: true, login: 'member', path: '/work-history' },
   {
     name: 'career-position',
     login: 'member',
     path: (context) => getItemPath(context, workHistoryApi.listEntries, 1),
   },
-  { name: 'career-skills', login: 'member', path: '/skills' },
-  { name: 'career-skill-new', login: 'member', path: '/skills/new' },
+  { name: 'career-skills', repeatsLayout: true, login: 'member', path: '/skills' },
+  { name: 'career-skill-new', repeatsLayout: true, login: 'member', path: '/skills/new' },
   { name: 'career-qualifications', login: 'member', path: '/qualifications' },
-  { name: 'career-qualifications-empty', login: 'newMember', path: '/qualifications' },
+  { name: 'career-qualifications-empty', repeatsLayout: true, login: 'newMember', path: '/qualifications' },
   {
     name: 'career-qualification',
     login: 'member',
@@ -49,6 +49,7 @@ export default [
   },
   {
     name: 'career-qualification-delete',
+    repeatsLayout: true,
     login: 'member',
     path: (context) => getItemPath(context, qualificationsApi.listEntries, 0),
     prepare: ({ app, t }) => app.pressButton(t('common.delete')),
@@ -74,7 +75,7 @@ export default [
     },
   },
   { name: 'career-resume', login: 'member', path: '/resume' },
-  { name: 'career-resume-empty', login: 'newMember', path: '/resume' },
+  { name: 'career-resume-empty', repeatsLayout: true, login: 'newMember', path: '/resume' },
   { name: 'career-resume-edit', login: 'member', path: '/resume/edit' },
   { name: 'career-jobs', login: 'member', path: '/jobs' },
   {
@@ -91,6 +92,7 @@ export default [
   },
   {
     name: 'career-job-archived',
+    repeatsLayout: true,
     path: '/',
     async prepare({ app, server, t }) {
       const key = randomUUID();
@@ -114,7 +116,7 @@ export default [
     },
   },
   { name: 'career-apply', login: 'member', path: getApplyPath },
-  { name: 'career-apply-without-resume', login: 'newMember', path: getApplyPath },
+  { name: 'career-apply-without-resume', repeatsLayout: true, login: 'newMember', path: getApplyPath },
   { name: 'career-applications', login: 'member', path: '/applications' },
   {
     name: 'career-application',
@@ -123,6 +125,7 @@ export default [
   },
   {
     name: 'career-application-withdraw',
+    repeatsLayout: true,
     login: 'member',
     path: (context) => getItemPath(context, jobsApi.listApplications, 0),
     prepare: ({ app, t }) => app.pressButton(t('jobs.withdraw.action')),

@@ -20,7 +20,7 @@ function pressDay({ app }: ScreenContext, dayOfMonth: number): Promise<void> {
 
 export default [
   { name: 'work', login: 'staff', path: '/work' },
-  { name: 'work-without-leave', login: 'staffWithoutLeave', path: '/work' },
+  { name: 'work-without-leave', repeatsLayout: true, login: 'staffWithoutLeave', path: '/work' },
   {
     name: 'work-empty',
     path: '/',
@@ -79,7 +79,12 @@ export default [
     prepare: ({ app, t }) => app.pressButton(t('common.calendar.previousYear')),
   },
   { name: 'work-leave-pending', login: 'staff', path: (context) => getRequestPath(context, 'pending') },
-  { name: 'work-leave-rejected', login: 'staff', path: (context) => getRequestPath(context, 'rejected') },
+  {
+    name: 'work-leave-rejected',
+    repeatsLayout: true,
+    login: 'staff',
+    path: (context) => getRequestPath(context, 'rejected'),
+  },
   {
     name: 'work-leave-cancel',
     login: 'staff',
@@ -95,6 +100,7 @@ export default [
   },
   {
     name: 'work-document-delete',
+    repeatsLayout: true,
     login: 'staff',
     path: '/documents',
     prepare: ({ app, t }) =>
@@ -131,6 +137,7 @@ export default [
   ),
   {
     name: 'records-mark-done',
+    repeatsLayout: true,
     login: 'staff',
     path: '/records?segment=missions',
     prepare: ({ app, t }) => app.getButton(t('records.missions.markDone')).first().click(),

@@ -1,8 +1,5 @@
-import { type Column, fillPlaceholders, type Query, type SQL, sql } from 'drizzle-orm';
-import { PgDialect } from 'drizzle-orm/pg-core';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { Database, Executor } from './connection';
-
-const DIALECT = new PgDialect({ casing: 'snake_case' });
 
 /** Builds a prepared query once per pool. Building and planning on each call halves throughput. */
 export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query): (db: Database) => Query {
@@ -11,26 +8,6 @@ export function definePreparedQuery<Query>(buildQuery: (db: Database) => Query):
     const query = queriesByDatabase.get(db) ?? buildQuery(db);
     queriesByDatabase.set(db, query);
     return query;
-  };
-}
-
-export function compileStatement(statement: SQL): Query {
-  return DIALECT.sqlToQuery(statement);
-}
-
-/** A prepared statement written in SQL, for reads that the query builder cannot express in one round trip. */
-export function defineSqlQuery<Row>(
-  name: string,
-  statement: SQL,
-): (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
-  const { sql: text, params } = compileStatement(statement);
-  return async (db, placeholderValues) => {
-    const { rows } = await db.$client.query({
-      name,
-      text,
-      values: fillPlaceholders(params, placeholderValues),
-    });
-    return rows;
   };
 }
 
