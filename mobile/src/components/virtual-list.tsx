@@ -45,6 +45,8 @@ interface VirtualListProps<Item> {
   skeleton?: SkeletonShape[];
   /** Scrolls back to the top when this value changes. */
   scrollResetKey?: string;
+  /** Defaults to the item's id. */
+  getKey?(item: Item): string;
 }
 
 /** The body of a `Screen` with the `list` layout. It mounts only the rows near the viewport. */
@@ -58,6 +60,7 @@ export function VirtualList<Item extends { id: string }>({
   empty,
   skeleton,
   scrollResetKey,
+  getKey = (item) => item.id,
 }: VirtualListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -115,7 +118,7 @@ export function VirtualList<Item extends { id: string }>({
         <FlashList
           ref={listRef}
           data={items}
-          keyExtractor={(item) => item.id}
+          keyExtractor={getKey}
           renderItem={renderCell}
           drawDistance={DRAW_DISTANCE}
           onEndReached={loadNextPage}

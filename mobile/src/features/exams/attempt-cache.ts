@@ -1,34 +1,30 @@
 import { type Attempt, examsApi } from '@sonbit/contract/exams';
-import { learningApi } from '@sonbit/contract/learning';
-import { notifyManager, type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
-import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
-import { useApiQuery } from '@/lib/api/use-api-query';
+import { type CourseSummary, learningApi } from '@sonbit/contract/learning';
+import { isCounted } from '@sonbit/contract/learning-rules';
+import type { QueryClient } from '@tanstack/react-query';
+import { updateCachedPages, updateCachedResponses } from '@/lib/api/cache-updates';
+import { getQueryKey } from '@/lib/api/query-keys';
 
-/** Also updates the attempt's course, so that it offers Resume after a relaunch without a connection. */
-export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
-  const openAttemptId = attempt.status === 'open' ? attempt.id : null;
-  queryClient.setQueryData(getQueryKey(examsApi.getAttempt, { params: { id: attempt.id } }), attempt);
-  queryClient.setQueryData(
-    getQueryKey(learningApi.getCourse, { params: { id: attempt.courseId } }),
-    (course) => (course?.exam ? { ...course, exam: { ...course.exam, openAttemptId } } : undefined),
-  );
+/** Shows the pass wherever the course is cached, so that no screen contradicts another offline. */
+function cachePass(queryClient: QueryClient, { courseId, startedAt }: Attempt): void {
+  const applyPass = <Summary extends CourseSummary>(course: Summary): Summary =>
+    course.id === courseId && isCounted(startedAt, course.assignment?.countsFrom) ? { ...course, examPassed: true } : course;
+  updateCachedResponses(queryClient, learningApi.getCourse, applyPass);
+  updateCachedResponses(queryClient, learningApi.getHome, (home) => ({ ...home, courses: home.courses.map(applyPass) }));
+  updateCachedPages(queryClient, learningApi.listCourses, (page) => ({ ...page, items: page.items.map(applyPass) }));
 }
 
-/** Returns an attempt that was open when this device last read it, and refetches it in case it has ended. */
-export function useCachedOpenAttempt(): Attempt | undefined {
-  const queryClient = useQueryClient();
-  const subscribeToCache = useCallback(
-    (onChange: () => void) => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange)),
-    [queryClient],
+/** Also updates the course and Learn home, so that they offer Resume after a relaunch without a connection. */
+export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
+  const { id, courseId, title, deadline } = attempt;
+  const isOpen = attempt.status === 'open';
+  queryClient.setQueryData(getQueryKey(examsApi.getAttempt, { params: { id } }), attempt);
+  queryClient.setQueryData(getQueryKey(learningApi.getCourse, { params: { id: courseId } }), (course) =>
+    course?.exam ? { ...course, exam: { ...course.exam, openAttemptId: isOpen ? id : null } } : undefined,
   );
-  const attempt = useSyncExternalStore(subscribeToCache, () =>
-    listCachedResponses(queryClient, examsApi.getAttempt).findLast(({ status }) => status === 'open'),
-  );
-  useApiQuery(
-    examsApi.getAttempt,
-    { params: { id: attempt?.id ?? '' } },
-    { isEnabled: attempt !== undefined },
-  );
-  return attempt;
+  updateCachedResponses(queryClient, learningApi.getHome, (home) => {
+    const otherAttempts = home.openAttempts.filter((other) => other.id !== id);
+    return { ...home, openAttempts: isOpen ? [{ id, courseId, title, deadline }, ...otherAttempts] : otherAttempts };
+  });
+  if (attempt.passed) cachePass(queryClient, attempt);
 }

@@ -1,6 +1,7 @@
 import { canUseFeature } from '@sonbit/contract/access';
 import { useEffect } from 'react';
 import { useNotificationPermission } from '@/features/alerts/queries';
+import { useAssignmentReminders } from '@/features/learning/use-assignment-reminders';
 import { useReviewReminders } from '@/features/review/use-review-reminders';
 import { useSessionReminders } from '@/features/training/bookings/use-session-reminders';
 import { getCurrentTime } from '@/lib/clock';
@@ -18,16 +19,17 @@ export function useReminderSchedule(): void {
   const isEnabled = (category: 'learning' | 'training'): boolean =>
     isPermitted && canUseFeature(account, category) && !account.mutedCategories.includes(category);
   const reviewReminders = useReviewReminders(isEnabled('learning'));
+  const assignmentReminders = useAssignmentReminders(isEnabled('learning') && account.type === 'staff');
   const sessionReminders = useSessionReminders(isEnabled('training'));
 
   useEffect(() => {
     if (!isPermitted) return;
     const now = getCurrentTime();
-    const reminders = [...reviewReminders, ...sessionReminders]
+    const reminders = [...reviewReminders, ...assignmentReminders, ...sessionReminders]
       .filter(({ date }) => date > now)
       .sort((a, b) => a.date.getTime() - b.date.getTime());
     getDevice()
       .notifications.replaceReminders(reminders.slice(0, MAX_REMINDERS))
       .catch(logFailure('Reminder scheduling'));
-  }, [isPermitted, reviewReminders, sessionReminders]);
+  }, [isPermitted, reviewReminders, assignmentReminders, sessionReminders]);
 }

@@ -35,7 +35,7 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { summary, courses, materials } = home;
   return (
     <>
-      <OpenAttemptBanner />
+      {home.openAttempts.map((attempt) => (<OpenAttemptBanner key={attempt.id} attempt={attempt} />))}
       <NoteConflictBanner />
       <NumberCardRow>
         <NumberCard

@@ -9,6 +9,11 @@ import { MATERIAL_ICONS } from '@/features/study/material-labels';
 import { openMaterial } from '@/features/study/material-links';
 import { joinCaption, useFormatter } from '@/lib/format';
 
+/** A renewed lesson has one entry for each completion. */
+export function getHistoryKey({ id, occurredAt }: HistoryEntry): string {
+  return `${id}/${occurredAt}`;
+}
+
 export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { t } = useTranslation();
   const day = useFormatter().formatRelativeDay(entry.occurredAt);
@@ -17,8 +22,9 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
       <ListRow
         icon={MATERIAL_ICONS[entry.type]}
         title={entry.title}
-        caption={joinCaption(t('learning.completed'), day)}
-        onPress={() => openMaterial(entry.id)}
+        caption={joinCaption(t('learning.completed'), day, entry.archived && t('learning.withdrawn'))}
+        tone={entry.archived ? 'muted' : 'primary'}
+        onPress={entry.archived ? undefined : () => openMaterial(entry.id)}
       />
     );
   }

@@ -7,7 +7,7 @@ import { DetailHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { VirtualList } from '@/components/virtual-list';
 import { useApiList } from '@/lib/api/use-api-query';
-import { HistoryRow } from './history-row';
+import { getHistoryKey, HistoryRow } from './history-row';
 
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function HistoryScreen(): ReactNode {
     >
       <VirtualList
         query={historyQuery}
-        variant="rows"
+        variant="rows" getKey={getHistoryKey}
         renderItem={(entry) => <HistoryRow entry={entry} />}
         empty={{ icon: RotateCcwClock, title: t('learning.progress.emptyHistory'), action }}
       />

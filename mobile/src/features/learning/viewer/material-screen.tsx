@@ -8,6 +8,8 @@ import { Screen } from '@/components/screen';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { CardLesson } from './card-lesson';
 import { DocumentLesson } from './document-lesson';
+import { useLessonPrefetch } from './use-lesson-prefetch';
+import { useNextLesson } from './use-next-lesson';
 import { VideoLesson } from './video-lesson';
 
 export function MaterialScreen(): ReactNode {
@@ -15,6 +17,7 @@ export function MaterialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const materialQuery = useApiQuery(learningApi.getMaterial, { params: { id } });
   const material = getVisibleData(materialQuery);
+  useLessonPrefetch(useNextLesson(material).nextLesson);
 
   switch (material?.type) {
     case 'card':

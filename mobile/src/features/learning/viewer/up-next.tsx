@@ -1,5 +1,5 @@
-import { learningApi, type Material } from '@sonbit/contract/learning';
-import { router, useLocalSearchParams } from 'expo-router';
+import type { Material } from '@sonbit/contract/learning';
+import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,23 +9,16 @@ import { ListCard, ListRow, type ListRowProps } from '@/components/list-card';
 import { Section } from '@/components/section';
 import { describeLength, MATERIAL_ICONS } from '@/features/study/material-labels';
 import { getMaterialHref } from '@/features/study/material-links';
-import { useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption } from '@/lib/format';
+import { useNextLesson } from './use-next-lesson';
 
 type NextLink = Required<Pick<ListRowProps, 'icon' | 'tone' | 'title' | 'caption' | 'onPress'>>;
 
 /** Links to the course's next lesson. After the last one, links to a skipped lesson, or else to the exam. */
 function useNextLink(material: Material): NextLink | null {
   const { t } = useTranslation();
-  const courseId = useLocalSearchParams<{ courseId?: string }>().courseId ?? material.courseId ?? '';
-  const course = useApiQuery(
-    learningApi.getCourse,
-    { params: { id: courseId } },
-    { isEnabled: courseId !== '' },
-  ).data;
-  const nextLesson =
-    course?.lessons[course.lessonIds.indexOf(material.id) + 1] ??
-    course?.lessons.find(({ id, progress }) => id !== material.id && !progress?.completed);
+  const { course, nextLesson } = useNextLesson(material);
+  if (!course) return null;
 
   if (nextLesson) {
     return {
@@ -33,16 +26,16 @@ function useNextLink(material: Material): NextLink | null {
       tone: 'primary',
       title: nextLesson.title,
       caption: describeLength(t, nextLesson),
-      onPress: () => router.replace(getMaterialHref(nextLesson.id, { courseId })),
+      onPress: () => router.replace(getMaterialHref(nextLesson.id, { courseId: course.id })),
     };
   }
-  if (!course?.exam?.unlocked || course.examPassed) return null;
+  if (!course.exam?.unlocked || course.examPassed) return null;
   return {
     icon: Award,
     tone: 'success',
     title: t('exams.take'),
     caption: course.exam.title,
-    onPress: () => router.replace(`/courses/${courseId}/exam`),
+    onPress: () => router.replace(`/courses/${course.id}/exam`),
   };
 }
 
