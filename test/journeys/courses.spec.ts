@@ -1,3 +1,4 @@
+import { learningApi } from '@sonbit/contract/learning';
 import { createMember, createStaff } from '@sonbit/server/test/accounts';
 import {
   buildCourse,
@@ -93,4 +94,46 @@ test('staff see assignments first, by due date, with overdue ones marked', async
     /Course-A/,
   ]);
   await expect(app.getButton(/3 cards/).first()).toHaveText(/Third.*Due Jan 8/);
+});
+
+test('Continue offers the next lesson, and Up next stays in the course being taken', async ({ app, server }) => {
+  const ids = await importCatalog(server, {
+    materials: [...materials, buildMaterial('Unrelated')],
+    courses: [buildCourse('Newer', ['Second', 'Unrelated']), buildCourse('Basics', LESSONS)],
+  });
+  const member = await createMember(server);
+  await completeLessons(member, [ids.First]);
+  await app.open('/', member);
+
+  await app.pressButton(/^Second Up next/);
+  await app.pressButton('Next card');
+  await app.pressButton('Next card');
+
+  await expect(app.getButton(/^Third Up next/)).toBeVisible();
+});
+
+test('a renewed course starts afresh and is completed again', async ({ app, server }) => {
+  const staff = await createStaff(server);
+  const assignment = { organization: staff.organization.code, everyone: true, course: 'Basics' };
+  const ids = await importCatalog(server, {
+    materials,
+    courses: [buildCourse('Basics', ['First'])],
+    assignments: [{ ...assignment, key: 'first' }],
+  });
+  await completeLessons(staff, [ids.First]);
+  server.clock.advanceTime({ days: 1 });
+  await importCatalog(server, { assignments: [{ ...assignment, key: 'second', dueDate: '2027-03-31' }] });
+  server.clock.advanceTime({ minutes: 1 });
+
+  await app.open(`/courses/${ids.Basics}`, staff);
+  await expect(app.getText('Due Mar 31')).toBeVisible();
+  await expect(app.getText(/^Study counts from Jan 9/)).toBeVisible();
+  await app.pressButton('Start the course');
+  await app.pressButton('Next card');
+  await app.pressButton('Next card');
+
+  const getCourse = () => staff.call(learningApi.getCourse, { params: { id: ids.Basics } });
+  await expect.poll(getCourse).toMatchObject({ assignment: { completedAt: expect.any(String) } });
+  await app.relaunch('/progress');
+  await expect(app.getButton(/^First Completed/)).toHaveCount(2);
 });

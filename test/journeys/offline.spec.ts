@@ -19,6 +19,13 @@ async function openCourse(app: AppDriver, server: TestServer) {
   return { ids, member };
 }
 
+async function finishFirstLesson(app: AppDriver) {
+  await app.pressButton('Start the course');
+  await app.pressButton('Next card');
+  await app.pressButton('Next card');
+  await app.pressButton('Back');
+}
+
 test('a relaunch offline shows which lessons are saved, and opens them', async ({ app, server }) => {
   await openCourse(app, server);
   await app.pressButton(/^2\. Handbook/);
@@ -91,6 +98,51 @@ test('Learn home follows what is read offline', async ({ app, server }) => {
 
   await expect(app.getButton(/^Basics/)).toContainText('33%');
   await expect(app.getButton(/^Deck/)).toHaveAccessibleName(/Completed$/);
+});
+
+test('a lesson finished offline still counts after the session has expired', async ({ app, server }) => {
+  const { ids, member } = await openCourse(app, server);
+  await app.goOffline();
+  await finishFirstLesson(app);
+  await expect(app.getText('33%')).toBeVisible();
+
+  server.clock.advanceTime({ days: 31 });
+  await app.goOnline();
+  await app.signIn(member);
+
+  await expect(app.getText('33%')).toBeVisible();
+  await expect.poll(() => getServerProgress(member, ids.Deck)).toMatchObject({ completed: true });
+});
+
+test('a course finished offline agrees with Learn home that its exam is ready', async ({ app, server }) => {
+  await importCatalog(server, {
+    materials: [buildMaterial('Deck')],
+    courses: [buildCourse('Basics', ['Deck'], { exam: buildExam(1) })],
+  });
+  await app.open('/', await createMember(server));
+  await app.pressButton(/^Basics/);
+  await expect.poll(() => app.readStoredData()).toContain('Deck text 3');
+  await app.goOffline();
+
+  await finishFirstLesson(app);
+
+  await expect(app.getButton('Take the exam')).toBeEnabled();
+  await app.pressButton('Back');
+  await expect(app.getButton(/^Basics/)).toContainText('Exam ready');
+});
+
+test('the next lesson is loaded while the one before it is read', async ({ app, server }) => {
+  const { ids, member } = await openCourse(app, server);
+  const { body } = await member.call(learningApi.getMaterial, { params: { id: ids.Handbook } });
+  await app.pressButton('Start the course');
+  await expect.poll(() => app.apiRequests).toContain(`GET /files/${body.file.id}`);
+  await app.pressButton('Next card');
+  await app.pressButton('Next card');
+  await app.goOffline();
+
+  await app.pressButton(/^Handbook Up next/);
+
+  await expect(app.getText('Test page 1')).toBeVisible();
 });
 
 test('search works offline on the materials that the device knows', async ({ app, server }) => {

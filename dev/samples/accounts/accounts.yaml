@@ -19,7 +19,7 @@ organizations:
     featureFlags:
       { learning: true, leave: false, documents: true, idCard: true, missions: true, feedback: true }
 staff:
-  - { organization: hanbit, staffId: n-017, displayName: Minjun Park }
+  - { organization: hanbit, staffId: n-017, displayName: Minjun Park, group: Nursing }
   - organization: hanbit
     staffId: n-021
     displayName: Yuna Jung

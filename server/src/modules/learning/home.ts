@@ -2,7 +2,7 @@ import type { Account } from '@sonbit/contract/auth';
 import { addDaysToDate, getWeekStart, type IsoDate } from '@sonbit/contract/dates';
 import type { LearnHome } from '@sonbit/contract/learning';
 import { toStudyMinutes } from '@sonbit/contract/learning-rules';
-import { and, between, count, desc, eq, isNull, lte, sql, sum } from 'drizzle-orm';
+import { and, between, count, desc, eq, isNull, sql, sum } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toAggregate, toJsonArray } from '../../database/subqueries';
@@ -13,6 +13,7 @@ import { courses, materials, studySessions } from '../catalog/tables';
 import { closeExpiredAttempts } from '../exams/attempt-reads';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
+import { isDueFor } from '../review/conditions';
 import { reviewItems } from '../review/tables';
 import { buildCatalogClauses } from './catalog-order';
 import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
@@ -36,7 +37,7 @@ const TOTALS_JSON = buildJsonObject({
   reviewDueCount: toAggregate(
     selectValue(count())
       .from(reviewItems)
-      .where(and(eq(reviewItems.accountId, ACCOUNT_ID), lte(reviewItems.dueDate, sql.placeholder('today')))),
+      .where(isDueFor(ACCOUNT_ID, sql.placeholder('today'))),
   ),
   secondsThisWeek: toAggregate(
     selectValue(sql`coalesce(${sum(studySessions.seconds)}, 0)`.mapWith(Number))
