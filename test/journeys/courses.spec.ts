@@ -96,7 +96,10 @@ test('staff see assignments first, by due date, with overdue ones marked', async
   await expect(app.getButton(/3 cards/).first()).toHaveText(/Third.*Due Jan 8/);
 });
 
-test('Continue offers the next lesson, and Up next stays in the course being taken', async ({ app, server }) => {
+test('Continue offers the next lesson, and Up next stays in the course being taken', async ({
+  app,
+  server,
+}) => {
   const ids = await importCatalog(server, {
     materials: [...materials, buildMaterial('Unrelated')],
     courses: [buildCourse('Newer', ['Second', 'Unrelated']), buildCourse('Basics', LESSONS)],

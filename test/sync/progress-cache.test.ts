@@ -25,7 +25,10 @@ async function fetchCache() {
     queryClient.setQueryData(getQueryKey(endpoint, input), await staff.call(endpoint, input));
   }
   for (const endpoint of [listCourses, listMaterials])
-    queryClient.setQueryData(getListKey(endpoint, {}), { pages: [await staff.call(endpoint)], pageParams: [null] });
+    queryClient.setQueryData(getListKey(endpoint, {}), {
+      pages: [await staff.call(endpoint)],
+      pageParams: [null],
+    });
   return queryClient;
 }
 
@@ -62,17 +65,20 @@ it.each([
   expect(queryClient.getQueriesData({})).toEqual((await fetchCache()).getQueriesData({}));
 });
 
-it.each([{ completed: true }, { pageIndex: 1 }])('writes nothing when %j is applied again', async (change) => {
-  const queryClient = await fetchCache();
-  const report = buildReport(change);
-  cacheLocalProgress(queryClient, ids.A, report);
-  const onCacheEvent = vi.fn();
-  queryClient.getQueryCache().subscribe(onCacheEvent);
+it.each([{ completed: true }, { pageIndex: 1 }])(
+  'writes nothing when %j is applied again',
+  async (change) => {
+    const queryClient = await fetchCache();
+    const report = buildReport(change);
+    cacheLocalProgress(queryClient, ids.A, report);
+    const onCacheEvent = vi.fn();
+    queryClient.getQueryCache().subscribe(onCacheEvent);
 
-  cacheLocalProgress(queryClient, ids.A, report);
+    cacheLocalProgress(queryClient, ids.A, report);
 
-  expect(onCacheEvent).not.toHaveBeenCalled();
-});
+    expect(onCacheEvent).not.toHaveBeenCalled();
+  },
+);
 
 it('shows a completion on Learn home when the material is not cached', async () => {
   const queryClient = await fetchCache();

@@ -8,10 +8,18 @@ import { getQueryKey } from '@/lib/api/query-keys';
 /** Shows the pass wherever the course is cached, so that no screen contradicts another offline. */
 function cachePass(queryClient: QueryClient, { courseId, startedAt }: Attempt): void {
   const applyPass = <Summary extends CourseSummary>(course: Summary): Summary =>
-    course.id === courseId && isCounted(startedAt, course.assignment?.countsFrom) ? { ...course, examPassed: true } : course;
+    course.id === courseId && isCounted(startedAt, course.assignment?.countsFrom)
+      ? { ...course, examPassed: true }
+      : course;
   updateCachedResponses(queryClient, learningApi.getCourse, applyPass);
-  updateCachedResponses(queryClient, learningApi.getHome, (home) => ({ ...home, courses: home.courses.map(applyPass) }));
-  updateCachedPages(queryClient, learningApi.listCourses, (page) => ({ ...page, items: page.items.map(applyPass) }));
+  updateCachedResponses(queryClient, learningApi.getHome, (home) => ({
+    ...home,
+    courses: home.courses.map(applyPass),
+  }));
+  updateCachedPages(queryClient, learningApi.listCourses, (page) => ({
+    ...page,
+    items: page.items.map(applyPass),
+  }));
 }
 
 /** Also updates the course and Learn home, so that they offer Resume after a relaunch without a connection. */
@@ -24,7 +32,10 @@ export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
   );
   updateCachedResponses(queryClient, learningApi.getHome, (home) => {
     const otherAttempts = home.openAttempts.filter((other) => other.id !== id);
-    return { ...home, openAttempts: isOpen ? [{ id, courseId, title, deadline }, ...otherAttempts] : otherAttempts };
+    return {
+      ...home,
+      openAttempts: isOpen ? [{ id, courseId, title, deadline }, ...otherAttempts] : otherAttempts,
+    };
   });
   if (attempt.passed) cachePass(queryClient, attempt);
 }

@@ -1,6 +1,5 @@
 import { examsApi } from '@sonbit/contract/exams';
 import { type CourseExam, learningApi } from '@sonbit/contract/learning';
-import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -16,11 +15,10 @@ import { getVisibleData, NotFoundState, QueryState } from '@/components/query-st
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
-import { useApiMutation } from '@/lib/api/use-api-mutation';
 import { useApiList, useApiQuery } from '@/lib/api/use-api-query';
 import { joinCaption, useFormatter } from '@/lib/format';
-import { cacheAttempt } from './attempt-cache';
 import { ScorePill } from './score-pill';
+import { useStartAttempt } from './use-start-attempt';
 
 function PastAttempts({ examId }: { examId: string }): ReactNode {
   const { t } = useTranslation();
@@ -91,20 +89,13 @@ function ExamRules({ exam }: { exam: CourseExam }): ReactNode {
 export function ExamStartScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const queryClient = useQueryClient();
   const courseQuery = useApiQuery(learningApi.getCourse, { params: { id } });
   const exam = getVisibleData(courseQuery)?.exam;
-  const startAttempt = useApiMutation(examsApi.startAttempt, {
-    hasInlineError: true,
-    onSuccess: (attempt) => cacheAttempt(queryClient, attempt),
-  });
+  const startAttempt = useStartAttempt();
 
   function startExam(examId: string): void {
     // A callback of `mutate` is skipped after unmount, so a late response cannot replace another screen.
-    startAttempt.mutate(
-      { params: { id: examId } },
-      { onSuccess: (attempt) => router.replace(`/attempts/${attempt.id}`) },
-    );
+    startAttempt.mutate(examId, { onSuccess: (attempt) => router.replace(`/attempts/${attempt.id}`) });
   }
 
   return (

@@ -16,7 +16,10 @@ function subscribeToSeconds(onTick: () => void): () => void {
 export function OpenAttemptBanner({ attempt }: { attempt: OpenAttemptSummary }): ReactNode {
   const { t } = useTranslation();
   const { id, title, deadline } = attempt;
-  const isTimeUp = useSyncExternalStore(subscribeToSeconds, () => deadline !== null && getSecondsLeft(deadline) === 0);
+  const isTimeUp = useSyncExternalStore(
+    subscribeToSeconds,
+    () => deadline !== null && getSecondsLeft(deadline) === 0,
+  );
   if (isTimeUp) return null;
   return (
     <Banner

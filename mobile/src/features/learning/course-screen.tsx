@@ -29,6 +29,7 @@ import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
 import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
+import { RenewalBanner } from './renewal-banner';
 
 // The estimated time for one unit of a material's length: a card, a page or a second.
 const SECONDS_PER_UNIT: Record<MaterialType, number> = { card: 30, document: 120, video: 1 };
@@ -70,6 +71,7 @@ function CourseContent({
         <SaveCourseButton courseId={course.id} />
       </Row>
       <SaveCourseProgress courseId={course.id} />
+      <RenewalBanner course={course} />
       {course.description ? <Markdown text={course.description} /> : null}
       <Card>
         <Row>

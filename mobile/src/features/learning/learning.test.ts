@@ -26,7 +26,14 @@ const COURSE = {
   examId: ID,
   examPassed: false,
 };
-const MATERIAL = { ...ASSIGNED_ITEM, title: 'Gloves', type: 'card', requiresVerified: false, length: 3, progress: null };
+const MATERIAL = {
+  ...ASSIGNED_ITEM,
+  title: 'Gloves',
+  type: 'card',
+  requiresVerified: false,
+  length: 3,
+  progress: null,
+};
 
 const buildPage = (items) => ({ items, nextCursor: null });
 
@@ -56,7 +63,10 @@ describe('assignment reminders', () => {
   });
 
   test('cover an assigned material', async () => {
-    expect(await listReminders({ materials: [MATERIAL] })).toMatchObject([{ body: 'Gloves' }, { body: 'Gloves' }]);
+    expect(await listReminders({ materials: [MATERIAL] })).toMatchObject([
+      { body: 'Gloves' },
+      { body: 'Gloves' },
+    ]);
   });
 
   test('omit a finished course', async () => {
@@ -82,10 +92,17 @@ test('an exam opened on another device shows on Learn home until its deadline', 
 });
 
 test('a history row of an archived lesson says so, and does not open', async () => {
-  const entry = { id: ID, type: 'card', title: 'Gloves', occurredAt: '2027-01-05T00:00:00Z', score: null, passed: null };
+  const entry = {
+    id: ID,
+    type: 'card',
+    title: 'Gloves',
+    occurredAt: '2027-01-05T00:00:00Z',
+    score: null,
+    passed: null,
+  };
   await launchApp({
     account: MEMBER,
-    initialUrl: '/progress/history',
+    initialUrl: '/history',
     responses: { '/progress/history': buildPage([{ ...entry, archived: true }]) },
   });
 

@@ -22,12 +22,22 @@ export function useAssignmentReminders(isEnabled: boolean): Reminder[] {
       if (!assignment?.dueDate) return [];
       const { dueDate } = assignment;
       return [
-        { day: addDaysToDate(dueDate, -EARLY_REMINDER_DAYS), title: t('learning.dueInDays', { days: EARLY_REMINDER_DAYS }) },
+        {
+          day: addDaysToDate(dueDate, -EARLY_REMINDER_DAYS),
+          title: t('learning.dueInDays', { days: EARLY_REMINDER_DAYS }),
+        },
         { day: dueDate, title: t('learning.dueToday') },
-      ].map(({ day, title }) => ({ title, body, date: new Date(`${day}T${REMINDER_TIME}`), target: { targetRoute } }));
+      ].map(({ day, title }) => ({
+        title,
+        body,
+        date: new Date(`${day}T${REMINDER_TIME}`),
+        target: { targetRoute },
+      }));
     }
     return [
-      ...(courses ?? []).flatMap((course) => buildReminders(course.title, `/courses/${course.id}`, getOpenAssignment(course))),
+      ...(courses ?? []).flatMap((course) =>
+        buildReminders(course.title, `/courses/${course.id}`, getOpenAssignment(course)),
+      ),
       ...(materials ?? [])
         .filter(({ progress }) => !progress?.completed)
         .flatMap(({ id, title, assignment }) => buildReminders(title, `/materials/${id}`, assignment)),

@@ -28,9 +28,14 @@ function ContinueCard({ material, width }: { material: ContinueItem; width?: num
   const { t } = useTranslation();
   const isCoverVisible = !useIsVeryNarrow();
   const fraction = material.length > 0 ? (getResumePosition(material) + 1) / material.length : 0;
-  const caption = material.progress ? describeProgress(t, material) : joinCaption(t('learning.upNext'), describeLength(t, material));
+  const caption = material.progress
+    ? describeProgress(t, material)
+    : joinCaption(t('learning.upNext'), describeLength(t, material));
   return (
-    <Card style={[styles.card, { width }]} onPress={() => openMaterial(material.id, { courseId: material.courseId ?? undefined })}>
+    <Card
+      style={[styles.card, { width }]}
+      onPress={() => openMaterial(material.id, { courseId: material.courseId ?? undefined })}
+    >
       <Row>
         {isCoverVisible && (
           <Cover fieldTag={material.fieldTag} icon={MATERIAL_ICONS[material.type]} style={styles.cover} />

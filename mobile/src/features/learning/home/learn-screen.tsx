@@ -35,7 +35,9 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { summary, courses, materials } = home;
   return (
     <>
-      {home.openAttempts.map((attempt) => (<OpenAttemptBanner key={attempt.id} attempt={attempt} />))}
+      {home.openAttempts.map((attempt) => (
+        <OpenAttemptBanner key={attempt.id} attempt={attempt} />
+      ))}
       <NoteConflictBanner />
       <NumberCardRow>
         <NumberCard

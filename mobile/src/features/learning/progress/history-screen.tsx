@@ -20,7 +20,8 @@ export function HistoryScreen(): ReactNode {
     >
       <VirtualList
         query={historyQuery}
-        variant="rows" getKey={getHistoryKey}
+        variant="rows"
+        getKey={getHistoryKey}
         renderItem={(entry) => <HistoryRow entry={entry} />}
         empty={{ icon: RotateCcwClock, title: t('learning.progress.emptyHistory'), action }}
       />

@@ -20,7 +20,7 @@ import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { WeakestTopicLink } from '@/features/practice/practice-links';
 import { useApiList, useApiQuery } from '@/lib/api/use-api-query';
-import { HistoryRow } from './history-row';
+import { getHistoryKey, HistoryRow } from './history-row';
 
 const WeeklyChart = lazy(() => import('./weekly-chart.lazy'));
 
@@ -91,7 +91,7 @@ export function ProgressScreen(): ReactNode {
               {history ? (
                 <ListCard>
                   {history.slice(0, MAX_HISTORY_ROWS).map((entry) => (
-                    <HistoryRow key={entry.id} entry={entry} />
+                    <HistoryRow key={getHistoryKey(entry)} entry={entry} />
                   ))}
                   {history.length === 0 && (
                     <ListRow

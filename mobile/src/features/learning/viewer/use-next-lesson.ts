@@ -3,9 +3,16 @@ import { useLocalSearchParams } from 'expo-router';
 import { useApiQuery } from '@/lib/api/use-api-query';
 
 /** Returns the course in which `material` is being taken, and its next lesson or, after the last, a skipped one. */
-export function useNextLesson(material: Material | undefined): { course?: Course; nextLesson?: MaterialSummary } {
+export function useNextLesson(material: Material | undefined): {
+  course?: Course;
+  nextLesson?: MaterialSummary;
+} {
   const courseId = useLocalSearchParams<{ courseId?: string }>().courseId ?? material?.courseId ?? '';
-  const course = useApiQuery(learningApi.getCourse, { params: { id: courseId } }, { isEnabled: courseId !== '' }).data;
+  const course = useApiQuery(
+    learningApi.getCourse,
+    { params: { id: courseId } },
+    { isEnabled: courseId !== '' },
+  ).data;
   if (!course || !material) return {};
   const nextLesson =
     course.lessons[course.lessonIds.indexOf(material.id) + 1] ??
