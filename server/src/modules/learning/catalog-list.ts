@@ -7,7 +7,7 @@ import { definePreparedQuery } from '../../database/queries';
 import { parseTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { CatalogTable } from '../catalog/tables';
-import { buildCatalogClauses, type CatalogRange } from './catalog-order';
+import { CATALOG_ORDER, type CatalogRange, selectCatalogRange } from './catalog-order';
 import { getViewerValues } from './catalog-sql';
 import { getStudyPlan, type StudyPlan } from './study-plan';
 
@@ -41,27 +41,22 @@ type ListCatalog<Summary> = (
   query: PageQuery & { q?: string },
 ) => Promise<Page<Summary>>;
 
-function getSortKey({ id, sortIndex }: { id: string; sortIndex: number }, pinnedIds: string[]): SortKey {
+function getSortKey(id: string, sortIndex: number, pinnedIds: string[]): SortKey {
   return pinnedIds.includes(id) ? [pinnedIds.indexOf(id) + 1, MIN_SORT_INDEX] : [pinnedIds.length, sortIndex];
 }
 
 /** Defines a paged, searchable list of materials or courses, with the account's pinned ones first. */
-export function defineCatalogList<Row, Summary>(
+export function defineCatalogList<Row extends { id: string }, Summary>(
   name: string,
   { table, rowJson, filter, listPinnedIds, toSummary }: CatalogListOptions<Row, Summary>,
 ): ListCatalog<Summary> {
   const definePageQuery = (mode: 'list' | 'search') => {
-    const { condition, order } = buildCatalogClauses(table, {
-      ...PAGE_RANGE,
-      filter,
-      isSearch: mode === 'search',
-    });
+    const rows = selectCatalogRange(table, { ...PAGE_RANGE, filter, isSearch: mode === 'search' });
     return definePreparedQuery((db) =>
       db
-        .select({ id: table.id, sortIndex: table.sortIndex, fields: rowJson })
-        .from(table)
-        .where(condition)
-        .orderBy(order)
+        .select({ sortIndex: sql`${table.sortIndex}`.mapWith(Number), fields: rowJson })
+        .from(rows)
+        .orderBy(CATALOG_ORDER)
         .prepare(`${mode}_${name}`),
     );
   };
@@ -85,7 +80,7 @@ export function defineCatalogList<Row, Summary>(
     });
     return buildPage(rows, {
       limit,
-      getSortKey: (row) => getSortKey(row, pinnedIds),
+      getSortKey: (row) => getSortKey(row.fields.id, row.sortIndex, pinnedIds),
       toItem: (row) => toSummary(row.fields, plan, context),
     });
   };

@@ -15,21 +15,22 @@ export interface CatalogRange {
   isSearch?: boolean;
 }
 
-/** Returns the clauses that select the visible rows of `range`: the pinned ones, and then the latest imports. */
-export function buildCatalogClauses(
+export const CATALOG_ORDER = sql`pinned_position, sort_index`;
+
+/**
+ * Returns a subquery, with the name and columns of `table`, of the visible rows in `range`.
+ * `CATALOG_ORDER` sorts them: the pinned ones, and then the latest imports.
+ */
+export function selectCatalogRange(
   table: CatalogTable,
   { pinnedIdsName, limit, after, filter, isSearch }: CatalogRange,
-): { condition: SQL; order: SQL } {
+): SQL {
   // An empty list would make PostgreSQL plan every execution, and Learn home would miss its throughput target.
   const pinnedIds = hideFromPlanner(sql.placeholder(pinnedIdsName), 'uuid[]');
-  const isPinned = sql`${table.id} = any(${pinnedIds})`;
-  const pinnedPosition = sql`array_position(${pinnedIds}, ${table.id})`;
-
-  const pinnedCondition = and(
-    isPinned,
+  const isListedIfPinned = and(
     isVisibleTo(table, VIEWER),
     filter,
-    after && gt(pinnedPosition, after.pinnedCount),
+    after && gt(sql`pinned_position`, after.pinnedCount),
     isSearch ? MATCHES_SEARCH : undefined,
   );
   // The rows of one audience are one index range, which holds no other organization's rows.
@@ -39,7 +40,7 @@ export function buildCatalogClauses(
       condition: and(
         not(table.archived),
         isInAudience,
-        not(isPinned),
+        sql`${table.id} <> all(${pinnedIds})`,
         filter,
         after && gt(table.sortIndex, after.sortIndex),
       ),
@@ -48,16 +49,15 @@ export function buildCatalogClauses(
       isSearch,
     });
 
-  const listedIds = sql`array(
-    select id from (
-      select id, sort_index, ${pinnedPosition} as pinned_position from ${table} where ${pinnedCondition}
-      union all select id, sort_index, null from (${selectLatestRows(isNull(table.orgId))}) public_rows
-      union all select id, sort_index, null from (${selectLatestRows(eq(table.orgId, VIEWER.orgId))}) own_rows
-    ) candidates
-    order by pinned_position, sort_index limit ${limit}
-  )`;
-  return {
-    condition: sql`${table.id} = any(${listedIds})`,
-    order: sql`${pinnedPosition}, ${table.sortIndex}`,
-  };
+  return sql`(
+    (
+      select pinned_row.*, pinned_position
+      from unnest(${pinnedIds}) with ordinality pinned (pinned_id, pinned_position),
+        lateral (select * from ${table} where ${table.id} = pinned_id and ${isListedIfPinned} limit 1) pinned_row
+      order by pinned_position limit ${limit}
+    )
+    union all select *, null from (${selectLatestRows(isNull(table.orgId))}) public_rows
+    union all select *, null from (${selectLatestRows(eq(table.orgId, VIEWER.orgId))}) own_rows
+    order by ${CATALOG_ORDER} limit ${limit}
+  ) ${table}`;
 }

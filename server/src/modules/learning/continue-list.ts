@@ -1,7 +1,7 @@
 import type { ContinueItem } from '@sonbit/contract/learning';
 import { CONTINUE_LIMIT } from '@sonbit/contract/learning-rules';
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { buildJsonObject, type JsonRow, selectValue, toJsonArray } from '../../database/subqueries';
+import { buildJsonObject, type JsonRow, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
 import { isVisibleTo } from '../catalog/access';
 import { buildCountedCondition, selectCourseCountsFrom } from '../catalog/assignments';
 import { IS_ACTIVE_LESSON } from '../catalog/course-progress';
@@ -53,20 +53,18 @@ export const CONTINUE_FIELDS = {
   nextLessons: toJsonArray(
     selectValue(
       buildJsonObject({
-        courseId: courses.id,
+        courseId: courseProgress.courseId,
         lastStudiedAt: courseProgress.lastStudiedAt,
-        lesson: MATERIAL_JSON,
+        lesson: toScalar(selectValue(MATERIAL_JSON).from(materials).where(eq(materials.id, NEXT_LESSON_ID))),
       }),
     )
       .from(courseProgress)
-      .innerJoin(courses, eq(courses.id, courseProgress.courseId))
-      .innerJoin(materials, eq(materials.id, NEXT_LESSON_ID))
       .where(
         and(
           eq(courseProgress.accountId, ACCOUNT_ID),
           // Skips the courses in which only the exam is left.
           sql`${courseProgress.lastStudiedAt} > coalesce(${courseProgress.lessonsCompletedAt}, '-infinity')`,
-          isVisibleTo(courses, VIEWER),
+          selectValue(isVisibleTo(courses, VIEWER)).from(courses).where(eq(courses.id, courseProgress.courseId)),
         ),
       )
       .orderBy(desc(courseProgress.lastStudiedAt))
@@ -80,7 +78,7 @@ export function buildContinueList(
   plan: StudyPlan,
 ): ContinueItem[] {
   const candidates = [
-    ...nextLessons,
+    ...nextLessons.flatMap(({ lesson, ...course }) => (lesson ? [{ lesson, ...course }] : [])),
     ...startedLessons.map((lesson) => ({ lesson, courseId: null, lastStudiedAt: null })),
   ];
   return candidates

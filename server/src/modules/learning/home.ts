@@ -15,7 +15,7 @@ import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
 import { isDueFor } from '../review/conditions';
 import { reviewItems } from '../review/tables';
-import { buildCatalogClauses } from './catalog-order';
+import { CATALOG_ORDER, selectCatalogRange } from './catalog-order';
 import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
 import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
 import { COURSE_JSON, toCourseSummary } from './course-summary';
@@ -23,12 +23,12 @@ import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
 import { listPinnedCourseIds, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
 import { PASSED_EXAM_COUNT } from './study-progress';
 
-const COURSE_CLAUSES = buildCatalogClauses(courses, {
+const COURSE_RANGE = selectCatalogRange(courses, {
   pinnedIdsName: 'pinnedCourseIds',
   limit: sql`3`,
   filter: HAS_LESSONS,
 });
-const MATERIAL_CLAUSES = buildCatalogClauses(materials, {
+const MATERIAL_RANGE = selectCatalogRange(materials, {
   pinnedIdsName: 'pinnedMaterialIds',
   limit: sql`5`,
 });
@@ -81,15 +81,8 @@ const getAccountStateQuery = definePreparedQuery((db) =>
 const getListsQuery = definePreparedQuery((db) =>
   db
     .select({
-      courseRows: toJsonArray(
-        selectValue(COURSE_JSON).from(courses).where(COURSE_CLAUSES.condition).orderBy(COURSE_CLAUSES.order),
-      ),
-      materialRows: toJsonArray(
-        selectValue(MATERIAL_JSON)
-          .from(materials)
-          .where(MATERIAL_CLAUSES.condition)
-          .orderBy(MATERIAL_CLAUSES.order),
-      ),
+      courseRows: toJsonArray(selectValue(COURSE_JSON).from(COURSE_RANGE).orderBy(CATALOG_ORDER)),
+      materialRows: toJsonArray(selectValue(MATERIAL_JSON).from(MATERIAL_RANGE).orderBy(CATALOG_ORDER)),
     })
     .from(accounts)
     .where(eq(accounts.id, ACCOUNT_ID))
