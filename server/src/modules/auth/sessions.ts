@@ -5,7 +5,7 @@ import { and, eq, ne, not, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { definePreparedQuery } from '../../database/queries';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import { accountColumns, getAccount, toAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';
 
@@ -26,20 +26,21 @@ function hashToken(token: string): string {
 }
 
 function defineSessionLookup(statementName: string, column: PgColumn): SessionLookup {
-  const getQuery = definePreparedQuery((db) =>
+  // Batched, because a signed-in read of one row misses its throughput target with two queries of its own.
+  const findRow = defineBatchedLookup(column, (db, matchesKeys) =>
     db
-      .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
+      .select({ key: column, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
       .from(sessions)
       .innerJoin(accounts, eq(accounts.id, sessions.accountId))
       .leftJoin(organizations, eq(organizations.id, accounts.orgId))
-      .where(and(eq(column, sql.placeholder('value')), not(accounts.disabled)))
+      .where(and(matchesKeys, not(accounts.disabled)))
       .prepare(statementName),
   );
 
   return async ({ db, clock }, value) => {
-    const [row] = await getQuery(db).execute({ value });
+    const row = await findRow(db, value);
     if (!row) return undefined;
-    const { sessionId, lastUsedAt, ...accountRow } = row;
+    const { key, sessionId, lastUsedAt, ...accountRow } = row;
     const now = clock.now();
     const idleMs = now.getTime() - lastUsedAt.getTime();
     if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
