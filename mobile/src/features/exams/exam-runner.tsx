@@ -52,7 +52,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
   const canAnswer = isOnline && !isTimeUp && !submission.isPending;
   const closeSheet = (): void => setOpenSheet(undefined);
 
-  useStudyTimer();
+  useStudyTimer({ courseId: attempt.courseId });
   useAutoSubmit(submission, isTimeUp);
   // Downloads the next picture ahead.
   useImageUri(questions[index + 1]?.imageUrl);

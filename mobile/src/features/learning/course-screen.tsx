@@ -28,8 +28,8 @@ import { useApiQuery } from '@/lib/api/use-api-query';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
-import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
 import { RenewalBanner } from './renewal-banner';
+import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
 
 // The estimated time for one unit of a material's length: a card, a page or a second.
 const SECONDS_PER_UNIT: Record<MaterialType, number> = { card: 30, document: 120, video: 1 };

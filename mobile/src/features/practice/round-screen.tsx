@@ -51,7 +51,7 @@ export function RoundScreen(): ReactNode {
   const [results, setResults] = useState<PracticeResult[]>();
   const questions = retriedQuestions ?? questionsQuery.data ?? [];
   const parentHref = `/courses/${id}/practice` as const;
-  useStudyTimer();
+  useStudyTimer({ courseId: id });
 
   function retryQuestions(missedQuestions: SolvedQuestion[]): void {
     setRetriedQuestions(missedQuestions);

@@ -2,9 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { useStudyTimer } from './use-study-timer';
 
-const secondsByReportId = new Map<string, number>();
+const reportsById = new Map<string, object>();
 const mockOutbox = {
-  enqueue: async (_kind, id, { seconds }) => secondsByReportId.set(id, seconds),
+  enqueue: async (_kind, id, report) => reportsById.set(id, report),
   flush: jest.fn(),
 };
 
@@ -14,8 +14,12 @@ jest.mock('@/lib/session/session-provider', () => ({ useSession: jest.fn() }));
 jest.mock('@/lib/outbox/outbox', () => ({ getOutbox: () => mockOutbox }));
 jest.useFakeTimers({ now: new Date('2027-01-08T03:00:00Z') });
 
-test('does not count time in the background', () => {
+beforeEach(() => {
+  reportsById.clear();
   focusManager.setFocused(true);
+});
+
+test('does not count time in the background', () => {
   const { unmount } = renderHook(() => useStudyTimer());
 
   jest.advanceTimersByTime(20_000);
@@ -23,5 +27,19 @@ test('does not count time in the background', () => {
   jest.advanceTimersByTime(60_000);
   unmount();
 
-  expect([...secondsByReportId.values()]).toEqual([20]);
+  expect([...reportsById.values()]).toMatchObject([{ seconds: 20 }]);
+});
+
+test('reports the time of each lesson separately', () => {
+  const { rerender, unmount } = renderHook(useStudyTimer, { initialProps: { materialId: 'first' } });
+
+  jest.advanceTimersByTime(19_000);
+  rerender({ materialId: 'second' });
+  jest.advanceTimersByTime(5000);
+  unmount();
+
+  expect([...reportsById.values()]).toMatchObject([
+    { materialId: 'first', seconds: 19 },
+    { materialId: 'second', seconds: 5 },
+  ]);
 });

@@ -1,3 +1,4 @@
+import type { StudyReport } from '@sonbit/contract/learning';
 import { randomUUID } from 'expo-crypto';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
@@ -11,8 +12,10 @@ import { studyTimeKind } from './study-time-outbox';
 // The most study time that is lost when the app is killed.
 const CHECKPOINT_INTERVAL_MS = 10_000;
 
+type StudyContent = Pick<StudyReport, 'materialId' | 'courseId'>;
+
 /** Records elapsed time as one growing report per calendar day. Returns a function that stops it. */
-function startTimer(outbox: Outbox): () => void {
+function startTimer(outbox: Outbox, content: StudyContent): () => void {
   const createReport = (): { id: string; date: string; startMs: number } => ({
     id: randomUUID(),
     date: getLocalToday(),
@@ -25,7 +28,9 @@ function startTimer(outbox: Outbox): () => void {
     const seconds = Math.round((performance.now() - startMs) / 1000);
     if (date !== getLocalToday()) report = createReport();
     if (seconds > 0)
-      await outbox.enqueue(studyTimeKind, id, { date, seconds }).catch(logFailure('Study time write'));
+      await outbox
+        .enqueue(studyTimeKind, id, { ...content, date, seconds })
+        .catch(logFailure('Study time write'));
   }
 
   const timer = setInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
@@ -35,14 +40,14 @@ function startTimer(outbox: Outbox): () => void {
   };
 }
 
-function useTimer(isRunning: boolean): void {
+/** Counts study time, on the given content, while the calling screen is focused and the app is in the foreground. */
+export function useStudyTimer({ materialId, courseId }: StudyContent = {}): void {
   const outbox = getOutbox(useSession());
-  useEffect(() => (isRunning ? startTimer(outbox) : undefined), [isRunning, outbox]);
-}
-
-/** Counts study time while the calling screen is focused and the app is in the foreground. */
-export function useStudyTimer(): void {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  useTimer(isFocused && isAppActive);
+  const isRunning = isFocused && isAppActive;
+  useEffect(
+    () => (isRunning ? startTimer(outbox, { materialId, courseId }) : undefined),
+    [isRunning, outbox, materialId, courseId],
+  );
 }

@@ -4,8 +4,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, ne, not, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
-import type { Executor } from '../../database/connection';
 import { defineBatchedLookup } from '../../database/batched-lookup';
+import type { Executor } from '../../database/connection';
 import { accountColumns, getAccount, toAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';
 

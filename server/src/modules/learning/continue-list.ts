@@ -64,7 +64,9 @@ export const CONTINUE_FIELDS = {
           eq(courseProgress.accountId, ACCOUNT_ID),
           // Skips the courses in which only the exam is left.
           sql`${courseProgress.lastStudiedAt} > coalesce(${courseProgress.lessonsCompletedAt}, '-infinity')`,
-          selectValue(isVisibleTo(courses, VIEWER)).from(courses).where(eq(courses.id, courseProgress.courseId)),
+          selectValue(isVisibleTo(courses, VIEWER))
+            .from(courses)
+            .where(eq(courses.id, courseProgress.courseId)),
         ),
       )
       .orderBy(desc(courseProgress.lastStudiedAt))

@@ -24,7 +24,7 @@ export function useLessonActions(
 ): { actions: LessonActions; noteSheet: ReactNode } {
   const editor = useNoteEditor();
   const markForReview = useMarkForReview();
-  useStudyTimer();
+  useStudyTimer({ materialId: id });
 
   const onAddNote = useStableCallback(() =>
     editor.createNote({ materialId: id, material: { title, type }, position, cardId: cardId ?? null }),

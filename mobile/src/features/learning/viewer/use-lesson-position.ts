@@ -1,3 +1,4 @@
+import { idSchema } from '@sonbit/contract/common';
 import type { Material } from '@sonbit/contract/learning';
 import { getPositionField, getResumePosition, isCompletingPosition } from '@sonbit/contract/learning-rules';
 import type { PlayedRange } from '@sonbit/contract/video';
@@ -52,6 +53,8 @@ function useLinkedPosition(material: Material): number | undefined {
 /** Resumes a material where it was left, and records the position and completion as the learner moves. */
 export function useLessonPosition(material: Material): LessonPosition {
   const session = useSession();
+  // The server would reject every report that carried a link's malformed id.
+  const courseId = idSchema.safeParse(useLocalSearchParams().courseId).data;
   const isAppActive = useIsAppActive();
   const linkedPosition = useLinkedPosition(material);
   const resumePosition = getResumePosition(material);
@@ -67,6 +70,7 @@ export function useLessonPosition(material: Material): LessonPosition {
     const details = material.type === 'video' ? { playedRanges: mergeRanges(unsavedRanges.current) } : {};
     recordProgress(session, material, {
       [getPositionField(material.type)]: newPosition,
+      courseId,
       ...details,
       ...change,
     });
@@ -106,10 +110,14 @@ export function useLessonPosition(material: Material): LessonPosition {
   // Sends no position, which could overwrite a later one that this device has not seen.
   const recordOpening = useEffectEvent(() => {
     if (material.type === 'card' && isCompleting(0, {}))
-      recordProgress(session, material, { completed: true });
-    else if (material.type !== 'video' && !material.progress) recordProgress(session, material, {});
+      recordProgress(session, material, { courseId, completed: true });
+    else if (material.type !== 'video' && !material.progress) recordProgress(session, material, { courseId });
   });
-  useEffect(() => recordOpening(), []);
+  // After a renewal, the refresh of a cached lesson can show it as unfinished again.
+  const isCompleted = material.progress?.completed === true;
+  useEffect(() => {
+    if (!isCompleted) recordOpening();
+  }, [isCompleted]);
 
   const saveLastPosition = useEffectEvent(() => {
     if (position !== savedPosition.current || unsavedRanges.current.length > 0)
@@ -129,7 +137,7 @@ export function useLessonPosition(material: Material): LessonPosition {
     markComplete() {
       // Completion moves the resume position to the start, which the open viewer must not follow.
       shouldApplyServerPosition.current = false;
-      if (!material.progress?.completed) recordProgress(session, material, { completed: true });
+      if (!material.progress?.completed) recordProgress(session, material, { courseId, completed: true });
     },
   };
 }
