@@ -1,7 +1,8 @@
 import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
-import { createMember, type TestUser } from '@sonbit/server/test/accounts';
+import { createMember, createStaff, type TestUser } from '@sonbit/server/test/accounts';
+import { importContent } from '@sonbit/server/test/admin';
 import { completeLessons } from '@sonbit/server/test/learning';
 import {
   buildAnswers,
@@ -67,6 +68,13 @@ function hasVideoResumed(): boolean {
   );
 }
 
+async function openRenewedCourse({ app, server }: ScreenContext): Promise<void> {
+  const staff = await createStaff(server);
+  const assignment = { key: 'renewal', course: EXAM_COURSE_KEY, countsFrom: '2027-01-01', dueDate: '2027-03-31' };
+  await importContent(server, { assignments: [{ ...assignment, ...staff.reference }] });
+  await app.open(`/courses/${await getCourseId(server.context, EXAM_COURSE_KEY)}`, staff);
+}
+
 export default [
   { name: 'learn-home', login: 'member', path: '/learn' },
   { name: 'learn-home-new-member', login: 'newMember', path: '/learn' },
@@ -80,6 +88,7 @@ export default [
       await app.goOffline();
     },
   },
+  { name: 'learn-course-renewed', path: '/', prepare: openRenewedCourse, repeatsLayout: true },
   { name: 'learn-courses', login: 'member', path: '/courses' },
   {
     name: 'learn-courses-failed',

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Account, Credentials } from '@sonbit/contract/auth';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, ne, not, sql } from 'drizzle-orm';
+import { and, eq, ne, not } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { defineBatchedLookup } from '../../database/batched-lookup';
