@@ -1,8 +1,9 @@
 import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
+import { lessonProgress } from '@sonbit/server/modules/catalog/tables';
 import { createMember } from '@sonbit/server/test/accounts';
 import { createImage } from '@sonbit/server/test/files';
-import { buildCourse, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
+import { buildCourse, buildExam, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import type { AppDriver } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
@@ -101,7 +102,7 @@ test('Learn home follows what is read offline', async ({ app, server }) => {
 });
 
 test('a lesson finished offline still counts after the session has expired', async ({ app, server }) => {
-  const { ids, member } = await openCourse(app, server);
+  const { member } = await openCourse(app, server);
   await app.goOffline();
   await finishFirstLesson(app);
   await expect(app.getText('33%')).toBeVisible();
@@ -111,7 +112,9 @@ test('a lesson finished offline still counts after the session has expired', asy
   await app.signIn(member);
 
   await expect(app.getText('33%')).toBeVisible();
-  await expect.poll(() => getServerProgress(member, ids.Deck)).toMatchObject({ completed: true });
+  await expect
+    .poll(() => server.context.db.select().from(lessonProgress))
+    .toMatchObject([{ completedAt: expect.any(Date) }]);
 });
 
 test('a course finished offline agrees with Learn home that its exam is ready', async ({ app, server }) => {

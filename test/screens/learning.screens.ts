@@ -70,7 +70,12 @@ function hasVideoResumed(): boolean {
 
 async function openRenewedCourse({ app, server }: ScreenContext): Promise<void> {
   const staff = await createStaff(server);
-  const assignment = { key: 'renewal', course: EXAM_COURSE_KEY, countsFrom: '2027-01-01', dueDate: '2027-03-31' };
+  const assignment = {
+    key: 'renewal',
+    course: EXAM_COURSE_KEY,
+    countsFrom: '2027-01-01',
+    dueDate: '2027-03-31',
+  };
   await importContent(server, { assignments: [{ ...assignment, ...staff.reference }] });
   await app.open(`/courses/${await getCourseId(server.context, EXAM_COURSE_KEY)}`, staff);
 }

@@ -51,6 +51,8 @@ describe('assignment reminders', () => {
       account: { ...STAFF, mutedCategories },
       responses: { '/learn': HOME, '/courses': buildPage(courses), '/materials': buildPage(materials) },
     });
+    // The app reads the permission, then loads the lists, then schedules.
+    for (let step = 0; step < 3; step++) await flushUpdates();
     return reminders;
   }
 
@@ -83,6 +85,7 @@ test('an exam opened on another device shows on Learn home until its deadline', 
   const deadline = new Date(Date.now() + 600_000);
   const openAttempts = [{ id: ID, courseId: ID, title: 'Privacy', deadline: deadline.toISOString() }];
   await launchApp({ account: MEMBER, responses: { '/learn': { ...HOME, openAttempts } } });
+  await flushUpdates();
   expect(screen.getByText('Unfinished exam: Privacy')).toBeOnTheScreen();
 
   jest.setSystemTime(deadline);
@@ -105,6 +108,7 @@ test('a history row of an archived lesson says so, and does not open', async () 
     initialUrl: '/history',
     responses: { '/progress/history': buildPage([{ ...entry, archived: true }]) },
   });
+  await flushUpdates();
 
   expect(screen.getByText(/No longer available/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Gloves/ })).toBeNull();

@@ -17,6 +17,8 @@ export interface LessonContext {
   courseIds: string[];
   /** The one of them that the account is taking. */
   currentCourseId: string | null;
+  /** Whether that course is started and unfinished. */
+  isCourseInProgress: boolean;
   countsFrom: string | null;
 }
 
@@ -37,9 +39,11 @@ export async function getLessonContext(
 ): Promise<LessonContext> {
   const [row] = await getContextQuery(db).execute({ ...getViewerValues(account, clock.now()), materialId });
   const { plan, courseIds } = requireFound(row);
+  const currentCourseId = courseIds.find((id) => id === reportedCourseId) ?? chooseCourseId(plan, courseIds);
   return {
     courseIds,
-    currentCourseId: courseIds.find((id) => id === reportedCourseId) ?? chooseCourseId(plan, courseIds),
+    currentCourseId,
+    isCourseInProgress: plan.startedCourseIds.some((id) => id === currentCourseId),
     countsFrom: getLessonCountsFrom(plan, materialId),
   };
 }

@@ -15,7 +15,7 @@ import { findAssignment, type StudyPlan } from './study-plan';
 export const IS_EXAM_OF_COURSE = and(eq(exams.courseId, courses.id), not(exams.archived));
 
 const LESSON_COMPLETED_AT = toScalar(
-  selectValue(lessonProgress.completedAt)
+  selectValue(formatIsoTimestamp(lessonProgress.completedAt))
     .from(lessonProgress)
     .where(
       and(eq(lessonProgress.accountId, ACCOUNT_ID), eq(lessonProgress.materialId, courseLessons.materialId)),
@@ -42,9 +42,7 @@ const COURSE_FIELDS = {
   fieldTag: courses.fieldTag,
   coverFileId: courses.coverFileId,
   lessons: toJsonArray(
-    selectValue(
-      buildJsonObject({ id: courseLessons.materialId, completedAt: formatIsoTimestamp(LESSON_COMPLETED_AT) }),
-    )
+    selectValue(buildJsonObject({ id: courseLessons.materialId, completedAt: LESSON_COMPLETED_AT }))
       .from(courseLessons)
       .where(IS_LESSON_OF_COURSE)
       .orderBy(courseLessons.position),

@@ -9,6 +9,7 @@ import { reopenOutdatedAssignees } from '../catalog/finish-assignees';
 import { updateAssignees } from '../catalog/import-assignees';
 import { assignees, assignments } from '../catalog/tables';
 import { closeExpiredAttempts } from '../exams/attempt-reads';
+import { recordCourseCompletions } from '../exams/course-completions';
 import {
   type AssignmentRecord,
   type AssignmentRow,
@@ -74,12 +75,9 @@ export const assignmentsSection: ImportSection<AssignmentRow> = {
       .from(accounts)
       .where(and(equalsAny(accounts.orgId, orgIds), eq(accounts.type, 'staff')));
     warnOfEmptyGroups(run, records, staff);
+    const accountIds = staff.map(({ id }) => id);
     // An attempt that passed at its deadline has finished the earlier assignment, so a new one renews it.
-    await closeExpiredAttempts(
-      run.tx,
-      staff.map(({ id }) => id),
-      run.now,
-    );
+    await closeExpiredAttempts(run.tx, accountIds, run.now);
 
     const scope = equalsAny(assignments.orgId, orgIds);
     const previousAssignees = await listUnfinishedAssignees(run.tx, scope);
@@ -93,6 +91,9 @@ export const assignmentsSection: ImportSection<AssignmentRow> = {
       run,
       results.filter(({ outcome }) => outcome !== 'unchanged'),
     );
+    // The study since a past `countsFrom` can be enough, even if the stored completion began earlier.
+    const courseIds = records.flatMap(({ values }) => (values.countsFrom && values.courseId) ?? []);
+    await recordCourseCompletions(run.tx, { courseIds, accountIds }, run.now);
     await announceAssignments(run, scope, previousAssignees);
   },
 };

@@ -92,7 +92,9 @@ export async function saveLessonProgress(
       .onConflictDoUpdate({ target: [lessonProgress.accountId, lessonProgress.materialId], set: newRow });
     if (stored.completedAt && newRow.completedAt !== stored.completedAt)
       await tx.insert(earlierLessonCompletions).values({ ...key, completedAt: stored.completedAt });
-    await recordCourseStudy(tx, newRow, lessonContext, now);
+    // Reading a completed lesson again starts no course.
+    if (!isCounted(stored.completedAt, countsFrom) || lessonContext.isCourseInProgress)
+      await recordCourseStudy(tx, newRow, lessonContext, now);
     return newRow;
   });
   return {

@@ -66,6 +66,15 @@ describe('a first assignment', () => {
     expect(await getCourse()).toMatchObject({ completionPercent });
   });
 
+  it('is finished if the only lesson from before countsFrom has left the course', async () => {
+    await completeLessons(staff, [ids.A]);
+    server.clock.advanceTime({ days: 1 });
+    await finishCourse();
+    await importContent(server, { courses: [buildCourse('Course', ['B'])] });
+    await assign('2027', { countsFrom: '2027-01-09' });
+    expect(await getCourse()).toMatchObject({ assignment: { completedAt: expect.any(String) } });
+  });
+
   it('is not finished by a pass after countsFrom on lessons from before it', async () => {
     await completeLessons(staff, [ids.A, ids.B]);
     server.clock.advanceTime({ days: 1 });
