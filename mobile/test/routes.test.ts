@@ -3,11 +3,26 @@ import { getLastNotificationResponse } from 'expo-notifications';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getItemAsync } from 'expo-secure-store';
+import { useEffect, useEffectEvent } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { Skeleton } from '@/components/skeleton';
+import PdfDocument from '@/features/files/pdf/webview/pdf-document';
 import { CrashScreen } from '@/features/shell/fallback-screens';
 import { flushUpdates, ID, launchApp, MEMBER, ROUTES_DIRECTORY, STAFF } from './launch-app';
+import { type SampleServer, startSampleServer } from './sample-server';
 
 // One file, because each test file loads the whole app again.
+
+// The bundle tests run the WebView's page.
+jest.mock('@/features/files/pdf/webview/pdf-document', () => ({ __esModule: true, default: jest.fn() }));
+
+function LoadedDocument({ onPageChange }) {
+  const reportFirstPage = useEffectEvent(() => onPageChange?.({ pageIndex: 0, pageCount: 3, jumped: true }));
+  useEffect(() => reportFirstPage(), []);
+  return null;
+}
+
+jest.mocked(PdfDocument).mockImplementation(LoadedDocument);
 
 const getTabLabels = () => screen.queryAllByRole('tab').map(({ props }) => props.accessibilityLabel);
 
@@ -25,6 +40,13 @@ function listSignedInPaths() {
   return readdirSync(`${ROUTES_DIRECTORY}/(app)`, { recursive: true })
     .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
     .map((file) => `/${file.replace(/\(\w+\)\/|\/?index|\.tsx/g, '').replace(/\[\w+\]/g, ID)}`);
+}
+
+function findScreenProblem() {
+  const crashScreen = screen.UNSAFE_queryByType(CrashScreen);
+  if (crashScreen) return crashScreen.props.error;
+  if (screen.UNSAFE_queryAllByType(Skeleton).length > 0) return 'still loading';
+  return screen.queryAllByText('Retry').length > 0 ? 'a request failed' : undefined;
 }
 
 const consoleError = jest.spyOn(console, 'error');
@@ -82,6 +104,28 @@ test.each([MEMBER, STAFF])(
     }
   },
 );
+
+describe('with the samples on a real server', () => {
+  let server: SampleServer;
+  beforeAll(async () => {
+    server = await startSampleServer();
+  });
+  afterAll(() => server.stop());
+
+  test.each(['member', 'newMember', 'staff'])('every screen of %s renders its loaded data', async (login) => {
+    await server.launchApp(login);
+
+    const problems = [];
+    for (const path of server.listPaths(login)) {
+      act(() => router.replace(path));
+      await server.answerRequests();
+      const problem = findScreenProblem();
+      if (problem) problems.push(`${path}: ${problem}`);
+    }
+
+    expect(problems).toEqual([]);
+  });
+});
 
 test('a notification tap that launches the app opens its target', async () => {
   const content = { data: { targetRoute: '/review' } };
