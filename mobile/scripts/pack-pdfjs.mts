@@ -2,6 +2,7 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { transform } from 'esbuild';
+import { parse } from 'postcss';
 import type { PdfjsFileName } from '../src/features/files/pdf/pdfjs-files';
 
 // Writes pdf.js into `public/` of the Expo project in the working directory. A phone build copies that directory
@@ -9,6 +10,8 @@ import type { PdfjsFileName } from '../src/features/files/pdf/pdfjs-files';
 
 const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 const OUTPUT_DIRECTORY = 'public/pdfjs';
+const READER_SELECTOR =
+  /^:root$|^\[data-main-rotation="\d+"\]$|pdfViewer|textLayer|annotationLayer|hidden(Canvas|Copy)Element/;
 
 function readText(path: string): Promise<string> {
   return readFile(join(PDFJS_DIRECTORY, path), 'utf8');
@@ -35,12 +38,20 @@ async function packDirectory(directory: string, namePattern: RegExp): Promise<st
   return JSON.stringify(Object.fromEntries(await Promise.all(entries)));
 }
 
-const stylesheet = (await readText('legacy/web/pdf_viewer.css')).replace(/url\("?images\/[^)]*\)/g, 'none');
+/** Keeps the rules for reading. Nine tenths of the stylesheet are for pdf.js's editors and dialogs. */
+async function packStylesheet(path: string): Promise<string> {
+  const root = parse((await readText(path)).replace(/url\("?images\/[^)]*\)/g, 'none'));
+  root.walkRules((rule) => {
+    if (!READER_SELECTOR.test(rule.selector)) rule.remove();
+  });
+  return (await transform(root.toString(), { loader: 'css', minify: true })).code;
+}
+
 const contentsByName: Record<PdfjsFileName, string> = {
   'library.js': await packScript('legacy/build/pdf.mjs'),
   'worker.js': await packScript('legacy/build/pdf.worker.mjs'),
   'viewer.js': await packScript('legacy/web/pdf_viewer.mjs'),
-  'viewer.css': (await transform(stylesheet, { loader: 'css', minify: true })).code,
+  'viewer.css': await packStylesheet('legacy/web/pdf_viewer.css'),
   'cmaps.json': await packDirectory('cmaps', /\.bcmap$/),
   'decoders.json': await packDirectory('wasm', /^(jbig2|openjpeg)\.wasm$/),
   'fonts.json': await packDirectory('standard_fonts', /\.(pfb|ttf)$/),

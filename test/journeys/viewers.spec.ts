@@ -96,7 +96,7 @@ test('going to the last page by its number or by find completes nothing', async 
 });
 
 test('leaving a document while its pages load logs no error', async ({ app, page, server }) => {
-  const id = await importDocument(server, await createPdf(300));
+  await importDocument(server, await createPdf(300));
   await app.open('/learn', await createMember(server));
   // Presses Back in the task that mounts pdf.js's viewer, before its worker can answer.
   await page.evaluate(() => {

@@ -2,16 +2,14 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { MIN_ZOOM, toggleZoom } from '@/lib/zoom';
 import { CompactFontScale } from '@/theme/font-scale';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SPACING } from '@/theme/tokens';
-import { ViewerFallback } from '../viewer-fallback';
 import type { PageChange } from './bridge-messages';
 
 const useStyles = createStylesHook(({ colors }) => ({
@@ -52,26 +50,16 @@ function FloatingButton({
 }
 
 interface PageOverlayProps {
-  /** Undefined until the document has opened. */
-  currentPage: PageChange | undefined;
+  currentPage: PageChange;
   zoom: number;
   onZoomChange(zoom: number): void;
   onPressPage(): void;
 }
 
-/** Floats over the pages: a skeleton while they load, then the zoom button and the page number. */
+/** The zoom button and the page number, which float over the pages. */
 export function PageOverlay({ currentPage, zoom, onZoomChange, onPressPage }: PageOverlayProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!currentPage) {
-    return (
-      <View style={StyleSheet.absoluteFill}>
-        <ViewerFallback>
-          <Skeleton shapes={['page']} />
-        </ViewerFallback>
-      </View>
-    );
-  }
   const { pageIndex, pageCount } = currentPage;
   const isZoomed = zoom > MIN_ZOOM;
   return (

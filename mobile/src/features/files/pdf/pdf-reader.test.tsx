@@ -8,7 +8,10 @@ import { PdfReader } from './pdf-reader';
 import PdfDocument from './webview/pdf-document';
 
 jest.mock('./webview/pdf-document', () => ({ __esModule: true, default: jest.fn() }));
-jest.mock('../queries', () => ({ useDownloadedFile: () => ({ data: { id: 'manual', sizeBytes: 1024 } }) }));
+jest.mock('../queries', () => ({
+  useDownloadedFile: () => ({ data: { id: 'manual', sizeBytes: 1024 } }),
+  useDownloadProgress: () => undefined,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

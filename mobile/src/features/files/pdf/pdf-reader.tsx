@@ -94,6 +94,7 @@ export function PdfReader(props: PdfReaderProps): ReactNode {
           key={file.id}
           mode="reader"
           file={file}
+          isOpening={!currentPage}
           failureAction={contentsButton}
           backgroundColor={colors.line}
           zoom={zoom}
@@ -104,12 +105,14 @@ export function PdfReader(props: PdfReaderProps): ReactNode {
           onOutlineLoad={setOutline}
           onFindResult={find.setResult}
         >
-          <PageOverlay
-            currentPage={currentPage}
-            zoom={zoom}
-            onZoomChange={setZoom}
-            onPressPage={contents.open}
-          />
+          {currentPage && (
+            <PageOverlay
+              currentPage={currentPage}
+              zoom={zoom}
+              onZoomChange={setZoom}
+              onPressPage={contents.open}
+            />
+          )}
         </PdfWebView>
       </View>
       {props.children}

@@ -3,12 +3,13 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { FailedState } from '@/components/query-state';
 import { useIsAppActive } from '@/lib/connectivity';
 import { getDevice } from '@/lib/device';
 import { LocalizedError } from '@/lib/error-message';
+import { useTheme } from '@/theme/theme-provider';
 import { DownloadFallback } from '../download-fallback';
 import type { FileReference } from '../file-cache';
 import { useDownloadedFile } from '../queries';
@@ -37,13 +38,23 @@ type PdfWebViewProps = PdfModeProps & {
   file: FileReference;
   /** Shown when the document cannot be opened. */
   failureAction?: ReactNode;
+  /** Keeps the skeleton over the WebView after the download has finished. */
+  isOpening?: boolean;
   /** Drawn over the WebView while it is mounted. */
   children?: ReactNode;
 };
 
 /** Downloads `file` and shows it with pdf.js in a WebView, because Android's WebView has no PDF viewer. */
-export function PdfWebView({ file, failureAction, children, ...modeProps }: PdfWebViewProps): ReactNode {
+export function PdfWebView({
+  file,
+  failureAction,
+  isOpening,
+  children,
+  ...modeProps
+}: PdfWebViewProps): ReactNode {
+  const { colors } = useTheme();
   const download = useDownloadedFile(file);
+  const storedFile = download.data;
   const isAppActive = useIsAppActive();
   const [failure, setFailure] = useState<PdfFailure>();
   // A WebView whose renderer process has been killed cannot be reloaded, so a new one is mounted.
@@ -59,14 +70,11 @@ export function PdfWebView({ file, failureAction, children, ...modeProps }: PdfW
     else setIsRendererGone(true);
   }
 
-  const storedFile = download.data;
-  if (!storedFile) {
-    return (
-      <ViewerFallback>
-        <DownloadFallback fileId={file.id} download={download} />
-      </ViewerFallback>
-    );
+  async function readBase64(offset: number, length: number): Promise<string> {
+    if (!storedFile) throw new Error(`File ${file.id} is not on the device`);
+    return getDevice().fileStore.readBase64(storedFile, { offset, length });
   }
+
   if (failure) {
     return (
       <ViewerFallback>
@@ -94,11 +102,19 @@ export function PdfWebView({ file, failureAction, children, ...modeProps }: PdfW
         pdfjsUrls={getDevice().pdfjsUrls}
         // Android has none of the standard PDF fonts, and its substitutes have other widths.
         usesSystemFonts={!isAndroid}
-        sizeBytes={storedFile.sizeBytes}
-        readBase64={(offset, length) => getDevice().fileStore.readBase64(storedFile, { offset, length })}
+        sizeBytes={storedFile?.sizeBytes ?? null}
+        readBase64={readBase64}
         onFailure={setFailure}
       />
-      {children}
+      {storedFile && !isOpening ? (
+        children
+      ) : (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
+          <ViewerFallback>
+            <DownloadFallback fileId={file.id} download={download} />
+          </ViewerFallback>
+        </View>
+      )}
     </>
   );
 }

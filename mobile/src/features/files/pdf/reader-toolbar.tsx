@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Icon, type IconComponent } from '@/components/icon';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/text';
@@ -20,7 +20,13 @@ export interface ToolbarAction {
   onPress(): void;
 }
 
-function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarAction): ReactNode {
+// Memoized, because the reader renders again for each page.
+const ToolbarButton = memo(function ToolbarButton({
+  icon,
+  label,
+  isDisabled,
+  onPress,
+}: ToolbarAction): ReactNode {
   const color = isDisabled ? 'muted' : 'primary';
   return (
     <Touchable feedback="fade" disabled={isDisabled} onPress={onPress} style={useStyles().action}>
@@ -30,7 +36,7 @@ function ToolbarButton({ icon, label, isDisabled, onPress }: ToolbarAction): Rea
       </Text>
     </Touchable>
   );
-}
+});
 
 export function ReaderToolbar({
   leading,

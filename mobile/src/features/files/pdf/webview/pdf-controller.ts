@@ -53,6 +53,8 @@ export function createPdfController(
   const zoomController = createZoomController(viewer, signal, (zoom) => getListeners().onZoomChange(zoom));
   let isHandlingScroll = false;
   let reportedPageIndex = -1;
+  // Cached, because reading it while a page is being drawn forces a layout.
+  let containerHeight = 0;
 
   function reportPage(): void {
     const pageIndex = viewer.currentPageNumber - 1;
@@ -70,12 +72,13 @@ export function createPdfController(
 
   /** Lets the last page scroll to the top. Otherwise the short pages at the end could never be the current one. */
   function padLastPage(): void {
-    const paddingBottom = container.clientHeight - viewer.getPageView(pageCount - 1).height;
+    const paddingBottom = containerHeight - viewer.getPageView(pageCount - 1).height;
     (viewer.viewer as HTMLElement).style.paddingBottom = `${Math.max(paddingBottom, 0)}px`;
   }
 
   function fitToContainer(): void {
     if (container.clientWidth === 0) return;
+    containerHeight = container.clientHeight;
     zoomController.fitToWidth();
     padLastPage();
   }
@@ -97,7 +100,7 @@ export function createPdfController(
     // A page has the size of the first one until it has been loaded.
     eventBus.on('pagerender', padLastPage);
   });
-  eventBus.on('pagerendered', async () => getListeners().onOutlineLoad(await readOutline(pdfDocument)), {
+  eventBus.on('textlayerrendered', async () => getListeners().onOutlineLoad(await readOutline(pdfDocument)), {
     once: true,
   });
   linkService.setViewer(viewer);

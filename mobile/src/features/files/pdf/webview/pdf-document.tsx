@@ -1,12 +1,12 @@
 'use dom';
 
 import type { DOMProps } from 'expo/dom';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFWorker } from 'pdfjs-dist';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { PdfFailure } from '../bridge-messages';
 import { PageCanvas } from './page-canvas';
 import { PageScroller, type PageScrollerProps } from './page-scroller';
-import { decodeBase64, loadPdfDocument, type RuntimeOptions } from './pdfjs-runtime';
+import { decodeBase64, loadPdfDocument, type RuntimeOptions, startRuntime } from './pdfjs-runtime';
 
 // The modules of this directory run inside the WebView.
 
@@ -27,12 +27,13 @@ interface PdfSourceProps extends RuntimeOptions {
   dom?: DOMProps;
   /** URI-encoded, because react-native-webview pastes the initial props into a template literal unescaped. */
   encodedLabel: string;
-  sizeBytes: number;
+  /** Null while the file downloads, which the WebView and pdf.js use to start. */
+  sizeBytes: number | null;
   readBase64(offset: number, length: number): Promise<string>;
   onFailure(failure: PdfFailure): void;
 }
 
-async function readBytes({ sizeBytes, readBase64 }: PdfSourceProps): Promise<Uint8Array> {
+async function readBytes(sizeBytes: number, readBase64: PdfSourceProps['readBase64']): Promise<Uint8Array> {
   const bytes = new Uint8Array(sizeBytes);
   for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
     bytes.set(decodeBase64(await readBase64(offset, Math.min(CHUNK_BYTES, sizeBytes - offset))), offset);
@@ -41,23 +42,37 @@ async function readBytes({ sizeBytes, readBase64 }: PdfSourceProps): Promise<Uin
 }
 
 export default function PdfDocument(props: PdfSourceProps & PdfModeProps): ReactNode {
+  const [worker, setWorker] = useState<PDFWorker>();
   const [pdfDocument, setPdfDocument] = useState<PDFDocumentProxy>();
 
-  const openDocument = useEffectEvent(async (signal: AbortSignal) => {
+  const loadRuntime = useEffectEvent((signal: AbortSignal) => {
+    startRuntime(props, signal).then(setWorker, () => {
+      if (!signal.aborted) props.onFailure('rendererFailed');
+    });
+  });
+  useEffect(() => {
+    const abortController = new AbortController();
+    loadRuntime(abortController.signal);
+    return () => abortController.abort();
+  }, []);
+
+  const openDocument = useEffectEvent(async (pdfWorker: PDFWorker, sizeBytes: number) => {
     try {
-      const loadedDocument = await loadPdfDocument(readBytes(props), props, signal);
+      const loadedDocument = await loadPdfDocument(
+        await readBytes(sizeBytes, props.readBase64),
+        pdfWorker,
+        props,
+      );
       // Rejects if the page tree is damaged.
       await loadedDocument.getPage(1);
       setPdfDocument(loadedDocument);
     } catch (error) {
-      if (!signal.aborted) props.onFailure(FAILURES_BY_ERROR_NAME[(error as Error).name] ?? 'rendererFailed');
+      props.onFailure(FAILURES_BY_ERROR_NAME[(error as Error).name] ?? 'rendererFailed');
     }
   });
   useEffect(() => {
-    const abortController = new AbortController();
-    void openDocument(abortController.signal);
-    return () => abortController.abort();
-  }, []);
+    if (worker && props.sizeBytes !== null) void openDocument(worker, props.sizeBytes);
+  }, [worker, props.sizeBytes]);
 
   if (!pdfDocument) return null;
   const label = decodeURIComponent(props.encodedLabel);

@@ -108,16 +108,25 @@ function createFileFactory(packUrl: string): object {
   };
 }
 
-/** Loads pdf.js while `bytes` are still arriving. The document is usable until `signal` aborts. */
-export async function loadPdfDocument(
-  bytes: Promise<Uint8Array>,
+/** Loads pdf.js. Its worker, and so any document that it opens, is usable until `signal` aborts. */
+export async function startRuntime(
   options: RuntimeOptions,
   signal: AbortSignal,
+): Promise<PdfLibrary.PDFWorker> {
+  // The worker starts first, so that it compiles on its own thread while the library runs on this one.
+  const port = await startWorker(options, signal);
+  await loadLibrary(options);
+  return pdfjsLib.PDFWorker.create({ port });
+}
+
+export function loadPdfDocument(
+  data: Uint8Array,
+  worker: PdfLibrary.PDFWorker,
+  options: RuntimeOptions,
 ): Promise<PdfLibrary.PDFDocumentProxy> {
-  const [port, data] = await Promise.all([startWorker(options, signal), bytes, loadLibrary(options)]);
   return pdfjsLib.getDocument({
     data,
-    worker: pdfjsLib.PDFWorker.create({ port }),
+    worker,
     // Without this, the viewer loads every page as soon as it has drawn the first.
     disableAutoFetch: true,
     isEvalSupported: false,
