@@ -38,7 +38,7 @@ async function packDirectory(directory: string, namePattern: RegExp): Promise<st
   return JSON.stringify(Object.fromEntries(await Promise.all(entries)));
 }
 
-/** Keeps the rules for reading. Nine tenths of the stylesheet are for pdf.js's editors and dialogs. */
+/** Keeps the rules for reading. Most of the stylesheet is for pdf.js's editors and dialogs. */
 async function packStylesheet(path: string): Promise<string> {
   const root = parse((await readText(path)).replace(/url\("?images\/[^)]*\)/g, 'none'));
   root.walkRules((rule) => {

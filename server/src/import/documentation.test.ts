@@ -13,6 +13,8 @@ const DOCS_DIRECTORY = new URL('../../../docs/', import.meta.url);
 const MEDIA_FACTORIES = {
   '.pdf': createPdf,
   '.mp4': readTestVideo,
+  '.vtt': () => 'WEBVTT\n\n00:01.000 --> 00:02.000\nWash',
+  '.srt': () => '1\n00:00:01,000 --> 00:00:02,000\nWash',
   '.png': createImage,
   '.jpg': createImage,
 };

@@ -90,6 +90,8 @@ export function PdfWebView({
     // On Android, react-native-webview injects the initial props after the page has read them, leaving it blank.
     useExpoDOMWebView: isAndroid,
     bounces: false,
+    // A drag on a preview scrolls the screen around it.
+    scrollEnabled: modeProps.mode === 'reader',
     onRenderProcessGone: handleRendererGone,
     onContentProcessDidTerminate: handleRendererGone,
   };

@@ -49,6 +49,7 @@ export function VideoOverlay({
   children,
 }: VideoOverlayProps): ReactNode {
   const { t } = useTranslation();
+  // As a style, the insets offset the absolute layer from the window's edges.
   const insets = useSafeAreaInsets();
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
