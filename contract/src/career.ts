@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { displayNameSchema } from './auth';
 import { preferredConditionsSchema } from './career-conditions';
 import { qualificationSchema, skillSchema, workPositionSchema } from './career-entries';
+import { certificateSchema } from './certificates';
 import { idSchema } from './common';
 import { timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -42,6 +43,8 @@ export const resumeSchema = sharedProfileSchema.omit({ photoUrl: true }).extend(
   qualifications: z.array(
     qualificationSchema.pick({ id: true, name: true, issuer: true, issuedOn: true, verifyStatus: true }),
   ),
+  /** Issued through Sonbit, and chosen by the member. */
+  certificates: z.array(certificateSchema.omit({ onResume: true, score: true })).default([]),
   /** Null until the résumé is first saved. */
   savedAt: timestampSchema.nullable(),
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { certificateIdSchema } from './certificates';
 import { idParamsSchema, idSchema } from './common';
 import { timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -41,6 +42,7 @@ const attemptSchema = z.discriminatedUnion('status', [
     passed: z.boolean(),
     /** The questions have no answer keys or explanations until the account passes the exam. */
     answersHidden: z.boolean(),
+    certificateId: certificateIdSchema,
   }),
 ]);
 export type Attempt = z.infer<typeof attemptSchema>;

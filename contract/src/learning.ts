@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { certificateIdSchema } from './certificates';
 import { fieldTagSchema, idParamsSchema, idSchema, noContentSchema } from './common';
 import { dateSchema, timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -116,6 +117,8 @@ const courseSchema = courseSummarySchema.extend({
   description: z.string(),
   lessons: z.array(materialSummarySchema),
   exam: courseExamSchema.nullable(),
+  /** Null again while a renewed assignment is unfinished. */
+  certificateId: certificateIdSchema,
 });
 export type Course = z.infer<typeof courseSchema>;
 

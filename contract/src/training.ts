@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { certificateIdSchema } from './certificates';
 import { fieldTagSchema, idParamsSchema, idSchema, noContentSchema } from './common';
 import { dateSchema, timestampSchema } from './dates';
 import { defineEndpoint } from './endpoint';
@@ -145,6 +146,7 @@ const bookingSchema = bookingSummarySchema.extend({
   notices: z.array(programNoticeSchema),
   /** For a booking without a seat, the account's booking of the same program that holds one. */
   replacementId: idSchema.nullable().default(null),
+  certificateId: certificateIdSchema,
 });
 export type Booking = z.infer<typeof bookingSchema>;
 

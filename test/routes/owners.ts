@@ -39,6 +39,7 @@ function buildContent({ reference }) {
     ],
     courses: [
       buildCourse('publicCourse', ['publicMaterial'], { exam: buildExam(2), practice: buildPractice(2) }),
+      buildCourse('courseWithoutExam', ['publicMaterial']),
       buildCourse('privateCourse', ['privateMaterial'], { ...privateItem, exam: buildExam(2) }),
     ],
     assignments: [{ ...record, course: 'privateCourse' }],
@@ -89,6 +90,7 @@ async function createMemberRows(server, member, catalogIds) {
     practiceQuestion,
     program,
     booking,
+    certificate: (await call('GET /certificates')).items[0],
     openJob: jobs[1],
     notice: booking.notices[0],
     alert: (await call('GET /alerts')).items[0],

@@ -4,6 +4,7 @@ import { toEndpoint } from './owners';
 import { ACCOUNTS_ROUTES } from './table/accounts';
 import { ALERTS_ROUTES } from './table/alerts';
 import { CAREER_ROUTES } from './table/career';
+import { CERTIFICATES_ROUTES } from './table/certificates';
 import { EXAMS_ROUTES } from './table/exams';
 import { FILES_ROUTES } from './table/files';
 import { LEARNING_ROUTES } from './table/learning';
@@ -26,6 +27,7 @@ export const ROUTE_TABLE = {
   ...NOTES_ROUTES,
   ...REVIEW_ROUTES,
   ...TRAINING_ROUTES,
+  ...CERTIFICATES_ROUTES,
   ...CAREER_ROUTES,
   ...WORK_ROUTES,
 };

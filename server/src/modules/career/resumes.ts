@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
+import { listResumeCertificates } from '../certificates/certificates';
 import { runCareerTransaction } from './career-transaction';
 import { positionKind, qualificationKind, skillKind } from './entry-kinds';
 import { selectEntryRows } from './entry-routes';
@@ -40,6 +41,7 @@ export async function getResume(db: Executor, account: Account): Promise<Resume>
     ...requireFound(await findProfileRow(db, account.id)),
     ...(await getResumeEntries(db, account.id)),
     ...(row ?? EMPTY_RESUME_FIELDS),
+    certificates: await listResumeCertificates(db, account.id),
     email: account.email,
     savedAt: row?.savedAt.toISOString() ?? null,
   } satisfies Resume);

@@ -11,6 +11,7 @@ import { toQuestion, toSolution } from '../questions/question-content';
 import { type AskedQuestion, getLatestKey, listAskedQuestions, selectVersions } from './asked-questions';
 import { buildGradedCondition, getGradedAt } from './attempt-status';
 import { closeAttempts } from './close-attempts';
+import { findAttemptCertificateId } from './course-certificates';
 import { areAnswersHidden } from './hidden-answers';
 import { type AttemptRow, examAttempts } from './tables';
 
@@ -59,7 +60,17 @@ export async function buildAttempt(
 
   const answersHidden = await areAnswersHidden(db, row, now);
   const questions = askedQuestions.map((asked) => toGradedQuestion(settings, asked, answersHidden));
-  return { ...attempt, status: 'graded', submittedAt, score, passed, answersHidden, questions };
+  const certificateId = await findAttemptCertificateId(db, row);
+  return {
+    ...attempt,
+    status: 'graded',
+    submittedAt,
+    score,
+    passed,
+    answersHidden,
+    certificateId,
+    questions,
+  };
 }
 
 export function isOwnAttempt(accountId: string, attemptId: string): SQL | undefined {

@@ -6,6 +6,7 @@ import type { Executor } from '../../database/connection';
 import { equalsAny } from '../../database/queries';
 import { finishCourseAssignees } from '../catalog/finish-assignees';
 import { assignees, assignments, courseCompletions, courseProgress } from '../catalog/tables';
+import { issueCourseCertificates } from './course-certificates';
 import { type CompletionScope, type CourseStanding, listCourseStandings } from './course-standings';
 
 /** An attempt starts only at 100%, so a pass stands even if the course has since gained a lesson or been archived. */
@@ -59,8 +60,8 @@ async function saveCourseProgress(
 
 /**
  * Stores, for each account and course of `scope`, that it reached 100%, that it was completed (its exam, if any,
- * is also passed), and which assignments that finishes. Idempotent. Call after anything that can complete a course:
- * a completed lesson, a graded attempt, or a change of its content.
+ * is also passed) with its certificate, and which assignments that finishes. Idempotent. Call after anything that can
+ * complete a course: a completed lesson, a graded attempt, or a change of its content.
  */
 export async function recordCourseCompletions(
   tx: Executor,
@@ -79,8 +80,15 @@ export async function recordCourseCompletions(
   if (finishedStandings.length === 0) return;
   await saveCourseProgress(tx, finishedStandings, { lastStudiedAt: null });
   const completions = finishedStandings.filter(({ isRecorded }) => !isRecorded).map(buildCompletion);
-  for (const batch of splitIntoBatches(completions))
-    await tx.insert(courseCompletions).values(batch).onConflictDoNothing();
+  for (const batch of splitIntoBatches(completions)) {
+    const insertedRows = await tx
+      .insert(courseCompletions)
+      .values(batch)
+      .onConflictDoNothing()
+      .returning({ id: courseCompletions.id });
+    const completionIds = insertedRows.map(({ id }) => id);
+    await issueCourseCertificates(tx, completionIds, now);
+  }
   await finishCourseAssignees(
     tx,
     and(equalsAny(assignments.courseId, courseIds), accountIds && equalsAny(assignees.accountId, accountIds)),

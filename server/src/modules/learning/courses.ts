@@ -6,9 +6,11 @@ import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
 import { isVisibleTo } from '../catalog/access';
+import { buildCountedCondition, selectCourseCountsFrom } from '../catalog/assignments';
 import { HAS_LESSONS } from '../catalog/course-progress';
-import { courseLessons, courses, materials } from '../catalog/tables';
+import { courseCompletions, courseLessons, courses, materials } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
+import { selectCourseCertificateId } from '../exams/course-certificates';
 import { examAttempts, exams } from '../exams/tables';
 import { defineCatalogList } from './catalog-list';
 import { ACCOUNT_ID, getViewerValues, NOW, VIEWER } from './catalog-sql';
@@ -44,6 +46,17 @@ const EXAM_JSON = buildJsonObject({
   ),
 });
 
+const CERTIFICATE_ID = selectCourseCertificateId(
+  and(
+    eq(courseCompletions.accountId, ACCOUNT_ID),
+    eq(courseCompletions.courseId, courses.id),
+    buildCountedCondition(
+      courseCompletions.startedAt,
+      selectCourseCountsFrom(courseCompletions.accountId, courseCompletions.courseId),
+    ),
+  ),
+);
+
 const getCourseQuery = definePreparedQuery((db) =>
   db
     .select({
@@ -58,6 +71,7 @@ const getCourseQuery = definePreparedQuery((db) =>
           .orderBy(courseLessons.position),
       ),
       exam: toScalar(selectValue(EXAM_JSON).from(exams).where(IS_EXAM_OF_COURSE)),
+      certificateId: CERTIFICATE_ID,
     })
     .from(courses)
     .where(and(eq(courses.id, sql.placeholder('courseId')), isVisibleTo(courses, VIEWER), HAS_LESSONS))
@@ -69,11 +83,12 @@ export async function getCourse(context: AppContext, account: Account, courseId:
     ...getViewerValues(account, context.clock.now()),
     courseId,
   });
-  const { plan, course, description, lessons, exam } = requireFound(row);
+  const { plan, course, description, lessons, exam, certificateId } = requireFound(row);
   const summary = toCourseSummary(course, plan, context);
   return {
     ...summary,
     description,
+    certificateId,
     lessons: lessons.map((lesson) => toLessonSummary(lesson, plan, courseId)),
     exam: exam && { ...exam, unlocked: summary.completionPercent === 100 },
   };

@@ -6,6 +6,7 @@ import type { AppContext } from '../../context';
 import { getLearnerToday } from '../../http/request-headers';
 import { addRoute } from '../../http/route';
 import { getSubtitles } from '../catalog/subtitles';
+import { registerCertificateRoutes } from './certificate-routes';
 import { getCourseManifest } from './course-manifest';
 import { getCourse, listCourses } from './courses';
 import { listHistory } from './history';
@@ -16,6 +17,7 @@ import { getStudyProgress } from './study-progress';
 import { recordStudyTime } from './study-time';
 
 export function registerLearningRoutes(app: FastifyInstance, context: AppContext): void {
+  registerCertificateRoutes(app, context);
   const { db, clock } = context;
   addRoute(app, learningApi.getHome, ({ account, request }) =>
     getLearnHome(context, account, getLearnerToday(request, clock)),

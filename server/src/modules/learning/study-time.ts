@@ -8,6 +8,7 @@ import { getOnlyRow, lockKey } from '../../database/queries';
 import { selectValue, toScalar } from '../../database/subqueries';
 import { isInAudience } from '../catalog/access';
 import { type CatalogTable, courses, materials, studySessions } from '../catalog/tables';
+import { addLateStudyTime } from '../exams/course-certificates';
 import { learningErrors } from './errors';
 
 /** Null for content that the account cannot have studied. Its time still counts, for no content. */
@@ -55,5 +56,6 @@ export async function recordStudyTime(
         and(eq(studySessions.accountId, account.id), eq(studySessions.date, getOnlyRow(storedRows).date)),
       );
     if (getOnlyRow(totals).seconds > secondsInDay) throw learningErrors.create('daily_study_limit');
+    await addLateStudyTime(tx, account.id, clock.now());
   });
 }

@@ -7,6 +7,7 @@ import type { Executor } from '../../database/connection';
 import { getOnlyRow } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
+import { findAttendanceCertificateId } from './attendance-certificates';
 import { isNoticeUnread, listNotices } from './notices';
 import { isHoldingSeat } from './seats';
 import { sessionVenueColumns, toSessionTime } from './sessions';
@@ -101,6 +102,7 @@ export async function getBooking(
     ...summary,
     notices: await listNotices(context, bookingId),
     replacementId: await findReplacementId(context.db, summary),
+    certificateId: await findAttendanceCertificateId(context.db, bookingId),
   };
 }
 

@@ -10,6 +10,7 @@ import { createAlerts } from '../alerts/alerts';
 import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
+import { issueAttendanceCertificate, withdrawAttendanceCertificate } from './attendance-certificates';
 import { changeBookingStatus, type LockedBooking, lockBooking } from './booking-writes';
 import { trainingErrors } from './errors';
 import { lockBookings, lockSessions } from './locks';
@@ -103,6 +104,8 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
       throw trainingErrors.create('session_not_started', { id });
 
     await changeBookingStatus(tx, booking, { status, decisionReason: reason });
+    if (status === 'attended') await issueAttendanceCertificate(tx, booking, now);
+    if (booking.status === 'attended') await withdrawAttendanceCertificate(tx, id);
     await createAlerts(tx, now, [
       {
         accountId,
