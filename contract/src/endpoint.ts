@@ -25,8 +25,13 @@ export interface Endpoint {
 
 type RequestPart = 'params' | 'query' | 'body';
 
+/** `query`, if none of its fields is required. */
+type OptionalPart<E extends Endpoint> = Record<never, never> extends z.input<E['query']> ? 'query' : never;
+
 /** What a client passes: exactly the request parts that the endpoint declares. */
-export type EndpointInput<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.input<E[Part]> };
+export type EndpointInput<E extends Endpoint> = {
+  [Part in Exclude<RequestPart, OptionalPart<E>> & keyof E]: z.input<E[Part]>;
+} & { [Part in OptionalPart<E> & keyof E]?: z.input<E[Part]> };
 
 /** What a handler receives after validation. */
 export type EndpointRequest<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> };

@@ -3,6 +3,14 @@ import type { LessonProgress, MaterialSummary, MaterialType } from './learning';
 /** The most lessons that Continue lists. */
 export const CONTINUE_LIMIT = 6;
 
+/** The most cards in one page of a deck. */
+export const CARD_PAGE_SIZE = 100;
+
+/** Returns the position of the first card in the page that holds `position`. */
+export function getCardPageOffset(position: number): number {
+  return position - (position % CARD_PAGE_SIZE);
+}
+
 /** Whether paging to `position` completes the material. No position completes a video. */
 export function isCompletingPosition(
   { type, length }: Pick<MaterialSummary, 'type' | 'length'>,

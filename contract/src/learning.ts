@@ -14,8 +14,10 @@ export const MATERIAL_TYPES = ['card', 'document', 'video'] as const;
 export const materialTypeSchema = z.enum(MATERIAL_TYPES);
 export type MaterialType = z.infer<typeof materialTypeSchema>;
 
+export const MAX_POSITION = SECONDS_PER_DAY;
 /** A zero-based card or page index, or a second of a video. */
-export const positionSchema = z.int().min(0).max(SECONDS_PER_DAY);
+export const positionSchema = z.int().min(0).max(MAX_POSITION);
+const positionParameterSchema = z.coerce.number<number>().int().min(0).max(MAX_POSITION);
 
 const assignmentSchema = z.object({
   dueDate: dateSchema.nullable(),
@@ -60,12 +62,33 @@ const cardSchema = z.object({
 });
 export type Card = z.infer<typeof cardSchema>;
 
+const deckBodySchema = z.object({
+  cards: z.array(cardSchema),
+  /** Present only if `cards` is one page of a longer deck. */
+  page: z
+    .object({
+      /** The position of the first of `cards`. */
+      offset: z.int(),
+      /** The positions of the requested card and of the cards on which the account has notes. */
+      anchors: z.array(z.object({ cardId: idSchema, position: z.int() })),
+    })
+    .optional(),
+});
+
+const deckQuerySchema = z.object({
+  /** Limits a deck to one page: that of `cardId`, or else of `position`, or else of the saved card. */
+  paged: z.union([z.boolean(), z.stringbool()]).default(false),
+  cardId: idSchema.optional(),
+  position: positionParameterSchema.optional(),
+});
+export type DeckQuery = z.infer<typeof deckQuerySchema>;
+
 /** `courseId` is the course in which the account is taking the material, which supplies the next lesson. */
 const materialBaseSchema = materialSummarySchema.extend({ courseId: idSchema.nullable() });
 export type ContinueItem = z.infer<typeof materialBaseSchema>;
 
 const materialSchema = z.discriminatedUnion('type', [
-  materialBaseSchema.extend({ type: z.literal('card'), body: z.object({ cards: z.array(cardSchema) }) }),
+  materialBaseSchema.extend({ type: z.literal('card'), body: deckBodySchema }),
   materialBaseSchema.extend({
     type: z.literal('document'),
     body: z.object({ documentUrl: z.string(), file: fileDetailsSchema }),
@@ -219,7 +242,17 @@ export const learningApi = {
     summary: 'Read a material with its body',
     access: 'learning',
     params: idParamsSchema,
+    query: deckQuerySchema,
     response: materialSchema,
+  }),
+  getCardPage: defineEndpoint({
+    method: 'GET',
+    path: '/materials/:id/cards',
+    summary: 'Read up to 100 cards of a deck, from a zero-based offset',
+    access: 'learning',
+    params: idParamsSchema,
+    query: z.object({ offset: positionParameterSchema.default(0) }),
+    response: z.object({ cards: z.array(cardSchema) }),
   }),
   saveProgress: defineEndpoint({
     method: 'PUT',

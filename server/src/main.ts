@@ -5,6 +5,7 @@ import { buildApp } from './app';
 import { closeContext, createContext, systemClock } from './context';
 import { createLogger } from './logger';
 import { migrateDatabase } from './migrate';
+import { runPassageBackfill } from './modules/catalog/passage-backfill';
 import { parseSettings, SettingsError } from './settings';
 
 // Leaves a second of the documented 25 for the exit itself.
@@ -36,12 +37,15 @@ async function startServer(): Promise<void> {
   const context = createContext(settings, logger, systemClock, { queryTimeoutMs: QUERY_TIMEOUT_MS });
   await migrateDatabase(context.db);
   const app = await buildApp(context);
+  const backfillController = new AbortController();
+  app.addHook('preClose', async () => backfillController.abort());
   app.addHook('onClose', () => closeContext(context));
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => shutDown(app));
   await app.ready();
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: Error) => {
     throw new SettingsError(`HOST and PORT are not usable: ${error.message}`);
   });
+  void runPassageBackfill(context, backfillController.signal);
 }
 
 try {

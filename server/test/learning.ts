@@ -9,17 +9,23 @@ import type { TestServer } from './test-server';
 
 const CATALOG_DEFAULTS = { audience: 'public', fieldTag: 'nursing' };
 
+export function buildCards(
+  deckKey: string,
+  cardCount: number,
+): { title: string; text: string; picture?: string }[] {
+  return Array.from({ length: cardCount }, (_, index) => ({
+    title: `${deckKey} card ${index + 1}`,
+    text: `${deckKey} text ${index + 1}`,
+  }));
+}
+
 /** An import row for a material whose key is also its title. */
 export function buildMaterial(key: string, values: object = {}): object {
-  const cards = [1, 2, 3].map((number) => ({
-    title: `${key} card ${number}`,
-    text: `${key} text ${number}`,
-  }));
   return {
     ...CATALOG_DEFAULTS,
     key,
     title: key,
-    ...('type' in values ? {} : { type: 'card', cards }),
+    ...('type' in values ? {} : { type: 'card', cards: buildCards(key, 3) }),
     ...values,
   };
 }

@@ -46,7 +46,7 @@ interface VirtualListProps<Item> {
   /** Scrolls back to the top when this value changes. */
   scrollResetKey?: string;
   /** Defaults to the item's id. */
-  getKey?(item: Item): string;
+  getKey?(item: Item, index: number): string;
 }
 
 /** The body of a `Screen` with the `list` layout. It mounts only the rows near the viewport. */

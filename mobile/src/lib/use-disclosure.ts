@@ -7,7 +7,7 @@ export interface Disclosure {
 }
 
 /** The open state of a sheet or an expandable section. */
-export function useDisclosure(): Disclosure {
-  const [isOpen, setIsOpen] = useState(false);
+export function useDisclosure(isInitiallyOpen = false): Disclosure {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return useMemo(() => ({ isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false) }), [isOpen]);
 }

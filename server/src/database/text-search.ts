@@ -10,18 +10,30 @@ import { hideFromPlanner } from './planner';
 const INDEXED_NGRAMS = sql`((string_to_array(search_text, null) || split_bigrams(search_text)) collate "C")`;
 // Every lookup reads the index's whole pending list, but without one an import takes much longer.
 const PENDING_LIST_LIMIT_KB = 256;
-const SCAN_ROW_COUNT = hideFromPlanner(250, 'int');
 
 /** The values of the placeholders that a search uses. */
 export interface TextSearch {
+  words: string[];
   patterns: string[];
   ngrams: string[];
 }
 
 export const MATCHES_SEARCH = buildSearchCondition(sql`search_text`);
-const HAS_SEARCH_NGRAMS = sql`${INDEXED_NGRAMS} @> ${hideFromPlanner(sql.placeholder('ngrams'), 'text[]')}`;
 
-interface RowSelection {
+/** How a search uses a table's search index. */
+export interface IndexLookup {
+  /** Selects, by the index, at least the rows that match. */
+  condition: SQL;
+  /** The number of rows that are read in order before the index is used. */
+  scanRowCount: number;
+}
+
+const BIGRAM_LOOKUP: IndexLookup = {
+  condition: sql`${INDEXED_NGRAMS} @> ${hideFromPlanner(sql.placeholder('ngrams'), 'text[]')}`,
+  scanRowCount: 250,
+};
+
+export interface RowSelection {
   table: SQL;
   condition: SQL | undefined;
   /** Unqualified columns, in an order that an index provides. */
@@ -29,6 +41,8 @@ interface RowSelection {
   limit: SQL;
   /** Whether the rows must also match a `TextSearch`. */
   isSearch?: boolean;
+  /** Defaults to the index of `createSearchIndex`. */
+  lookup?: IndexLookup;
 }
 
 export function createSearchIndex(tableName: string): IndexBuilder {
@@ -62,7 +76,7 @@ function splitNgrams(word: string): string[] {
 export function parseTextSearch(query = ''): TextSearch | undefined {
   const words = splitSearchWords(query);
   if (words.length === 0) return undefined;
-  return { patterns: words.map(buildLikePattern), ngrams: words.flatMap(splitNgrams) };
+  return { words, patterns: words.map(buildLikePattern), ngrams: words.flatMap(splitNgrams) };
 }
 
 /**
@@ -70,22 +84,30 @@ export function parseTextSearch(query = ''): TextSearch | undefined {
  * In a search, a common term fills the limit within the first rows, so only a rare one is looked up in the
  * search index. The planner cannot make that choice, because it has no statistics on substrings.
  */
-export function selectFirstRows({ table, condition = sql`true`, order, limit, isSearch }: RowSelection): SQL {
+export function selectFirstRows({
+  table,
+  condition = sql`true`,
+  order,
+  limit,
+  isSearch,
+  lookup = BIGRAM_LOOKUP,
+}: RowSelection): SQL {
   const fromOrderedRows = sql`from ${table} where ${condition} order by ${order}`;
   if (!isSearch) return sql`select * ${fromOrderedRows} limit ${hideFromPlanner(limit, 'int')}`;
 
+  const scanRowCount = hideFromPlanner(lookup.scanRowCount, 'int');
   const needsLookup = sql`(select count(*) from scanned_matches) < ${limit}
-    and exists (select ${fromOrderedRows} offset ${SCAN_ROW_COUNT})`;
+    and exists (select ${fromOrderedRows} offset ${scanRowCount})`;
   // `is true` keeps the planner from using an index on `condition` in place of the search index.
   return sql`
     with scanned_matches as (
-      select * from (select * ${fromOrderedRows} limit ${SCAN_ROW_COUNT}) scanned
+      select * from (select * ${fromOrderedRows} limit ${scanRowCount}) scanned
       where ${MATCHES_SEARCH} limit ${limit}
     )
     select * from scanned_matches
     union all
     select * from ${table}
-    where ${needsLookup} and ${HAS_SEARCH_NGRAMS} and ${MATCHES_SEARCH} and (${condition}) is true
+    where ${needsLookup} and ${lookup.condition} and ${MATCHES_SEARCH} and (${condition}) is true
       and id not in (select id from scanned_matches)
     order by ${order} limit ${limit}`;
 }

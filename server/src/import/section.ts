@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import type { AppContext } from '../context';
-import type { Executor } from '../database/connection';
+import type { Database, Executor } from '../database/connection';
 import type { Actor, OperatorRole } from '../modules/auth/actor';
 import type { MediaStaging } from '../modules/files/media-staging';
 import type { FileSource } from './file-source';
@@ -75,6 +75,8 @@ export interface ImportSection<Value = unknown> {
   roles: readonly OperatorRole[];
   rowSchema: z.ZodType<Value>;
   spreadsheetFields?: SpreadsheetField[];
+  /** Does a row's slow work on its files before the transaction, where `media` keeps the result. */
+  stageRow?(db: Database, media: MediaStaging, row: ImportRow<Value>): Promise<void>;
   importRows(run: ImportRun, rows: ImportRow<Value>[]): Promise<void>;
 }
 

@@ -39,7 +39,8 @@ interface PositionListProps<Item> {
   /** The item that the viewer is showing. The list opens at it and follows it. */
   currentIndex?: number;
   toolbar: ReactNode;
-  empty: { icon: IconComponent; text: string };
+  /** Omit it for a list that always has an item. */
+  empty?: { icon: IconComponent; text: string };
   fallback?: ReactNode;
   footer?: ReactNode;
   renderItem(item: Item, isCurrent: boolean): ReactNode;
@@ -96,13 +97,15 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       ListHeaderComponent={<View>{toolbar}</View>}
-      ListEmptyComponent={<View style={styles.padded}>{items ? <IconCaption {...empty} /> : fallback}</View>}
+      ListEmptyComponent={
+        <View style={styles.padded}>{items ? empty && <IconCaption {...empty} /> : fallback}</View>
+      }
       ListFooterComponent={<View style={styles.padded}>{footer}</View>}
     />
   );
 }
 
-/** A virtualized list of the places in a document or a video: an outline, a transcript or notes. */
+/** A virtualized list of the positions in a lesson: an outline, a transcript, cards or notes. */
 export function PositionList<Item>({ listKey, toolbar, ...props }: PositionListProps<Item>): ReactNode {
   const isToolbarPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_TOOLBAR;
   const paddedToolbar = (

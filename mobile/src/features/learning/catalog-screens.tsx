@@ -9,7 +9,6 @@ import type { EmptyStateProps } from '@/components/empty-state';
 import { DetailHeader } from '@/components/header';
 import { IconCaption } from '@/components/icon-caption';
 import { Screen } from '@/components/screen';
-import { Segments } from '@/components/segments';
 import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
 import { useIsOnline } from '@/lib/connectivity';
@@ -20,14 +19,9 @@ import { MaterialRow } from './material-row';
 import { MaterialTypeFilter } from './material-type-filter';
 import { useCourseCatalog, useMaterialCatalog } from './use-catalog';
 
-const CATALOGS = ['materials', 'courses'] as const;
-type Catalog = (typeof CATALOGS)[number];
-
-/** Lists `fixedCatalog`, or lets the user search both catalogs. */
-function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode {
+function CatalogScreen({ catalog }: { catalog: 'materials' | 'courses' }): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ type?: string }>();
-  const [catalog, setCatalog] = useState(fixedCatalog ?? 'materials');
   const [type, setType] = useState<MaterialType | undefined>(materialTypeSchema.safeParse(params.type).data);
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText.trim()) || undefined;
@@ -54,20 +48,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
         };
   const toolbar = (
     <>
-      <SearchField
-        label={t('learning.searchByTitle')}
-        value={searchText}
-        onChange={setSearchText}
-        autoFocus={!fixedCatalog}
-      />
-      {!fixedCatalog && (
-        <Segments
-          label={t('common.search')}
-          options={CATALOGS.map((value) => ({ value, label: t(`learning.${value}`) }))}
-          value={catalog}
-          onChange={setCatalog}
-        />
-      )}
+      <SearchField label={t('learning.searchByTitle')} value={searchText} onChange={setSearchText} />
       {catalog === 'materials' && <MaterialTypeFilter value={type} onChange={setType} />}
       {q && !isOnline && <IconCaption icon={Info} text={t('learning.searchedSavedOnly')} />}
     </>
@@ -76,15 +57,7 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
   const listProps = { toolbar, empty, scrollResetKey: `${catalog}/${type}/${q}` };
 
   return (
-    <Screen
-      layout="list"
-      header={
-        <DetailHeader
-          title={fixedCatalog ? t(`learning.${fixedCatalog}`) : t('common.search')}
-          parentHref="/learn"
-        />
-      }
-    >
+    <Screen layout="list" header={<DetailHeader title={t(`learning.${catalog}`)} parentHref="/learn" />}>
       {catalog === 'materials' ? (
         <VirtualList
           query={materialsQuery}
@@ -105,13 +78,9 @@ function CatalogScreen({ fixedCatalog }: { fixedCatalog?: Catalog }): ReactNode 
 }
 
 export function MaterialsScreen(): ReactNode {
-  return <CatalogScreen fixedCatalog="materials" />;
+  return <CatalogScreen catalog="materials" />;
 }
 
 export function CoursesScreen(): ReactNode {
-  return <CatalogScreen fixedCatalog="courses" />;
-}
-
-export function SearchScreen(): ReactNode {
-  return <CatalogScreen />;
+  return <CatalogScreen catalog="courses" />;
 }

@@ -19,7 +19,7 @@ import { useAccount } from '@/lib/session/session-provider';
 import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { useAssignmentStatus } from './assignment-status';
 
-function useIsAvailableOffline(id: string): boolean {
+export function useIsAvailableOffline(id: string): boolean {
   const material = useQueryClient().getQueryData(getQueryKey(learningApi.getMaterial, { params: { id } }));
   const storedFile = useStoredFile(material?.type === 'document' ? material.body.file.id : undefined);
   const isSaved = useIsPartSaved(id);

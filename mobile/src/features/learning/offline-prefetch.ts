@@ -1,5 +1,5 @@
 import { isContentLocked } from '@sonbit/contract/access';
-import { type Card, learningApi, type MaterialSummary } from '@sonbit/contract/learning';
+import { type Card, learningApi, type Material, type MaterialSummary } from '@sonbit/contract/learning';
 import { useEffect } from 'react';
 import { getFileCache } from '@/features/files/file-cache';
 import { toImageReference } from '@/features/files/queries';
@@ -8,6 +8,9 @@ import { useIsOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 import { useAccount, useSession } from '@/lib/session/session-provider';
+import { MAX_ENTRY_BYTES } from '@/lib/storage/query-persistence';
+import { countUtf8Bytes } from '@/lib/storage/storage-area';
+import { buildMaterialQueryOptions, getCardPageInput, listCardPageOffsets } from './material-query';
 
 const PREFETCH_STALE_TIME_MS = 600_000;
 
@@ -17,16 +20,34 @@ async function saveCardImages(session: Session, cards: Card[]): Promise<void> {
   }
 }
 
+/** Caches pages from the saved card on, up to the size of one response, so that a deck cannot evict the whole cache. */
+async function cacheDeckCards({ api, queryClient }: Session, deck: Material<'card'>): Promise<Card[]> {
+  if (!deck.body.page) return deck.body.cards;
+  const offsets = listCardPageOffsets(deck);
+  const startIndex = offsets.indexOf(deck.body.page.offset);
+  const cards: Card[] = [];
+  let sizeBytes = 0;
+  for (const offset of [...offsets.slice(startIndex), ...offsets.slice(0, startIndex)]) {
+    const page = await queryClient.fetchQuery({
+      ...buildQueryOptions(api, learningApi.getCardPage, getCardPageInput(deck.id, offset)),
+      staleTime: PREFETCH_STALE_TIME_MS,
+    });
+    cards.push(...page.cards);
+    sizeBytes += countUtf8Bytes(JSON.stringify(page));
+    if (sizeBytes >= MAX_ENTRY_BYTES) break;
+  }
+  return cards;
+}
+
 /** Saves the text of every lesson first, so that a slow or failed image cannot leave a lesson unsaved. */
 async function saveCardLessons(session: Session, lessons: MaterialSummary[]): Promise<void> {
   const decks: Card[][] = [];
   for (const { id } of lessons) {
-    const queryOptions = buildQueryOptions(session.api, learningApi.getMaterial, { params: { id } });
     const material = await session.queryClient.fetchQuery({
-      ...queryOptions,
+      ...buildMaterialQueryOptions(session, id),
       staleTime: PREFETCH_STALE_TIME_MS,
     });
-    if (material.type === 'card') decks.push(material.body.cards);
+    if (material.type === 'card') decks.push(await cacheDeckCards(session, material));
   }
   await saveCardImages(session, decks.flat());
 }
@@ -45,10 +66,10 @@ export function useCardLessonPrefetch(lessons: MaterialSummary[]): void {
   }, [session, account, isOnline, lessons]);
 }
 
-export function useCardImagePrefetch(cards: Card[]): void {
+export function useCardImagePrefetch(cards: Card[] | undefined): void {
   const session = useSession();
   const isOnline = useIsOnline();
   useEffect(() => {
-    if (isOnline) saveCardImages(session, cards).catch(logFailure('Card image prefetch'));
+    if (isOnline && cards) saveCardImages(session, cards).catch(logFailure('Card image prefetch'));
   }, [session, isOnline, cards]);
 }

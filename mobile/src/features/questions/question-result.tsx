@@ -9,10 +9,10 @@ import { LabeledIcon } from '@/components/icon';
 import { Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { CardImage } from '@/features/study/card-image';
 import { MARK_STYLES } from './answer-options';
 import { listOptionStates } from './option-states';
 import { QuestionExplanation } from './question-explanation';
-import { QuestionPicture } from './question-picture';
 
 const LINE_STYLES = {
   ...MARK_STYLES,
@@ -74,7 +74,9 @@ export function QuestionResultCard({ result }: { result: QuestionResult }): Reac
         </Row>
       )}
       <Text variant="strong">{`${number}. ${question.text}`}</Text>
-      {question.imageUrl ? <QuestionPicture url={question.imageUrl} /> : null}
+      {question.imageUrl ? (
+        <CardImage key={question.imageUrl} url={question.imageUrl} label={t('questions.picture')} />
+      ) : null}
       {isAnswerLate && <AnswerLine kind="late" text={t('questions.lateAnswer')} />}
       {answer === UNANSWERED && !isAnswerLate && (
         <AnswerLine kind="unanswered" text={t('questions.notAnswered')} />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Column, Row } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
+import { CardImage } from '@/features/study/card-image';
 import { SPACING } from '@/theme/tokens';
 import { AnswerOptions, type AnswerOptionsProps } from './answer-options';
-import { QuestionPicture } from './question-picture';
 
 /** A question with its picture and options, as an exam, practice and review ask it. */
 export function QuestionView(props: AnswerOptionsProps): ReactNode {
@@ -14,7 +14,7 @@ export function QuestionView(props: AnswerOptionsProps): ReactNode {
   const { text, imageUrl, selectCount } = props.question;
   return (
     <Column>
-      {imageUrl ? <QuestionPicture url={imageUrl} /> : null}
+      {imageUrl ? <CardImage key={imageUrl} url={imageUrl} label={t('questions.picture')} /> : null}
       <Column gap="sm" style={{ paddingVertical: SPACING.sm }}>
         <Text role="heading" variant="question">
           {text}

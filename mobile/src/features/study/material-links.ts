@@ -1,3 +1,4 @@
+import type { Locale } from '@sonbit/contract/locale';
 import { type Href, router } from 'expo-router';
 
 interface MaterialLinkOptions {
@@ -5,12 +6,16 @@ interface MaterialLinkOptions {
   courseId?: string;
   position?: number | null;
   cardId?: string | null;
+  /** The text that a document opens with in Find. */
+  find?: string;
+  /** The subtitles that a video opens with. */
+  language?: Locale;
 }
 
-export function getMaterialHref(id: string, { courseId, position, cardId }: MaterialLinkOptions = {}): Href {
+export function getMaterialHref(id: string, { position, cardId, ...params }: MaterialLinkOptions = {}): Href {
   return {
     pathname: '/materials/[id]',
-    params: { id, courseId, position: position ?? undefined, cardId: cardId ?? undefined },
+    params: { ...params, id, position: position ?? undefined, cardId: cardId ?? undefined },
   };
 }
 

@@ -9,7 +9,7 @@ import { countUtf8Bytes } from './storage-area';
 // Android's AsyncStorage holds about 2 MB per key and 6 MB in all, shared with notes and the outbox.
 const CACHE_BUDGET_BYTES = 2 * 1024 ** 2;
 const RETAINED_BUDGET_BYTES = 1024 ** 2;
-const MAX_ENTRY_BYTES = 768 * 1024;
+export const MAX_ENTRY_BYTES = 768 * 1024;
 const MAX_STORED_PAGES = 3;
 export const QUERY_KEY_PREFIX = 'query/';
 

@@ -14,6 +14,7 @@ import {
   reserveSortIndexes,
   toCatalogValues,
 } from './import-catalog';
+import { importPassages, stagePageTexts } from './import-passages';
 import { importSubtitles, subtitlePathsSchema } from './import-subtitles';
 import { materials } from './tables';
 
@@ -56,6 +57,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
   roles: ['organization', 'publisher'],
   rowSchema,
   spreadsheetFields: [{ name: 'cards', kind: 'deck', rowSchema: cardRowSchema }],
+  stageRow: stagePageTexts,
   async importRows(run, rows) {
     const firstSortIndex = await reserveSortIndexes(run, materials, rows.length);
     const records = [];
@@ -91,6 +93,7 @@ export const materialsSection: ImportSection<MaterialRow> = {
       source.value.type === 'video' ? [{ materialId: id, source, paths: source.value.subtitles }] : [],
     );
     await importSubtitles(run, videos);
+    if (!run.isDryRun) await importPassages(run, results);
     const newlyArchived = results.filter(({ values, previous }) => values.archived && !previous?.archived);
     await checkCoursesOfArchivedLessons(
       run,

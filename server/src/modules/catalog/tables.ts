@@ -4,6 +4,7 @@ import { LOCALES } from '@sonbit/contract/locale';
 import type { PlayedRange } from '@sonbit/contract/video';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   index,
@@ -16,6 +17,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
+import { PASSAGE_NGRAMS } from '../../database/passage-search';
 import { createSearchIndex } from '../../database/text-search';
 import { accounts, createAccountIdColumn, organizations } from '../auth/tables';
 import { files } from '../files/tables';
@@ -35,6 +37,9 @@ function createCatalogColumns() {
   };
 }
 
+/** Whether some account of its audience cannot open a row of `materials`. */
+export const IS_RESTRICTED_MATERIAL = sql`(archived or requires_verified)`;
+
 export const materials = pgTable(
   'materials',
   {
@@ -44,6 +49,8 @@ export const materials = pgTable(
     /** The number of cards, pages or seconds. */
     length: integer().notNull().default(0),
     fileId: uuid().references(() => files.id),
+    /** True until the material's `passages` have been written for the first time. */
+    needsIndexing: boolean().notNull().default(true),
   },
   (table) => [
     unique('materials_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
@@ -51,6 +58,7 @@ export const materials = pgTable(
     index().on(table.orgId, table.type, table.sortIndex).where(sql`not archived`),
     createSearchIndex('materials'),
     index().on(table.fileId),
+    index('materials_restricted_index').on(table.id).where(IS_RESTRICTED_MATERIAL),
   ],
 );
 
@@ -72,7 +80,11 @@ export const cards = pgTable(
     imageFileId: uuid().references(() => files.id),
     archived: boolean().notNull().default(false),
   },
-  (table) => [unique('cards_key_unique').on(table.materialId, table.key), index().on(table.imageFileId)],
+  (table) => [
+    unique('cards_key_unique').on(table.materialId, table.key),
+    index().on(table.materialId, table.position).where(sql`not archived`),
+    index().on(table.imageFileId),
+  ],
 );
 
 export const subtitleTracks = pgTable(
@@ -100,6 +112,35 @@ export const subtitleCues = pgTable(
     text: text().notNull(),
   },
   (table) => [primaryKey({ columns: [table.trackId, table.position] })],
+);
+
+export const PASSAGE_SEARCH_INDEX = 'passages_search_index';
+
+/** The searchable text of each card, PDF page and subtitle cue. */
+export const passages = pgTable(
+  'passages',
+  {
+    id: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    materialId: createMaterialIdColumn(),
+    /** The zero-based index among the material's passages, by ascending `position`. */
+    ordinal: integer().notNull(),
+    // These three copy the material's columns, so that one index range gives a search's rows in order.
+    orgId: uuid(),
+    type: text({ enum: MATERIAL_TYPES }).notNull(),
+    sortIndex: integer().notNull(),
+    /** The zero-based card or page, or the second at which the cue starts. */
+    position: integer().notNull(),
+    cardId: uuid(),
+    language: text({ enum: LOCALES }),
+    text: text().notNull(),
+    searchText: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.materialId, table.ordinal] }),
+    index().on(table.orgId, table.sortIndex, table.ordinal),
+    index().on(table.orgId, table.type, table.sortIndex, table.ordinal),
+    index(PASSAGE_SEARCH_INDEX).using('gin', PASSAGE_NGRAMS),
+  ],
 );
 
 export const courses = pgTable(

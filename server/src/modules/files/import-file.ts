@@ -19,23 +19,28 @@ interface FileReference {
   allowedTypes: readonly FileMimeType[];
 }
 
+/** The row's import gets the same `InputFileError`, and reports it at the field. */
+async function ignoreFileError(stage: () => Promise<unknown> | undefined): Promise<void> {
+  try {
+    await stage();
+  } catch (error) {
+    if (!(error instanceof InputFileError)) throw error;
+  }
+}
+
 /** Stages every media file that the rows name, so that `importFile` has only a row to insert. */
 export async function stageMedia(
   db: Database,
   { media, reportProgress }: Pick<ImportRun, 'media' | 'reportProgress'>,
   rowsBySection: Map<ImportSection, ImportRow<unknown>[]>,
 ): Promise<void> {
-  for (const [{ rowSchema }, rows] of rowsBySection) {
+  for (const [{ rowSchema, stageRow }, rows] of rowsBySection) {
     for (const row of rows) {
       for (const { text: path, files } of findTextFields(row, rowSchema, filePathSchema)) {
         reportProgress(`Reading ${path}`);
-        try {
-          await media.stageFile(db, files.locateFile(path));
-        } catch (error) {
-          // `importFile` gets the same error, and reports it at the field.
-          if (!(error instanceof InputFileError)) throw error;
-        }
+        await ignoreFileError(() => media.stageFile(db, files.locateFile(path)));
       }
+      await ignoreFileError(() => stageRow?.(db, media, row));
       await yieldToEventLoop();
     }
   }

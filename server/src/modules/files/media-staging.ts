@@ -16,7 +16,7 @@ import { ApiError } from '../../http/api-error';
 import { type InputFile, InputFileError } from '../../import/file-source';
 import { normalizeImage } from './images';
 import { getMediaPath, isStorageError, removeMediaFiles } from './media-directory';
-import { countPdfPages } from './pdf-pages';
+import { countPdfPages, extractPageTexts } from './pdf-pages';
 import { detectMimeType, normalizeFileName, writeMediaFile } from './store-file';
 import { type FileRow, files } from './tables';
 import { validateVideo } from './video-metadata';
@@ -66,6 +66,7 @@ async function findStoredFile(
 /** The media of one import. Checking, converting and copying are slow, so they run before its transaction. */
 export class MediaStaging {
   private readonly stagedFilesByPath = new Map<string, Promise<StagedFile | undefined>>();
+  private readonly pageTextsByPath = new Map<string, Promise<string[]>>();
   private readonly rowsByStagedFile = new Map<StagedFile, FileRow>();
   private readonly writtenIds: string[] = [];
 
@@ -79,6 +80,14 @@ export class MediaStaging {
     const stagedFile = this.stagedFilesByPath.get(inputFile.path) ?? this.prepareFile(db, inputFile);
     this.stagedFilesByPath.set(inputFile.path, stagedFile);
     return stagedFile;
+  }
+
+  /** Extracts the text of a PDF once per path. A dry run stores no text, so it gets no page. */
+  async readPageTexts({ path }: InputFile): Promise<string[]> {
+    if (this.options.isDryRun) return [];
+    const pageTexts = this.pageTextsByPath.get(path) ?? extractPageTexts(path);
+    this.pageTextsByPath.set(path, pageTexts);
+    return pageTexts;
   }
 
   async findOrInsertRow(tx: Executor, stagedFile: StagedFile): Promise<FileRow> {

@@ -11,3 +11,8 @@ const runPdfTask = defineWorker<PdfTasks>({
 export function countPdfPages(path: string): Promise<number | null> {
   return runPdfTask('countPages', path);
 }
+
+/** Returns no page for an encrypted or damaged PDF. Throws `InputFileError` past the worker's limits. */
+export async function extractPageTexts(path: string): Promise<string[]> {
+  return (await runPdfTask('extractPageTexts', path)) ?? [];
+}

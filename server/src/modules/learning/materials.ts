@@ -1,8 +1,10 @@
 import type { Account } from '@sonbit/contract/auth';
-import type { Material, MaterialSummary, MaterialType } from '@sonbit/contract/learning';
+import type { DeckQuery, Material, MaterialSummary, MaterialType } from '@sonbit/contract/learning';
+import { CARD_PAGE_SIZE } from '@sonbit/contract/learning-rules';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, lte, not, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { hideFromPlanner } from '../../database/planner';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
@@ -10,9 +12,10 @@ import { assertUnlocked, isVisibleTo } from '../catalog/access';
 import { listSubtitleTracks } from '../catalog/subtitles';
 import { cards, courseLessons, courses, materials } from '../catalog/tables';
 import { files } from '../files/tables';
-import { createSignedUrl, getFileUrl, toFileDetails } from '../files/urls';
+import { createSignedUrl, toFileDetails } from '../files/urls';
 import { defineCatalogList } from './catalog-list';
 import { getViewerValues, VIEWER } from './catalog-sql';
+import { CARD_JSON, getPagedDeckBody, toCard } from './decks';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
 import { chooseCourseId, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
 
@@ -60,12 +63,10 @@ const FILE_JSON = buildJsonObject({
   mime: files.mime,
   sizeBytes: files.sizeBytes,
 });
-const CARD_JSON = buildJsonObject({
-  id: cards.id,
-  title: cards.title,
-  text: cards.text,
-  imageFileId: cards.imageFileId,
-});
+const IS_SERVED_WHOLE = or(
+  lte(materials.length, CARD_PAGE_SIZE),
+  not(hideFromPlanner(sql.placeholder('isPaged'), 'boolean')),
+);
 
 const getMaterialQuery = definePreparedQuery((db) =>
   db
@@ -77,7 +78,7 @@ const getMaterialQuery = definePreparedQuery((db) =>
       cardRows: toJsonArray(
         selectValue(CARD_JSON)
           .from(cards)
-          .where(and(eq(cards.materialId, materials.id), not(cards.archived)))
+          .where(and(eq(cards.materialId, materials.id), not(cards.archived), IS_SERVED_WHOLE))
           .orderBy(cards.position),
       ),
     })
@@ -91,19 +92,24 @@ export async function getMaterial(
   account: Account,
   materialId: string,
   sessionId: string,
+  deckQuery: DeckQuery,
 ): Promise<Material> {
   const { db, clock, settings } = context;
-  const [row] = await getMaterialQuery(db).execute({ ...getViewerValues(account, clock.now()), materialId });
+  const [row] = await getMaterialQuery(db).execute({
+    ...getViewerValues(account, clock.now()),
+    materialId,
+    isPaged: deckQuery.paged,
+  });
   const { plan, material, courseIds, fileRow, cardRows } = requireFound(row);
   assertUnlocked(account, material);
   const summary = { ...toMaterialSummary(material, plan), courseId: chooseCourseId(plan, courseIds) };
 
   if (summary.type === 'card' || !fileRow) {
-    const deck = cardRows.map(({ imageFileId, ...card }) => ({
-      ...card,
-      imageUrl: imageFileId && getFileUrl(settings, imageFileId),
-    }));
-    return { ...summary, type: 'card', body: { cards: deck } };
+    const body =
+      deckQuery.paged && summary.length > CARD_PAGE_SIZE
+        ? await getPagedDeckBody(context, account, summary, deckQuery)
+        : { cards: cardRows.map((cardRow) => toCard(settings, cardRow)) };
+    return { ...summary, type: 'card', body };
   }
   const file = toFileDetails(settings, fileRow);
   if (summary.type === 'document')

@@ -1,5 +1,6 @@
 import { courseDownloadApi } from '@sonbit/contract/course-download';
 import { learningApi } from '@sonbit/contract/learning';
+import { searchApi } from '@sonbit/contract/lesson-search';
 import { videoApi } from '@sonbit/contract/video';
 import type { FastifyInstance } from 'fastify';
 import type { AppContext } from '../../context';
@@ -9,10 +10,12 @@ import { getSubtitles } from '../catalog/subtitles';
 import { registerCertificateRoutes } from './certificate-routes';
 import { getCourseManifest } from './course-manifest';
 import { getCourse, listCourses } from './courses';
+import { getCardPage } from './decks';
 import { listHistory } from './history';
 import { getLearnHome } from './home';
 import { saveLessonProgress } from './lesson-progress';
 import { getMaterial, listMaterials } from './materials';
+import { listSearchResults } from './search';
 import { getStudyProgress } from './study-progress';
 import { recordStudyTime } from './study-time';
 
@@ -23,9 +26,13 @@ export function registerLearningRoutes(app: FastifyInstance, context: AppContext
     getLearnHome(context, account, getLearnerToday(request, clock)),
   );
   addRoute(app, learningApi.listMaterials, ({ account, query }) => listMaterials(context, account, query));
-  addRoute(app, learningApi.getMaterial, ({ account, params, sessionId }) =>
-    getMaterial(context, account, params.id, sessionId),
+  addRoute(app, learningApi.getMaterial, ({ account, params, query, sessionId }) =>
+    getMaterial(context, account, params.id, sessionId, query),
   );
+  addRoute(app, learningApi.getCardPage, ({ account, params, query }) =>
+    getCardPage(context, account, params.id, query.offset),
+  );
+  addRoute(app, searchApi.listResults, ({ account, query }) => listSearchResults(db, account, query));
   addRoute(app, videoApi.getSubtitles, ({ account, params }) => getSubtitles(db, account, params.id));
   addRoute(app, learningApi.saveProgress, ({ account, params, body }) =>
     saveLessonProgress(context, account, params.id, body),

@@ -1,4 +1,4 @@
 import { withFeatureGate } from '@/components/feature-gate';
-import { PictureScreen } from '@/features/questions/picture-screen';
+import { PictureScreen } from '@/features/study/picture-screen';
 
 export default withFeatureGate('learning', PictureScreen);

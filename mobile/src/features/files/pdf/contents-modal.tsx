@@ -1,18 +1,14 @@
 import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
-import { IconButton } from '@/components/button';
-import { HeaderBar } from '@/components/header';
-import { Screen } from '@/components/screen';
+import { ListModal } from '@/components/list-modal';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
 import { SPACING } from '@/theme/tokens';
+import { PositionField } from '../position-field';
 import { PositionList } from '../position-list';
 import type { OutlineEntry, PageChange } from './bridge-messages';
-import { PageNumberField } from './page-number-field';
 
 const MAX_INDENT_DEPTH = 4;
 
@@ -82,35 +78,27 @@ export function ContentsModal({
     onSelectPage(pageIndex);
   }
 
-  const header = (
-    <HeaderBar>
-      <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-      <Text role="heading" variant="section">
-        {t('files.contents')}
-      </Text>
-    </HeaderBar>
-  );
+  const { pageCount } = currentPage;
   const toolbar = (
     <>
-      <PageNumberField pageCount={currentPage.pageCount} onSelectPage={selectPage} />
+      <PositionField
+        label={t('files.pageRange', { pageCount })}
+        errorMessage={t('files.invalidPage', { pageCount })}
+        count={pageCount}
+        onSelect={selectPage}
+      />
       {notes && <Segments label={t('files.contents')} options={tabs} value={tab} onChange={setTab} />}
     </>
   );
   return (
-    <Modal
-      aria-label={t('files.contents')}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <Screen layout="list" header={header} footer={footer}>
-        <PositionList
-          listKey={tab}
-          {...listsByTab[tab]}
-          toolbar={toolbar}
-          renderItem={renderEntry}
-          onSelect={({ pageIndex }) => selectPage(pageIndex)}
-        />
-      </Screen>
-    </Modal>
+    <ListModal title={t('files.contents')} footer={footer} onClose={onClose}>
+      <PositionList
+        listKey={tab}
+        {...listsByTab[tab]}
+        toolbar={toolbar}
+        renderItem={renderEntry}
+        onSelect={({ pageIndex }) => selectPage(pageIndex)}
+      />
+    </ListModal>
   );
 }

@@ -31,9 +31,9 @@ interface FindState extends Disclosure {
   selectAdjacentMatch(direction: { isBackward: boolean }): void;
 }
 
-export function useFindState(): FindState {
-  const disclosure = useDisclosure();
-  const [request, setRequest] = useState(NO_FIND_REQUEST);
+export function useFindState(initialQuery = ''): FindState {
+  const disclosure = useDisclosure(initialQuery !== '');
+  const [request, setRequest] = useState({ ...NO_FIND_REQUEST, query: initialQuery });
   const [result, setResult] = useState<FindResult>();
 
   function setQuery(query: string): void {
@@ -93,7 +93,7 @@ export function FindBar({ find }: { find: FindState }): ReactNode {
             placeholder={t('files.find')}
             value={request.query}
             onChangeText={find.setQuery}
-            autoFocus
+            autoFocus={request.query === ''}
             autoCapitalize="none"
             autoCorrect={false}
             disableFullscreenUI

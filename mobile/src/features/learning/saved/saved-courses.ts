@@ -112,7 +112,7 @@ async function handleCacheEvent(session: Session, event: QueryCacheNotifyEvent):
 }
 
 /** Courses are restored at once, so that progress made in a lesson always reaches its course. */
-async function restoreCourses(session: Session): Promise<void> {
+export async function restoreCourses(session: Session): Promise<void> {
   for (const id of await listSavedCourseIds(session))
     await restoreSavedResponse(session, getQueryKey(learningApi.getCourse, { params: { id } }));
 }

@@ -1,4 +1,4 @@
-import type { Endpoint } from '@sonbit/contract/endpoint';
+import type { Endpoint, EndpointInput, EndpointResponse } from '@sonbit/contract/endpoint';
 import { learningApi, type Material } from '@sonbit/contract/learning';
 import { videoApi } from '@sonbit/contract/video';
 import type { QueryKey } from '@tanstack/react-query';
@@ -11,17 +11,25 @@ import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
 import { isPermanentFailure } from '@/lib/api/request-error';
 import { isDeviceOnline } from '@/lib/connectivity';
 import type { Session } from '@/lib/session/session';
+import { getCardPageInput, listCardPageOffsets } from '../material-query';
 
-const { getCourse, getMaterial } = learningApi;
+const { getCardPage, getCourse, getMaterial } = learningApi;
 
 /** Every endpoint whose responses a saved course holds. */
-const SAVED_ENDPOINTS: Endpoint[] = [getCourse, getMaterial, videoApi.getSubtitles];
+const SAVED_ENDPOINTS: Endpoint[] = [getCourse, getMaterial, getCardPage, videoApi.getSubtitles];
 
 /** Fetches every response that the lesson's viewer needs offline. */
 export async function fetchLessonResponses({ api }: Session, lessonId: string): Promise<FetchedResponse[]> {
   const lessonInput = { params: { id: lessonId } };
-  const material = await api.call(getMaterial, lessonInput);
+  const material = await api.call(getMaterial, { ...lessonInput, query: { paged: true } });
   const responses: FetchedResponse[] = [{ queryKey: getQueryKey(getMaterial, lessonInput), data: material }];
+  for (const offset of listCardPageOffsets(material)) {
+    const pageInput = getCardPageInput(lessonId, offset);
+    responses.push({
+      queryKey: getQueryKey(getCardPage, pageInput),
+      data: await api.call(getCardPage, pageInput),
+    });
+  }
   for (const { id } of material.type === 'video' ? material.body.subtitles : []) {
     const trackInput = { params: { id } };
     responses.push({
@@ -58,14 +66,31 @@ function applyCourseProgress({ queryClient }: Session, material: Material): Mate
   return { ...material, progress };
 }
 
+/** Parsed, because an earlier app version may have stored it. */
+async function readSavedResponse(session: Session, endpoint: Endpoint, queryKey: QueryKey): Promise<unknown> {
+  const storedData = await getSavedStorage(session).readItem(getResponseKey(queryKey));
+  return storedData === undefined ? undefined : parseResponse(endpoint.response, storedData).data;
+}
+
+/** Returns the cached response or else the saved one, unless the server has since refused it. */
+export async function readLocalResponse<E extends Endpoint>(
+  session: Session,
+  endpoint: E,
+  input: EndpointInput<E>,
+): Promise<EndpointResponse<E> | undefined> {
+  const queryKey = getQueryKey(endpoint, input);
+  const state = session.queryClient.getQueryState(queryKey);
+  if (isPermanentFailure(state?.error)) return undefined;
+  return (state?.data ?? (await readSavedResponse(session, endpoint, queryKey))) as
+    | EndpointResponse<E>
+    | undefined;
+}
+
 /** Puts a saved response into the query cache as stale data, if the cache has nothing that works. */
 export async function restoreSavedResponse(session: Session, queryKey: QueryKey): Promise<void> {
   const endpoint = findSavedEndpoint(queryKey);
   if (!endpoint || !needsSavedResponse(session, queryKey)) return;
-  const storedData = await getSavedStorage(session).readItem(getResponseKey(queryKey));
-  if (storedData === undefined) return;
-  // Parsed because an earlier app version may have stored it.
-  const { data } = parseResponse(endpoint.response, storedData);
+  const data = await readSavedResponse(session, endpoint, queryKey);
   // A response can arrive during the read.
   if (data === undefined || !needsSavedResponse(session, queryKey)) return;
   const response = endpoint === getMaterial ? applyCourseProgress(session, data as Material) : data;

@@ -11,36 +11,55 @@ import { Row } from '@/components/layout';
 import { Markdown } from '@/components/markdown';
 import { PageCard } from '@/components/page-card';
 import { ProgressBar } from '@/components/progress';
+import { QueryFallback } from '@/components/query-state';
 import { Text } from '@/components/text';
 import { AddDeckButton } from '@/features/study/add-deck-button';
 import { CardImage } from '@/features/study/card-image';
+import { useDisclosure } from '@/lib/use-disclosure';
 import { CompactFontScale } from '@/theme/font-scale';
 import { useIsNarrow } from '@/theme/use-is-narrow';
 import { useCardImagePrefetch } from '../offline-prefetch';
+import { CardCounter, CardList } from './card-list';
 import { LessonFrame } from './lesson-frame';
 import { UpNext, UpNextButton } from './up-next';
+import { useCard } from './use-card';
 import { useLessonPosition } from './use-lesson-position';
+
+// The adjacent page of a long deck starts loading this many cards before it is needed.
+const PRELOAD_DISTANCE = 20;
 
 export function CardLesson({ material }: { material: Material<'card'> }): ReactNode {
   const { t } = useTranslation();
   const lessonPosition = useLessonPosition(material);
-  const { reportPosition } = lessonPosition;
-  const { cards } = material.body;
-  const index = Math.min(lessonPosition.position, cards.length - 1);
-  const card = cards[index];
-  const isLast = index === cards.length - 1;
+  const { reportPosition, seekTo } = lessonPosition;
+  const cardCount = material.length;
+  const index = Math.min(lessonPosition.position, cardCount - 1);
+  const isLast = index === cardCount - 1;
+  const { card, pageCards, pageQuery } = useCard(material, index);
+  useCard(material, Math.max(index - PRELOAD_DISTANCE, 0));
+  useCard(material, Math.min(index + PRELOAD_DISTANCE, cardCount - 1));
+  const cardList = useDisclosure();
   // On a narrow screen, the `UpNext` card would leave the lesson no room.
   const isNarrow = useIsNarrow();
-  useCardImagePrefetch(cards);
+  useCardImagePrefetch(pageCards);
 
-  const page = card && (
+  /** Paging over cards that have not loaded is not reading, so it completes nothing. */
+  function showCard(newIndex: number): void {
+    reportPosition(newIndex, { jumped: !card });
+  }
+
+  const page = card ? (
     <PageCard pageId={card.id}>
       {card.imageUrl && <CardImage key={card.id} url={card.imageUrl} label={card.title} />}
       <Text role="heading" variant="question">
         {card.title}
       </Text>
       <Markdown variant="reading" text={card.text} />
-      {cards.length > 1 && (index === 0 || isLast) && <AddDeckButton deck={material} />}
+      {cardCount > 1 && (index === 0 || isLast) && <AddDeckButton deck={material} />}
+    </PageCard>
+  ) : (
+    <PageCard pageId={material.id}>
+      <QueryFallback query={pageQuery} skeleton={['heading']} />
     </PageCard>
   );
 
@@ -49,11 +68,11 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
       material={material}
       lessonPosition={lessonPosition}
       cardId={card?.id}
-      headerStatus={<Text variant="label" aria-live="polite">{`${index + 1} / ${cards.length}`}</Text>}
+      headerStatus={<CardCounter deck={material} position={index} onPress={cardList.open} />}
     >
-      <ProgressBar label={t('learning.progress.title')} fraction={(index + 1) / cards.length} />
+      <ProgressBar label={t('learning.progress.title')} fraction={(index + 1) / cardCount} />
       <Suspense fallback={page}>
-        <SwipePager pageIndex={index} pageCount={cards.length} onPageChange={reportPosition}>
+        <SwipePager pageIndex={index} pageCount={cardCount} onPageChange={showCard}>
           {page}
         </SwipePager>
       </Suspense>
@@ -64,11 +83,12 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
             icon={ChevronLeft}
             label={t('learning.previousCard')}
             isDisabled={index === 0}
-            onPress={() => reportPosition(index - 1)}
+            onPress={() => showCard(index - 1)}
           />
-          {isLast && material.progress?.completed ? (
+          {isLast && material.progress?.completed && (
             <IconCaption icon={CircleCheck} color="success" text={t('learning.lessonComplete')} />
-          ) : (
+          )}
+          {!isLast && (
             <Text variant="caption" isCentered>
               {t('learning.swipeHint')}
             </Text>
@@ -80,11 +100,14 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
               icon={ChevronRight}
               label={t('learning.nextCard')}
               isDisabled={isLast}
-              onPress={() => reportPosition(index + 1)}
+              onPress={() => showCard(index + 1)}
             />
           )}
         </Row>
       </CompactFontScale>
+      {cardList.isOpen && (
+        <CardList deck={material} position={index} onSelect={seekTo} onClose={cardList.close} />
+      )}
     </LessonFrame>
   );
 }

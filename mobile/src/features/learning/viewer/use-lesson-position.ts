@@ -9,6 +9,7 @@ import { type SeekRequest, useSeekRequest } from '@/features/files/seek-request'
 import { useIsAppActive } from '@/lib/connectivity';
 import { useSession } from '@/lib/session/session-provider';
 import { recordProgress } from '../progress-outbox';
+import { useLinkedAnchor } from './use-linked-anchor';
 
 const VIDEO_SAVE_INTERVAL_SECONDS = 5;
 
@@ -31,23 +32,21 @@ export interface LessonPosition {
   markComplete(): void;
 }
 
+function findCardPosition({ body: { cards, page } }: Material<'card'>, cardId: string): number | undefined {
+  const index = cards.findIndex(({ id }) => id === cardId);
+  if (index >= 0) return (page?.offset ?? 0) + index;
+  return page?.anchors.find((anchor) => anchor.cardId === cardId)?.position;
+}
+
 /** Returns the position that a note or a review item points to in the material's current content. */
 export function resolveAnchor(
   material: Material,
   { position, cardId }: { position?: number | null; cardId?: string | null },
 ): number | undefined {
-  const cardIndex = material.type === 'card' ? material.body.cards.findIndex(({ id }) => id === cardId) : -1;
-  if (cardIndex >= 0) return cardIndex;
+  const cardPosition = material.type === 'card' && cardId ? findCardPosition(material, cardId) : undefined;
+  if (cardPosition !== undefined) return cardPosition;
   if (typeof position !== 'number') return undefined;
   return material.length > 0 ? Math.min(position, material.length - 1) : position;
-}
-
-function useLinkedPosition(material: Material): number | undefined {
-  const { position, cardId } = useLocalSearchParams<{ position?: string; cardId?: string }>();
-  return resolveAnchor(material, {
-    cardId,
-    position: position && /^\d+$/.test(position) ? Number(position) : null,
-  });
 }
 
 /** Resumes a material where it was left, and records the position and completion as the learner moves. */
@@ -56,14 +55,13 @@ export function useLessonPosition(material: Material): LessonPosition {
   // The server would reject every report that carried a link's malformed id.
   const courseId = idSchema.safeParse(useLocalSearchParams().courseId).data;
   const isAppActive = useIsAppActive();
-  const linkedPosition = useLinkedPosition(material);
-  const resumePosition = getResumePosition(material);
-  const [seekRequest, requestSeek] = useSeekRequest(linkedPosition ?? resumePosition);
+  const startPosition = resolveAnchor(material, useLinkedAnchor()) ?? getResumePosition(material);
+  const [seekRequest, requestSeek] = useSeekRequest(startPosition);
   const [position, setPosition] = useState(seekRequest.position);
   const [sittingRanges, setSittingRanges] = useState<PlayedRange[]>([]);
   const savedPosition = useRef(position);
   const unsavedRanges = useRef<PlayedRange[]>([]);
-  const shouldApplyServerPosition = useRef(linkedPosition === undefined);
+  const shouldApplyServerPosition = useRef(true);
   const playedRanges = [...(material.progress?.playedRanges ?? []), ...sittingRanges];
 
   function savePosition(newPosition: number, change: { completed?: true; jumped: boolean }): void {
@@ -98,14 +96,14 @@ export function useLessonPosition(material: Material): LessonPosition {
       savePosition(newPosition, { jumped });
   }
 
-  // A cached material opens at once; its refresh may then bring a later position from another device.
+  // A cached material opens at once; its refresh may bring another device's position, or a linked card's new one.
   const applyServerPosition = useEffectEvent((serverPosition: number) => {
     if (!shouldApplyServerPosition.current || serverPosition === position) return;
     savedPosition.current = serverPosition;
     setPosition(serverPosition);
     requestSeek(serverPosition);
   });
-  useEffect(() => applyServerPosition(resumePosition), [resumePosition]);
+  useEffect(() => applyServerPosition(startPosition), [startPosition]);
 
   // Sends no position, which could overwrite a later one that this device has not seen.
   const recordOpening = useEffectEvent(() => {

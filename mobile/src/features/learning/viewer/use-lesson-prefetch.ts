@@ -1,19 +1,18 @@
 import { isContentLocked } from '@sonbit/contract/access';
-import { learningApi, type MaterialSummary } from '@sonbit/contract/learning';
+import type { MaterialSummary } from '@sonbit/contract/learning';
 import { useEffect } from 'react';
 import { getFileCache } from '@/features/files/file-cache';
-import { buildQueryOptions } from '@/lib/api/use-api-query';
 import { useIsOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 import { useAccount, useSession } from '@/lib/session/session-provider';
+import { buildMaterialQueryOptions } from '../material-query';
 
 // A larger document waits until it is opened, because the learner may be on mobile data and stop here.
 const MAX_DOCUMENT_BYTES = 5 * 1024 ** 2;
 
 async function prefetchLesson(session: Session, id: string): Promise<void> {
-  const queryOptions = buildQueryOptions(session.api, learningApi.getMaterial, { params: { id } });
-  const material = await session.queryClient.ensureQueryData(queryOptions);
+  const material = await session.queryClient.ensureQueryData(buildMaterialQueryOptions(session, id));
   if (material.type === 'document' && material.body.file.sizeBytes <= MAX_DOCUMENT_BYTES)
     await getFileCache(session).saveFile(material.body.file);
 }

@@ -1,7 +1,8 @@
-import type { Locale } from '@sonbit/contract/locale';
+import { type Locale, localeSchema } from '@sonbit/contract/locale';
 import { type Cue, type SubtitleTrack, videoApi } from '@sonbit/contract/video';
 import { selectSubtitleTrack } from '@sonbit/contract/video-rules';
 import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { QueryResult } from '@/components/query-state';
 import { useApi } from '@/lib/api/api-provider';
@@ -16,9 +17,11 @@ export interface Subtitles {
   selectLanguage(language: Locale | null): void;
 }
 
-/** Starts in the app's language, if one of `tracks` has it. */
+/** Starts in the link's language or else the app's, if one of `tracks` has it. */
 export function useSubtitles(tracks: SubtitleTrack[]): Subtitles {
-  const [preferredLanguage, setPreferredLanguage] = useState(useLocale());
+  const appLanguage = useLocale();
+  const linkedLanguage = localeSchema.safeParse(useLocalSearchParams().language).data;
+  const [preferredLanguage, setPreferredLanguage] = useState(linkedLanguage ?? appLanguage);
   const [isOff, setIsOff] = useState(false);
   const track = selectSubtitleTrack(tracks, preferredLanguage);
   const cuesQuery = useQuery({

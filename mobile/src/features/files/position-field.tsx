@@ -9,23 +9,25 @@ import { Input } from '@/components/text-field';
 
 const styles = StyleSheet.create({ button: { minWidth: 76 } });
 
-export function PageNumberField({
-  pageCount,
-  onSelectPage,
-}: {
-  pageCount: number;
-  onSelectPage(pageIndex: number): void;
-}): ReactNode {
+interface PositionFieldProps {
+  label: string;
+  errorMessage: string;
+  /** The number of pages or cards. */
+  count: number;
+  /** Receives the zero-based position of the entered number. */
+  onSelect(position: number): void;
+}
+
+export function PositionField({ label, errorMessage, count, onSelect }: PositionFieldProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
-  const label = t('files.pageRange', { pageCount });
 
-  function submitPageNumber(): void {
+  function submitNumber(): void {
     // NFKC converts the full-width digits of Japanese and Chinese keyboards.
-    const pageNumber = Number(text.normalize('NFKC'));
-    if (Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= pageCount)
-      onSelectPage(pageNumber - 1);
+    const enteredNumber = Number(text.normalize('NFKC'));
+    if (Number.isInteger(enteredNumber) && enteredNumber >= 1 && enteredNumber <= count)
+      onSelect(enteredNumber - 1);
     else setIsInvalid(true);
   }
 
@@ -44,17 +46,17 @@ export function PageNumberField({
             placeholder={label}
             value={text}
             onChangeText={changeText}
-            onSubmitEditing={submitPageNumber}
+            onSubmitEditing={submitNumber}
             inputMode="numeric"
             enterKeyHint="go"
             isInvalid={isInvalid}
           />
         </Column>
         <View style={styles.button}>
-          <Button variant="secondary" label={t('files.goToPage')} onPress={submitPageNumber} />
+          <Button variant="secondary" label={t('files.goToPage')} onPress={submitNumber} />
         </View>
       </Row>
-      {isInvalid && <FieldError message={t('files.invalidPage', { pageCount })} />}
+      {isInvalid && <FieldError message={errorMessage} />}
     </Column>
   );
 }

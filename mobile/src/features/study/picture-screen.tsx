@@ -10,7 +10,7 @@ import { ImageViewer } from '@/features/files/image-viewer';
 export function PictureScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const title = t('questions.picture');
+  const title = t('files.picture');
   return (
     <Screen
       layout="fixed"

@@ -1,0 +1,75 @@
+import { access } from 'node:fs/promises';
+import { setTimeout as delay } from 'node:timers/promises';
+import { and, eq } from 'drizzle-orm';
+import type { AppContext } from '../../context';
+import type { Executor } from '../../database/connection';
+import { catchFileError } from '../../import/input-files';
+import { runImportTransaction } from '../../import/transaction';
+import { getMediaPath } from '../files/media-directory';
+import { extractPageTexts } from '../files/pdf-pages';
+import { type LessonPassage, readCardPassages, readCuePassages, toPagePassages } from './passage-sources';
+import { optimizePassageIndex, replacePassages } from './passage-writes';
+import { materials } from './tables';
+
+const RETRY_DELAY_MS = 600_000;
+const NEEDS_INDEXING = eq(materials.needsIndexing, true);
+
+type MaterialRow = typeof materials.$inferSelect;
+
+async function isUnindexed(db: Executor, materialId: string): Promise<boolean> {
+  return (await db.$count(materials, and(eq(materials.id, materialId), NEEDS_INDEXING))) > 0;
+}
+
+async function readStoredPassages(
+  { db, settings, logger }: AppContext,
+  { id, type, fileId }: MaterialRow,
+): Promise<LessonPassage[]> {
+  if (type === 'card' || !fileId) return readCardPassages(db, [id]);
+  if (type === 'video') return readCuePassages(db, [id]);
+  const path = getMediaPath(settings, fileId);
+  // A missing file can still be restored, so it must fail here and not pass for a damaged PDF.
+  await access(path);
+  const pageTexts = await catchFileError(
+    () => extractPageTexts(path),
+    (cause) => logger.warn({ materialId: id, cause }, 'PDF text not extracted'),
+  );
+  return toPagePassages(id, pageTexts ?? []);
+}
+
+/** An import or another process can index `material` at any time, so the second check holds the import lock. */
+async function indexMaterial(context: AppContext, material: MaterialRow): Promise<void> {
+  if (!(await isUnindexed(context.db, material.id))) return;
+  const lessonPassages = await readStoredPassages(context, material);
+  await runImportTransaction(context.db, async (tx) => {
+    if (await isUnindexed(tx, material.id)) await replacePassages(tx, [material.id], lessonPassages);
+  });
+}
+
+/** Indexes the lessons that were stored without passages. Throws if any failed, after trying them all. */
+export async function backfillPassages(context: AppContext, signal?: AbortSignal): Promise<void> {
+  const unindexedMaterials = await context.db.select().from(materials).where(NEEDS_INDEXING);
+  let failureCount = 0;
+  for (const material of unindexedMaterials) {
+    signal?.throwIfAborted();
+    await indexMaterial(context, material).catch((error: unknown) => {
+      context.logger.warn({ err: error, materialId: material.id }, 'material not indexed');
+      failureCount += 1;
+    });
+  }
+  if (failureCount < unindexedMaterials.length) await optimizePassageIndex(context.db);
+  if (failureCount > 0)
+    throw new Error(`Indexing failed for ${failureCount} of ${unindexedMaterials.length} materials`);
+}
+
+/** Repeats `backfillPassages` until it succeeds or `signal` aborts. Never rejects. */
+export async function runPassageBackfill(context: AppContext, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    try {
+      return await backfillPassages(context, signal);
+    } catch (error) {
+      if (signal.aborted) return;
+      context.logger.error({ err: error }, 'search backfill failed and will be retried');
+      await delay(RETRY_DELAY_MS, undefined, { ref: false });
+    }
+  }
+}

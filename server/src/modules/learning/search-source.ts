@@ -1,0 +1,64 @@
+import type { Account } from '@sonbit/contract/auth';
+import type { SearchResult } from '@sonbit/contract/lesson-search';
+import { and, type SQL, sql } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import { hideFromPlanner } from '../../database/planner';
+import { type RowSelection, selectFirstRows, type TextSearch } from '../../database/text-search';
+import { VIEWER } from './catalog-sql';
+
+/** Orders the results of one source, ascending. */
+export type SortKey = [sortIndex: number, ordinal: number];
+
+export interface SourceQuery {
+  account: Account;
+  search: TextSearch;
+  type: SearchResult['type'] | undefined;
+  afterKey: SortKey;
+  rowLimit: number;
+}
+
+export interface SearchHit {
+  sortKey: SortKey;
+  result: SearchResult;
+}
+
+/** One part of the search results. */
+export interface SearchSource {
+  /** The types of its results. It is not asked for another type. */
+  types: readonly SearchResult['type'][];
+  findHits(db: Database, query: SourceQuery): Promise<SearchHit[]>;
+}
+
+export const AFTER_SORT_INDEX = hideFromPlanner(sql.placeholder('sortIndex'), 'bigint');
+export const HAS_REQUESTED_TYPE = sql`type = ${hideFromPlanner(sql.placeholder('type'), 'text')}`;
+
+export function toPlaceholderValues(query: SourceQuery): Record<string, unknown> {
+  const { account, search, type, rowLimit } = query;
+  const [sortIndex, ordinal] = query.afterKey;
+  return {
+    ...search,
+    orgId: account.orgId,
+    isVerified: account.verified,
+    type,
+    sortIndex,
+    ordinal,
+    rowLimit,
+  };
+}
+
+/** Returns a subquery, named as the table, of its first rows that are public or of the viewer's organization. */
+export function selectAudienceRows({ condition, order, ...selection }: Omit<RowSelection, 'limit'>): SQL {
+  const limit = sql`${sql.placeholder('rowLimit')}::int`;
+  const selectIndexRange = (isInAudience: SQL): SQL =>
+    selectFirstRows({
+      ...selection,
+      condition: and(isInAudience, condition),
+      order: sql`org_id, ${order}`,
+      limit,
+    });
+  return sql`(
+    select * from (${selectIndexRange(sql`org_id is null`)}) public_rows
+    union all select * from (${selectIndexRange(sql`org_id = ${VIEWER.orgId}`)}) own_rows
+    order by ${order} limit ${limit}
+  ) ${selection.table}`;
+}
