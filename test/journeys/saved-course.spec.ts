@@ -71,6 +71,7 @@ test('a saved course is finished after a restart with no connection and an empty
   await test.step('document', async () => {
     await app.pressButton(/^2\. Handbook/);
     await expect(app.getText('Test page 1')).toBeVisible();
+    await app.pressButton('Contents');
     await app.pressButton('Mark complete');
     await app.pressButton('Back');
   });

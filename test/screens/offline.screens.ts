@@ -12,7 +12,7 @@ async function saveCourse({ app, t }: ScreenContext) {
 }
 
 export default [
-  { name: 'course-saved', login: 'member', path: getCoursePath, prepare: saveCourse },
+  { name: 'course-saved', repeatsLayout: true, login: 'member', path: getCoursePath, prepare: saveCourse },
   {
     name: 'course-device-full',
     login: 'member',
@@ -35,5 +35,5 @@ export default [
       await context.app.getButton(/^Skin care foundations/).waitFor();
     },
   },
-  { name: 'offline-data-empty', login: 'newMember', path: '/offline-data' },
+  { name: 'offline-data-empty', repeatsLayout: true, login: 'newMember', path: '/offline-data' },
 ] satisfies ScreenSpec[];

@@ -19,6 +19,7 @@ export default [
   { name: 'training-list', login: 'member', path: '/training' },
   {
     name: 'training-near-me',
+    repeatsLayout: true,
     login: 'member',
     path: '/training',
     async prepare({ app, t }) {
@@ -52,6 +53,7 @@ export default [
   { name: 'training-apply', login: 'member', path: buildProgramPath('Hands-on skin analysis', '/apply') },
   {
     name: 'training-apply-full',
+    repeatsLayout: true,
     login: 'member',
     path: buildProgramPath('Laser safety lab', '/apply'),
     async prepare({ app, t }) {
@@ -62,11 +64,12 @@ export default [
   { name: 'training-bookings', login: 'member', path: '/bookings' },
   {
     name: 'training-bookings-past',
+    repeatsLayout: true,
     login: 'member',
     path: '/bookings',
     prepare: ({ app, t }) => app.getByRole('radio', t('training.bookings.periods.past')).click(),
   },
-  { name: 'training-bookings-empty', login: 'newMember', path: '/bookings' },
+  { name: 'training-bookings-empty', repeatsLayout: true, login: 'newMember', path: '/bookings' },
   { name: 'training-booking', login: 'member', path: buildBookingPath('confirmed') },
   {
     name: 'training-booking-applied',
@@ -79,9 +82,15 @@ export default [
     login: 'member',
     path: buildBookingPath('cancelled', { calledOff: true }),
   },
-  { name: 'training-booking-rejected', login: 'member', path: buildBookingPath('rejected') },
+  {
+    name: 'training-booking-rejected',
+    repeatsLayout: true,
+    login: 'member',
+    path: buildBookingPath('rejected'),
+  },
   {
     name: 'training-booking-cancel',
+    repeatsLayout: true,
     login: 'member',
     path: buildBookingPath('confirmed'),
     prepare: ({ app, t }) => app.pressButton(t('training.cancel.button')),
@@ -96,6 +105,7 @@ export default [
   },
   {
     name: 'training-handout',
+    repeatsLayout: true,
     login: 'member',
     path: buildBookingPath('confirmed'),
     async prepare({ app }) {

@@ -5,8 +5,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/button';
-import { Chip, FilterChip } from '@/components/chip';
-import { HorizontalScroll } from '@/components/horizontal-scroll';
+import { Chip, ChipRow, FilterChip } from '@/components/chip';
 import { Column, Row } from '@/components/layout';
 import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
@@ -49,7 +48,7 @@ export function ProgramFilters({ filter, onChange, nearMe }: ProgramFiltersProps
         value={filter.kind}
         onChange={(kind) => onChange({ ...filter, kind })}
       />
-      <HorizontalScroll>
+      <ChipRow>
         <Chip
           role="switch"
           icon={nearMe.isDenied ? MapPinOff : LocateFixed}
@@ -64,7 +63,7 @@ export function ProgramFilters({ filter, onChange, nearMe }: ProgramFiltersProps
           onChange={(fieldTag) => onChange({ ...filter, fieldTag })}
         />
         <DateFilter range={filter} onChange={({ from, to }) => onChange({ ...filter, from, to })} />
-      </HorizontalScroll>
+      </ChipRow>
       {nearMe.isDenied && <LocationDeniedHint />}
     </Column>
   );
