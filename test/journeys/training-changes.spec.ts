@@ -102,6 +102,32 @@ test('with no push channel, a move, a call-off and a correction reach the inbox,
   });
 });
 
+test('a saved handout still opens offline while its replacement has not arrived', async ({
+  app,
+  page,
+  server,
+}) => {
+  const notices = [{ key: 'reading', title: 'What to read', attachments: ['Handout.pdf'] }];
+  const member = await createMember(server);
+  const booking = await bookSession(
+    member,
+    await importWorkshop(server, { notices }, { 'Handout.pdf': await createPdf(1) }),
+  );
+  await decideBooking(server, booking.id, 'confirmed');
+  await app.open(`/bookings/${booking.id}`, member);
+  await expect(app.getButton(/^Handout PDF.*Saved/)).toBeVisible();
+
+  await updateWorkshop(server, { notices }, { 'Handout.pdf': await createPdf(2) });
+  await page.route('**/api/files/*', (route) => route.abort());
+  await app.relaunch(`/bookings/${booking.id}`);
+  await expect(app.getText(/^Not everything could be saved/)).toBeVisible();
+  await app.goOffline();
+  await app.relaunch(`/bookings/${booking.id}`);
+  await app.pressButton(/^Handout PDF.*Earlier version/);
+
+  await expect(app.getText('Test page 1')).toBeVisible();
+});
+
 test('a notice’s alert scrolls to the notice', async ({ app, server }) => {
   const member = await createMember(server);
   await bookSession(member, await importWorkshop(server));

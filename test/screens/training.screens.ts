@@ -16,7 +16,12 @@ function buildBookingPath(status: BookingStatus, { calledOff = false } = {}) {
 }
 
 export default [
-  { name: 'training-list', login: 'member', path: '/training' },
+  {
+    name: 'training-list',
+    login: 'member',
+    path: '/training',
+    prepare: ({ app }) => app.page.locator('img[src^="blob:"]').nth(2).waitFor(),
+  },
   {
     name: 'training-near-me',
     repeatsLayout: true,

@@ -4,8 +4,6 @@ import { logFailure } from '@/lib/log';
 import { defineSessionService, type Session } from '@/lib/session/session';
 import { downloadFile, type FileReference } from './file-download';
 
-export type { FileReference };
-
 const CACHE_BUDGET_BYTES = 500 * 1024 ** 2;
 
 export interface FileCacheState {

@@ -11,7 +11,7 @@ import { CompactFontScale } from '@/theme/font-scale';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import { DownloadFallback } from './download-fallback';
-import type { FileReference } from './file-cache';
+import type { FileReference } from './file-download';
 import { useDownloadedFile } from './queries';
 import { ViewerFallback } from './viewer-fallback';
 

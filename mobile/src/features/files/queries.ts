@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import type { QueryResult } from '@/components/query-state';
 import type { FileArea, StoredFile } from '@/lib/device';
 import { useSession } from '@/lib/session/session-provider';
-import { type FileReference, getFileCache } from './file-cache';
+import { getFileCache } from './file-cache';
+import type { FileReference } from './file-download';
 
 export function toImageReference(url: string | null | undefined): FileReference | undefined {
   const id = url && parseFileId(url);

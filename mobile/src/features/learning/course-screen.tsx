@@ -25,11 +25,15 @@ import { useImageUri } from '@/features/files/queries';
 import { CoursePracticeLink } from '@/features/practice/practice-links';
 import { openMaterial } from '@/features/study/material-links';
 import { useApiQuery } from '@/lib/api/use-api-query';
+import { SPACING } from '@/theme/tokens';
 import { getOpenAssignment, useAssignmentStatus } from './assignment-status';
 import { MaterialRow } from './material-row';
 import { useCardLessonPrefetch } from './offline-prefetch';
 import { RenewalBanner } from './renewal-banner';
 import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
+
+// The details wrap beside the Save button, which moves below them only when less than this width is left.
+const DETAILS_STYLE = { flexGrow: 1, flexBasis: 160, rowGap: SPACING.sm };
 
 // The estimated time for one unit of a material's length: a card, a page or a second.
 const SECONDS_PER_UNIT: Record<MaterialType, number> = { card: 30, document: 120, video: 1 };
@@ -59,15 +63,17 @@ function CourseContent({
         {course.title}
       </Text>
       <Row isWrapping>
-        <Pill tone={FIELD_STYLES[fieldTag].tone} label={t(`common.fields.${fieldTag}`)} />
-        {totalSeconds > 0 && (
-          <IconCaption
-            icon={Clock}
-            text={t('learning.aboutMinutes', { count: Math.ceil(totalSeconds / 60) })}
-          />
-        )}
-        {course.examPassed && <Pill tone="success" icon={Award} label={t('exams.passed')} />}
-        {assignmentStatus && <Pill {...assignmentStatus} />}
+        <Row isWrapping style={DETAILS_STYLE}>
+          <Pill tone={FIELD_STYLES[fieldTag].tone} label={t(`common.fields.${fieldTag}`)} />
+          {totalSeconds > 0 && (
+            <IconCaption
+              icon={Clock}
+              text={t('learning.aboutMinutes', { count: Math.ceil(totalSeconds / 60) })}
+            />
+          )}
+          {course.examPassed && <Pill tone="success" icon={Award} label={t('exams.passed')} />}
+          {assignmentStatus && <Pill {...assignmentStatus} />}
+        </Row>
         <SaveCourseButton courseId={course.id} />
       </Row>
       <SaveCourseProgress courseId={course.id} />

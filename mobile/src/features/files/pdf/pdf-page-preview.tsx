@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS } from '@/theme/tokens';
-import type { FileReference } from '../file-cache';
+import type { FileReference } from '../file-download';
 import { PdfWebView } from './pdf-web-view';
 
 const A4_ASPECT_RATIO = 210 / 297;

@@ -12,7 +12,7 @@ import { MIN_ZOOM } from '@/lib/zoom';
 import { useTheme } from '@/theme/theme-provider';
 import { SPACING } from '@/theme/tokens';
 import { useIsPhoneLandscape } from '@/theme/use-is-narrow';
-import type { FileReference } from '../file-cache';
+import type { FileReference } from '../file-download';
 import { type SeekRequest, selectLatestRequest } from '../seek-request';
 import type { OutlineEntry, PageChange } from './bridge-messages';
 import { ContentsModal, type PageNote } from './contents-modal';

@@ -11,7 +11,7 @@ import { getDevice } from '@/lib/device';
 import { LocalizedError } from '@/lib/error-message';
 import { useTheme } from '@/theme/theme-provider';
 import { DownloadFallback } from '../download-fallback';
-import type { FileReference } from '../file-cache';
+import type { FileReference } from '../file-download';
 import { useDownloadedFile } from '../queries';
 import { ViewerFallback } from '../viewer-fallback';
 import type { PdfFailure } from './bridge-messages';

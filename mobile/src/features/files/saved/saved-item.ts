@@ -2,7 +2,7 @@ import type { FileDetails } from '@sonbit/contract/files';
 import type { FileCacheState } from '../file-cache';
 
 /** A lesson or a notice: the unit that a new version replaces as a whole. */
-export interface PartContent {
+interface PartContent {
   id: string;
   files: FileDetails[];
   /** Set when the part also needs API responses. They are fetched again when `version` changes. */

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Chip } from '@/components/chip';
 import { ProgressBar } from '@/components/progress';
 import { RemoveItemSheet } from '@/features/files/saved/remove-item-sheet';
@@ -16,8 +15,6 @@ import { useSession } from '@/lib/session/session-provider';
 import { showErrorToast } from '@/lib/toast';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { downloadCourse, getCourseRoute, saveCourse, toCourseContent } from './saved-courses';
-
-const TRAILING_STYLE = { marginLeft: 'auto' } as const;
 
 /** Saves the course, and then shows its state and offers to remove it. */
 export function SaveCourseButton({ courseId }: { courseId: string }): ReactNode {
@@ -37,7 +34,7 @@ export function SaveCourseButton({ courseId }: { courseId: string }): ReactNode 
   if (manifest?.lessons.length === 0 && !status) return null;
   const size = manifest && formatBytes(sumPartBytes(toCourseContent(manifest).parts));
   return (
-    <View style={TRAILING_STYLE}>
+    <>
       {status ? (
         <Chip
           icon={status.isComplete ? CircleCheck : Download}
@@ -56,7 +53,7 @@ export function SaveCourseButton({ courseId }: { courseId: string }): ReactNode 
       {status && removeSheet.isOpen && (
         <RemoveItemSheet route={route} title={status.item.title} onClose={removeSheet.close} />
       )}
-    </View>
+    </>
   );
 }
 

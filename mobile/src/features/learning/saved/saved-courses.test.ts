@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { courseDownloadApi } from '@sonbit/contract/course-download';
 import { learningApi } from '@sonbit/contract/learning';
+import Constants from 'expo-constants';
 import { Paths } from 'expo-file-system';
 import { CHUNK_BYTES } from '@/features/files/file-download';
 import { getDownloadErrors } from '@/features/files/saved/item-download';
@@ -89,6 +90,21 @@ test('says how much space is missing, and downloads nothing', async () => {
   await saveCourse(session, buildManifest());
   expect(getDownloadErrors(session).getState()[getCourseRoute(COURSE_ID)].message).toContain('Free up 30 MB');
   expect(server.requests).toEqual([]);
+});
+
+test('stores nothing from a response of the wrong size', async () => {
+  lessonFile = { ...manual, sizeBytes: manual.sizeBytes + 1 };
+  await saveCourse(session, buildManifest());
+  expect(await listStoredNames(session)).toEqual([]);
+});
+
+test('fetches the responses again after an app update, but not the files', async () => {
+  await saveCourse(session, buildManifest());
+  jest.replaceProperty(Constants, 'expoConfig', { version: '99.0.0' });
+  const call = jest.fn(callApi);
+  await refreshSavedCourses(createSession(call));
+  expect(call).toHaveBeenCalledWith(learningApi.getMaterial, { params: { id: LESSON_ID } });
+  expect(server.requests).toEqual(['Manual.pdf']);
 });
 
 test('follows a new version of a lesson', async () => {

@@ -25,7 +25,7 @@ import type { ListedProgram } from './use-program-list';
 const MAX_FRACTIONAL_DISTANCE_KM = 10;
 
 const styles = StyleSheet.create({
-  cover: { height: 84 },
+  cover: { aspectRatio: 4 },
   kind: { position: 'absolute', top: SPACING.md, left: SPACING.lg },
   body: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });
