@@ -14,6 +14,8 @@ import { createSession, listStoredNames, setUpFileServer } from '../../../../tes
 import { getCourseRoute, refreshSavedCourses, resumeCourseDownloads, saveCourse } from './saved-courses';
 import { restoreSavedResponse } from './saved-responses';
 
+jest.mock('expo-constants', () => ({ expoConfig: {} }));
+
 const COURSE_ID = randomUUID();
 const LESSON_ID = randomUUID();
 const LESSON_KEY = getQueryKey(learningApi.getMaterial, { params: { id: LESSON_ID } });
@@ -59,6 +61,7 @@ async function readLessonAfterRestart() {
 }
 
 beforeEach(() => {
+  Constants.expoConfig.version = '1.0.0';
   lessonFile = manual;
   apiError = undefined;
   session = createSession(callApi);
@@ -100,7 +103,7 @@ test('stores nothing from a response of the wrong size', async () => {
 
 test('fetches the responses again after an app update, but not the files', async () => {
   await saveCourse(session, buildManifest());
-  jest.replaceProperty(Constants, 'expoConfig', { version: '99.0.0' });
+  Constants.expoConfig.version = '1.1.0';
   const call = jest.fn(callApi);
   await refreshSavedCourses(createSession(call));
   expect(call).toHaveBeenCalledWith(learningApi.getMaterial, { params: { id: LESSON_ID } });
