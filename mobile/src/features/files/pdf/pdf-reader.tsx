@@ -36,6 +36,8 @@ interface PdfReaderProps {
   /** Must answer with a new `seekRequest`. */
   onSeek(pageIndex: number): void;
   onPageChange?(change: PageChange): void;
+  /** Opens Find with this text, at its first match from the requested page on. */
+  initialFindQuery?: string;
   /** Follow Contents and Find in the toolbar. */
   actions?: ToolbarAction[];
   /** Listed in Contents. Omit it for a document that cannot have notes. */
@@ -54,7 +56,7 @@ export function PdfReader(props: PdfReaderProps): ReactNode {
   // A phone on its side has no room for a header, so Back moves to the toolbar.
   const isLandscape = useIsPhoneLandscape();
   const contents = useDisclosure();
-  const find = useFindState();
+  const find = useFindState(props.initialFindQuery);
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [outline, setOutline] = useState<OutlineEntry[]>();
   const [currentPage, setCurrentPage] = useState<PageChange>();

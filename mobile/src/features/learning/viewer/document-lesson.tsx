@@ -1,4 +1,6 @@
 import type { Material } from '@sonbit/contract/learning';
+import { searchQuerySchema } from '@sonbit/contract/text';
+import { useLocalSearchParams } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -26,6 +28,7 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
   const { position, seekRequest, seekTo, reportPosition, markComplete } = useLessonPosition(material);
   const { actions, noteSheet } = useLessonActions(material, { position });
   const notes = useLessonNotes(material);
+  const findQuery = searchQuerySchema.safeParse(useLocalSearchParams().find).data;
   const isCompleted = material.progress?.completed;
   const [wasCompletedOnOpen] = useState(isCompleted);
   const hasCompletionBar = isCompleted && (!wasCompletedOnOpen || position >= material.length - 1);
@@ -45,6 +48,7 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
       seekRequest={seekRequest}
       onSeek={seekTo}
       onPageChange={handlePageChange}
+      initialFindQuery={findQuery}
       actions={[
         { icon: SquarePen, label: t('notes.add'), onPress: actions.onAddNote },
         {
