@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { IconComponent } from '@/components/icon';
 import { IconCaption } from '@/components/icon-caption';
 import { ListCardSlice } from '@/components/list-card-slice';
@@ -8,11 +8,10 @@ import { Skeleton } from '@/components/skeleton';
 import { Touchable } from '@/components/touchable';
 import { CompactFontScale } from '@/theme/font-scale';
 import { SIZE, SPACING } from '@/theme/tokens';
+import { useIsPhoneLandscape } from '@/theme/use-is-narrow';
 
 // Points drawn beyond the viewport.
 const DRAW_DISTANCE = 250;
-// In a shorter window, a pinned toolbar would leave the rows no room.
-const MIN_HEIGHT_FOR_PINNED_TOOLBAR = 700;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const styles = StyleSheet.create({
@@ -58,8 +57,6 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
   } = props;
   const listRef = useRef<FlashListRef<Item>>(null);
   const previousIndex = useRef(currentIndex);
-  // A list that holds the toolbar opens at the toolbar.
-  const hasShownCurrentRow = useRef(!toolbar);
   // The row above the current one stays in view.
   const topIndex = currentIndex - 1;
 
@@ -71,9 +68,7 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
     // Playback does not pull back a person who has scrolled away. A seek does.
     const isScrolledAway =
       currentIndex === fromIndex + 1 && (currentIndex < startIndex || fromIndex > endIndex);
-    if (isScrolledAway && hasShownCurrentRow.current) return;
-    hasShownCurrentRow.current = true;
-    void listRef.current.scrollToIndex({ index: Math.max(topIndex, 0) });
+    if (!isScrolledAway) void listRef.current.scrollToIndex({ index: Math.max(topIndex, 0) });
   }, [currentIndex, topIndex]);
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
@@ -107,7 +102,8 @@ function Rows<Item>(props: Omit<PositionListProps<Item>, 'listKey'>): ReactNode 
 
 /** A virtualized list of the positions in a lesson: an outline, a transcript, cards or notes. */
 export function PositionList<Item>({ listKey, toolbar, ...props }: PositionListProps<Item>): ReactNode {
-  const isToolbarPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_TOOLBAR;
+  // On a turned phone, a pinned toolbar would leave the rows no room.
+  const isToolbarPinned = !useIsPhoneLandscape();
   const paddedToolbar = (
     <View style={styles.padded}>
       <CompactFontScale>{toolbar}</CompactFontScale>
