@@ -7,6 +7,7 @@ await build({
     admin: 'src/admin/main.ts',
     'parser-worker': 'src/import/parser-worker.ts',
     'pdf-worker': 'src/modules/files/pdf-worker.ts',
+    'xlsx-worker': 'src/admin/reports/xlsx-worker.ts',
   },
   outdir: 'dist',
   bundle: true,

@@ -51,6 +51,8 @@ const accountSchema = z.object({
   hasChosenLocale: z.boolean().default(false),
   verified: z.boolean(),
   mustChangePassword: z.boolean(),
+  /** Whether an operator may call the `/admin` routes. */
+  canAdminister: z.boolean().default(false),
   /** Categories whose notifications and reminders are off. The inbox keeps their alerts. */
   mutedCategories: mutedCategoriesSchema,
   createdAt: timestampSchema,

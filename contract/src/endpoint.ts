@@ -5,9 +5,10 @@ import type { Feature } from './access';
  * - `public`: no token.
  * - `session`: any valid token, even while a password change is required.
  * - `account`: any account type; the handler decides what the account may read.
+ * - `administration`: an operator that was imported with `canAdminister: true`.
  * - a feature name: the account type and flag gates of that feature.
  */
-export type EndpointAccess = 'public' | 'session' | 'account' | Feature;
+export type EndpointAccess = 'public' | 'session' | 'account' | 'administration' | Feature;
 
 /** One API operation. The server registers its route from this, and the app builds its request from it. */
 export interface Endpoint {

@@ -1,4 +1,5 @@
 import { type FastifyBaseLogger, type FastifyInstance, fastify } from 'fastify';
+import { registerAdminRoutes } from './admin/http/routes';
 import type { AppContext } from './context';
 import { registerAppVersionCheck } from './http/app-version';
 import { registerAuthorization } from './http/authorization';
@@ -36,5 +37,6 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   for (const module of MODULES) {
     app.register(async (scope) => module.registerRoutes?.(scope, context, MODULES));
   }
+  app.register((scope) => registerAdminRoutes(scope, context));
   return app;
 }

@@ -83,3 +83,16 @@ export async function createStaff(
 export function createOperator(server: TestServer): Promise<TestUser> {
   return createStaff(server, { type: 'operator' });
 }
+
+/** An operator of `organization`, or of a new one, that may call the `/admin` routes. */
+export function createAdministrator(
+  server: TestServer,
+  organization?: Organization,
+): ReturnType<typeof createStaff> {
+  return createStaff(server, { organization, type: 'operator', canAdminister: true });
+}
+
+/** An operator of no organization that may call the `/admin` routes. */
+export function createPublisher(server: TestServer): Promise<TestUser> {
+  return createMember(server, { type: 'operator', canAdminister: true });
+}

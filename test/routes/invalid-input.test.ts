@@ -81,11 +81,14 @@ function* generateRequests(route) {
 // Sign-out takes no input, and would end the owners' sessions.
 const routes = Object.keys(ROUTE_TABLE).filter((route) => route !== 'POST /auth/logout');
 
+function listAllowedClients({ isPublic, administrator, member, staff }) {
+  if (isPublic) return [server.anonymous];
+  if (administrator) return Object.values(owners.administrators);
+  return [member && owners.member, staff && owners.staff].filter(Boolean);
+}
+
 it.each(routes)('%s never answers invalid input with a 5xx', async (route) => {
-  const { isPublic, member, staff } = ROUTE_TABLE[route];
-  const clients = isPublic
-    ? [server.anonymous]
-    : [member && owners.member, staff && owners.staff].filter(Boolean);
+  const clients = listAllowedClients(ROUTE_TABLE[route]);
   const failedInputs = [];
   for (const request of generateRequests(route)) {
     const responses = await Promise.all(clients.map((client) => client.send(...request)));

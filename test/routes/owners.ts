@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { createMember, createStaff } from '@sonbit/server/test/accounts';
+import {
+  createAdministrator,
+  createMember,
+  createPublisher,
+  createStaff,
+} from '@sonbit/server/test/accounts';
 import { runAdmin } from '@sonbit/server/test/admin';
 import { createImage, createPdf, readTestVideo, sendUpload } from '@sonbit/server/test/files';
 import {
@@ -134,7 +139,7 @@ async function createStaffRows(staff, catalogIds) {
   };
 }
 
-/** Creates a member and a staff account that between them own one row of every kind. */
+/** Creates a member and a staff account that between them own one row of every kind, and their administrators. */
 export async function createOwners(server) {
   const member = await createMember(server, { displayName: PRIVATE_TEXT });
   const staff = await createStaff(server);
@@ -143,12 +148,19 @@ export async function createOwners(server) {
     'video.mp4': await readTestVideo(),
     'video.vtt': `WEBVTT\n\n00:01.000 --> 00:02.000\n${PRIVATE_TEXT}`,
   });
+  const administrators = {
+    organization: await createAdministrator(server, staff.organization),
+    publisher: await createPublisher(server),
+  };
   const rows = {
     memberAccount: member.account,
+    staffReference: staff.reference,
     ...(await createMemberRows(server, member, catalogIds)),
     ...(await createStaffRows(staff, catalogIds)),
+    verificationRequest: (await createCaller(administrators.publisher)('GET /admin/requests/qualification'))
+      .items[0],
   };
-  return { member, staff, rows };
+  return { member, staff, administrators, rows };
 }
 
 /** Gives a test file one server and one pair of owners, which all its tests share. */

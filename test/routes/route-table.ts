@@ -2,6 +2,7 @@ import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { buildApp } from '@sonbit/server/app';
 import { toEndpoint } from './owners';
 import { ACCOUNTS_ROUTES } from './table/accounts';
+import { ADMIN_ROUTES } from './table/admin';
 import { ALERTS_ROUTES } from './table/alerts';
 import { CAREER_ROUTES } from './table/career';
 import { CERTIFICATES_ROUTES } from './table/certificates';
@@ -30,15 +31,17 @@ export const ROUTE_TABLE = {
   ...CERTIFICATES_ROUTES,
   ...CAREER_ROUTES,
   ...WORK_ROUTES,
+  // Last, because their valid requests sign the staff owner out.
+  ...ADMIN_ROUTES,
 };
 
 /** Returns the arguments for `client.send` that make the route's valid request. */
-export function buildRequest(route, rows) {
-  const { row, query, body } = ROUTE_TABLE[route];
+export function buildRequest(route, rows, variant = ROUTE_TABLE[route].variants?.[0]) {
+  const { row, kind, query, body } = variant ?? ROUTE_TABLE[route];
   const id = rows[row]?.id;
   return [
     toEndpoint(route),
-    { params: { id, accountId: id }, query, body: typeof body === 'function' ? body(rows) : body },
+    { params: { id, accountId: id, kind }, query, body: typeof body === 'function' ? body(rows) : body },
   ];
 }
 

@@ -16,11 +16,20 @@ declare module 'fastify' {
   }
 }
 
+function findAdministrationDenial({
+  type,
+  canAdminister,
+}: Account): 'account_type' | 'not_administrator' | null {
+  if (type !== 'operator') return 'account_type';
+  return canAdminister ? null : 'not_administrator';
+}
+
 export function assertAccess(account: Account, access: Exclude<EndpointAccess, 'public'>): void {
   if (access === 'session') return;
   if (account.mustChangePassword) throw commonErrors.create('password_change_required');
   if (access === 'account') return;
-  const denial = findAccessDenial(account, access);
+  const denial =
+    access === 'administration' ? findAdministrationDenial(account) : findAccessDenial(account, access);
   if (denial) throw commonErrors.create(denial);
 }
 

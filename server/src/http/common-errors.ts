@@ -13,6 +13,14 @@ export const commonErrors = defineErrors({
   account_type: NOT_AVAILABLE,
   feature_flag: NOT_AVAILABLE,
   verification_required: NOT_AVAILABLE,
+  not_administrator: {
+    status: 403,
+    en: 'This operator has not been allowed to administer',
+    ko: '관리 권한이 없는 운영자 계정이에요',
+    ja: 'この運営者アカウントには管理権限がありません',
+    'zh-Hans': '此运营账号没有管理权限',
+    'zh-Hant': '此營運帳號沒有管理權限',
+  },
   unauthenticated: {
     status: 401,
     en: 'Sign in to continue',

@@ -15,7 +15,7 @@ export async function registerResponseHeaders(app: FastifyInstance, clock: Clock
   // Any origin is allowed because requests authenticate with a bearer token, never a cookie.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Server-Time'],
+    exposedHeaders: ['Server-Time', 'Content-Disposition'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
 

@@ -8,6 +8,12 @@ function omitEmptyParameters(query: object): object {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
+/** Documents `body` as a multipart form. In the route's own schema it would be validated as parsed JSON. */
+export function createMultipartTransform(body: z.ZodType): typeof jsonSchemaTransform {
+  return (route) =>
+    jsonSchemaTransform({ ...route, schema: { ...route.schema, consumes: ['multipart/form-data'], body } });
+}
+
 /** Makes routes validate, serialize and document themselves with their zod schemas. */
 export async function registerSchemas(app: FastifyInstance): Promise<void> {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {

@@ -5,6 +5,7 @@ import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { tryImport } from '../../test/admin';
 import { createImage, createPdf, readTestVideo } from '../../test/files';
+import { findCodeBlocks } from '../../test/markdown';
 import { setUpTestServer } from '../../test/set-up-test-server';
 
 const server = setUpTestServer();
@@ -18,11 +19,6 @@ const MEDIA_FACTORIES = {
   '.png': createImage,
   '.jpg': createImage,
 };
-
-function findCodeBlocks(markdown, language) {
-  const blocks = [...markdown.matchAll(/^```(\w*)\n(.*?)^```/gms)];
-  return blocks.filter((block) => block[1] === language).map((block) => block[2]);
-}
 
 function findFileNames(texts, extensions) {
   const names = new Set(texts.join('\n').match(/[\p{L}\d_-]+\.\w+/gu));

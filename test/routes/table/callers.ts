@@ -5,3 +5,4 @@ export const MEMBERS = { member: true };
 export const MEMBERS_AND_STAFF = { member: true, staff: true };
 export const LEARNERS = { member: true, staff: 'learning' };
 export const UPLOADERS = { member: true, staff: 'documents' };
+export const ADMINISTRATORS = { administrator: true };

@@ -1,9 +1,8 @@
+import { decisionReasonSchema } from '@sonbit/contract/admin';
 import { idSchema } from '@sonbit/contract/common';
 import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
-import { createTextSchema } from '@sonbit/contract/text';
 import type { Command } from 'commander';
 import { stringify as stringifyYaml } from 'yaml';
-import type * as z from 'zod';
 import type { AppContext } from '../../context';
 import { keySchema } from '../../import/field-schemas';
 import { SYSTEM_ACTOR } from '../../modules/auth/actor';
@@ -17,9 +16,9 @@ import {
 } from '../services/decisions';
 import { type CommandContext, CommandError } from './command-context';
 import { formatRequest, formatTableRow } from './format-request';
+import { parseArgument } from './parse-argument';
 
 const KIND_NAMES = DECISION_KINDS.map(({ name }) => name).join(', ');
-const reasonSchema = createTextSchema({ min: 1, max: 500 });
 
 function parseKind(argument: string): DecisionKind {
   const kind = DECISION_KINDS.find(({ name }) => argument === name || argument === `${name}s`);
@@ -27,16 +26,10 @@ function parseKind(argument: string): DecisionKind {
   return kind;
 }
 
-function parseArgument<Value>(name: string, schema: z.ZodType<Value>, argument: string): Value {
-  const result = schema.safeParse(argument);
-  if (!result.success) throw new CommandError(`Invalid ${name}: ${result.error.issues[0]?.message}`);
-  return result.data;
-}
-
 const parseId = (argument: string): string => parseArgument('id', idSchema, argument);
 const parseIds = (argument: string): string[] => argument.split(',').map((id) => parseId(id.trim()));
 const parseKey = (argument: string): string => parseArgument('key', keySchema, argument);
-const parseReason = (argument: string): string => parseArgument('reason', reasonSchema, argument);
+const parseReason = (argument: string): string => parseArgument('reason', decisionReasonSchema, argument);
 
 async function listAllRequests(context: AppContext, filter: RequestFilter): Promise<object[]> {
   const requests: object[] = [];

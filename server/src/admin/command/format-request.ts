@@ -1,23 +1,13 @@
-import { SERVICE_TIME_ZONE } from '@sonbit/contract/dates';
 import type { BookingAnswer } from '@sonbit/contract/training';
+import type { RequestFields } from '../../modules/decision-kind';
 import { getMediaPath } from '../../modules/files/media-directory';
 import type { Settings } from '../../settings';
+import { formatServiceTime } from '../service-time';
 
-// Swedish dates and times have the form YYYY-MM-DD HH:mm.
-const serviceTimeFormat = new Intl.DateTimeFormat('sv-SE', {
-  timeZone: SERVICE_TIME_ZONE,
-  dateStyle: 'short',
-  timeStyle: 'short',
-});
-
-interface FormattedFields {
+interface FormattedFields extends RequestFields {
   session?: Date;
   appliedAt?: Date;
   proof?: { id: string } | null;
-}
-
-function formatServiceTime(instant: Date): string {
-  return `${serviceTimeFormat.format(instant)} KST`;
 }
 
 /** Prepares a request for a terminal on the server: a booking's times in Seoul, and a proof's path on disk. */
@@ -25,8 +15,8 @@ export function formatRequest(settings: Settings, request: FormattedFields): obj
   const { session, appliedAt, proof } = request;
   return {
     ...request,
-    ...(session && { session: formatServiceTime(session) }),
-    ...(appliedAt && { appliedAt: formatServiceTime(appliedAt) }),
+    ...(session && { session: `${formatServiceTime(session)} KST` }),
+    ...(appliedAt && { appliedAt: `${formatServiceTime(appliedAt)} KST` }),
     ...(proof && { proof: { ...proof, path: getMediaPath(settings, proof.id) } }),
   };
 }

@@ -7,6 +7,7 @@ import { type CommandContext, CommandError } from './command-context';
 import { addDecisionCommands } from './decision-commands';
 import { addImportCommand } from './import-command';
 import { addPruneCommand } from './prune-command';
+import { addReportCommand } from './report-command';
 import { createSafeConsole } from './safe-console';
 
 const EXPECTED_ERROR_TYPES = [CommandError, ApiError, SettingsError];
@@ -34,6 +35,7 @@ export async function runAdminCommand(args: string[], environment: CommandContex
     });
   addImportCommand(program, commandContext);
   addDecisionCommands(program, commandContext);
+  addReportCommand(program, commandContext);
   addAccountCommands(program, commandContext);
   addPruneCommand(program, commandContext);
 

@@ -7,7 +7,7 @@ import { writeAuditEntry } from '../../modules/audit/audit';
 import { getAccount, lockAccount } from '../../modules/auth/accounts';
 import { type Actor, buildScopeCondition, isInScope } from '../../modules/auth/actor';
 import { accounts } from '../../modules/auth/tables';
-import type { DecisionKind } from '../../modules/decision-kind';
+import type { DecisionKind, RequestFields } from '../../modules/decision-kind';
 import { adminErrors } from './errors';
 
 export const DECISION_KINDS = MODULES.flatMap((module) => module.decisionKinds ?? []);
@@ -32,7 +32,7 @@ interface DecisionInput {
   ids: string[];
   status: string;
   /** Shown to the person. */
-  reason?: string;
+  reason?: string | null;
 }
 
 /** A request outside the actor's scope is reported like a missing one. */
@@ -51,7 +51,7 @@ export async function listRequests(
   context: AppContext,
   actor: Actor,
   { kind, programKey, ...page }: PageQuery & RequestFilter,
-): Promise<Page<object>> {
+): Promise<Page<RequestFields>> {
   const scope = buildScopeCondition(actor, accounts.orgId);
   if (programKey === undefined) return kind.listPending(context, scope, page);
   if (!kind.listByProgram) throw adminErrors.create('program_filter_unsupported', { kind: kind.name });
@@ -62,7 +62,7 @@ export async function getRequest(
   context: AppContext,
   actor: Actor,
   request: RequestReference,
-): Promise<object> {
+): Promise<RequestFields> {
   await getRequestOwner(context.db, actor, request);
   return request.kind.getDetails(context, request.id);
 }

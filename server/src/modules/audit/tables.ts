@@ -16,5 +16,9 @@ export const auditEntries = pgTable(
     details: jsonb().$type<Record<string, unknown>>().notNull().default({}),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.orgId, table.createdAt, table.id), index().on(table.accountId)],
+  (table) => [
+    index().on(table.orgId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
+    index().on(table.accountId),
+  ],
 );

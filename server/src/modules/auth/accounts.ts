@@ -23,6 +23,7 @@ export const accountColumns = {
   locale: accounts.locale,
   verified: accounts.verified,
   mustChangePassword: accounts.mustChangePassword,
+  canAdminister: accounts.canAdminister,
   mutedCategories: accounts.mutedCategories,
   createdAt: accounts.createdAt,
 };

@@ -1,3 +1,4 @@
+import type { Account } from '@sonbit/contract/auth';
 import { type Column, eq, isNull, type SQL } from 'drizzle-orm';
 
 /** Who performs an administrative action. */
@@ -11,6 +12,12 @@ export type OperatorRole = Exclude<Actor['role'], 'system'>;
 
 /** Whoever has a shell on the server. Nothing is out of its scope. */
 export const SYSTEM_ACTOR: Actor = { role: 'system', name: 'command line' };
+
+/** `operator` must have `canAdminister`. One that belongs to no organization is a publisher. */
+export function toActor(operator: Account): Actor {
+  const { authSubject: name, orgId } = operator;
+  return orgId === null ? { role: 'publisher', name } : { role: 'organization', orgId, name };
+}
 
 /** `orgId` is null for public content and for members, which are a publisher's scope. */
 export function isInScope(actor: Actor, orgId: string | null): boolean {

@@ -37,6 +37,8 @@ export const accounts = pgTable(
     locale: text({ enum: LOCALES }),
     mutedCategories: jsonb().$type<AlertCategory[]>().notNull().default([]),
     verified: boolean().notNull().default(false),
+    /** Whether an operator may call the `/admin` routes. */
+    canAdminister: boolean().notNull().default(false),
     disabled: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
   },

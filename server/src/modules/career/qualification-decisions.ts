@@ -6,6 +6,7 @@ import { getRowOwnerId } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { files } from '../files/tables';
+import { getFileUrl } from '../files/urls';
 import { careerErrors } from './errors';
 import { qualifications, supersededRequests } from './tables';
 
@@ -58,7 +59,7 @@ export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified
     });
   },
 
-  async getDetails({ db }, id) {
+  async getDetails({ db, settings }, id) {
     const [row] = await db
       .select({
         ...summaryColumns,
@@ -69,7 +70,8 @@ export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified
       .innerJoin(accounts, eq(accounts.id, qualifications.accountId))
       .leftJoin(files, eq(files.id, qualifications.proofFileId))
       .where(eq(qualifications.requestId, id));
-    return requireCurrentVersion(row, id);
+    const { proof, ...details } = requireCurrentVersion(row, id);
+    return { ...details, proof: proof && { ...proof, url: getFileUrl(settings, proof.id) } };
   },
 
   async lockRequest(tx, id) {

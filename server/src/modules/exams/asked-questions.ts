@@ -35,17 +35,16 @@ export function getLatestKey({ answerIndexes, correctedKeys }: AnswerKeys): numb
 }
 
 /** An answer is correct under any key that its version has had, so a correction lowers no score. */
+export function isCorrectUnderAnyKey({ answerIndexes, correctedKeys }: AnswerKeys, answer: Answer): boolean {
+  return [answerIndexes, ...correctedKeys].some((key) => gradeQuestion({ answerIndexes: key }, answer));
+}
+
 export function listAskedQuestions(attempt: AnswerSheet, versions: VersionsById): AskedQuestion[] {
   return attempt.questionVersionIds.map((versionId, index) => {
     const version = versions.get(versionId);
     if (!version) throw new Error(`versions has no entry for version id ${versionId}`);
     const answer = attempt.answers[index] ?? UNANSWERED;
-    const keys = [version.answerIndexes, ...version.correctedKeys];
-    return {
-      ...version,
-      answer,
-      isCorrect: keys.some((key) => gradeQuestion({ answerIndexes: key }, answer)),
-    };
+    return { ...version, answer, isCorrect: isCorrectUnderAnyKey(version, answer) };
   });
 }
 

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import { send } from '@fastify/send';
 import type { Account } from '@sonbit/contract/auth';
 import contentDisposition from 'content-disposition';
@@ -60,6 +61,12 @@ function buildContentDisposition(fileName: string): string {
   return contentDisposition(fileName, { type: 'inline', fallback: fileName.replace(/\P{ASCII}/gu, '_') });
 }
 
+/** Closes the connection of a client that stops reading, which would otherwise hold `stream` open indefinitely. */
+export function sendStream(reply: FastifyReply, stream: Readable): FastifyReply {
+  reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+  return reply.send(stream);
+}
+
 export async function sendFile(
   { settings }: AppContext,
   file: FileRow,
@@ -78,7 +85,5 @@ export async function sendFile(
   reply.code(statusCode).headers(headers).header('Cache-Control', 'private, no-store');
   if (type === 'file')
     reply.type(file.mime).header('Content-Disposition', buildContentDisposition(file.name));
-  // A client that stops reading would otherwise hold the file's descriptor indefinitely.
-  reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
-  return reply.send(stream);
+  return sendStream(reply, stream);
 }

@@ -14,6 +14,7 @@ const rowSchema = z
     staffId: loginNameSchema.optional(),
     email: emailSchema.optional(),
     displayName: displayNameSchema,
+    canAdminister: z.boolean().optional(),
     archived: z.boolean().optional(),
   })
   .refine(
@@ -55,6 +56,7 @@ export const operatorsSection: ImportSection<Operator> = {
         ...login,
         type: 'operator' as const,
         displayName: row.value.displayName,
+        canAdminister: row.value.canAdminister,
         disabled: row.value.archived,
       },
     }));

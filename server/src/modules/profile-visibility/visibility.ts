@@ -4,6 +4,7 @@ import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { requireFound } from '../../http/common-errors';
+import { toActor } from '../auth/actor';
 import { findProfileRow, type ProfileRow, toProfile } from '../career/profiles';
 import { getResumeEntries } from '../career/resumes';
 import { profiles, qualifications } from '../career/tables';
@@ -39,7 +40,7 @@ export async function getSharedProfile(
   return { ...toProfile(settings, profile), ...(await getResumeEntries(db, accountId)) };
 }
 
-/** A photo is as visible as its profile. A proof is visible only to its owner. */
+/** A photo is as visible as its profile. A proof is visible to its owner and, until it is decided, to its verifiers. */
 export async function canReadCareerFile(
   { db }: AppContext,
   viewer: Account,
@@ -50,6 +51,9 @@ export async function canReadCareerFile(
     .from(profiles)
     .where(eq(profiles.photoFileId, fileId));
   if (photoOwner) return (await findVisibleProfile(db, viewer.id, photoOwner.accountId)) !== undefined;
-  const isOwnProof = and(eq(qualifications.proofFileId, fileId), eq(qualifications.accountId, viewer.id));
-  return (await db.$count(qualifications, isOwnProof)) > 0;
+  const canVerify = viewer.canAdminister && toActor(viewer).role === 'publisher';
+  const isVisible = canVerify
+    ? eq(qualifications.verifyStatus, 'pending')
+    : eq(qualifications.accountId, viewer.id);
+  return (await db.$count(qualifications, and(eq(qualifications.proofFileId, fileId), isVisible))) > 0;
 }

@@ -1,0 +1,2 @@
+ALTER TABLE "accounts" ADD COLUMN "can_administer" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");
