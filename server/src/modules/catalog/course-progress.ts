@@ -1,16 +1,12 @@
 import type { Account } from '@sonbit/contract/auth';
 import { and, eq, not, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { selectValue, toScalar } from '../../database/subqueries';
 import { commonErrors } from '../../http/common-errors';
 import { isVisibleTo } from './access';
 import { buildCountedCondition, selectCourseCountsFrom } from './assignments';
-import { courseLessons, courses, lessonProgress, materials } from './tables';
+import { courseLessons, courses, lessonProgress } from './tables';
 
-/** Whether the material of a row of `courseLessons` is not archived. */
-export const IS_ACTIVE_LESSON = not(
-  toScalar(selectValue(materials.archived).from(materials).where(eq(materials.id, courseLessons.materialId))),
-);
+export const IS_ACTIVE_LESSON = not(courseLessons.archived);
 
 export const IS_LESSON_OF_COURSE = and(eq(courseLessons.courseId, courses.id), IS_ACTIVE_LESSON);
 

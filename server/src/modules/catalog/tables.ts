@@ -7,6 +7,7 @@ import {
   bigint,
   boolean,
   date,
+  foreignKey,
   index,
   integer,
   jsonb,
@@ -56,6 +57,7 @@ export const materials = pgTable(
     unique('materials_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
     index().on(table.orgId, table.sortIndex).where(sql`not archived`),
     index().on(table.orgId, table.type, table.sortIndex).where(sql`not archived`),
+    unique('materials_archived_unique').on(table.id, table.archived),
     createSearchIndex('materials'),
     index().on(table.fileId),
     index('materials_restricted_index').on(table.id).where(IS_RESTRICTED_MATERIAL),
@@ -172,10 +174,20 @@ export const courseLessons = pgTable(
   'course_lessons',
   {
     courseId: createCourseIdColumn(),
-    materialId: createMaterialIdColumn(),
+    materialId: uuid().notNull(),
     position: integer().notNull(),
+    /** The material's own flag, which the foreign key keeps current. */
+    archived: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.courseId, table.position] }), index().on(table.materialId)],
+  (table) => [
+    primaryKey({ columns: [table.courseId, table.position] }),
+    foreignKey({
+      name: 'course_lessons_material_fk',
+      columns: [table.materialId, table.archived],
+      foreignColumns: [materials.id, materials.archived],
+    }).onUpdate('cascade'),
+    index().on(table.materialId),
+  ],
 );
 
 /** Whether a row of `lessonProgress` was never completed, or has been started again since. */

@@ -1,5 +1,4 @@
 import { and, eq, gt, isNull, not, type SQL, sql } from 'drizzle-orm';
-import { hideFromPlanner } from '../../database/planner';
 import { MATCHES_SEARCH, selectFirstRows } from '../../database/text-search';
 import { isVisibleTo } from '../catalog/access';
 import type { CatalogTable } from '../catalog/tables';
@@ -25,8 +24,7 @@ export function selectCatalogRange(
   table: CatalogTable,
   { pinnedIdsName, limit, after, filter, isSearch }: CatalogRange,
 ): SQL {
-  // An empty list would make PostgreSQL plan every execution, and Learn home would miss its throughput target.
-  const pinnedIds = hideFromPlanner(sql.placeholder(pinnedIdsName), 'uuid[]');
+  const pinnedIds = sql`${sql.placeholder(pinnedIdsName)}::uuid[]`;
   const isListedIfPinned = and(
     isVisibleTo(table, VIEWER),
     filter,

@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { insertInBatches } from '../../database/batches';
 import { updateStatistics } from '../../database/planner';
 import { equalsAny } from '../../database/queries';
 import { selectValue, toJsonArray } from '../../database/subqueries';
 import type { ImportRun } from '../../import/section';
-import { courseLessons, courses } from '../catalog/tables';
+import { courseLessons, courses, materials } from '../catalog/tables';
 import { recordCourseCompletions } from '../exams/course-completions';
 
 type LessonLookup = (key: string, orgId: string | null) => string[] | undefined;
@@ -31,11 +31,29 @@ export async function replaceLessons(
 ): Promise<void> {
   const courseIds = lessonLists.map(({ courseId }) => courseId);
   await run.tx.delete(courseLessons).where(equalsAny(courseLessons.courseId, courseIds));
+  const archivedLessons = await run.tx
+    .select({ id: materials.id })
+    .from(materials)
+    .where(
+      and(
+        materials.archived,
+        equalsAny(
+          materials.id,
+          lessonLists.flatMap(({ lessonIds }) => lessonIds),
+        ),
+      ),
+    );
+  const archivedIds = new Set(archivedLessons.map(({ id }) => id));
   const rows = lessonLists.flatMap(({ courseId, lessonIds }) =>
-    lessonIds.map((materialId, position) => ({ courseId, materialId, position })),
+    lessonIds.map((materialId, position) => ({
+      courseId,
+      materialId,
+      position,
+      archived: archivedIds.has(materialId),
+    })),
   );
   await insertInBatches(run.tx, courseLessons, rows);
-  await updateStatistics(run.tx, courseLessons, ['course_id', 'material_id']);
+  await updateStatistics(run.tx, courseLessons, ['course_id', 'material_id', 'archived']);
 }
 
 /** Runs after all sections, so that archiving a lesson and adding its replacement completes nothing. */

@@ -78,6 +78,16 @@ it('removes an archived material from its courses', async () => {
   expect(lessons).toMatchObject([{ title: 'second' }]);
 });
 
+it('adds a lesson that was archived when it was listed, once it is restored', async () => {
+  const { basics: id } = await importCatalog(server, {
+    materials: [buildMaterial('first', { archived: true }), buildMaterial('second')],
+    courses: content.courses,
+  });
+  await importContent(server, { materials: [buildMaterial('first', { archived: false })] });
+  const { lessons } = await (await createMember(server)).call(learningApi.getCourse, { params: { id } });
+  expect(lessons).toMatchObject([{ title: 'first' }, { title: 'second' }]);
+});
+
 it('keeps the lessons and the exam that a later import omits', async () => {
   expect(
     await getCourseAfter({ courses: [buildCourse('basics', undefined, { title: 'Renamed' })] }),
