@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, it, vi } from 'vitest';
+import { practiceAnswerKind } from '../../mobile/src/features/practice/answer-outbox';
 import { RequestError } from '../../mobile/src/lib/api/request-error';
 import { createOutbox } from '../../mobile/src/lib/outbox/outbox';
 import { migrateStateQueues } from '../../mobile/src/lib/outbox/stored-entries';
@@ -9,6 +10,10 @@ import { createMemoryStore } from './memory-store';
 const sendPayload = vi.fn();
 const progressKind = { name: 'progress', version: 1, sendPayload };
 const noteKind = { name: 'note', version: 1, sendPayload, keepsRejected: true };
+const cachedKind = {
+  ...progressKind,
+  applyToCache: (queryClient, key, payload) => queryClient.setQueryData([key], payload),
+};
 const createRejection = (status, code) => new RequestError('rejected', { status, code, reason: 'Refused' });
 const listSentPayloads = () => sendPayload.mock.calls.map(([, , payload]) => payload);
 
@@ -58,6 +63,7 @@ it('merges the payloads of one key', async () => {
 
 it.each([
   ['an unparsable response', new RequestError('invalid_response')],
+  ['the error page of a proxy', new RequestError('proxy_error')],
   ['a server error', createRejection(500, 'internal_error')],
   ['a rejection', createRejection(404, 'not_found')],
 ])('sends later entries after %s', async (_, error) => {
@@ -107,12 +113,29 @@ it('sends a payload that replaced the one in flight', async () => {
 });
 
 it('shows an unsent payload in a response that is fetched later', async () => {
-  const applyToCache = (queryClient, key, payload) => queryClient.setQueryData([key], payload);
-  const kind = { ...progressKind, applyToCache };
   const session = createSession();
-  await createOutbox(session, [kind]).enqueue(kind, 'key', 'unsent');
+  await createOutbox(session, [cachedKind]).enqueue(cachedKind, 'key', 'unsent');
   await session.queryClient.fetchQuery({ queryKey: ['key'], queryFn: () => 'fetched' });
   expect(session.queryClient.getQueryData(['key'])).toBe('unsent');
+});
+
+it('shows a stored payload in the cache after a restart, without a fetch', async () => {
+  await openOutbox().enqueue(progressKind, 'key', 'unsent');
+  const session = createSession();
+  await createOutbox(session, [cachedKind]).getEntries();
+  expect(session.queryClient.getQueryData(['key'])).toBe('unsent');
+});
+
+it('never sends a practice answer after a later answer to the same question', async () => {
+  const savedAnswers = [];
+  const call = vi.fn(async (_, { body }) => savedAnswers.push(body.answer));
+  call.mockRejectedValueOnce(createRejection(503, 'unavailable'));
+  const outbox = createOutbox({ ...createSession(), api: { call } }, [practiceAnswerKind]);
+  await outbox.enqueue(practiceAnswerKind, 'question', [{ id: 'first', answer: 0 }]);
+  await outbox.enqueue(practiceAnswerKind, 'question', [{ id: 'second', answer: 1 }]);
+  await outbox.flush();
+  await outbox.flush();
+  expect(savedAnswers).toEqual([0, 1]);
 });
 
 it('upgrades a payload of an earlier version before it is sent', async () => {

@@ -10,5 +10,5 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageFullError) return t('common.errors.storageFull');
   if (!(error instanceof RequestError)) return t('common.errors.unexpected');
   if (error.kind === 'rejected') return error.rejection?.reason ?? t('common.errors.unexpected');
-  return t(`common.errors.${error.kind}`);
+  return t(`common.errors.${error.kind === 'proxy_error' ? 'network' : error.kind}`);
 }

@@ -49,8 +49,8 @@ export function RoundRunner({ questions, parentHref, onFinish }: RoundRunnerProp
     if (!isAnswerComplete(question, newAnswer)) return;
     const mark = gradeQuestion(question, newAnswer) ? 'correct' : 'wrong';
     AccessibilityInfo.announceForAccessibility(t(`questions.marks.${mark}`));
-    const payload = { questionId: question.id, answer: newAnswer };
-    queueWrite(session, practiceAnswerKind, randomUUID(), payload).catch(showErrorToast);
+    const payload = [{ id: randomUUID(), answer: newAnswer }];
+    queueWrite(session, practiceAnswerKind, question.id, payload).catch(showErrorToast);
   };
 
   const advanceRound = (): void => {

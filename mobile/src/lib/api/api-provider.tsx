@@ -6,9 +6,9 @@ import { RequestError } from './request-error';
 const ApiContext = createContext<ApiClient | null>(null);
 
 export function createQueryClient(): QueryClient {
-  // Only a dropped connection is retried: a timeout shows Retry at once, and a rejection would repeat.
+  // A timeout shows Retry at once, and a rejection would repeat, so neither is retried.
   const shouldRetry = (failureCount: number, error: Error): boolean =>
-    failureCount < 1 && error instanceof RequestError && error.kind === 'network';
+    failureCount < 1 && error instanceof RequestError && ['network', 'proxy_error'].includes(error.kind);
   return new QueryClient({
     // An offline mutation must fail at once, not wait for a connection.
     defaultOptions: {

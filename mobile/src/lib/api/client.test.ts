@@ -89,6 +89,6 @@ test("a DELETE fails on a proxy's 404 page", async () => {
   mockNetwork((request) => request.respond(404, '<html>Not found</html>'));
 
   await expect(createClient().call(documentsApi.deleteDocument, DELETE_INPUT)).rejects.toMatchObject({
-    kind: 'network',
+    kind: 'proxy_error',
   });
 });

@@ -39,8 +39,9 @@ export interface ApiClient {
 
 function toResponseError({ status, data }: AxiosResponse): RequestError {
   const body = errorResponseSchema.safeParse(data);
-  // Any other body comes from a proxy or a captive portal, not from the API.
-  return body.success ? new RequestError('rejected', { status, ...body.data }) : new RequestError('network');
+  return body.success
+    ? new RequestError('rejected', { status, ...body.data })
+    : new RequestError('proxy_error');
 }
 
 /** A DELETE that is retried after a lost response finds no row, which is the outcome that it asked for. */

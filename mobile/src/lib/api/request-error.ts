@@ -1,6 +1,7 @@
 import { UPDATE_REQUIRED_STATUS } from '@sonbit/contract/app-version';
 
-type RequestErrorKind = 'rejected' | 'offline' | 'timeout' | 'network' | 'invalid_response';
+/** `proxy_error` is an error status whose body is not the API's, as from a proxy or a captive portal. */
+type RequestErrorKind = 'rejected' | 'offline' | 'timeout' | 'network' | 'proxy_error' | 'invalid_response';
 
 interface Rejection {
   status: number;

@@ -108,6 +108,8 @@ export function createOutbox(session: Session, kinds: readonly OutboxKind[]): Ou
     }
   }
 
+  // The restored cache lacks an entry if the app was killed between the two writes.
+  getEntries().then(applyPendingEntries).catch(logFailure('Outbox read'));
   // A response that was fetched before the flush lacks the unsent writes.
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
