@@ -5,7 +5,7 @@ import { Text, type TextProps } from './text';
 // `aria-live` does nothing on a native `Text`, and nothing at all on iOS.
 
 /** Announces `message` to screen readers each time that it changes, but not when it first shows. */
-function useChangeAnnouncement(message: string): void {
+export function useChangeAnnouncement(message: string): void {
   const announcedMessage = useRef(message);
   useEffect(() => {
     if (message !== announcedMessage.current) AccessibilityInfo.announceForAccessibility(message);

@@ -12,6 +12,7 @@ import { DoubleTapGuard } from '@/components/double-tap-guard';
 import { DetailHeader } from '@/components/header';
 import { IconCaption } from '@/components/icon-caption';
 import { Column, Row } from '@/components/layout';
+import { useChangeAnnouncement } from '@/components/live-text';
 import { Screen } from '@/components/screen';
 import { useImageUri } from '@/features/files/queries';
 import { isAnswerComplete } from '@/features/questions/option-states';
@@ -25,10 +26,12 @@ import { useAutoSubmit, useSubmitAttempt } from './use-submit-attempt';
 
 function SaveStatus({ isSaved }: { isSaved: boolean }): ReactNode {
   const { t } = useTranslation();
+  const text = t(isSaved ? 'exams.answerSaved' : 'exams.answerUnsaved');
+  useChangeAnnouncement(text);
   return isSaved ? (
-    <IconCaption icon={CloudCheck} text={t('exams.answerSaved')} />
+    <IconCaption icon={CloudCheck} text={text} />
   ) : (
-    <IconCaption icon={CloudUpload} color="warning" text={t('exams.answerUnsaved')} />
+    <IconCaption icon={CloudUpload} color="warning" text={text} />
   );
 }
 
@@ -121,7 +124,7 @@ export function ExamRunner({ attempt }: { attempt: OpenAttempt }): ReactNode {
         />
       )}
       <Row>
-        <Column aria-live="polite" isFlexible>
+        <Column isFlexible>
           {answers[index] !== UNANSWERED && <SaveStatus isSaved={isAnswerSaved(index)} />}
         </Column>
         <TextButton label={t('exams.allQuestions')} onPress={() => setOpenSheet('overview')} />
