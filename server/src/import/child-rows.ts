@@ -2,7 +2,7 @@ import { and, getTableColumns, not, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { equalsAny } from '../database/queries';
 import { yieldToEventLoop } from './event-loop';
-import { createKeyMatcher } from './generated-keys';
+import { createKeyMatcher, type IdentityField } from './generated-keys';
 import type { ImportRow, ImportRun } from './section';
 import { type UpsertRecord, upsertRecords } from './upsert';
 
@@ -62,6 +62,8 @@ interface ChildImportOptions<Table extends ChildTable, Item> {
   scope?: SQL;
   /** Returns what distinguishes two items that have the same text and no key. */
   getVariant(item: Item | Table['$inferSelect']): string;
+  /** The fields that each identify an edited item that has no key. Defaults to its text. */
+  identifyingFields?: IdentityField[];
   toValues(row: ImportRow<Item>): Promise<Partial<Table['$inferInsert']>>;
 }
 
@@ -72,7 +74,15 @@ export async function importChildLists<
 >(
   run: ImportRun,
   table: Table,
-  { label, parentColumnName, lists, scope, getVariant, toValues }: ChildImportOptions<Table, Item>,
+  {
+    label,
+    parentColumnName,
+    lists,
+    scope,
+    getVariant,
+    identifyingFields = ['text'],
+    toValues,
+  }: ChildImportOptions<Table, Item>,
 ): Promise<void> {
   const parentColumn = getTableColumns(table)[parentColumnName] as PgColumn;
   const parentIds = lists.map(({ parentId }) => parentId);
@@ -99,6 +109,7 @@ export async function importChildLists<
       variant: getVariant(row),
     })),
     getIdentity: (row) => row,
+    identifyingFields,
   });
 
   const records: UpsertRecord<Table>[] = [];

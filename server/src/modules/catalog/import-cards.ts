@@ -31,6 +31,8 @@ export function importCards(
     parentColumnName: 'materialId',
     lists: decks,
     getVariant: ({ title }) => title,
+    // Otherwise a corrected text would make a new card, and review would keep showing the old one.
+    identifyingFields: ['text', 'variant'],
     async toValues(source) {
       const { title, text, picture } = source.value;
       const imageFileId = await importOptionalFile(run, {

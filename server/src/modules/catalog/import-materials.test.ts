@@ -114,6 +114,7 @@ describe('a later import', () => {
   it.each([
     ['moves', SOAP, [RUB, SOAP]],
     ['gets a new title', SOAP, [RUB, { ...SOAP, title: 'Renamed' }]],
+    ['has its text corrected', SOAP, [RUB, { ...SOAP, text: 'Corrected' }]],
     ['shares its text with a new card', SOAP, [{ ...SOAP, title: 'After the toilet' }, SOAP]],
     ['has a key and is rewritten', { ...SOAP, key: 'first' }, [SOAP, { ...RUB, key: 'first' }]],
   ])('keeps the review item of a card that %s', async (_, markedCard, laterCards) => {
