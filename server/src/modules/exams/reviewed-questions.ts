@@ -18,12 +18,13 @@ import { examAttempts, exams } from './tables';
 // What review may show of a question. An exam decides that for its questions; practice questions are open.
 
 const IS_QUESTION_EXAM = and(eq(questions.purpose, 'exam'), eq(exams.courseId, questions.courseId));
+const IS_WITHDRAWN = sql<boolean>`(${questions.archived} or ${exams.archived} is true)`;
 
 /** True if `questionId` is an archived question, or a question of an archived exam. */
 export function buildWithdrawnCondition(questionId: SQLWrapper): SQL {
   return sql`exists (
     select from ${questions} left join ${exams} on ${IS_QUESTION_EXAM}
-    where ${questions.id} = ${questionId} and (${questions.archived} or ${exams.archived})
+    where ${questions.id} = ${questionId} and ${IS_WITHDRAWN}
   )`;
 }
 
@@ -43,7 +44,7 @@ export async function assertQuestionsReviewable(
   const rows = await db
     .select({
       question: { id: questions.id, courseId: questions.courseId },
-      isWithdrawn: sql<boolean>`${questions.archived} or ${exams.archived} is true`,
+      isWithdrawn: IS_WITHDRAWN,
       isKeyHidden: buildAnswersHiddenCondition(db, account.id, now),
     })
     .from(questions)

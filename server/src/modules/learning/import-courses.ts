@@ -18,6 +18,7 @@ import {
 import { courses, materials } from '../catalog/tables';
 import { examRowSchema, importExams } from '../exams/import-exams';
 import { filePathSchema, importOptionalFile } from '../files/import-file';
+import { warnOfExamOverlap } from '../practice/exam-overlap';
 import { importPractice, practiceListSchema } from '../practice/import-practice';
 import { spreadsheetQuestionSchema } from '../questions/spreadsheet-question';
 import { createLessonLookup, replaceLessons } from './import-course-lessons';
@@ -120,5 +121,6 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
     await updateStatistics(run.tx, courses, ['archived', 'org_id']);
     await importExams(run, results);
     await importPractice(run, results);
+    await warnOfExamOverlap(run, results);
   },
 };

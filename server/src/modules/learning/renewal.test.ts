@@ -107,6 +107,16 @@ it('renews for someone whose passing attempt ended unread at its deadline', asyn
   expect(await getCourse()).toMatchObject({ completionPercent: 0 });
 });
 
+it('hides an exam’s answers again after a renewal', async () => {
+  const exam = buildExam(1, { hideAnswersUntilPassed: true });
+  await importCatalog(server, { courses: [buildCourse('Course', ['A', 'B'], { exam })] });
+  await assign('2027');
+  await finishCourse();
+  await assign('2028');
+  await completeLessons(staff, [ids.A, ids.B]);
+  expect(await completeExam(staff, ids.exam, [])).toMatchObject({ answersHidden: true });
+});
+
 describe('after a finished assignment', () => {
   beforeEach(async () => {
     await assign('2027', { dueDate: '2027-03-31' });

@@ -44,34 +44,6 @@ async function replaceTopics(
   await insertInBatches(run.tx, practiceTopics, topics);
 }
 
-/** A practice question with the text, picture and options of an exam question reveals that question's key. */
-async function warnOfExamQuestions(
-  run: ImportRun,
-  courses: PracticeCourse[],
-  practiceQuestions: QuestionRow[],
-): Promise<void> {
-  const serializeQuestion = ({ courseId, text, imageFileId, options }: QuestionRow): string =>
-    JSON.stringify([courseId, text, imageFileId, options.toSorted()]);
-  const examQuestions = await selectActiveQuestions(
-    run,
-    'exam',
-    courses.map(({ id }) => id),
-  );
-  const serializedExamQuestions = new Set(examQuestions.map(serializeQuestion));
-  const repeatedQuestions = practiceQuestions.filter((question) =>
-    serializedExamQuestions.has(serializeQuestion(question)),
-  );
-  for (const { id, source } of courses) {
-    const question = repeatedQuestions.find(({ courseId }) => courseId === id);
-    if (question)
-      run.reportWarning(
-        source,
-        ['practice'],
-        `Practice shows the answer to the exam question "${question.text}"`,
-      );
-  }
-}
-
 /** Imports the `practice` field of courses. */
 export async function importPractice(run: ImportRun, importedCourses: PracticeCourse[]): Promise<void> {
   const courses = importedCourses.filter(({ source }) => source.value.practice !== undefined);
@@ -87,7 +59,6 @@ export async function importPractice(run: ImportRun, importedCourses: PracticeCo
   const activeQuestions = await selectActiveQuestions(run, 'practice', courseIds);
 
   await replaceTopics(run, courses, activeQuestions);
-  await warnOfExamQuestions(run, courses, activeQuestions);
   await regradePracticeAnswers(run, previousQuestions, activeQuestions);
   await updateStatistics(run.tx, questions, ['course_id', 'purpose', 'topic', 'archived']);
 }

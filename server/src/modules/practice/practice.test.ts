@@ -152,6 +152,12 @@ describe('the course’s exam', () => {
     const { stderr } = await tryImport(server, buildContent(PRACTICE, { exam }));
     expect(stderr).toMatch(/Warning: .*practice: .*"Practice 1\?"/);
   });
+
+  it('gets a warning when it is imported alone and repeats a stored practice question', async () => {
+    const exam = buildExam(0, { questions: PRACTICE.slice(0, 1) });
+    const { stderr } = await tryImport(server, buildContent(undefined, { exam }));
+    expect(stderr).toMatch(/Warning: .*exam: .*"Practice 1\?"/);
+  });
 });
 
 it('hides an organization’s practice and its pictures from other accounts', async () => {
