@@ -47,8 +47,8 @@ const reviewItemSchema = z.object({
   details: z.string().nullable(),
   imageUrl: z.string().nullable(),
   question: questionSchema.extend({ isPractice: z.boolean() }).nullable(),
-  /** The PDF of a marked page. */
-  documentFile: z.object({ id: idSchema, name: z.string() }).nullable(),
+  /** The PDF of a marked page, or the video of a marked second. */
+  file: z.object({ id: idSchema, name: z.string() }).nullable(),
   /** What is said at a marked second of a video. */
   subtitle: z.string().nullable(),
   material: z

@@ -142,7 +142,7 @@ describe('a review sitting', () => {
       details: null,
       imageUrl: null,
       question: null,
-      documentFile: null,
+      file: null,
       subtitle: null,
       material: null,
       course: null,

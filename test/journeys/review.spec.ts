@@ -2,6 +2,8 @@ import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
 import { reviewItems } from '@sonbit/server/modules/review/tables';
 import { createMember } from '@sonbit/server/test/accounts';
+import { readTestVideo } from '@sonbit/server/test/files';
+import { buildVideo, importCatalog } from '@sonbit/server/test/learning';
 import { markSource } from '@sonbit/server/test/review';
 import { doubleTapButton } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
@@ -57,6 +59,23 @@ test('a marked page of a document is drawn on its card', async ({ app, page, ser
 
   await expect(app.getButton('Handbook · p. 2')).toBeVisible();
   await expect.poll(() => page.locator('canvas').evaluate(hasBlackPixel)).toBe(true);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+});
+
+test('a marked second of a video without subtitles shows its frame', async ({ app, page, server }) => {
+  const ids = await importCatalog(
+    server,
+    { materials: [buildVideo('Clip')] },
+    { 'video.mp4': await readTestVideo() },
+  );
+  const member = await createMember(server);
+  await markSource(member, 'card', ids.Clip, { position: 3 });
+
+  await app.open('/review', member);
+
+  await expect(page.locator('video')).toHaveJSProperty('currentTime', 3);
+  await expect(page.locator('video')).toHaveJSProperty('paused', true);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
 });
 
 test('an item removed on another device does not block the queue', async ({ app, server }) => {

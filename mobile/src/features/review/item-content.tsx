@@ -8,6 +8,7 @@ import { Divider } from '@/components/layout';
 import { Markdown } from '@/components/markdown';
 import { Text } from '@/components/text';
 import { PdfPagePreview } from '@/features/files/pdf/pdf-page-preview';
+import { VideoFramePreview } from '@/features/files/video/video-frame-preview';
 import { QuestionExplanation } from '@/features/questions/question-explanation';
 import { QuestionView } from '@/features/questions/question-view';
 import { CardImage } from '@/features/study/card-image';
@@ -60,16 +61,22 @@ function LessonCardContent({ item: { prompt, details, imageUrl }, isRevealed }: 
 /** A marked page of a document, or second of a video. */
 function PositionContent({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
-  const { prompt, documentFile, subtitle, material } = item;
+  const { prompt, file, subtitle, material } = item;
+  const position = material?.position ?? 0;
+  const title = <Text variant="question">{prompt}</Text>;
+  if (file && material?.type === 'document')
+    return (
+      <>
+        {title}
+        <PdfPagePreview key={file.id} file={file} pageIndex={position} />
+      </>
+    );
   return (
     <>
-      <Text variant="question">{prompt}</Text>
+      {title}
+      {file && <VideoFramePreview key={file.id} fileId={file.id} timeSec={position} />}
       {subtitle ? <Text variant="reading">{t('review.quotedSubtitle', { subtitle })}</Text> : null}
-      {documentFile ? (
-        <PdfPagePreview file={documentFile} pageIndex={material?.position ?? 0} />
-      ) : (
-        <Text color="muted">{t('review.materialHint')}</Text>
-      )}
+      <Text color="muted">{t('review.materialHint')}</Text>
     </>
   );
 }

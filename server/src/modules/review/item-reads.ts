@@ -39,7 +39,7 @@ const NO_CONTENT = {
   details: null,
   imageUrl: null,
   question: null,
-  documentFile: null,
+  file: null,
   subtitle: null,
 };
 
@@ -93,12 +93,12 @@ function toQuestionContent(question: Question, { questionPurpose }: ItemRow): It
 function toLessonContent({ settings }: AppContext, account: Account, row: ItemRow): ItemContent {
   const { material, card, file, subtitle } = row;
   if (!material || isContentLocked(account, material)) return { prompt: material?.title ?? '' };
-  const { title, type, archived } = material;
+  const { title, archived } = material;
   if (card) {
     const imageUrl = card.imageFileId && !archived ? getFileUrl(settings, card.imageFileId) : null;
     return { prompt: card.title, details: card.text, imageUrl };
   }
-  return { prompt: title, subtitle, documentFile: type === 'document' && !archived ? file : null };
+  return { prompt: title, subtitle, file: archived ? null : file };
 }
 
 /** Returns items with the current content of their sources, earliest due date first. */

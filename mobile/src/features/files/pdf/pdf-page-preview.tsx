@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS } from '@/theme/tokens';
@@ -16,11 +16,18 @@ const useStyles = createStylesHook(({ tints }) => ({
   },
 }));
 
-/** One page of `file`, as wide as its parent, with its own loading, offline and failed states. */
+/** One page of `file`, as wide as its parent, with its own loading, offline and failed states. Key it by `file.id`. */
 export function PdfPagePreview({ file, pageIndex }: { file: FileReference; pageIndex: number }): ReactNode {
+  const [renderedPageIndex, setRenderedPageIndex] = useState<number>();
   return (
     <View style={useStyles().frame}>
-      <PdfWebView key={file.id} mode="preview" file={file} pageIndex={pageIndex} />
+      <PdfWebView
+        mode="preview"
+        file={file}
+        pageIndex={pageIndex}
+        isOpening={renderedPageIndex !== pageIndex}
+        onPageRender={setRenderedPageIndex}
+      />
     </View>
   );
 }

@@ -8,7 +8,7 @@ const PLAYED_TOLERANCE_SECONDS = 1;
 export interface PlaybackHandlers {
   /** Returns a new source for the same video. */
   renewSource(): Promise<VideoSource>;
-  onTimeChange(timeSec: number): void;
+  onTimeChange?(timeSec: number): void;
   /** Called when the whole second changes. `playedRange` is absent if a seek changed it. */
   onPositionChange?(positionSec: number, movement: { playedRange?: PlayedRange }): void;
   onFailure(error: unknown, timeSec: number): void;
@@ -39,7 +39,7 @@ export function createPlaybackController(
     const range = { start: Math.floor(timeSec), end: Math.floor(newTimeSec) };
     timeSec = newTimeSec;
     timeUpdatedAtMs = performance.now();
-    getHandlers().onTimeChange(timeSec);
+    getHandlers().onTimeChange?.(timeSec);
     if (isLoaded && range.end !== range.start)
       getHandlers().onPositionChange?.(range.end, isPlayed ? { playedRange: range } : {});
   }

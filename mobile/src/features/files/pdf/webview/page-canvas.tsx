@@ -10,15 +10,25 @@ const CANVAS_STYLE: CSSProperties = {
 };
 const CANVAS_LONG_SIDE_PX = 1200;
 
-interface PageCanvasProps {
+export interface PagePreviewProps {
+  pageIndex: number;
+  onPageRender(pageIndex: number): void;
+}
+
+interface PageCanvasProps extends PagePreviewProps {
   pdfDocument: PDFDocumentProxy;
   label: string;
-  pageIndex: number;
   onFailure(failure: PdfFailure): void;
 }
 
 /** Draws one page once, scaled to fit. */
-export function PageCanvas({ pdfDocument, label, pageIndex, onFailure }: PageCanvasProps): ReactNode {
+export function PageCanvas({
+  pdfDocument,
+  label,
+  pageIndex,
+  onPageRender,
+  onFailure,
+}: PageCanvasProps): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
 
   const drawPage = useEffectEvent(async (canvas: HTMLCanvasElement) => {
@@ -28,6 +38,8 @@ export function PageCanvas({ pdfDocument, label, pageIndex, onFailure }: PageCan
       const viewport = page.getViewport({ scale: CANVAS_LONG_SIDE_PX / Math.max(width, height) });
       Object.assign(canvas, { width: viewport.width, height: viewport.height });
       await page.render({ canvas, viewport }).promise;
+      // A canvas that was replaced can finish after the one that replaced it.
+      if (canvas.isConnected) onPageRender(pageIndex);
     } catch {
       onFailure('unreadable');
     }

@@ -4,7 +4,7 @@ import type { DOMProps } from 'expo/dom';
 import type { PDFDocumentProxy, PDFWorker } from 'pdfjs-dist';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { PdfFailure } from '../bridge-messages';
-import { PageCanvas } from './page-canvas';
+import { PageCanvas, type PagePreviewProps } from './page-canvas';
 import { PageScroller, type PageScrollerProps } from './page-scroller';
 import { decodeBase64, loadPdfDocument, type RuntimeOptions, startRuntime } from './pdfjs-runtime';
 
@@ -20,7 +20,8 @@ const FAILURES_BY_ERROR_NAME: Record<string, PdfFailure> = {
 };
 
 /** A `preview` is one page that does not scroll. */
-export type PdfModeProps = ({ mode: 'reader' } & PageScrollerProps) | { mode: 'preview'; pageIndex: number };
+export type PdfModeProps =
+  ({ mode: 'reader' } & PageScrollerProps) | ({ mode: 'preview' } & PagePreviewProps);
 
 /** Function props cross the WebView bridge, so they are asynchronous and take only JSON values. */
 interface PdfSourceProps extends RuntimeOptions {
