@@ -3,9 +3,10 @@ import { basename } from 'node:path';
 import type { AppContext } from '@sonbit/server/context';
 import { createSampleAccounts } from './accounts/create-accounts';
 import { runWithSampleContext } from './sample-context';
+import type { SampleLanguage } from './translation';
 
 /** Creates the sample logins, then runs the default export of each feature's `load.ts`. */
-export async function loadSamples(context: AppContext): Promise<void> {
+export async function loadSamples(context: AppContext, language: SampleLanguage = 'en'): Promise<void> {
   const paths = await readdir(new URL('.', import.meta.url), { recursive: true });
   await runWithSampleContext(context, async (samples) => {
     await createSampleAccounts(samples);
@@ -13,5 +14,5 @@ export async function loadSamples(context: AppContext): Promise<void> {
       const { default: loadFeatureSamples } = await import(new URL(loaderPath, import.meta.url).href);
       await loadFeatureSamples(samples);
     }
-  });
+  }, language);
 }

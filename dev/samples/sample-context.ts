@@ -15,14 +15,17 @@ import { type ApiClient, createApiClient } from '@sonbit/server/test/api-client'
 import { TestClock } from '@sonbit/server/test/test-clock';
 import { eq } from 'drizzle-orm';
 import { SAMPLE_LOGINS, type SampleLogin } from './logins';
+import { createTranslator, type SampleLanguage, type Translator, translateYaml } from './translation';
 
 /** What a sample loader uses. Day offsets count from the day of loading in Seoul. */
 export interface SampleContext {
   appContext: AppContext;
+  language: SampleLanguage;
+  translate: Translator;
   getDate(dayOffset: number): IsoDate;
   /** Moves the sample clock to a day and a Seoul time, but never past the moment of loading. */
   setDay(dayOffset: number, time?: string): void;
-  /** Imports a YAML file, replacing `{{day:+7}}` with a date and `{{year:0}}` with a year. */
+  /** Translates and imports a YAML file, replacing `{{day:+7}}` with a date and `{{year:0}}` with a year. */
   importFile(fileUrl: URL): Promise<void>;
   /** Runs the administration command, and throws if it fails. */
   runCommand(args: string[]): Promise<void>;
@@ -44,12 +47,15 @@ export async function createSampleSession(
 export async function runWithSampleContext(
   context: AppContext,
   action: (samples: SampleContext) => Promise<void>,
+  language: SampleLanguage = 'en',
 ): Promise<void> {
   const loadedAt = context.clock.now();
   const clock = new TestClock();
   const appContext = { ...context, clock };
   const app = await buildApp(appContext);
   const directory = await mkdtemp(join(tmpdir(), 'sonbit-samples-'));
+  const copiedDirectories = new Set<string>();
+  const translate = createTranslator(language);
   const getDate = (dayOffset: number): IsoDate => addDaysToDate(getServiceDate(loadedAt), dayOffset);
 
   async function runCommand(args: string[]): Promise<void> {
@@ -58,10 +64,12 @@ export async function runWithSampleContext(
 
   async function importFile(fileUrl: URL): Promise<void> {
     const sourcePath = fileURLToPath(fileUrl);
-    const yaml = (await readFile(sourcePath, 'utf8'))
+    const yaml = translateYaml(await readFile(sourcePath, 'utf8'), translate)
       .replace(/\{\{day:([+-]?\d+)\}\}/g, (_, offset) => getDate(Number(offset)))
       .replace(/\{\{year:([+-]?\d+)\}\}/g, (_, offset) => String(getYearOfDate(getDate(0)) + Number(offset)));
-    await cp(dirname(sourcePath), directory, { recursive: true });
+    const sourceDirectory = dirname(sourcePath);
+    if (!copiedDirectories.has(sourceDirectory)) await cp(sourceDirectory, directory, { recursive: true });
+    copiedDirectories.add(sourceDirectory);
     await writeFile(join(directory, basename(sourcePath)), yaml);
     await runCommand(['import', basename(sourcePath)]);
   }
@@ -69,6 +77,8 @@ export async function runWithSampleContext(
   try {
     await action({
       appContext,
+      language,
+      translate,
       getDate,
       importFile,
       runCommand,

@@ -13,8 +13,11 @@ import {
   SetupError,
 } from '@sonbit/server/test/postgres';
 import { loadSamples } from '../samples/load-samples';
+import type { SampleLanguage } from '../samples/translation';
+import { getSampleLanguage } from './sample-language';
 
-const DATABASE_NAME = 'sonbit_dev';
+// Every account sees the public content, so each language needs its own database.
+const DATABASE_NAMES: Record<SampleLanguage, string> = { en: 'sonbit_dev', ko: 'sonbit_dev_ko' };
 // Outside the checkout, like the database: every checkout on this computer shares both.
 const MEDIA_DIRECTORY = join(homedir(), '.sonbit', 'dev-media');
 
@@ -38,22 +41,24 @@ function createDevContext(databaseName: string): AppContext {
 }
 
 /** Fills a database under another name and renames it, so that an interrupted run leaves no partial samples. */
-async function createSampleDatabase(): Promise<void> {
-  console.log(`Creating the database ${DATABASE_NAME} with sample content…`);
+async function createSampleDatabase(language: SampleLanguage): Promise<void> {
+  console.log(`Creating the database ${DATABASE_NAMES[language]} with sample content…`);
   const temporaryName = await createMigratedDatabase();
   const context = createDevContext(temporaryName);
   try {
-    await loadSamples(context).finally(() => closeContext(context));
-    await queryServer(`alter database ${temporaryName} rename to ${DATABASE_NAME}`);
+    await loadSamples(context, language).finally(() => closeContext(context));
+    await queryServer(`alter database ${temporaryName} rename to ${DATABASE_NAMES[language]}`);
   } finally {
     await dropDatabase(temporaryName);
   }
 }
 
 export async function openDevContext(): Promise<AppContext> {
-  const { rowCount } = await queryServer('select from pg_database where datname = $1', [DATABASE_NAME]);
-  if (rowCount === 0) await createSampleDatabase();
-  const context = createDevContext(DATABASE_NAME);
+  const language = getSampleLanguage();
+  const databaseName = DATABASE_NAMES[language];
+  const { rowCount } = await queryServer('select from pg_database where datname = $1', [databaseName]);
+  if (rowCount === 0) await createSampleDatabase(language);
+  const context = createDevContext(databaseName);
   await migrateDatabase(context.db);
   return context;
 }

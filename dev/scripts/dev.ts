@@ -4,9 +4,10 @@ import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import { buildApp } from '@sonbit/server/app';
 import { SetupError } from '@sonbit/server/test/postgres';
-import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../samples/logins';
 import { exitWithError, openDevContext, PORTS } from './dev-context';
 import { startMailbox } from './mailbox';
+import { getSampleLanguage } from './sample-language';
+import { formatSampleLogins } from './sample-logins';
 
 async function assertPortFree(settingName: string, port: number): Promise<void> {
   const server = createServer().listen(port);
@@ -20,9 +21,6 @@ async function assertPortFree(settingName: string, port: number): Promise<void> 
 }
 
 function printInstructions(): void {
-  const logins = Object.values(SAMPLE_LOGINS).map(
-    ({ authSubject, description }) => `    ${authSubject.replace('/', ' / ').padEnd(22)}${description}`,
-  );
   console.log(`
 Sonbit is running. Ctrl-C stops it.
 
@@ -32,9 +30,7 @@ Sonbit is running. Ctrl-C stops it.
   Phone    Join this computer's network, and scan the QR code below with Expo Go.
            An iPhone also needs an Expo account: see docs/phone-build.md.
 
-  Sample logins, all with the password ${SAMPLE_PASSWORD}
-  (an e-mail address on the Member form; organization code / staff ID on the Staff form)
-${logins.join('\n')}
+${formatSampleLogins(getSampleLanguage())}
 `);
 }
 

@@ -6,7 +6,7 @@ import { ne } from 'drizzle-orm';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../logins';
 import type { SampleContext } from '../sample-context';
 
-export async function createSampleAccounts({ appContext, setDay, importFile }: SampleContext): Promise<void> {
+export async function createSampleAccounts({ appContext, language, translate, setDay, importFile }: SampleContext): Promise<void> {
   const { db } = appContext;
   setDay(-90);
   await importFile(new URL('accounts.yaml', import.meta.url));
@@ -14,17 +14,18 @@ export async function createSampleAccounts({ appContext, setDay, importFile }: S
     await replacePassword(db, id, { password: SAMPLE_PASSWORD });
   }
 
-  // With no `locale`, a sample member signs in in the device's language.
   const { account } = await createMember(appContext, {
     password: SAMPLE_PASSWORD,
     email: SAMPLE_LOGINS.member.authSubject,
-    displayName: 'Seoyeon Kim',
+    displayName: translate('Seoyeon Kim'),
   });
   await markVerified(db, account.id);
   setDay(0);
   await createMember(appContext, {
     password: SAMPLE_PASSWORD,
     email: SAMPLE_LOGINS.newMember.authSubject,
-    displayName: 'Jiwoo Choi',
+    displayName: translate('Jiwoo Choi'),
   });
+  // The English samples' accounts have no `locale`, so they sign in in the device's language.
+  if (language !== 'en') await db.update(accounts).set({ locale: language });
 }

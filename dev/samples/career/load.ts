@@ -17,30 +17,30 @@ const SKILL_NAMES = [
   'Japanese',
 ];
 
-async function fillProfile({ getDate, setDay }: SampleContext, member: ApiClient): Promise<void> {
+async function fillProfile({ getDate, setDay, translate }: SampleContext, member: ApiClient): Promise<void> {
   await member.call(careerApi.updateProfile, {
-    body: { headline: 'Dermatology nurse, 6 years', visibility: 'employers' },
+    body: { headline: translate('Dermatology nurse, 6 years'), visibility: 'employers' },
   });
   await member.call(workHistoryApi.createEntry, {
     body: {
-      employer: 'Pureun Hospital (sample)',
-      role: 'Surgical ward nurse',
+      employer: translate('Pureun Hospital (sample)'),
+      role: translate('Surgical ward nurse'),
       startDate: getDate(-2250),
       endDate: getDate(-1400),
     },
   });
   await member.call(workHistoryApi.createEntry, {
-    body: { employer: 'Miso Skin Clinic (sample)', role: 'Dermatology nurse', startDate: getDate(-1370) },
+    body: { employer: translate('Miso Skin Clinic (sample)'), role: translate('Dermatology nurse'), startDate: getDate(-1370) },
   });
   for (const [index, name] of SKILL_NAMES.entries()) {
     // Skills are listed in order of creation time.
     setDay(-20, `10:0${index}`);
-    await member.call(skillsApi.createEntry, { body: { name } });
+    await member.call(skillsApi.createEntry, { body: { name: translate(name) } });
   }
   await member.call(careerApi.replaceResume, {
     body: {
       summary:
-        'Six years in surgical and dermatology nursing. I run a two-room laser suite, wrote its aftercare guide and train new colleagues.',
+        translate('Six years in surgical and dermatology nursing. I run a two-room laser suite, wrote its aftercare guide and train new colleagues.'),
       prefRegion: 'seoul',
       prefEmployment: 'full',
       prefMinSalaryKrw: 45_000_000,
@@ -50,24 +50,24 @@ async function fillProfile({ getDate, setDay }: SampleContext, member: ApiClient
 }
 
 async function addQualifications(
-  { getDate, setDay, runCommand }: SampleContext,
+  { getDate, setDay, runCommand, translate }: SampleContext,
   member: ApiClient,
 ): Promise<void> {
-  const proofBytes = await readFile(new URL('certificate.png', import.meta.url));
+  const proofBytes = await readFile(new URL(translate('certificate.png'), import.meta.url));
   const licence = await member.call(qualificationsApi.createEntry, {
     body: {
-      name: 'Registered nurse',
-      issuer: 'Sample Licensing Board',
+      name: translate('Registered nurse'),
+      issuer: translate('Sample Licensing Board'),
       issuedOn: getDate(-2280),
-      proofUrl: await uploadFile(member, proofBytes, 'Nursing licence.png'),
+      proofUrl: await uploadFile(member, proofBytes, translate('Nursing licence.png')),
     },
   });
   await member.call(qualificationsApi.createEntry, {
     body: {
-      name: 'Basic life support',
-      issuer: 'Sample Training Centre',
+      name: translate('Basic life support'),
+      issuer: translate('Sample Training Centre'),
       issuedOn: getDate(-60),
-      proofUrl: await uploadFile(member, proofBytes, 'Life support certificate.png'),
+      proofUrl: await uploadFile(member, proofBytes, translate('Life support certificate.png')),
     },
   });
   setDay(-18);
@@ -81,14 +81,14 @@ async function applyForJob(member: ApiClient, title: string): Promise<string> {
   return id;
 }
 
-async function addApplications({ setDay, runCommand }: SampleContext, member: ApiClient): Promise<void> {
+async function addApplications({ setDay, runCommand, translate }: SampleContext, member: ApiClient): Promise<void> {
   setDay(-9);
-  const applicationId = await applyForJob(member, 'Recovery room nurse');
+  const applicationId = await applyForJob(member, translate('Recovery room nurse'));
   setDay(-3, '15:20');
-  const reason = 'We would like to meet you next week, and will write to you to agree on a time.';
+  const reason = translate('We would like to meet you next week, and will write to you to agree on a time.');
   await runCommand(['decide', 'application', applicationId, 'interview', '--reason', reason]);
   setDay(-2);
-  await applyForJob(member, 'Senior aesthetician');
+  await applyForJob(member, translate('Senior aesthetician'));
 }
 
 export default async function loadCareerSamples(samples: SampleContext): Promise<void> {

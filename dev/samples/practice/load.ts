@@ -10,9 +10,10 @@ const ROUNDS = [
 
 export default async function loadPracticeSamples(samples: SampleContext): Promise<void> {
   const params = { id: await getCourseId(samples.appContext, 'skin-care-foundations') };
-  for (const { day, wrongQuestionIndexes, ...query } of ROUNDS) {
+  for (const { day, topic, limit, wrongQuestionIndexes } of ROUNDS) {
     samples.setDay(day, '21:30');
     const api = await samples.signIn('member');
+    const query = { topic: samples.translate(topic), limit };
     const { items } = await api.call(practiceApi.listQuestions, { params, query });
     for (const [index, question] of items.entries()) {
       const answer = wrongQuestionIndexes.includes(index)

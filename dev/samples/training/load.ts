@@ -58,18 +58,18 @@ async function markHistoryRead(member: ApiClient, bookingIds: string[]): Promise
 }
 
 export default async function loadTrainingSamples(samples: SampleContext): Promise<void> {
-  const { setDay, importFile, runCommand } = samples;
+  const { setDay, importFile, runCommand, translate } = samples;
   setDay(-20);
   await importFile(new URL('programs.yaml', import.meta.url));
   const member = await samples.signIn('member');
 
   async function applyForProgram(title: string, answerTexts?: string[]): Promise<string> {
-    const body = await buildBooking(member, title, answerTexts);
+    const body = await buildBooking(member, translate(title), answerTexts?.map(translate));
     return (await member.call(trainingApi.createBooking, { body })).id;
   }
 
-  await fillSeats(samples, await buildBooking(member, 'Laser safety lab'), 20);
-  await fillSeats(samples, await buildBooking(member, 'Hands-on skin analysis', ['Aesthetician']), 4);
+  await fillSeats(samples, await buildBooking(member, translate('Laser safety lab')), 20);
+  await fillSeats(samples, await buildBooking(member, translate('Hands-on skin analysis'), [translate('Aesthetician')]), 4);
 
   const attendedId = await applyForProgram('Wound dressing practice');
   const confirmedId = await applyForProgram('Hands-on skin analysis', [
@@ -88,7 +88,7 @@ export default async function loadTrainingSamples(samples: SampleContext): Promi
     rejectedId,
     'rejected',
     '--reason',
-    'This day is for nurses with two years in a theatre.',
+    translate('This day is for nurses with two years in a theatre.'),
   ]);
   await member.call(trainingApi.cancelBooking, { params: { id: cancelledId } });
 

@@ -50,7 +50,7 @@ export async function loadLeaveHistory(samples: SampleContext): Promise<void> {
     const calendar = await staff.call(leaveApi.getCalendar, {
       query: { startYear: getYearOfDate(earliestDate) },
     });
-    const body = { type, reason, ...findPeriod(calendar, earliestDate, days) };
+    const body = { type, reason: samples.translate(reason), ...findPeriod(calendar, earliestDate, days) };
     const { id } = await staff.call(leaveApi.createRequest, { body });
 
     if (status === 'cancelled') await staff.call(leaveApi.cancelRequest, { params: { id } });
@@ -60,7 +60,7 @@ export async function loadLeaveHistory(samples: SampleContext): Promise<void> {
         'leave',
         id,
         status,
-        ...(decisionReason ? ['--reason', decisionReason] : []),
+        ...(decisionReason ? ['--reason', samples.translate(decisionReason)] : []),
       ]);
     }
   }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { alertsApi } from '@sonbit/contract/alerts';
 import { documentsApi } from '@sonbit/contract/documents';
 import { MAX_PAGE_SIZE } from '@sonbit/contract/pagination';
@@ -12,12 +13,14 @@ const DOCUMENTS = [
   { dayOffset: -6, title: 'Health certificate', fileName: 'health-certificate.pdf' },
 ];
 
-async function uploadDocuments({ setDay, signIn }: SampleContext): Promise<void> {
+async function uploadDocuments({ setDay, signIn, translate }: SampleContext): Promise<void> {
   for (const { dayOffset, title, fileName } of DOCUMENTS) {
     setDay(dayOffset);
     const staff = await signIn('staff');
-    const fileUrl = await uploadFile(staff, await readFile(new URL(fileName, import.meta.url)), fileName);
-    await staff.call(documentsApi.createDocument, { body: { title, fileUrl } });
+    const filePath = translate(fileName);
+    const bytes = await readFile(new URL(filePath, import.meta.url));
+    const fileUrl = await uploadFile(staff, bytes, basename(filePath));
+    await staff.call(documentsApi.createDocument, { body: { title: translate(title), fileUrl } });
   }
 }
 
