@@ -21,8 +21,10 @@ import { loadSamples } from './load-samples';
 import type { SampleLogin } from './logins';
 import { createSampleSession } from './sample-context';
 
-// A capitalized word. It matches no id, enum value, unit or abbreviation, such as "nm" or "SPF".
-const ENGLISH_TEXT_PATTERN = /\b[A-Z][a-z]+\b[^"]*/g;
+// A capitalized word. It matches no id, enum value, abbreviation ("SPF") or locale ("zh-Hans").
+const ENGLISH_TEXT_PATTERN = /(?<!zh-)\b[A-Z][a-z]+\b[^"]*/g;
+// The app sends the account's locale, which selects the language of alerts and subtitles.
+const HEADERS = { 'accept-language': 'ko' };
 
 function findEnglishTexts(value: unknown): string[] {
   const json = JSON.stringify(value, (key, field) => (/url$|cursor$|^qr/i.test(key) ? undefined : field));
@@ -78,7 +80,7 @@ describe('Korean samples', () => {
   ] as const)('as %s', (login, endpoints) => {
     test.each([...sharedEndpoints, ...endpoints])('$path has no English text', async (endpoint) => {
       const api = await signIn(login);
-      expect(findEnglishTexts(await api.call(endpoint))).toEqual([]);
+      expect(findEnglishTexts(await api.call(endpoint, {}, HEADERS))).toEqual([]);
     });
   });
 

@@ -8,6 +8,10 @@ export type Translator = (text: string) => string;
 
 const KOREAN_DIRECTORY = new URL('korean/', import.meta.url);
 
+export function toSampleLanguage(locale: string): SampleLanguage {
+  return new Intl.Locale(locale).language === 'ko' ? 'ko' : 'en';
+}
+
 function readKoreanTranslations(): [string, string][] {
   return readdirSync(KOREAN_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.yaml'))

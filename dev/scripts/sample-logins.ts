@@ -18,7 +18,8 @@ export function formatSampleLogins(language: SampleLanguage): string {
   const { heading, formHint, languageHint } = INSTRUCTIONS[language];
   const translate = createTranslator(language);
   const logins = Object.values(SAMPLE_LOGINS).map(
-    ({ authSubject, description }) => `  ${authSubject.replace('/', ' / ').padEnd(22)}${translate(description)}`,
+    ({ authSubject, description }) =>
+      `  ${authSubject.replace('/', ' / ').padEnd(22)}${translate(description)}`,
   );
   return [heading, formHint, ...logins, '', languageHint].map((line) => `  ${line}`).join('\n');
 }

@@ -7,8 +7,8 @@ import { buildJob, createApplicant, importJobs } from '@sonbit/server/test/caree
 import { createImage } from '@sonbit/server/test/files';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
-async function getJobPath({ api }: ScreenContext, title = 'Laser room nurse') {
-  const { items } = await api.call(jobsApi.listJobs, { query: { q: title } });
+async function getJobPath({ api, translateSample }: ScreenContext, title = 'Laser room nurse') {
+  const { items } = await api.call(jobsApi.listJobs, { query: { q: translateSample(title) } });
   return `/jobs/${items[0].id}`;
 }
 

@@ -5,6 +5,12 @@ import { startTestServer, type TestServer } from '@sonbit/server/test/test-serve
 import { loadSamples } from '../../dev/samples/load-samples';
 import type { SampleLogin } from '../../dev/samples/logins';
 import { createSampleSession } from '../../dev/samples/sample-context';
+import {
+  createTranslator,
+  type SampleLanguage,
+  type Translator,
+  toSampleLanguage,
+} from '../../dev/samples/translation';
 import type { AppDriver } from '../support/app-driver';
 import { test as baseTest, expect } from '../support/fixtures';
 
@@ -15,13 +21,15 @@ export interface ScreenContext {
   server: TestServer;
   /** Looks up a translation key, such as `notes.new`, in the language under test. */
   t(key: string): string;
+  /** Maps an English sample text to the language of the loaded samples. */
+  translateSample: Translator;
 }
 
 /** One screen, sheet or state. Screens share a database, so `prepare` must not change what another one shows. */
 export interface ScreenSpec {
   name: string;
   login?: SampleLogin;
-  path: string | ((context: Pick<ScreenContext, 'api' | 'server'>) => Promise<string>);
+  path: string | ((context: Pick<ScreenContext, 'api' | 'server' | 'translateSample'>) => Promise<string>);
   /** A glob of the URLs whose requests fail. */
   blockedRequests?: string;
   /** Set when another screen has the same parts, so that axe need not check this one. */
@@ -35,17 +43,27 @@ const specFileNames = readdirSync(new URL('.', import.meta.url)).filter((name) =
 const specModules = await Promise.all(specFileNames.map((name) => import(`./${name}`)));
 export const SCREENS: ScreenSpec[] = specModules.flatMap((module) => module.default);
 
-export const test = baseTest.extend<object, { sampleServer: TestServer }>({
-  sampleServer: [
+export const test = baseTest.extend<object, { sampleServers: Map<SampleLanguage, TestServer> }>({
+  sampleServers: [
     async ({}, use) => {
-      const server = await startTestServer();
-      await loadSamples(server.context);
-      await use(server);
-      await server.stop();
+      const servers = new Map<SampleLanguage, TestServer>();
+      await use(servers);
+      for (const server of servers.values()) await server.stop();
     },
-    { scope: 'worker', timeout: 600_000 },
+    { scope: 'worker' },
   ],
-  server: ({ sampleServer }, use) => use(sampleServer),
+  server: [
+    async ({ sampleServers, locale }, use) => {
+      const language = toSampleLanguage(locale);
+      if (!sampleServers.has(language)) {
+        const server = await startTestServer();
+        sampleServers.set(language, server);
+        await loadSamples(server.context, language);
+      }
+      await use(sampleServers.get(language));
+    },
+    { scope: 'test', timeout: 600_000 },
+  ],
 });
 
 function translate(locale: Locale, key: string): string {
@@ -70,6 +88,7 @@ export async function openScreen(
     server,
     api: createApiClient(server.app, user?.token),
     t: (key: string) => translate(locale, key),
+    translateSample: createTranslator(toSampleLanguage(locale)),
   };
   if (screen.blockedRequests) await page.route(screen.blockedRequests, (route) => route.abort());
   await app.open(typeof screen.path === 'string' ? screen.path : await screen.path(context), user);

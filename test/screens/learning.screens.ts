@@ -51,7 +51,7 @@ async function answerFourthQuestion(context: ScreenContext): Promise<void> {
     body: { answers: [2, 3, 0, ...Array(7).fill(null)] },
   });
   await app.open(`/attempts/${attemptId}`, member);
-  await app.getByRole('radio', /Wash with soap and water/).click();
+  await app.getByRole('radio', new RegExp(context.translateSample('Wash with soap and water'))).click();
   await app.getText(t('exams.answerSaved')).waitFor();
 }
 
@@ -88,8 +88,8 @@ export default [
     name: 'learn-home-offline',
     login: 'staffWithoutLeave',
     path: '/learn',
-    async prepare({ app }) {
-      await app.getButton(/^Infection control/).waitFor();
+    async prepare({ app, translateSample }) {
+      await app.getButton(new RegExp(`^${translateSample('Infection control')}`)).waitFor();
       await app.goOffline();
     },
   },
@@ -111,7 +111,8 @@ export default [
     name: 'learn-cards',
     login: 'member',
     path: buildMaterialPath('skin-anatomy', '?position=1'),
-    prepare: ({ app }) => app.getByRole('img', 'Three layers, three jobs').waitFor(),
+    prepare: ({ app, translateSample }) =>
+      app.getByRole('img', translateSample('Three layers, three jobs')).waitFor(),
   },
   {
     name: 'learn-cards-last',
@@ -123,7 +124,8 @@ export default [
     name: 'learn-document',
     login: 'staff',
     path: buildMaterialPath('cleaning-instruments', '?position=1'),
-    prepare: ({ app }) => app.getText(/From used to sterile/).waitFor(),
+    prepare: ({ app, translateSample }) =>
+      app.getText(new RegExp(translateSample('From used to sterile'))).waitFor(),
   },
   {
     name: 'learn-document-offline',
@@ -185,11 +187,11 @@ export default [
     name: 'notes-offline',
     login: 'member',
     path: '/notes',
-    async prepare({ app, t }) {
+    async prepare({ app, t, translateSample }) {
       await app.getButton(t('notes.edit')).first().click();
       await app.goOffline();
       await app.fillFields({
-        [t('notes.text')]: 'Eyewear must match the wavelength and the optical density.',
+        [t('notes.text')]: translateSample('Eyewear must match the wavelength and the optical density.'),
       });
       await app.pressButton(t('common.save'));
       await app.getText(t('notes.waitingToSync')).waitFor();

@@ -1,8 +1,10 @@
 import { learningApi } from '@sonbit/contract/learning';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
-async function getCoursePath({ api }: ScreenContext) {
-  const { items } = await api.call(learningApi.listCourses, { query: { q: 'Skin care foundations' } });
+async function getCoursePath({ api, translateSample }: ScreenContext) {
+  const { items } = await api.call(learningApi.listCourses, {
+    query: { q: translateSample('Skin care foundations') },
+  });
   return `/courses/${items[0]?.id}`;
 }
 
@@ -32,7 +34,9 @@ export default [
     async prepare(context) {
       await saveCourse(context);
       await context.app.relaunch('/offline-data');
-      await context.app.getButton(/^Skin care foundations/).waitFor();
+      await context.app
+        .getButton(new RegExp(`^${context.translateSample('Skin care foundations')}`))
+        .waitFor();
     },
   },
   { name: 'offline-data-empty', repeatsLayout: true, login: 'newMember', path: '/offline-data' },

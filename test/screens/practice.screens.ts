@@ -8,8 +8,11 @@ import type { ScreenContext, ScreenSpec } from './catalog';
 const COURSE_KEY = 'skin-care-foundations';
 const KOREAN_COURSE_KEY = 'skin-care-foundations-ko';
 
-function buildPracticePath(courseKey: string, query = ''): ScreenSpec['path'] {
-  return async ({ server }) => `/courses/${await getCourseId(server.context, courseKey)}/practice${query}`;
+function buildPracticePath(courseKey: string, topic?: string): ScreenSpec['path'] {
+  return async ({ server, translateSample }) => {
+    const query = topic ? `?topic=${encodeURIComponent(translateSample(topic))}` : '';
+    return `/courses/${await getCourseId(server.context, courseKey)}/practice${query}`;
+  };
 }
 
 /** Uses a new member, because the answers of a sample login would show on other screens. */
@@ -20,14 +23,14 @@ async function openRound({ app, server }: ScreenContext, courseKey: string, quer
 
 export default [
   { name: 'practice', login: 'member', path: buildPracticePath(COURSE_KEY) },
-  { name: 'practice-topic', login: 'member', path: buildPracticePath(COURSE_KEY, '?topic=UV%20light') },
+  { name: 'practice-topic', login: 'member', path: buildPracticePath(COURSE_KEY, 'UV light') },
   { name: 'practice-empty', login: 'member', path: buildPracticePath('laser-safety'), repeatsLayout: true },
   {
     name: 'practice-answered',
     path: '/',
     async prepare(context) {
       await openRound(context, COURSE_KEY);
-      await context.app.getByRole('radio', /Layer 2/).click();
+      await context.app.getByRole('radio', new RegExp(context.translateSample('Layer 2'))).click();
     },
   },
   {

@@ -5,7 +5,7 @@ import { getMaterialId } from '../../dev/samples/learning/catalog-lookup';
 import { saveServerNote } from '../support/notes';
 import type { ScreenSpec } from './catalog';
 
-const LONG_NOTE = 'Clean, rinse and dry each instrument before it is packed.\n'.repeat(8);
+const NOTE_LINE = 'Clean, rinse and dry each instrument before it is packed.';
 
 /** Opens Review for a new member, whose only item is `position` of the sample material `materialKey`. */
 function reviewPosition(materialKey: string, position: number): ScreenSpec['prepare'] {
@@ -21,20 +21,20 @@ export default [
     name: 'notes-flash-card',
     login: 'member',
     path: '/notes',
-    async prepare({ app, t }) {
+    async prepare({ app, t, translateSample }) {
       await app.pressButton(t('notes.new'));
       await app.fillFields({
-        [t('notes.text')]: 'What does PA++++ describe?',
-        [t('notes.answerField')]: 'Protection from UVA. SPF is about UVB.',
+        [t('notes.text')]: translateSample('What does PA++++ describe?'),
+        [t('notes.answerField')]: translateSample('Protection from UVA. SPF is about UVB.'),
       });
     },
   },
   {
     name: 'notes-reader',
     path: '/',
-    async prepare({ app, server, t }) {
+    async prepare({ app, server, t, translateSample }) {
       const member = await createMember(server);
-      await saveServerNote(member, { text: LONG_NOTE });
+      await saveServerNote(member, { text: `${translateSample(NOTE_LINE)}\n`.repeat(8) });
       await app.open('/notes', member);
       await app.pressButton(t('notes.readAll'));
     },

@@ -1,10 +1,10 @@
 import { getMaterialId } from '../../dev/samples/learning/catalog-lookup';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
-async function searchSamples({ app }: ScreenContext): Promise<void> {
-  await app.getByRole('searchbox').fill('wavelength');
+async function searchSamples({ app, translateSample }: ScreenContext): Promise<void> {
+  await app.getByRole('searchbox').fill(translateSample('wavelength'));
   await app
-    .getButton(/wavelength/i)
+    .getButton(new RegExp(translateSample('wavelength'), 'i'))
     .first()
     .waitFor();
 }
@@ -17,12 +17,15 @@ export default [
     login: 'member',
     path: '/learn',
     repeatsLayout: true,
-    async prepare({ app, t }) {
+    async prepare({ app, t, translateSample }) {
       await app.getText(t('learning.examsPassed')).waitFor();
       await app.goOffline();
       await app.pressButton(t('common.search'));
-      await app.getByRole('searchbox').fill('laser');
-      await app.getButton(/laser/i).first().waitFor();
+      await app.getByRole('searchbox').fill(translateSample('laser'));
+      await app
+        .getButton(new RegExp(translateSample('laser'), 'i'))
+        .first()
+        .waitFor();
     },
   },
   {

@@ -2,9 +2,9 @@ import { type BookingStatus, trainingApi } from '@sonbit/contract/training';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
 function buildProgramPath(title: string, suffix = '') {
-  return async ({ api }: ScreenContext) => {
+  return async ({ api, translateSample }: ScreenContext) => {
     const { items } = await api.call(trainingApi.listPrograms);
-    return `/programs/${items.find((program) => program.title === title)?.id}${suffix}`;
+    return `/programs/${items.find((program) => program.title === translateSample(title))?.id}${suffix}`;
   };
 }
 
@@ -80,7 +80,8 @@ export default [
     name: 'training-booking-applied',
     login: 'member',
     path: buildBookingPath('applied'),
-    prepare: ({ app }) => app.pressButton(/^The itinerary is ready/),
+    prepare: ({ app, translateSample }) =>
+      app.pressButton(new RegExp(`^${translateSample('The itinerary is ready')}`)),
   },
   {
     name: 'training-booking-called-off',
@@ -104,8 +105,10 @@ export default [
     name: 'training-saved-file',
     login: 'member',
     path: buildBookingPath('confirmed'),
-    async prepare({ app, t }) {
-      await app.pressButton(t('training.materials.manage').replace('{{name}}', 'Floor plan'));
+    async prepare({ app, t, translateSample }) {
+      await app.pressButton(
+        t('training.materials.manage').replace('{{name}}', translateSample('Floor plan')),
+      );
     },
   },
   {
@@ -113,9 +116,9 @@ export default [
     repeatsLayout: true,
     login: 'member',
     path: buildBookingPath('confirmed'),
-    async prepare({ app }) {
-      await app.pressButton(/^Workshop handbook/);
-      await app.getText('The day').waitFor();
+    async prepare({ app, translateSample }) {
+      await app.pressButton(new RegExp(`^${translateSample('Workshop handbook')}`));
+      await app.getText(translateSample('The day')).waitFor();
     },
   },
 ] satisfies ScreenSpec[];

@@ -10,9 +10,9 @@ export default [
     name: 'reader-find',
     login: 'staff',
     path: getManualPath,
-    async prepare({ app, t }) {
+    async prepare({ app, t, translateSample }) {
       await app.pressButton(t('files.find'));
-      await app.getByRole('searchbox', t('files.find')).fill('autoclave');
+      await app.getByRole('searchbox', t('files.find')).fill(translateSample('autoclave'));
       await app.getText('1 / 4').waitFor();
     },
   },
@@ -20,9 +20,9 @@ export default [
     name: 'reader-contents',
     login: 'staff',
     path: getManualPath,
-    async prepare({ app, t }) {
+    async prepare({ app, t, translateSample }) {
       await app.pressButton(t('files.contents'));
-      await app.getButton(/Steam sterilization/).waitFor();
+      await app.getButton(new RegExp(translateSample('Steam sterilization'))).waitFor();
     },
   },
   {

@@ -103,8 +103,8 @@ export default [
     repeatsLayout: true,
     login: 'staff',
     path: '/documents',
-    prepare: ({ app, t }) =>
-      app.pressButton(t('documents.delete.action').replace('{{title}}', 'Nursing licence')),
+    prepare: ({ app, t, translateSample }) =>
+      app.pressButton(t('documents.delete.action').replace('{{title}}', translateSample('Nursing licence'))),
   },
   {
     name: 'work-staff-card',

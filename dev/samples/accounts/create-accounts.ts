@@ -6,7 +6,13 @@ import { ne } from 'drizzle-orm';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../logins';
 import type { SampleContext } from '../sample-context';
 
-export async function createSampleAccounts({ appContext, language, translate, setDay, importFile }: SampleContext): Promise<void> {
+export async function createSampleAccounts({
+  appContext,
+  language,
+  translate,
+  setDay,
+  importFile,
+}: SampleContext): Promise<void> {
   const { db } = appContext;
   setDay(-90);
   await importFile(new URL('accounts.yaml', import.meta.url));

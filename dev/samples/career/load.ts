@@ -30,7 +30,11 @@ async function fillProfile({ getDate, setDay, translate }: SampleContext, member
     },
   });
   await member.call(workHistoryApi.createEntry, {
-    body: { employer: translate('Miso Skin Clinic (sample)'), role: translate('Dermatology nurse'), startDate: getDate(-1370) },
+    body: {
+      employer: translate('Miso Skin Clinic (sample)'),
+      role: translate('Dermatology nurse'),
+      startDate: getDate(-1370),
+    },
   });
   for (const [index, name] of SKILL_NAMES.entries()) {
     // Skills are listed in order of creation time.
@@ -39,8 +43,9 @@ async function fillProfile({ getDate, setDay, translate }: SampleContext, member
   }
   await member.call(careerApi.replaceResume, {
     body: {
-      summary:
-        translate('Six years in surgical and dermatology nursing. I run a two-room laser suite, wrote its aftercare guide and train new colleagues.'),
+      summary: translate(
+        'Six years in surgical and dermatology nursing. I run a two-room laser suite, wrote its aftercare guide and train new colleagues.',
+      ),
       prefRegion: 'seoul',
       prefEmployment: 'full',
       prefMinSalaryKrw: 45_000_000,
@@ -81,7 +86,10 @@ async function applyForJob(member: ApiClient, title: string): Promise<string> {
   return id;
 }
 
-async function addApplications({ setDay, runCommand, translate }: SampleContext, member: ApiClient): Promise<void> {
+async function addApplications(
+  { setDay, runCommand, translate }: SampleContext,
+  member: ApiClient,
+): Promise<void> {
   setDay(-9);
   const applicationId = await applyForJob(member, translate('Recovery room nurse'));
   setDay(-3, '15:20');

@@ -83,7 +83,12 @@ async function replayNotes(samples: SampleContext, { login, notes }: StudyHistor
     const anchorFields = anchor && (await resolveAnchor(samples.appContext, anchor));
     const { id } = await api.call(notesApi.saveNote, {
       params: { id: randomUUID() },
-      body: { text: samples.translate(text), answer: answer && samples.translate(answer), updatedAt: samples.appContext.clock.now().toISOString(), ...anchorFields },
+      body: {
+        text: samples.translate(text),
+        answer: answer && samples.translate(answer),
+        updatedAt: samples.appContext.clock.now().toISOString(),
+        ...anchorFields,
+      },
     });
     if (isMarkedForReview) await replayReviewItem(samples, api, day, { sourceType: 'note', sourceId: id });
   }

@@ -69,7 +69,11 @@ export default async function loadTrainingSamples(samples: SampleContext): Promi
   }
 
   await fillSeats(samples, await buildBooking(member, translate('Laser safety lab')), 20);
-  await fillSeats(samples, await buildBooking(member, translate('Hands-on skin analysis'), [translate('Aesthetician')]), 4);
+  await fillSeats(
+    samples,
+    await buildBooking(member, translate('Hands-on skin analysis'), [translate('Aesthetician')]),
+    4,
+  );
 
   const attendedId = await applyForProgram('Wound dressing practice');
   const confirmedId = await applyForProgram('Hands-on skin analysis', [
