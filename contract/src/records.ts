@@ -6,7 +6,7 @@ import { fileDetailsSchema } from './files';
 import { createPageSchema, pageQuerySchema } from './pagination';
 
 /** The segments of the Records tab, each named after the feature that it needs. */
-export const RECORD_SEGMENTS = ['records', 'missions', 'feedback', 'reports'] as const;
+export const RECORD_SEGMENTS = ['records', 'missions', 'feedback', 'reports', 'learning'] as const;
 export type RecordSegment = (typeof RECORD_SEGMENTS)[number];
 
 export const CONDUCT_KINDS = ['praise', 'violation'] as const;

@@ -3,6 +3,7 @@ import { showToast } from '@/lib/toast';
 import { browserFileStore } from './browser-file-store';
 import { browserNotifications } from './browser-notifications';
 import { browserPdfjsUrls } from './browser-pdfjs-files';
+import { browserPrinter } from './browser-printer';
 
 const SECRET_KEY_PREFIX = 'secret/';
 
@@ -14,6 +15,7 @@ export const browserDevice: Device = {
   },
   fileStore: browserFileStore,
   notifications: browserNotifications,
+  printer: browserPrinter,
   pdfjsUrls: browserPdfjsUrls,
   // A browser cannot change the screen's brightness, so the state is only recorded on the root element.
   brightness: {

@@ -16,6 +16,8 @@ export interface StudyHistory {
   startedLessons: ({ day: number } & MaterialPosition)[];
   /** Wrong answers are added to review. */
   attempts: { day: number; courseKey: string; wrongQuestionIndexes: number[] }[];
+  /** How many of the latest certificates a member shows on the résumé. */
+  resumeCertificateCount?: number;
   notes: {
     day: number;
     text: string;
@@ -55,6 +57,7 @@ export const STUDY_HISTORIES: StudyHistory[] = [
       { day: -6, courseKey: 'skin-care-foundations', wrongQuestionIndexes: [2, 4, 6, 7] },
       { day: -2, courseKey: 'skin-care-foundations', wrongQuestionIndexes: [7] },
     ],
+    resumeCertificateCount: 1,
     notes: [
       {
         day: -48,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { certificatesApi } from '@sonbit/contract/certificates';
 import { countDaysBetween } from '@sonbit/contract/dates';
 import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
@@ -9,6 +10,8 @@ import { completeLessons } from '@sonbit/server/test/learning';
 import type { SampleContext } from '../sample-context';
 import { buildAnswers, getExamId, getMaterialId, resolveAnchor } from './catalog-lookup';
 import type { StudyHistory } from './histories';
+
+const MINUTES_PER_LESSON = 24;
 
 /** Adds an item to review on `day`, and grades it "Got it" on each due date before day -1. */
 async function replayReviewItem(
@@ -43,9 +46,10 @@ async function replayLessons(
 ): Promise<void> {
   for (const { day, materialKey } of completedLessons) {
     samples.setDay(day, '08:10');
-    await completeLessons(await samples.signIn(login), [
-      await getMaterialId(samples.appContext, materialKey),
-    ]);
+    const api = await samples.signIn(login);
+    const materialId = await getMaterialId(samples.appContext, materialKey);
+    await api.call(learningApi.reportStudyTime, { body: { materialId, minutes: MINUTES_PER_LESSON } });
+    await completeLessons(api, [materialId]);
   }
   for (const { day, materialKey, position } of startedLessons) {
     samples.setDay(day, '08:30');
@@ -74,6 +78,16 @@ async function replayAttempts(samples: SampleContext, { login, attempts }: Study
       await replayReviewItem(samples, api, day, { sourceType: 'question', sourceId: question.id });
     }
   }
+}
+
+async function addResumeCertificates(
+  samples: SampleContext,
+  { login, resumeCertificateCount = 0 }: StudyHistory,
+): Promise<void> {
+  const api = await samples.signIn(login);
+  const { items } = await api.call(certificatesApi.listCertificates);
+  for (const { id } of items.slice(0, resumeCertificateCount))
+    await api.call(certificatesApi.updateCertificate, { params: { id }, body: { onResume: true } });
 }
 
 async function replayNotes(samples: SampleContext, { login, notes }: StudyHistory): Promise<void> {
@@ -115,6 +129,7 @@ export async function replayHistory(samples: SampleContext, history: StudyHistor
   await replayStudyTime(samples, history);
   await replayLessons(samples, history);
   await replayAttempts(samples, history);
+  await addResumeCertificates(samples, history);
   await replayNotes(samples, history);
   await replayReviewMarks(samples, history);
 }

@@ -57,7 +57,7 @@ export interface FileStore {
   shareFile(file: StoredFile, details: { name: string; mime: string }): Promise<void>;
   /** Also removes the partial file. */
   removeFile(accountId: string, fileId: string): Promise<void>;
-  /** Removes the files of every account, `keyValueStore`, and the copies that pickers left behind. */
+  /** Removes the files of every account, `keyValueStore`, and the copies that pickers and the printer left behind. */
   removeAllFiles(): Promise<void>;
   /** Keeps each value in a file of its own, so AsyncStorage's size limits do not apply. */
   keyValueStore: KeyValueStore;
@@ -103,6 +103,11 @@ export interface Brightness {
   restoreBrightness(): Promise<void>;
 }
 
+export interface Printer {
+  /** Renders `html` on A4 paper, and offers the PDF to other apps as `<title>.pdf`. */
+  sharePdf(document: { html: string; title: string }): Promise<void>;
+}
+
 export interface PushChannel {
   register(): Promise<void>;
   onReceive(handler: (alert: Alert) => void): Unsubscribe;
@@ -115,6 +120,7 @@ export interface Device {
   fileStore: FileStore;
   notifications: LocalNotifications;
   brightness: Brightness;
+  printer: Printer;
   openSettings(): Promise<void>;
   pushChannel?: PushChannel;
   /** The URLs of pdf.js's files by name, where they are not those in the app's `public/` directory. */

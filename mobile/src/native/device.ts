@@ -3,6 +3,7 @@ import type { Device } from '@/lib/device';
 import { nativeBrightness } from './brightness';
 import { nativeFileStore } from './file-store';
 import { nativeNotifications } from './notifications';
+import { nativePrinter } from './printer';
 import { nativeSecretStore } from './secret-store';
 
 export const nativeDevice: Device = {
@@ -10,5 +11,6 @@ export const nativeDevice: Device = {
   fileStore: nativeFileStore,
   notifications: nativeNotifications,
   brightness: nativeBrightness,
+  printer: nativePrinter,
   openSettings: () => Linking.openSettings(),
 };

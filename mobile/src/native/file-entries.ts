@@ -8,3 +8,10 @@ export function createDirectory(directory: Directory): Directory {
 export function removeEntry(entry: Directory | File): void {
   if (entry.exists) entry.delete();
 }
+
+/** Keeps the extension, and stays within the 255-byte file name limit in any script. */
+export function toSafeFileName(name: string): string {
+  return Array.from(name.replace(/^\.|[/\\:*?"<>|%#[\]{}^`]/g, '_'))
+    .slice(-60)
+    .join('');
+}

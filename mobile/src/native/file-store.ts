@@ -3,17 +3,18 @@ import { readAsStringAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import type { FileArea, FileStore, StoredFile } from '@/lib/device';
-import { createDirectory, removeEntry } from './file-entries';
+import { createDirectory, removeEntry, toSafeFileName } from './file-entries';
 import { fileKeyValueStore, getValueDirectory } from './file-key-value-store';
 
 const FILE_AREAS: FileArea[] = ['cached', 'saved'];
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
-// The pickers and the image manipulator keep their copies in these cache subdirectories.
+// The pickers, the image manipulator and the printer keep their copies in these cache subdirectories.
 const TEMPORARY_DIRECTORY_NAMES = [
   DOWNLOAD_DIRECTORY_NAME,
   'DocumentPicker',
   'ImagePicker',
   'ImageManipulator',
+  'Print',
 ];
 
 /** The layout of an area is `<accountId>/<fileId>/<name>`. */
@@ -52,13 +53,6 @@ function appendBytes(file: File, bytes: Uint8Array): void {
   } finally {
     handle.close();
   }
-}
-
-/** Keeps the extension, and stays within the 255-byte file name limit in any script. */
-function toSafeFileName(name: string): string {
-  return Array.from(name.replace(/^\.|[/\\:*?"<>|%#[\]{}^`]/g, '_'))
-    .slice(-60)
-    .join('');
 }
 
 export const nativeFileStore: FileStore = {

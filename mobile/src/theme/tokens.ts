@@ -30,6 +30,13 @@ export const TYPOGRAPHY = {
   strong: { fontSize: 15, lineHeight: 22, fontWeight: '700' },
   caption: { fontSize: 13, lineHeight: 18 },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '700' },
+  overline: {
+    fontSize: 13,
+    lineHeight: 18,
+    fontWeight: '700',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   footnote: { fontSize: 12, lineHeight: 16 },
   axis: { fontSize: 11, lineHeight: 15, letterSpacing: -0.3 },
   pill: { fontSize: 12, lineHeight: 18, fontWeight: '700', fontVariant: ['tabular-nums'] },

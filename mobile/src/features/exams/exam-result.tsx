@@ -9,6 +9,7 @@ import { TextButton } from '@/components/button';
 import { DetailHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { CertificateButton } from '@/features/certificates/certificate-links';
 import { type QuestionResult, QuestionResultCard } from '@/features/questions/question-result';
 import { ScoreSummary } from '@/features/questions/score-summary';
 import { joinCaption } from '@/lib/format';
@@ -100,6 +101,7 @@ export function ExamResult({ attempt }: { attempt: GradedAttempt }): ReactNode {
       footer={<ResultAction attempt={attempt} wrongResults={wrongResults} />}
     >
       <AttemptScore attempt={attempt} />
+      {attempt.certificateId && <CertificateButton id={attempt.certificateId} variant="secondary" />}
       <ResultNotices attempt={attempt} results={results} />
       {correctedResults.length > 0 && !isShowingAll && (
         <Section title={t('exams.correctedQuestions')}>

@@ -20,6 +20,7 @@ import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Text } from '@/components/text';
+import { CertificateButton } from '@/features/certificates/certificate-links';
 import { ExamButton } from '@/features/exams/exam-button';
 import { useImageUri } from '@/features/files/queries';
 import { CoursePracticeLink } from '@/features/practice/practice-links';
@@ -92,6 +93,7 @@ function CourseContent({
         </Row>
         <ProgressBar label={t('learning.progress.title')} fraction={completionPercent / 100} tone={tone} />
       </Card>
+      {course.certificateId && <CertificateButton id={course.certificateId} variant="secondary" />}
       <Section title={t('learning.lessons')}>
         <ListCard>
           {lessons.map((lesson, index) => (

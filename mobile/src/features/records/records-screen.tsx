@@ -8,6 +8,7 @@ import { Chip, ChipRow } from '@/components/chip';
 import { TabHeader } from '@/components/header';
 import { GatedState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
+import { CertificateList } from '@/features/certificates/certificate-list';
 import { useAccount } from '@/lib/session/session-provider';
 import { CompactFontScale } from '@/theme/font-scale';
 import { SIZE, SPACING } from '@/theme/tokens';
@@ -21,6 +22,7 @@ const SEGMENT_LISTS: Record<RecordSegment, ComponentType> = {
   missions: MissionList,
   feedback: FeedbackList,
   reports: ReportList,
+  learning: CertificateList,
 };
 
 const styles = StyleSheet.create({ segments: { paddingHorizontal: SIZE.gutter, paddingTop: SPACING.md } });

@@ -1,6 +1,7 @@
 import alerts from './alerts.json';
 import auth from './auth.json';
 import career from './career.json';
+import certificates from './certificates.json';
 import common from './common.json';
 import documents from './documents.json';
 import exams from './exams.json';
@@ -22,6 +23,7 @@ export const translation = {
   alerts,
   auth,
   career,
+  certificates,
   common,
   documents,
   exams,

@@ -6,6 +6,7 @@ import { Card } from '@/components/card';
 import { IconCaption } from '@/components/icon-caption';
 import { Column } from '@/components/layout';
 import { Text } from '@/components/text';
+import { CertificateSection } from './certificate-section';
 import { ConditionRows } from './condition-rows';
 import { EntrySections, ResumeSection } from './entry-sections';
 
@@ -28,6 +29,7 @@ export function ResumeDocument({ resume }: { resume: Resume }): ReactNode {
         </ResumeSection>
       ) : null}
       <EntrySections entries={resume} />
+      <CertificateSection certificates={resume.certificates} />
       <ResumeSection title={t('career.resume.conditions')}>
         <ConditionRows
           region={resume.prefRegion}

@@ -1,3 +1,4 @@
+import { certificatesApi } from '@sonbit/contract/certificates';
 import { learningApi, type StudyProgress } from '@sonbit/contract/learning';
 import { practiceApi } from '@sonbit/contract/practice';
 import { router } from 'expo-router';
@@ -18,6 +19,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { CertificatesSection } from '@/features/certificates/certificates-section';
 import { WeakestTopicLink } from '@/features/practice/practice-links';
 import { useApiList, useApiQuery } from '@/lib/api/use-api-query';
 import { getHistoryKey, HistoryRow } from './history-row';
@@ -57,6 +59,7 @@ export function ProgressScreen(): ReactNode {
   const progressQuery = useApiQuery(learningApi.getStudyProgress, {});
   const historyQuery = useApiList(learningApi.listHistory, { query: {} });
   const practiceQuery = useApiQuery(practiceApi.getWeakestTopic, {});
+  const certificatesQuery = useApiList(certificatesApi.listCertificates, { query: {} });
   const history = historyQuery.data;
   const weakestTopic = practiceQuery.data?.topic;
   const seeAllAction = { label: t('common.seeAll'), onPress: () => router.navigate('/history') };
@@ -65,7 +68,12 @@ export function ProgressScreen(): ReactNode {
     <Screen
       header={<DetailHeader title={t('learning.progress.title')} parentHref="/learn" />}
       onRefresh={() =>
-        Promise.all([progressQuery.refetch(), historyQuery.refetch(), practiceQuery.refetch()])
+        Promise.all([
+          progressQuery.refetch(),
+          historyQuery.refetch(),
+          practiceQuery.refetch(),
+          certificatesQuery.refetch(),
+        ])
       }
     >
       <QueryState query={progressQuery} skeleton={['page', 'numberCards', 'heading', 'rows']}>
@@ -84,6 +92,7 @@ export function ProgressScreen(): ReactNode {
               <NumberCard icon={Award} tone="success" value={examsPassed} label={t('learning.examsPassed')} />
             </NumberCardRow>
             {weakestTopic && <WeakestTopicLink topic={weakestTopic} />}
+            <CertificatesSection query={certificatesQuery} />
             <Section
               title={t('learning.progress.history')}
               action={history && history.length > MAX_HISTORY_ROWS ? seeAllAction : undefined}

@@ -15,6 +15,7 @@ import { getVisibleData, QueryState } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { NotificationPermissionBanner } from '@/features/alerts/notification-permission-banner';
+import { CertificateButton } from '@/features/certificates/certificate-links';
 import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
 import { useDisclosure } from '@/lib/use-disclosure';
@@ -102,6 +103,18 @@ export function BookingScreen(): ReactNode {
   if (linkedNoticeId && booking?.replacementId && !canReadNotices(booking))
     return <Redirect href={`/bookings/${booking.replacementId}?notice=${linkedNoticeId}`} />;
 
+  function renderMainAction({ certificateId, calledOff, programId }: Booking): ReactNode {
+    if (certificateId) return <CertificateButton id={certificateId} />;
+    if (!calledOff) return null;
+    return (
+      <Button
+        icon={CalendarDays}
+        label={t('training.booking.otherDates')}
+        onPress={() => router.navigate(`/programs/${programId}`)}
+      />
+    );
+  }
+
   const canCancel = booking && canCancelBooking(booking, getCurrentTime());
   const statusPill = booking && <BookingStatusPill status={getDisplayStatus(booking)} />;
   return (
@@ -109,15 +122,7 @@ export function BookingScreen(): ReactNode {
       header={
         <DetailHeader title={t('training.booking.title')} parentHref="/bookings" trailing={statusPill} />
       }
-      footer={
-        booking?.calledOff && (
-          <Button
-            icon={CalendarDays}
-            label={t('training.booking.otherDates')}
-            onPress={() => router.navigate(`/programs/${booking.programId}`)}
-          />
-        )
-      }
+      footer={booking && renderMainAction(booking)}
       onRefresh={bookingQuery.refetch}
     >
       <QueryState query={bookingQuery} skeleton={['card', 'heading', 'card', 'heading', 'rows']}>
