@@ -20,6 +20,7 @@ const ESBUILD_FILES = '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$';
 const PLATFORM_DEPENDENT_TESTS = [
   '<rootDir>/src/native/**/*.test.ts',
   '<rootDir>/src/features/files/**/*.test.tsx',
+  '<rootDir>/test/device/phone.test.ts',
   '<rootDir>/test/routes.test.ts',
 ];
 

@@ -5,13 +5,18 @@ import { browserNotifications } from './browser-notifications';
 import { browserPdfjsUrls } from './browser-pdfjs-files';
 import { browserPrinter } from './browser-printer';
 
-const SECRET_KEY_PREFIX = 'secret/';
+/** Throws for a key that expo-secure-store refuses. */
+function toStorageKey(key: string): string {
+  if (!/^[\w.-]+$/.test(key))
+    throw new Error(`Secret key "${key}" must consist of letters, digits, ".", "-" and "_"`);
+  return `secret/${key}`;
+}
 
 export const browserDevice: Device = {
   secretStore: {
-    readSecret: async (key) => localStorage.getItem(SECRET_KEY_PREFIX + key),
-    writeSecret: async (key, value) => localStorage.setItem(SECRET_KEY_PREFIX + key, value),
-    removeSecret: async (key) => localStorage.removeItem(SECRET_KEY_PREFIX + key),
+    readSecret: async (key) => localStorage.getItem(toStorageKey(key)),
+    writeSecret: async (key, value) => localStorage.setItem(toStorageKey(key), value),
+    removeSecret: async (key) => localStorage.removeItem(toStorageKey(key)),
   },
   fileStore: browserFileStore,
   notifications: browserNotifications,

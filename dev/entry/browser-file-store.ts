@@ -44,9 +44,13 @@ async function readBlob(uri: string): Promise<Blob> {
 }
 
 /** A partial file is one entry per chunk, which Cache Storage lists in insertion order. */
+function listChunkPaths(fileId: string): Promise<string[]> {
+  return listPaths(`${PARTIAL_PATH_PREFIX}${fileId}/`);
+}
+
 async function readPartialBlob(fileId: string): Promise<Blob> {
   const chunks: Blob[] = [];
-  for (const path of await listPaths(PARTIAL_PATH_PREFIX + fileId)) {
+  for (const path of await listChunkPaths(fileId)) {
     const response = await readEntry(path);
     if (response) chunks.push(await response.blob());
   }
@@ -54,7 +58,7 @@ async function readPartialBlob(fileId: string): Promise<Blob> {
 }
 
 async function removePartialFile(fileId: string): Promise<void> {
-  for (const path of await listPaths(PARTIAL_PATH_PREFIX + fileId)) await removeEntry(path);
+  for (const path of await listChunkPaths(fileId)) await removeEntry(path);
 }
 
 async function storeBlob(
@@ -122,6 +126,7 @@ export const browserFileStore: FileStore = {
   },
 
   async completeDownload(accountId, { id }, area) {
+    if ((await listChunkPaths(id)).length === 0) throw new Error(`File ${id} has no partial file`);
     const file = await storeBlob(accountId, { id, area }, await readPartialBlob(id));
     await removePartialFile(id);
     return file;

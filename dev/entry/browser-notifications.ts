@@ -1,3 +1,4 @@
+import { getCurrentTime } from '@/lib/clock';
 import type { LocalNotification, LocalNotifications, NotificationTarget, Reminder } from '@/lib/device';
 
 const PERMISSION_KEY = 'preview/notifications-granted';
@@ -13,8 +14,13 @@ export function getScheduledReminders(): Reminder[] {
   return scheduledReminders;
 }
 
+function isPermissionGranted(): boolean {
+  return localStorage.getItem(PERMISSION_KEY) !== null;
+}
+
 /** Draws the notification in the page, the way a phone shows a banner. */
 async function showNotification({ title, body, target }: LocalNotification): Promise<void> {
+  if (!isPermissionGranted()) return;
   const button = Object.assign(document.createElement('button'), { textContent: `${title}\n${body}` });
   button.dataset.testid = 'system-notification';
   button.style.cssText = NOTIFICATION_STYLE;
@@ -29,7 +35,7 @@ async function showNotification({ title, body, target }: LocalNotification): Pro
 /** Reminders are recorded but never fire, because a closed page cannot deliver them. */
 export const browserNotifications: LocalNotifications = {
   permission: {
-    getStatus: async () => ({ granted: localStorage.getItem(PERMISSION_KEY) !== null, canAskAgain: true }),
+    getStatus: async () => ({ granted: isPermissionGranted(), canAskAgain: true }),
     async request() {
       localStorage.setItem(PERMISSION_KEY, 'true');
       return { granted: true, canAskAgain: true };
@@ -37,7 +43,7 @@ export const browserNotifications: LocalNotifications = {
   },
   showNotification,
   async replaceReminders(reminders) {
-    scheduledReminders = reminders;
+    scheduledReminders = reminders.filter(({ date }) => date > getCurrentTime());
   },
   async dismissNotifications() {
     for (const element of document.querySelectorAll('[data-testid=system-notification]')) element.remove();

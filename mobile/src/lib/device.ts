@@ -91,7 +91,7 @@ export interface Reminder extends LocalNotification {
 export interface LocalNotifications {
   permission: Permission;
   showNotification(notification: LocalNotification): Promise<void>;
-  /** Cancels every scheduled reminder, then schedules `reminders`. */
+  /** Cancels every scheduled reminder, then schedules those of `reminders` that are not past. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   dismissNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. */

@@ -94,7 +94,10 @@ export const nativeFileStore: FileStore = {
     return toStoredFile(id, area, destination);
   },
 
-  async moveToSavedArea(accountId, { id, area, uri }) {
+  async moveToSavedArea(accountId, file) {
+    const { id, area, uri } = file;
+    // Moving a file onto itself with `overwrite` deletes it.
+    if (area === 'saved') return file;
     const source = new File(uri);
     const destination = new File(createDirectory(getAreaDirectory('saved', accountId, id)), source.name);
     await source.move(destination, { overwrite: true });

@@ -5,6 +5,8 @@ import * as z from 'zod';
 import type { LocalNotification, LocalNotifications } from '@/lib/device';
 
 const CHANNEL_ID = 'default';
+// iOS truncates a date to seconds, and throws unless it is then still ahead of the device's clock.
+const MIN_REMINDER_DELAY_MS = 2000;
 const targetSchema = z.object({ targetRoute: z.string(), alertId: z.string().optional() });
 
 // Serialized, so that two replacements cannot interleave and schedule a reminder twice.
@@ -53,6 +55,7 @@ export const nativeNotifications: LocalNotifications = {
     enqueueTask(async () => {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const reminder of reminders) {
+        if (reminder.date.getTime() - Date.now() < MIN_REMINDER_DELAY_MS) continue;
         const type = Notifications.SchedulableTriggerInputTypes.DATE;
         await scheduleNotification(reminder, { type, date: reminder.date, channelId: CHANNEL_ID });
       }
