@@ -22,7 +22,10 @@ describe('when the database fails after the first batch', () => {
     await writeFile(path, 'earlier');
     const { stderr } = await runAdmin(server, ['report', 'leave', '--output', path]);
     expect(stderr).toContain('The database is unavailable');
-    expect([await readdir(server.directory), await readFile(path, 'utf8')]).toEqual([['leave.csv'], 'earlier']);
+    expect([await readdir(server.directory), await readFile(path, 'utf8')]).toEqual([
+      ['leave.csv'],
+      'earlier',
+    ]);
   });
 
   it('a download does not end as if it were complete', async () => {

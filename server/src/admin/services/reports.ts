@@ -9,6 +9,7 @@ import {
 } from '@sonbit/contract/admin-reports';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import type { AppContext } from '../../context';
+import { yieldToEventLoop } from '../../import/event-loop';
 import type { Actor } from '../../modules/auth/actor';
 import { auditReport } from '../reports/audit';
 import { bookingsReport } from '../reports/bookings';
@@ -22,7 +23,7 @@ import type { Cell, ReportDefinition } from '../reports/report-definition';
 import { resolveReportScope } from '../reports/scope';
 import { createXlsxStream } from '../reports/xlsx';
 
-// Other requests wait while a batch is converted, so it is kept to a few milliseconds of work.
+// Other requests wait while a batch is read or converted, so each step is kept to a few milliseconds of work.
 const BATCH_SIZE = 250;
 
 export const REPORTS: Record<ReportKind, ReportDefinition> = {
@@ -82,8 +83,10 @@ async function* generateTable(
 ): AsyncGenerator<Cell[][]> {
   const columnNames = Object.keys(REPORT_ROW_SCHEMAS[kind].shape);
   yield [columnNames];
-  for await (const rows of batches)
+  for await (const rows of batches) {
+    await yieldToEventLoop();
     yield rows.map(REPORTS[kind].toCells).map((cells) => columnNames.map((name) => cells[name] ?? null));
+  }
 }
 
 /** Returns the whole report as the bytes of a file. */
