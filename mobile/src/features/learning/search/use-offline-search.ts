@@ -39,7 +39,7 @@ function listTitleEntries(queryClient: QueryClient, account: Account): IndexEntr
   }));
 }
 
-/** Everything that this device can search, in the server's order. Undefined while online or loading. */
+/** Everything that this device can search, in the server's order. It has no data while online. */
 function useOfflineIndex(): ListQuery<IndexEntry> {
   const session = useSession();
   const account = useAccount();
