@@ -1,4 +1,4 @@
 import { withFeatureGate } from '@/components/feature-gate';
-import { ReviewScreen } from '@/features/review/review-screen';
+import { ReviewScreen } from '@/features/shell/viewer-screens';
 
 export default withFeatureGate('learning', ReviewScreen);

@@ -1,1 +1,1 @@
-export { FileScreen as default } from '@/features/files/file-screen';
+export { FileScreen as default } from '@/features/shell/viewer-screens';

@@ -1,4 +1,4 @@
 import { withFeatureGate } from '@/components/feature-gate';
-import { MaterialScreen } from '@/features/learning/viewer/material-screen';
+import { MaterialScreen } from '@/features/shell/viewer-screens';
 
 export default withFeatureGate('learning', MaterialScreen);
