@@ -1,5 +1,6 @@
-import { createMember } from '@sonbit/server/test/accounts';
+import { createMember, createStaff } from '@sonbit/server/test/accounts';
 import { buildMaterial, importCatalog } from '@sonbit/server/test/learning';
+import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
 import { pauseRequests } from '../support/network';
@@ -29,6 +30,41 @@ test('a relaunch shows Learn home before any response arrives', async ({ app, pa
   await app.relaunch();
 
   await expect(app.getButton(/^Basics/)).toBeVisible();
+});
+
+for (const [accountType, createUser, textsByTab] of [
+  [
+    'member',
+    createMember,
+    { Training: /^No training/, Career: 'No positions yet', Alerts: /^No alerts yet/ },
+  ],
+  ['staff', createStaff, { Work: 'No leave requests yet', Records: 'No praise or violations' }],
+] as const) {
+  test(`once home has settled, each ${accountType} tab opens before any response arrives`, async ({
+    app,
+    page,
+    server,
+  }) => {
+    await app.open('/', await createUser(server));
+    for (const text of Object.values(textsByTab)) await expect(page.getByText(text)).toBeAttached();
+    await pauseRequests(page);
+
+    for (const [tab, text] of Object.entries(textsByTab)) {
+      await app.selectTab(tab);
+      await expect(app.getText(text)).toBeVisible();
+      await expect(app.getByRole('progressbar', 'Loading')).toHaveCount(0);
+    }
+  });
+}
+
+test('a preloaded tab is refreshed on its first visit', async ({ app, page, server }) => {
+  await app.open('/me', await createMember(server));
+  await expect(page.locator(INACTIVE_TAB_SELECTOR).getByText('Basics')).toBeAttached();
+  await importCatalog(server, { materials: [buildMaterial('Added')] });
+
+  await app.selectTab('Learn');
+
+  await expect(app.getButton(/^Added/)).toBeVisible();
 });
 
 test('returning to a tab shows its content with no spinner, and refreshes it in the background', async ({

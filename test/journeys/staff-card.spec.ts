@@ -3,6 +3,7 @@ import { importContent } from '@sonbit/server/test/admin';
 import { createImage } from '@sonbit/server/test/files';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
+import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 
 const QR_CODE_NAME = 'QR code of your staff number';
@@ -19,7 +20,7 @@ async function createStaffWithCard(server, fields = {}) {
 }
 
 function getPhoto(app) {
-  return app.page.locator('img[src^="blob:"]');
+  return app.page.locator(`img[src^="blob:"]:not(${INACTIVE_TAB_SELECTOR} *)`);
 }
 
 async function decodeScreenshot(page) {

@@ -11,6 +11,7 @@ import {
   uploadFile,
 } from '@sonbit/server/test/files';
 import { createSidewaysPhoto, createUncompressedPng, readImageMetadata } from '@sonbit/server/test/photos';
+import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { dropNextResponse, pauseRequests } from '../support/network';
 
@@ -152,7 +153,7 @@ test('a profile photo shows in Me', async ({ app, page, server }) => {
   await app.pressButton('Save');
   await app.selectTab('Me');
   await page.reload();
-  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 40);
+  await expect(page.locator(`img:not(${INACTIVE_TAB_SELECTOR} *)`)).toHaveJSProperty('naturalWidth', 40);
 });
 
 test('removing the profile photo deletes its file', async ({ app, server }) => {

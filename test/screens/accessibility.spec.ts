@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { openScreen, SCREENS, test } from './catalog';
 
 const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
@@ -13,10 +14,10 @@ const THEMES = [
   { colorScheme: 'dark', surfaceColor: 'rgb(10, 24, 44)', runOnly: ['color-contrast'] },
 ] as const;
 
-/** Runs in the page. `runOnly` lists axe's tags or rules. */
-async function findViolations(runOnly: readonly string[]): Promise<string[]> {
+/** Runs in the page. `runOnly` lists axe's tags or rules, and `exclude` is a selector. */
+async function findViolations({ runOnly, exclude }): Promise<string[]> {
   // The screen behind a sheet is inactive, and its dimmed text would count as low contrast.
-  const context = document.querySelector('[role=dialog]') ? '[role=dialog]' : document;
+  const context = document.querySelector('[role=dialog]') ? '[role=dialog]' : { exclude };
   const { violations } = await window.axe.run(context, {
     runOnly,
     resultTypes: ['violations'],
@@ -32,7 +33,7 @@ for (const screen of SCREENS.filter(({ repeatsLayout }) => !repeatsLayout)) {
     for (const { colorScheme, surfaceColor, runOnly } of THEMES) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('body')).toHaveCSS('background-color', surfaceColor);
-      expect(await page.evaluate(findViolations, runOnly)).toEqual([]);
+      expect(await page.evaluate(findViolations, { runOnly, exclude: INACTIVE_TAB_SELECTOR })).toEqual([]);
     }
   });
 }

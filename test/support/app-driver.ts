@@ -8,6 +8,9 @@ type Name = string | RegExp;
 // Chromium logs every 4xx response and every offline request as an error of its own.
 const BROWSER_NETWORK_LOG = /^Failed to load resource/;
 
+/** A phone detaches a preloaded or visited tab that is not selected. A browser keeps it behind the selected one. */
+export const INACTIVE_TAB_SELECTOR = '[style*="z-index: -1"]';
+
 function serveBuildFile(route: Route): Promise<void> {
   const request = route.request();
   const filePath = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;

@@ -1,11 +1,11 @@
 import type { Note } from '@sonbit/contract/notes';
 import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contract/search';
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useOutboxEntries } from '@/lib/outbox/use-outbox';
 import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
+import { useDeferredFocus } from '@/lib/use-deferred-focus';
 import { compareNewestFirst } from './note-snapshot';
 import { applyQueuedEdits, getNoteStore, type NoteStore, noteEditKind } from './note-store';
 
@@ -20,7 +20,7 @@ export function useNoteSync(): UseQueryResult<null> {
     queryKey: ['note-sync'],
     queryFn: () => noteStore.sync().then(() => null),
     enabled: useCanUseFeature('learning'),
-    subscribed: useIsFocused(),
+    subscribed: useDeferredFocus(),
     meta: { isTransient: true },
   });
 }

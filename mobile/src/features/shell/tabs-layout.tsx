@@ -7,9 +7,11 @@ import { refreshUnreadAlertCount } from '@/features/alerts/queries';
 import { useAccount, useSession } from '@/lib/session/session-provider';
 import { CompactFontScale } from '@/theme/font-scale';
 import { TabBar } from './tab-bar';
+import { usePreloadedTabs } from './use-preloaded-tabs';
 
 export function TabsLayout(): ReactNode {
   const session = useSession();
+  const preloadedTabs: string[] = usePreloadedTabs();
   const insets = useSafeAreaInsets();
   // The tab bar covers the bottom inset, so the screens above it must not pad for it again.
   const sceneInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
@@ -17,7 +19,7 @@ export function TabsLayout(): ReactNode {
     <SafeAreaInsetsContext value={sceneInsets}>
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({ headerShown: false, lazy: !preloadedTabs.includes(route.name) })}
         screenListeners={{ focus: () => refreshUnreadAlertCount(session) }}
         tabBar={(props) => (
           <CompactFontScale>

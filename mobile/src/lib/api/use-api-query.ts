@@ -10,7 +10,7 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useDeferredFocus } from '../use-deferred-focus';
 import { useApi } from './api-provider';
 import type { ApiClient } from './client';
 import { getListKey, getQueryKey } from './query-keys';
@@ -32,6 +32,14 @@ interface QueryOptions {
 }
 
 type PageItem<E extends Endpoint> = EndpointResponse<E> extends Page<infer Item> ? Item : never;
+type Cursor = string | null;
+
+interface ListOptions<Item> {
+  queryKey: QueryKey;
+  queryFn(context: { pageParam: Cursor }): Promise<Page<Item>>;
+  initialPageParam: Cursor;
+  getNextPageParam(page: Page<Item>): Cursor;
+}
 
 export function buildQueryOptions<E extends Endpoint>(
   api: ApiClient,
@@ -39,6 +47,22 @@ export function buildQueryOptions<E extends Endpoint>(
   input: EndpointInput<E>,
 ): FetchQueryOptions<EndpointResponse<E>> {
   return { queryKey: getQueryKey(endpoint, input), queryFn: () => api.call(endpoint, input) };
+}
+
+export function buildListOptions<E extends Endpoint>(
+  api: ApiClient,
+  endpoint: E,
+  input: EndpointInput<E>,
+): ListOptions<PageItem<E>> {
+  return {
+    queryKey: getListKey(endpoint, input),
+    queryFn({ pageParam }) {
+      const query = { ...(input as UntypedInput).query, cursor: pageParam ?? undefined };
+      return api.call(endpoint, { ...input, query }) as Promise<Page<PageItem<E>>>;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+  };
 }
 
 /** Shows the cached response at once, and refetches when the screen or the app regains focus. */
@@ -50,7 +74,7 @@ export function useApiQuery<E extends Endpoint>(
   return useQuery<EndpointResponse<E>>({
     ...buildQueryOptions(useApi(), endpoint, input),
     enabled: isEnabled,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredFocus(),
     ...(isTransient && TRANSIENT_QUERY),
   });
 }
@@ -65,20 +89,13 @@ export function useApiList<E extends Endpoint>(
   input: EndpointInput<E>,
   { isEnabled = true, isTransient = false }: QueryOptions = {},
 ): UseInfiniteQueryResult<PageItem<E>[]> {
-  const api = useApi();
-  return useInfiniteQuery<Page<PageItem<E>>, Error, PageItem<E>[], QueryKey, string | null>({
-    queryKey: getListKey(endpoint, input),
-    queryFn({ pageParam }) {
-      const query = { ...(input as UntypedInput).query, cursor: pageParam ?? undefined };
-      return api.call(endpoint, { ...input, query }) as Promise<Page<PageItem<E>>>;
-    },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+  return useInfiniteQuery<Page<PageItem<E>>, Error, PageItem<E>[], QueryKey, Cursor>({
+    ...buildListOptions(useApi(), endpoint, input),
     select: flattenPages,
     staleTime: ({ state }) =>
       (state.data?.pages.length ?? 0) > LONG_LIST.pageCount ? LONG_LIST.staleTimeMs : 0,
     enabled: isEnabled,
-    subscribed: useIsFocused(),
+    subscribed: useDeferredFocus(),
     ...(isTransient && TRANSIENT_QUERY),
   });
 }
