@@ -16,10 +16,10 @@ export interface PreviewServer {
   stop(): Promise<void>;
 }
 
-/** Serves the web build on a free loopback port. */
-export async function startPreviewServer(): Promise<PreviewServer> {
+/** Serves a web build on a free loopback port. */
+export async function startPreviewServer(buildDirectory = WEB_BUILD_DIRECTORY): Promise<PreviewServer> {
   let handleApiRequest: RequestListener = (_request, response) => response.writeHead(502).end();
-  const serveBuild = sirv(WEB_BUILD_DIRECTORY, { single: true, maxAge: 3600 });
+  const serveBuild = sirv(buildDirectory, { single: true, maxAge: 3600 });
   const server = createServer((request, response) => {
     if (!request.url?.startsWith(`${API_PREFIX}/`)) return serveBuild(request, response);
     request.url = request.url.slice(API_PREFIX.length);
