@@ -24,7 +24,7 @@ import { resolveReportScope } from '../reports/scope';
 import { createXlsxStream } from '../reports/xlsx';
 
 // Other requests wait while a batch is read or converted, so each step is kept to a few milliseconds of work.
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 export const REPORTS: Record<ReportKind, ReportDefinition> = {
   completions: completionsReport,
