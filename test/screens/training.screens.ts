@@ -75,6 +75,12 @@ export default [
     prepare: ({ app, t }) => app.getByRole('radio', t('training.bookings.periods.past')).click(),
   },
   { name: 'training-bookings-empty', repeatsLayout: true, login: 'newMember', path: '/bookings' },
+  {
+    name: 'training-booking-attended',
+    repeatsLayout: true,
+    login: 'member',
+    path: buildBookingPath('attended'),
+  },
   { name: 'training-booking', login: 'member', path: buildBookingPath('confirmed') },
   {
     name: 'training-booking-applied',

@@ -15,10 +15,12 @@ const listNotificationButtons = () => [...document.querySelectorAll('[data-testi
 /** Expo's web pickers dispatch a click on a file input, which would open the browser's file chooser. */
 function setNextPick(file: TestFile | null): void {
   HTMLInputElement.prototype.dispatchEvent = function answerFileChooser() {
+    // Removing the override restores the inherited method.
+    Reflect.deleteProperty(HTMLInputElement.prototype, 'dispatchEvent');
     const transfer = new DataTransfer();
     if (file) transfer.items.add(new File([file.text], file.name, { type: file.mime }));
     this.files = transfer.files;
-    return EventTarget.prototype.dispatchEvent.call(this, new Event(file ? 'change' : 'cancel'));
+    return this.dispatchEvent(new Event(file ? 'change' : 'cancel'));
   };
 }
 
