@@ -27,7 +27,7 @@ export default [
     },
   },
   { name: 'sign-up', path: '/sign-up', prepare: ({ app, t }) => app.pressButton(t('auth.signUp')) },
-  { name: 'forgot-password', path: '/forgot-password' },
+  { name: 'forgot-password', repeatsLayout: true, path: '/forgot-password' },
   {
     name: 'reset-password',
     path: '/forgot-password',
@@ -61,6 +61,7 @@ export default [
   { name: 'operator-notice', login: 'operator', path: '/' },
   {
     name: 'required-password',
+    repeatsLayout: true,
     path: '/',
     async prepare({ app, server, t }) {
       await app.open('/', await createStaff(server, { mustChangePassword: true }));
@@ -69,7 +70,7 @@ export default [
   },
   { name: 'me', login: 'member', path: '/me' },
   { name: 'me-unverified', login: 'newMember', path: '/me' },
-  { name: 'me-staff', login: 'staff', path: '/me' },
+  { name: 'me-staff', repeatsLayout: true, login: 'staff', path: '/me' },
   {
     name: 'me-language',
     login: 'member',
@@ -78,6 +79,7 @@ export default [
   },
   {
     name: 'me-offline-data',
+    repeatsLayout: true,
     login: 'member',
     path: '/me',
     prepare: ({ app, t }) => app.getText(t('offline.title')).click(),
@@ -88,12 +90,12 @@ export default [
     path: '/me',
     prepare: ({ app, t }) => app.pressButton(t('alerts.permission.turnOn')),
   },
-  { name: 'privacy', login: 'member', path: '/privacy' },
+  { name: 'privacy', repeatsLayout: true, login: 'member', path: '/privacy' },
   { name: 'change-password', login: 'member', path: '/change-password' },
-  { name: 'delete-account', login: 'member', path: '/delete-account' },
+  { name: 'delete-account', repeatsLayout: true, login: 'member', path: '/delete-account' },
   { name: 'alerts', login: 'member', path: '/alerts' },
-  { name: 'alerts-staff', login: 'staff', path: '/alerts' },
-  { name: 'alerts-empty', login: 'newMember', path: '/alerts' },
+  { name: 'alerts-staff', repeatsLayout: true, login: 'staff', path: '/alerts' },
+  { name: 'alerts-empty', repeatsLayout: true, login: 'newMember', path: '/alerts' },
   { name: 'gated', login: 'staff', path: '/delete-account' },
-  { name: 'not-found', login: 'member', path: '/no-such-page' },
+  { name: 'not-found', repeatsLayout: true, login: 'member', path: '/no-such-page' },
 ] satisfies ScreenSpec[];

@@ -82,10 +82,11 @@ async function openRenewedCourse({ app, server }: ScreenContext): Promise<void> 
 
 export default [
   { name: 'learn-home', login: 'member', path: '/learn' },
-  { name: 'learn-home-new-member', login: 'newMember', path: '/learn' },
+  { name: 'learn-home-new-member', repeatsLayout: true, login: 'newMember', path: '/learn' },
   { name: 'learn-home-staff', login: 'staff', path: '/learn' },
   {
     name: 'learn-home-offline',
+    repeatsLayout: true,
     login: 'staffWithoutLeave',
     path: '/learn',
     async prepare({ app, translateSample }) {
@@ -104,9 +105,19 @@ export default [
   },
   { name: 'learn-materials', login: 'staff', path: '/materials' },
   { name: 'learn-course', login: 'member', path: buildCoursePath('infection-control') },
-  { name: 'learn-course-complete', login: 'member', path: buildCoursePath('salon-hygiene') },
+  {
+    name: 'learn-course-complete',
+    repeatsLayout: true,
+    login: 'member',
+    path: buildCoursePath('salon-hygiene'),
+  },
   { name: 'learn-course-locked-lesson', login: 'newMember', path: buildCoursePath('laser-safety') },
-  { name: 'learn-material-locked', login: 'newMember', path: buildMaterialPath('treatment-room-checklist') },
+  {
+    name: 'learn-material-locked',
+    repeatsLayout: true,
+    login: 'newMember',
+    path: buildMaterialPath('treatment-room-checklist'),
+  },
   {
     name: 'learn-cards',
     login: 'member',
@@ -129,6 +140,7 @@ export default [
   },
   {
     name: 'learn-document-offline',
+    repeatsLayout: true,
     login: 'member',
     path: buildMaterialPath('patient-privacy'),
     async prepare({ app }) {
@@ -160,13 +172,14 @@ export default [
     path: '/progress',
     prepare: ({ app }) => app.getByRole('img', /\d/).waitFor(),
   },
-  { name: 'learn-progress-empty', login: 'newMember', path: '/progress' },
+  { name: 'learn-progress-empty', repeatsLayout: true, login: 'newMember', path: '/progress' },
   { name: 'learn-history', login: 'member', path: '/history' },
   { name: 'exam-start', login: 'member', path: buildCoursePath('skin-care-foundations', '/exam') },
   { name: 'exam-question', path: '/', prepare: answerFourthQuestion },
   { name: 'exam-overview', path: '/', prepare: openQuestionOverview },
   {
     name: 'exam-unanswered-confirmation',
+    repeatsLayout: true,
     path: '/',
     async prepare(context) {
       await openQuestionOverview(context);
@@ -174,7 +187,7 @@ export default [
     },
   },
   { name: 'exam-passed', login: 'member', path: buildResultPath({ passed: true }) },
-  { name: 'exam-not-passed', login: 'member', path: buildResultPath({ passed: false }) },
+  { name: 'exam-not-passed', repeatsLayout: true, login: 'member', path: buildResultPath({ passed: false }) },
   { name: 'notes-list', login: 'member', path: '/notes' },
   { name: 'notes-empty', login: 'newMember', path: '/notes' },
   {
@@ -227,5 +240,5 @@ export default [
       await app.pressButton(t('review.showAnswer'));
     },
   },
-  { name: 'review-empty', login: 'newMember', path: '/review' },
+  { name: 'review-empty', repeatsLayout: true, login: 'newMember', path: '/review' },
 ] satisfies ScreenSpec[];

@@ -31,6 +31,7 @@ export default [
   },
   {
     name: 'work-leave-form',
+    repeatsLayout: true,
     login: 'staff',
     path: '/leave-requests/new',
     prepare: ({ app }) => app.getByRole('switch').click(),
@@ -87,6 +88,7 @@ export default [
   },
   {
     name: 'work-leave-cancel',
+    repeatsLayout: true,
     login: 'staff',
     path: (context) => getRequestPath(context, 'pending'),
     prepare: ({ app, t }) => app.pressButton(t('leave.cancel.action')),
@@ -142,5 +144,10 @@ export default [
     path: '/records?segment=missions',
     prepare: ({ app, t }) => app.getButton(t('records.missions.markDone')).first().click(),
   },
-  { name: 'records-empty', login: 'staffWithoutLeave', path: '/records?segment=feedback' },
+  {
+    name: 'records-empty',
+    repeatsLayout: true,
+    login: 'staffWithoutLeave',
+    path: '/records?segment=feedback',
+  },
 ] satisfies ScreenSpec[];
