@@ -113,13 +113,8 @@ export async function changeBookingStatus(
   booking: LockedBooking,
   change: { status: BookingStatus; decisionReason: string | null },
 ): Promise<void> {
-  const isReinstated = !holdsSeat(booking.status) && holdsSeat(change.status);
-  const finalVenue = isReinstated ? null : booking.finalVenue;
-  await tx
-    .update(bookings)
-    .set({ ...change, finalVenue })
-    .where(eq(bookings.id, booking.id));
-  if (isReinstated) await takeSeat(tx, booking.sessionId);
+  await tx.update(bookings).set(change).where(eq(bookings.id, booking.id));
+  if (!holdsSeat(booking.status) && holdsSeat(change.status)) await takeSeat(tx, booking.sessionId);
   if (holdsSeat(booking.status) && !holdsSeat(change.status)) await releaseSeat(tx, booking.sessionId);
 }
 

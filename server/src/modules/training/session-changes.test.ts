@@ -163,12 +163,33 @@ describe('changing the venue', () => {
     await updateWorkshop(server, { venueName: 'Busan Plaza' });
     expect(await reloadBooking()).toMatchObject({ program: ORIGINAL_VENUE, previousVenue: null });
   });
+});
 
-  it('reaches a rejected booking once that is confirmed', async () => {
+describe('a rejected booking', () => {
+  beforeEach(async () => {
     await decideBooking(server, booking.id, 'rejected');
+  });
+
+  it('gets no alert for a change to its session', async () => {
+    await updateWorkshop(server, { ...MOVE, ...NEW_VENUE });
+    expect(await listAlerts()).toMatchObject([{ title: 'Booking not accepted' }]);
+  });
+
+  it('shows the time and venue that changed before it was confirmed', async () => {
+    await updateWorkshop(server, { ...MOVE, ...NEW_VENUE });
+    await decideBooking(server, booking.id, 'confirmed');
+    expect(await reloadBooking()).toMatchObject({
+      program: NEW_VENUE,
+      previousTime: booking.session,
+      previousVenue: ORIGINAL_VENUE,
+    });
+  });
+
+  it('keeps its venue when it is confirmed after the session', async () => {
+    server.clock.setTime(booking.session.end);
     await updateWorkshop(server, NEW_VENUE);
     await decideBooking(server, booking.id, 'confirmed');
-    expect((await reloadBooking()).program).toMatchObject(NEW_VENUE);
+    expect((await reloadBooking()).program).toMatchObject(ORIGINAL_VENUE);
   });
 });
 

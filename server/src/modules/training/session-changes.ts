@@ -66,11 +66,13 @@ export async function listSessionChanges(
   });
 }
 
-/** An edit to a session that was over before and after it only corrects the record. */
-function isBookingAffected({ booking, change }: AffectedBooking, now: Date): boolean {
-  const isOver =
-    hasSessionEnded(change.time, now) && hasSessionEnded(change.previousTime ?? change.time, now);
-  return OPEN_STATUSES.includes(booking.status) && (change.isCalledOff || !isOver);
+function isBookingAffected({ booking: { status }, change }: AffectedBooking, now: Date): boolean {
+  if (change.isCalledOff) return OPEN_STATUSES.includes(status);
+  // An edit to a session that was over before and after it only corrects the record.
+  if (hasSessionEnded(change.time, now) && hasSessionEnded(change.previousTime ?? change.time, now))
+    return false;
+  // A rejected booking can still be confirmed, and must then show what changed since the application.
+  return OPEN_STATUSES.includes(status) || status === 'rejected';
 }
 
 function buildBookingUpdate({ booking, change }: AffectedBooking): RowUpdate & Partial<BookingRow> {
@@ -112,5 +114,5 @@ export async function applySessionChanges(
   }
   await updateInBatches(tx, bookings, [...affectedBookings.map(buildBookingUpdate), ...finalVenueUpdates]);
   await recountSeats(tx, sessionIds);
-  return affectedBookings;
+  return affectedBookings.filter(({ booking }) => OPEN_STATUSES.includes(booking.status));
 }
