@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as Location from 'expo-location';
+import { getPermissionsAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import { launchForm, pressControl } from '../../../test/forms';
 import { flushUpdates, launchApp, MEMBER } from '../../../test/launch-app';
 import { buildBooking, buildNotice, buildSessionTime } from '../../../test/training';
 
@@ -94,6 +96,20 @@ describe('the form', () => {
     });
     expect(screen.getByText(/^This overlaps your booking of Workshop/)).toBeVisible();
   });
+
+  test('warns when a retry returns the booking of another session', async () => {
+    const writes = await launchForm({
+      account: MEMBER,
+      initialUrl: `/programs/${program.id}/apply?session=${februarySession.id}`,
+      responses: { [`/programs/${program.id}`]: program },
+    });
+    await pressControl('button', 'Apply');
+
+    act(() => writes[0].respond(201, buildBooking({ sessionId: januarySession.id })));
+    await flushUpdates();
+
+    expect(screen.getByText(/^Your application had already arrived/)).toBeOnTheScreen();
+  });
 });
 
 describe('a booking', () => {
@@ -125,4 +141,11 @@ describe('a booking', () => {
     await flushUpdates();
     expect(screen.getByText('Room 402')).toBeVisible();
   });
+});
+
+test('the reminder of a week’s tour gives its first and last date', async () => {
+  getPermissionsAsync.mockResolvedValue({ granted: true });
+  const session = { start: buildSessionTime('2099-02-01').start, end: buildSessionTime('2099-02-08').end };
+  await openScreen('/training', { '/bookings': buildPage([buildBooking({ session })]) });
+  expect(scheduleNotificationAsync.mock.lastCall[0].content.body).toMatch(/^Feb 1, 2099 .* – Feb 8, 2099 /);
 });
