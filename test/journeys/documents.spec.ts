@@ -28,6 +28,14 @@ test('an uploaded document is listed under its file name and opens in the viewer
   await expect(app.getButton('Page 1 of 2')).toBeVisible();
 });
 
+test('a picked PDF shows a preview before it is sent', async ({ app, server }) => {
+  await app.open('/documents/new', await createStaff(server));
+  await choosePdf(app);
+
+  await expect(app.getByRole('img', 'Contract.pdf').locator('canvas')).toBeVisible();
+  expect(app.apiRequests).not.toContain('POST /uploads');
+});
+
 test('choosing a file keeps a title that was typed', async ({ app, server }) => {
   await app.open('/documents/new', await createStaff(server));
   await app.fillFields({ Title: 'Employment terms' });

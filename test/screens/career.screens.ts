@@ -4,7 +4,7 @@ import { qualificationsApi, workHistoryApi } from '@sonbit/contract/career-entri
 import { jobsApi } from '@sonbit/contract/jobs';
 import { createMember } from '@sonbit/server/test/accounts';
 import { buildJob, createApplicant, importJobs } from '@sonbit/server/test/career';
-import { createImage } from '@sonbit/server/test/files';
+import { createImage, createPdf } from '@sonbit/server/test/files';
 import type { ScreenContext, ScreenSpec } from './catalog';
 
 async function getJobPath({ api, translateSample }: ScreenContext, title = 'Laser room nurse') {
@@ -71,6 +71,22 @@ export default [
         mimeType: 'image/png',
         buffer: await createImage(),
       });
+      await app.getButton(t('files.replace')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'career-proof-pdf',
+    repeatsLayout: true,
+    login: 'member',
+    path: '/qualifications/new',
+    async prepare({ app, t }) {
+      await app.pressButton(t('files.choose'));
+      await app.pickFile(t('files.sources.files'), {
+        name: 'licence.pdf',
+        mimeType: 'application/pdf',
+        buffer: await createPdf(),
+      });
+      await app.getByRole('img', 'licence.pdf').locator('canvas').waitFor();
       await app.getButton(t('files.replace')).scrollIntoViewIfNeeded();
     },
   },

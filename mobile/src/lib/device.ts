@@ -53,7 +53,7 @@ export interface FileStore {
     area: FileArea,
   ): Promise<StoredFile>;
   moveToSavedArea(accountId: string, file: StoredFile): Promise<StoredFile>;
-  readBase64(file: StoredFile, range: { offset: number; length: number }): Promise<string>;
+  readBase64(file: StoredFile | LocalFile, range: { offset: number; length: number }): Promise<string>;
   shareFile(file: StoredFile, details: { name: string; mime: string }): Promise<void>;
   /** Also removes the partial file. */
   removeFile(accountId: string, fileId: string): Promise<void>;

@@ -10,7 +10,7 @@ export function DownloadFallback({
   fileId,
   download,
 }: {
-  fileId: string;
+  fileId: string | undefined;
   download: QueryResult<unknown>;
 }): ReactNode {
   const { t } = useTranslation();

@@ -20,8 +20,10 @@ export function useStoredFile(fileId: string | undefined): StoredFile | undefine
 }
 
 /** The completed fraction of a running download. */
-export function useDownloadProgress(fileId: string): number | undefined {
-  return useStore(getFileCache(useSession()).store, ({ progress }) => progress[fileId]);
+export function useDownloadProgress(fileId: string | undefined): number | undefined {
+  return useStore(getFileCache(useSession()).store, ({ progress }) =>
+    fileId ? progress[fileId] : undefined,
+  );
 }
 
 /** The file's copy on this device, which is downloaded when it is missing. */

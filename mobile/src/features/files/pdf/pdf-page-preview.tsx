@@ -2,8 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme-provider';
 import { RADIUS } from '@/theme/tokens';
-import type { FileReference } from '../file-download';
-import { PdfWebView } from './pdf-web-view';
+import { type PdfSource, PdfWebView } from './pdf-web-view';
 
 const A4_ASPECT_RATIO = 210 / 297;
 
@@ -16,8 +15,8 @@ const useStyles = createStylesHook(({ tints }) => ({
   },
 }));
 
-/** One page of `file`, as wide as its parent, with its own loading, offline and failed states. Key it by `file.id`. */
-export function PdfPagePreview({ file, pageIndex }: { file: FileReference; pageIndex: number }): ReactNode {
+/** One page of `file`, as wide as its parent, with its own loading, offline and failed states. Key it by the file. */
+export function PdfPagePreview({ file, pageIndex }: { file: PdfSource; pageIndex: number }): ReactNode {
   const [renderedPageIndex, setRenderedPageIndex] = useState<number>();
   return (
     <View style={useStyles().frame}>

@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { FailedState } from '@/components/query-state';
 import { useIsAppActive } from '@/lib/connectivity';
-import { getDevice } from '@/lib/device';
+import { getDevice, type LocalFile } from '@/lib/device';
 import { LocalizedError } from '@/lib/error-message';
 import { useTheme } from '@/theme/theme-provider';
 import { DownloadFallback } from '../download-fallback';
@@ -34,8 +34,11 @@ function FailureNotice({ failure, onRetry }: { failure: PdfFailure; onRetry(): v
   );
 }
 
+/** A file on the server, or one that the user picked. */
+export type PdfSource = FileReference | (LocalFile & { sizeBytes: number });
+
 type PdfWebViewProps = PdfModeProps & {
-  file: FileReference;
+  file: PdfSource;
   /** Shown when the document cannot be opened. */
   failureAction?: ReactNode;
   /** Keeps the skeleton over the WebView after the download has finished. */
@@ -44,7 +47,7 @@ type PdfWebViewProps = PdfModeProps & {
   children?: ReactNode;
 };
 
-/** Downloads `file` and shows it with pdf.js in a WebView, because Android's WebView has no PDF viewer. */
+/** Downloads `file` if necessary, and shows it with pdf.js, because Android's WebView has no PDF viewer. */
 export function PdfWebView({
   file,
   failureAction,
@@ -53,8 +56,9 @@ export function PdfWebView({
   ...modeProps
 }: PdfWebViewProps): ReactNode {
   const { colors } = useTheme();
-  const download = useDownloadedFile(file);
-  const storedFile = download.data;
+  const serverFile = 'id' in file ? file : undefined;
+  const download = useDownloadedFile(serverFile);
+  const localFile = 'id' in file ? download.data : file;
   const isAppActive = useIsAppActive();
   const [failure, setFailure] = useState<PdfFailure>();
   // A WebView whose renderer process has been killed cannot be reloaded, so a new one is mounted.
@@ -71,8 +75,8 @@ export function PdfWebView({
   }
 
   async function readBase64(offset: number, length: number): Promise<string> {
-    if (!storedFile) throw new Error(`File ${file.id} is not on the device`);
-    return getDevice().fileStore.readBase64(storedFile, { offset, length });
+    if (!localFile) throw new Error(`File ${serverFile?.id} is not on the device`);
+    return getDevice().fileStore.readBase64(localFile, { offset, length });
   }
 
   if (failure) {
@@ -104,16 +108,16 @@ export function PdfWebView({
         pdfjsUrls={getDevice().pdfjsUrls}
         // Android has none of the standard PDF fonts, and its substitutes have other widths.
         usesSystemFonts={!isAndroid}
-        sizeBytes={storedFile?.sizeBytes ?? null}
+        sizeBytes={localFile?.sizeBytes ?? null}
         readBase64={readBase64}
         onFailure={setFailure}
       />
-      {storedFile && !isOpening ? (
+      {localFile && !isOpening ? (
         children
       ) : (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.surface }]}>
           <ViewerFallback>
-            <DownloadFallback fileId={file.id} download={download} />
+            <DownloadFallback fileId={serverFile?.id} download={{ ...download, data: localFile }} />
           </ViewerFallback>
         </View>
       )}

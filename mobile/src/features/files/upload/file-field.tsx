@@ -13,6 +13,7 @@ import { getErrorMessage } from '@/lib/error-message';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { createStylesHook } from '@/theme/theme-provider';
 import { FileRow } from '../file-row';
+import { PdfPagePreview } from '../pdf/pdf-page-preview';
 import { useOpenFile } from '../use-open-file';
 import { useFilePicker } from './use-file-picker';
 import type { FileControl } from './use-upload-mutation';
@@ -66,6 +67,9 @@ export function FileField({
     >
       {file && (
         <ListCard>
+          {change?.mime === 'application/pdf' && (
+            <PdfPagePreview key={change.uri} file={change} pageIndex={0} />
+          )}
           {change && change.mime !== 'application/pdf' && (
             <Image
               source={{ uri: change.uri }}
