@@ -18,6 +18,8 @@ export interface ServerModule {
   decisionKinds?: DecisionKind[];
   /** Whether `fileId` belongs to one of this module's rows that `account` may see. */
   canReadFile?(context: AppContext, account: Account, fileId: string): Promise<boolean>;
+  /** Gives the files that `canReadFile` opens a generic name. */
+  hidesFileNames?: boolean;
   /** Undoes what `ON DELETE CASCADE` cannot, in the transaction that deletes the account. */
   beforeAccountDelete?(tx: Executor, accountId: string): Promise<void>;
   /** Removes what refers to a note, in the transaction that replaces the note with a tombstone. */

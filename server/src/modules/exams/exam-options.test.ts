@@ -82,6 +82,11 @@ describe('a question’s picture', () => {
     expect(await getDownloadStatus(server, await createMember(server), imageUrl)).toBe(404);
   });
 
+  it('is served without its file name', async () => {
+    const response = await server.app.inject({ url: attempt.questions[0].imageUrl, headers: member.headers });
+    expect(response.headers['content-disposition']).toContain('file.png');
+  });
+
   it('stays in an attempt after an import replaces it', async () => {
     await importPicture(80);
     expect(await getAttempt(attempt)).toEqual(attempt);

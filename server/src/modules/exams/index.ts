@@ -5,4 +5,6 @@ import { registerExamRoutes } from './routes';
 export const examsModule: ServerModule = {
   registerRoutes: registerExamRoutes,
   canReadFile: canReadExamPicture,
+  // A name such as "psoriasis.jpg" can be the answer.
+  hidesFileNames: true,
 };

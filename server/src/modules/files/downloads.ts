@@ -12,6 +12,7 @@ import { findSessionById, findSessionByToken, type Session } from '../auth/sessi
 import type { ServerModule } from '../server-module';
 import { fileErrors } from './errors';
 import { getRelativeMediaPath } from './media-directory';
+import { getGenericFileName } from './store-file';
 import { type FileRow, files } from './tables';
 import { verifySignedQuery } from './urls';
 
@@ -28,7 +29,8 @@ export async function getReadableFile(
   if (!file) throw commonErrors.create('not_found');
   if (!file.isAttached && file.uploaderId === account.id) return file;
   for (const module of modules) {
-    if (await module.canReadFile?.(context, account, fileId)) return file;
+    if (await module.canReadFile?.(context, account, fileId))
+      return module.hidesFileNames ? { ...file, name: getGenericFileName(file.mime) } : file;
   }
   throw commonErrors.create('not_found');
 }

@@ -27,7 +27,11 @@ export function normalizeFileName(name: string, mime: FileMimeType): string {
       .replace(/^.*[/\\]/s, '')
       .trim(),
   );
-  return characters.slice(-MAX_NAME_LENGTH).join('') || `file.${FILE_FORMAT_NAMES[mime].toLowerCase()}`;
+  return characters.slice(-MAX_NAME_LENGTH).join('') || getGenericFileName(mime);
+}
+
+export function getGenericFileName(mime: FileMimeType): string {
+  return `file.${FILE_FORMAT_NAMES[mime].toLowerCase()}`;
 }
 
 /** Copies `sourcePath` into the media directory, for a row that the caller inserts. */
