@@ -104,12 +104,13 @@ test('a double tap on Got it grades one item', async ({ app, page, server }) => 
   expect(await member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 1 });
 });
 
-test('a whole deck is added from its viewer, and one of its items is removed from the list', async ({
+test('a whole deck is added from its card list, and one of its items is removed from the list', async ({
   app,
   server,
 }) => {
   const ids = await importBasicsCourse(server);
   await app.open(`/materials/${ids.Deck}`, await createMember(server));
+  await app.pressButton(/^All cards/);
   await app.pressButton('Add all cards to review');
   await app.pressButton('Add to review');
   await app.pressButton('Back');

@@ -13,7 +13,7 @@ import { PageCard } from '@/components/page-card';
 import { ProgressBar } from '@/components/progress';
 import { QueryFallback } from '@/components/query-state';
 import { Text } from '@/components/text';
-import { AddDeckButton } from '@/features/study/add-deck-button';
+import { AddDeckSheet } from '@/features/study/add-deck-sheet';
 import { CardImage } from '@/features/study/card-image';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { CompactFontScale } from '@/theme/font-scale';
@@ -39,6 +39,7 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
   useCard(material, Math.max(index - PRELOAD_DISTANCE, 0));
   useCard(material, Math.min(index + PRELOAD_DISTANCE, cardCount - 1));
   const cardList = useDisclosure();
+  const addDeckSheet = useDisclosure();
   // On a narrow screen, the `UpNext` card would leave the lesson no room.
   const isNarrow = useIsNarrow();
   useCardImagePrefetch(pageCards);
@@ -48,6 +49,12 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
     reportPosition(newIndex, { jumped: !card });
   }
 
+  /** The list is a native modal, which would cover the sheet and its toast. */
+  function openAddDeckSheet(): void {
+    cardList.close();
+    addDeckSheet.open();
+  }
+
   const page = card ? (
     <PageCard pageId={card.id}>
       {card.imageUrl && <CardImage key={card.id} url={card.imageUrl} label={card.title} />}
@@ -55,7 +62,6 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
         {card.title}
       </Text>
       <Markdown variant="reading" text={card.text} />
-      {cardCount > 1 && (index === 0 || isLast) && <AddDeckButton deck={material} />}
     </PageCard>
   ) : (
     <PageCard pageId={material.id}>
@@ -106,8 +112,15 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
         </Row>
       </CompactFontScale>
       {cardList.isOpen && (
-        <CardList deck={material} position={index} onSelect={seekTo} onClose={cardList.close} />
+        <CardList
+          deck={material}
+          position={index}
+          onSelect={seekTo}
+          onAddToReview={openAddDeckSheet}
+          onClose={cardList.close}
+        />
       )}
+      {addDeckSheet.isOpen && <AddDeckSheet deck={material} onClose={addDeckSheet.close} />}
     </LessonFrame>
   );
 }

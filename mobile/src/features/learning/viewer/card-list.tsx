@@ -1,8 +1,10 @@
 import type { Material } from '@sonbit/contract/learning';
 import List from 'lucide-react-native/icons/list';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { ListModal } from '@/components/list-modal';
 import { LiveText } from '@/components/live-text';
@@ -68,10 +70,11 @@ export function CardCounter({ deck, position, onPress }: DeckPosition & { onPres
 
 interface CardListProps extends DeckPosition {
   onSelect(position: number): void;
+  onAddToReview(): void;
   onClose(): void;
 }
 
-export function CardList({ deck, position, onSelect, onClose }: CardListProps): ReactNode {
+export function CardList({ deck, position, onSelect, onAddToReview, onClose }: CardListProps): ReactNode {
   const { t } = useTranslation();
   const cardCount = deck.length;
   const cardNumbers = useMemo(() => Array.from({ length: cardCount }, (_, index) => index + 1), [cardCount]);
@@ -93,7 +96,13 @@ export function CardList({ deck, position, onSelect, onClose }: CardListProps): 
   }
 
   return (
-    <ListModal title={t('learning.cardList.title')} onClose={onClose}>
+    <ListModal
+      title={t('learning.cardList.title')}
+      footer={
+        <Button variant="secondary" icon={Repeat} label={t('review.deck.add')} onPress={onAddToReview} />
+      }
+      onClose={onClose}
+    >
       <PositionList
         listKey={deck.id}
         items={cardNumbers}
