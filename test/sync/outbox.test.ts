@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { practiceAnswerKind } from '../../mobile/src/features/practice/answer-outbox';
+import { studyTimeKind } from '../../mobile/src/features/study/study-time-outbox';
 import { RequestError } from '../../mobile/src/lib/api/request-error';
 import { createOutbox } from '../../mobile/src/lib/outbox/outbox';
 import { migrateStateQueues } from '../../mobile/src/lib/outbox/stored-entries';
@@ -43,6 +44,15 @@ it('sends the entries of all kinds in the order that they were queued, after a r
   await outbox.enqueue(noteKind, 'a', 'third');
   await openOutbox().flush();
   expect(listSentPayloads()).toEqual(['first', 'second', 'third']);
+});
+
+it('sends study time before a completion that was queued earlier', async () => {
+  const kind = { ...studyTimeKind, sendPayload };
+  const outbox = openOutbox([progressKind, kind]);
+  await outbox.enqueue(progressKind, 'lesson', { completed: true });
+  await outbox.enqueue(kind, 'report', { seconds: 2400 });
+  await outbox.flush();
+  expect(listSentPayloads()).toEqual([{ seconds: 2400 }, { completed: true }]);
 });
 
 it('keeps its entries when the session expires', async () => {

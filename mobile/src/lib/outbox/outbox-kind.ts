@@ -16,11 +16,13 @@ export interface OutboxKind<Payload = unknown> {
   applyToCache?(queryClient: QueryClient, key: string, payload: Payload): void;
   /** Keeps a rejected entry, with its reason, until it is replaced. By default it is dropped. */
   keepsRejected?: boolean;
+  /** The entries of a kind with a higher priority are sent first. The default is 0. */
+  priority?: number;
 }
 
 export interface OutboxEntry<Payload = unknown> {
   version: number;
-  /** Entries are sent in ascending order of this number. */
+  /** Entries of equal priority are sent in ascending order of this number. */
   sequence: number;
   payload: Payload;
   /** Set once the server has rejected the payload, which is then not sent again. */

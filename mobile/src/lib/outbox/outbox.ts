@@ -53,6 +53,10 @@ export function selectEntries<Payload>(
   );
 }
 
+function compareSendOrder(a: PendingEntry, b: PendingEntry): number {
+  return (b.kind.priority ?? 0) - (a.kind.priority ?? 0) || a.entry.sequence - b.entry.sequence;
+}
+
 function isEntryRejection(error: unknown): boolean {
   return isPermanentFailure(error) && !ACCOUNT_REJECTION_CODES.includes(getRejection(error)?.code ?? '');
 }
@@ -71,7 +75,7 @@ export function createOutbox(session: Session, kinds: readonly OutboxKind[]): Ou
         Object.entries(selectEntries(store.getState(), kind)).map(([key, entry]) => ({ kind, key, entry })),
       )
       .filter(({ entry }) => entry.rejectionReason === undefined)
-      .sort((a, b) => a.entry.sequence - b.entry.sequence);
+      .sort(compareSendOrder);
   }
 
   function getNextSequence(): number {

@@ -10,7 +10,7 @@ import { issueCertificates } from '../certificates/issue-certificates';
 import { certificates } from '../certificates/tables';
 import type { AttemptRow } from './tables';
 
-// The app's outbox can send a completion before the study time that led to it.
+// The app reports the last seconds of a lesson or an exam after its completion, when its screen closes.
 const LATE_REPORT_WINDOW_MINUTES = 2;
 
 const COUNTS_FROM = selectCourseCountsFrom(courseCompletions.accountId, courseCompletions.courseId);
