@@ -50,7 +50,10 @@ export async function importPassages(run: ImportRun, importedMaterials: Imported
   const listByType = (type: MaterialType): ImportedMaterial[] =>
     importedMaterials.filter(({ source }) => source.value.type === type);
   const deckIds = listByType('card').map(({ id }) => id);
-  const videoIds = listByType('video').map(({ id }) => id);
+  // An unindexed video without a new file is left to the backfill, which also reads its duration.
+  const videoIds = listByType('video')
+    .filter(({ source, previous }) => source.value.file || !previous?.needsIndexing)
+    .map(({ id }) => id);
 
   run.reportProgress('Indexing lessons for search');
   await replacePassages(tx, deckIds, await readCardPassages(tx, deckIds));

@@ -7,6 +7,7 @@ import { catchFileError } from '../../import/input-files';
 import { runImportTransaction } from '../../import/transaction';
 import { getMediaPath } from '../files/media-directory';
 import { extractPageTexts } from '../files/pdf-pages';
+import { validateVideo } from '../files/video-metadata';
 import { type LessonPassage, readCardPassages, readCuePassages, toPagePassages } from './passage-sources';
 import { optimizePassageIndex, replacePassages } from './passage-writes';
 import { materials } from './tables';
@@ -16,32 +17,51 @@ const NEEDS_INDEXING = eq(materials.needsIndexing, true);
 
 type MaterialRow = typeof materials.$inferSelect;
 
+interface FileContents {
+  pageTexts?: string[];
+  durationSec?: number;
+}
+
 async function isUnindexed(db: Executor, materialId: string): Promise<boolean> {
   return (await db.$count(materials, and(eq(materials.id, materialId), NEEDS_INDEXING))) > 0;
 }
 
-async function readStoredPassages(
-  { db, settings, logger }: AppContext,
+/** Returns no fields for a deck or a damaged file. */
+async function readStoredFile(
+  { settings, logger }: AppContext,
   { id, type, fileId }: MaterialRow,
-): Promise<LessonPassage[]> {
-  if (type === 'card' || !fileId) return readCardPassages(db, [id]);
-  if (type === 'video') return readCuePassages(db, [id]);
+): Promise<FileContents> {
+  if (!fileId) return {};
   const path = getMediaPath(settings, fileId);
-  // A missing file can still be restored, so it must fail here and not pass for a damaged PDF.
+  // A missing file can still be restored, so it must fail here and not pass for a damaged one.
   await access(path);
-  const pageTexts = await catchFileError(
-    () => extractPageTexts(path),
-    (cause) => logger.warn({ materialId: id, cause }, 'PDF text not extracted'),
+  const contents = await catchFileError<FileContents>(
+    async () => (type === 'video' ? validateVideo(path) : { pageTexts: await extractPageTexts(path) }),
+    (cause) => logger.warn({ materialId: id, cause }, 'stored file not readable'),
   );
-  return toPagePassages(id, pageTexts ?? []);
+  return contents ?? {};
+}
+
+async function listPassages(
+  tx: Executor,
+  { id, type }: MaterialRow,
+  pageTexts: string[],
+): Promise<LessonPassage[]> {
+  if (type === 'card') return readCardPassages(tx, [id]);
+  if (type === 'video') return readCuePassages(tx, [id]);
+  return toPagePassages(id, pageTexts);
 }
 
 /** An import or another process can index `material` at any time, so the second check holds the import lock. */
 async function indexMaterial(context: AppContext, material: MaterialRow): Promise<void> {
-  if (!(await isUnindexed(context.db, material.id))) return;
-  const lessonPassages = await readStoredPassages(context, material);
+  const { id } = material;
+  if (!(await isUnindexed(context.db, id))) return;
+  const { pageTexts = [], durationSec } = await readStoredFile(context, material);
   await runImportTransaction(context.db, async (tx) => {
-    if (await isUnindexed(tx, material.id)) await replacePassages(tx, [material.id], lessonPassages);
+    if (!(await isUnindexed(tx, id))) return;
+    await replacePassages(tx, [id], await listPassages(tx, material, pageTexts));
+    // The `length` of an unindexed video was typed by its importer, and can be wrong.
+    if (durationSec) await tx.update(materials).set({ length: durationSec }).where(eq(materials.id, id));
   });
 }
 

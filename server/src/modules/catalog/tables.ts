@@ -50,7 +50,7 @@ export const materials = pgTable(
     /** The number of cards, pages or seconds. */
     length: integer().notNull().default(0),
     fileId: uuid().references(() => files.id),
-    /** True until the material's `passages` have been written for the first time. */
+    /** True until the material's `passages` have been written, and a video's `length` has been read from its file. */
     needsIndexing: boolean().notNull().default(true),
   },
   (table) => [
