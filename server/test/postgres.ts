@@ -51,6 +51,11 @@ export async function queryServer(statement: string, values: unknown[] = []): Pr
   }
 }
 
+export async function countLockWaiters(databaseName: string): Promise<number> {
+  const statement = "select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'";
+  return (await queryServer(statement, [databaseName])).rows.length;
+}
+
 async function createDatabase(name: string, template = 'template0'): Promise<void> {
   await queryServer(
     `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,

@@ -8,6 +8,7 @@ import { createMember } from '@sonbit/server/test/accounts';
 import { startDatabaseProxy } from '@sonbit/server/test/database-proxy';
 import { sendHttpRequest } from '@sonbit/server/test/http-client';
 import {
+  countLockWaiters,
   createTemporaryDatabase,
   dropDatabase,
   getDatabaseUrl,
@@ -125,18 +126,12 @@ it('delivers a code once the mail server is back', async () => {
 it('finishes a request in flight on SIGTERM', async () => {
   const serverProcess = await startProcess();
   const member = await createMember(server);
-  const countBlockedQueries = async () =>
-    (
-      await queryServer("select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'", [
-        server.databaseName,
-      ])
-    ).rowCount;
 
   // The account lock holds the request open until the server has stopped listening.
   const { response, exit } = await server.context.db.transaction(async (tx) => {
     await lockAccount(tx, member.account.id);
     const response = saveNote(serverProcess.url, member, randomUUID());
-    await expect.poll(countBlockedQueries, POLL_OPTIONS).toBe(1);
+    await expect.poll(() => countLockWaiters(server.databaseName), POLL_OPTIONS).toBe(1);
     const exit = serverProcess.stop('SIGTERM');
     await expect
       .poll(

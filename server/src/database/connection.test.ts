@@ -5,7 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { createMember } from '../../test/accounts';
 import { getOutcome } from '../../test/api-client';
 import { startDatabaseProxy } from '../../test/database-proxy';
-import { queryServer } from '../../test/postgres';
+import { countLockWaiters } from '../../test/postgres';
 import { setUpTestServer } from '../../test/set-up-test-server';
 import { buildBookingBody, importWorkshop } from '../../test/training';
 import { buildApp } from '../app';
@@ -14,11 +14,6 @@ import { connectDatabase } from './connection';
 import { isTransientDatabaseError } from './errors';
 
 const server = setUpTestServer();
-
-async function countLockWaiters() {
-  const statement = "select from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'";
-  return (await queryServer(statement, [server.databaseName])).rowCount;
-}
 
 describe('while a session row is locked', () => {
   /** Runs `action` during the lock, with the pending responses of `memberCount` bookings. */
@@ -39,9 +34,9 @@ describe('while a session row is locked', () => {
   it('serves other requests although more bookings wait than the pool has connections', async () => {
     const reader = await createMember(server);
     await runWithBlockedBookings(15, async () => {
-      await expect.poll(countLockWaiters, { timeout: 30_000 }).toBe(7);
+      await expect.poll(() => countLockWaiters(server.databaseName), { timeout: 30_000 }).toBe(7);
       expect(getOutcome(await reader.send(authApi.getAccount))).toBe('200');
-      expect(await countLockWaiters()).toBeLessThanOrEqual(7);
+      expect(await countLockWaiters(server.databaseName)).toBeLessThanOrEqual(7);
     });
   });
 

@@ -16,7 +16,7 @@ export interface DatabaseOptions {
   queryTimeoutMs?: number;
 }
 
-export const ADVISORY_LOCKS = { migration: 1, import: 2 };
+export const ADVISORY_LOCKS = { migration: 1, import: 2, completion: 3 };
 /** A statement, because connection poolers refuse `lock_timeout` as a startup parameter. */
 export const SESSION_SETUP_STATEMENT = "set lock_timeout = '5s'";
 

@@ -36,6 +36,8 @@ export interface ImportDiagnostics {
   reportProgress(message: string): void;
 }
 
+export type TransactionAction = (tx: Executor, now: Date) => Promise<void>;
+
 /** One execution of the import. The transaction commits only if no error was reported. */
 export interface ImportRun extends ImportDiagnostics {
   tx: Executor;
@@ -55,6 +57,8 @@ export interface ImportRun extends ImportDiagnostics {
   /** Adds `count` to a consequence for people, such as "people told". A dry run reports it too. */
   reportEffect(label: string, count: number): void;
   reportPassword(authSubject: string, password: string): void;
+  /** Runs `action` in a transaction of its own if the import commits. Its failure is only logged. */
+  runAfterCommit(action: TransactionAction): void;
 }
 
 /** A list inside a row that may be given as the name of a spreadsheet. */

@@ -6,7 +6,13 @@ import type { Executor } from '../../database/connection';
 import { UnconfirmedCommitError } from '../../database/errors';
 import type { FileSource } from '../../import/file-source';
 import { parseImportFiles } from '../../import/parse-files';
-import type { ImportDiagnostics, ImportOutcome, ImportRun, ImportSection } from '../../import/section';
+import type {
+  ImportDiagnostics,
+  ImportOutcome,
+  ImportRun,
+  ImportSection,
+  TransactionAction,
+} from '../../import/section';
 import { runImportTransaction } from '../../import/transaction';
 import { MODULES } from '../../modules';
 import { writeAuditEntry } from '../../modules/audit/audit';
@@ -50,6 +56,18 @@ function listAllowedSections({ role }: Actor): ImportSection[] {
   return sections.filter(({ roles }) => role === 'system' || roles.includes(role));
 }
 
+/** Never rejects, because the report of a committed import holds the only copy of its temporary passwords. */
+async function runPostCommitAction(
+  { db, clock, logger }: AppContext,
+  action: TransactionAction,
+): Promise<void> {
+  try {
+    await runImportTransaction(db, (tx) => action(tx, clock.now()));
+  } catch (error) {
+    logger.error({ err: error }, 'post-commit action of an import failed');
+  }
+}
+
 async function importFiles(
   context: AppContext,
   actor: Actor,
@@ -64,6 +82,7 @@ async function importFiles(
   const sections = listAllowedSections(actor);
   const { rowsBySection, rejectedRows } = await parseImportFiles(diagnostics, { files, filePaths }, sections);
   const media = new MediaStaging(context, { isDryRun });
+  const postCommitActions: TransactionAction[] = [];
 
   const createRun = (tx: Executor, now: Date, sectionName?: string): ImportRun => ({
     ...diagnostics,
@@ -86,6 +105,9 @@ async function importFiles(
     },
     reportPassword(authSubject, password) {
       report.passwords[authSubject] = password;
+    },
+    runAfterCommit(action) {
+      postCommitActions.push(action);
     },
   });
 
@@ -112,6 +134,7 @@ async function importFiles(
     if (error instanceof TransactionRollbackError) return { ...report, passwords: {} };
     throw error;
   }
+  for (const action of postCommitActions) await runPostCommitAction(context, action);
   await media.removeUnusedFiles({ isRolledBack: false });
   return report;
 }

@@ -8,6 +8,7 @@ import { selectValue } from '../../database/subqueries';
 import type { ImportRun } from '../../import/section';
 import { accounts } from '../auth/tables';
 import { announceAssignments, listUnfinishedAssignees } from './assignment-alerts';
+import { runCompletionCheck } from './completion-checks';
 import { finishCourseAssignees, finishMaterialAssignees } from './finish-assignees';
 import { assignees, assignments } from './tables';
 
@@ -80,12 +81,15 @@ async function addMissingAssignees(tx: Executor, assignmentIds: string[]): Promi
 }
 
 /** Gives each assignment to exactly the staff that it is for, and counts their earlier completions. */
-export async function updateAssignees(tx: Executor, assignmentIds: string[]): Promise<void> {
-  await removeUnaddressedAssignees(tx, assignmentIds);
-  await addMissingAssignees(tx, assignmentIds);
+export async function updateAssignees(run: ImportRun, assignmentIds: string[]): Promise<void> {
+  if (assignmentIds.length === 0) return;
+  await removeUnaddressedAssignees(run.tx, assignmentIds);
+  await addMissingAssignees(run.tx, assignmentIds);
   const scope = equalsAny(assignments.id, assignmentIds);
-  await finishCourseAssignees(tx, scope);
-  await finishMaterialAssignees(tx, scope);
+  await runCompletionCheck(run, async (tx) => {
+    await finishCourseAssignees(tx, scope);
+    await finishMaterialAssignees(tx, scope);
+  });
 }
 
 /** Call after staff are hired or change groups. An assignment that is past its due date keeps its people. */
@@ -104,6 +108,6 @@ export async function applyOpenAssignments(run: ImportRun, orgIds: string[]): Pr
   const assignmentIds = openAssignments.map(({ id }) => id);
   const scope = equalsAny(assignments.id, assignmentIds);
   const previousAssignees = await listUnfinishedAssignees(run.tx, scope);
-  await updateAssignees(run.tx, assignmentIds);
+  await updateAssignees(run, assignmentIds);
   await announceAssignments(run, scope, previousAssignees);
 }

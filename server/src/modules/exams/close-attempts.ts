@@ -1,5 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
+import { acquireCompletionLock } from '../catalog/completion-checks';
 import { recordCourseCompletions } from './course-completions';
 import { examAttempts } from './tables';
 
@@ -13,6 +14,8 @@ export function closeAttempts(db: Executor, condition: SQL | undefined, now: Dat
       .where(condition)
       .returning({ accountId, courseId, passed });
     const passes = closedAttempts.filter((attempt) => attempt.passed);
+    if (passes.length === 0) return;
+    await acquireCompletionLock(tx);
     const scope = {
       accountIds: passes.map((pass) => pass.accountId),
       courseIds: passes.map((pass) => pass.courseId),

@@ -4,18 +4,24 @@ import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { definePreparedQuery } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
+import { acquireCompletionLock } from '../catalog/completion-checks';
 import { finishMaterialAssignees } from '../catalog/finish-assignees';
-import { assignees, assignments, courseProgress, type lessonProgress, materials } from '../catalog/tables';
+import {
+  assignees,
+  assignments,
+  courseLessons,
+  courseProgress,
+  type lessonProgress,
+  materials,
+} from '../catalog/tables';
 import { recordCourseCompletions } from '../exams/course-completions';
 import { getViewerValues } from './catalog-sql';
 import { HOLDING_COURSE_IDS, IS_REQUESTED_MATERIAL } from './materials';
 import { chooseCourseId, getLessonCountsFrom, STUDY_PLAN_FIELDS } from './study-plan';
 
 /** How one lesson relates to an account's courses and assignments. */
-export interface LessonContext {
-  /** The visible courses that hold the lesson. */
-  courseIds: string[];
-  /** The one of them that the account is taking. */
+interface LessonContext {
+  /** Of the visible courses that hold the lesson, the one that the account is taking. */
   currentCourseId: string | null;
   /** Whether that course is started and unfinished. */
   isCourseInProgress: boolean;
@@ -41,7 +47,6 @@ export async function getLessonContext(
   const { plan, courseIds } = requireFound(row);
   const currentCourseId = courseIds.find((id) => id === reportedCourseId) ?? chooseCourseId(plan, courseIds);
   return {
-    courseIds,
     currentCourseId,
     isCourseInProgress: plan.startedCourseIds.some((id) => id === currentCourseId),
     countsFrom: getLessonCountsFrom(plan, materialId),
@@ -52,7 +57,7 @@ export async function getLessonContext(
 export async function recordCourseStudy(
   tx: Executor,
   { accountId, materialId, completedAt, updatedAt }: typeof lessonProgress.$inferSelect,
-  { courseIds, currentCourseId }: LessonContext,
+  currentCourseId: string | null,
   now: Date,
 ): Promise<void> {
   if (currentCourseId) {
@@ -65,6 +70,12 @@ export async function recordCourseStudy(
       });
   }
   if (!completedAt) return;
+  await acquireCompletionLock(tx);
+  const holdingCourses = await tx
+    .select({ id: courseLessons.courseId })
+    .from(courseLessons)
+    .where(eq(courseLessons.materialId, materialId));
+  const courseIds = holdingCourses.map(({ id }) => id);
   await recordCourseCompletions(tx, { courseIds, accountIds: [accountId] }, now);
   await finishMaterialAssignees(
     tx,

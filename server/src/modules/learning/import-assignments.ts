@@ -5,6 +5,7 @@ import type { ImportRun, ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
 import { accounts } from '../auth/tables';
 import { announceAssignments, listUnfinishedAssignees } from '../catalog/assignment-alerts';
+import { runCompletionCheck } from '../catalog/completion-checks';
 import { reopenOutdatedAssignees } from '../catalog/finish-assignees';
 import { updateAssignees } from '../catalog/import-assignees';
 import { assignees, assignments } from '../catalog/tables';
@@ -42,7 +43,8 @@ function warnOfEmptyGroups(run: ImportRun, records: AssignmentRecord[], staff: S
   }
 }
 
-async function applyChanges({ tx, now }: ImportRun, results: ImportedAssignment[]): Promise<void> {
+async function applyChanges(run: ImportRun, results: ImportedAssignment[]): Promise<void> {
+  const { tx, now } = run;
   const idsWithNewContent = listChangedIds(results, ['courseId', 'materialId']);
   await tx.delete(assignees).where(equalsAny(assignees.assignmentId, idsWithNewContent));
   await reopenOutdatedAssignees(tx, listChangedIds(results, ['countsFrom']));
@@ -58,7 +60,7 @@ async function applyChanges({ tx, now }: ImportRun, results: ImportedAssignment[
 
   const activeResults = results.filter(({ values, previous }) => !(values.archived ?? previous?.archived));
   await updateAssignees(
-    tx,
+    run,
     activeResults.map(({ id }) => id),
   );
 }
@@ -93,7 +95,8 @@ export const assignmentsSection: ImportSection<AssignmentRow> = {
     );
     // The study since a past `countsFrom` can be enough, even if the stored completion began earlier.
     const courseIds = records.flatMap(({ values }) => (values.countsFrom && values.courseId) ?? []);
-    await recordCourseCompletions(run.tx, { courseIds, accountIds }, run.now);
+    if (courseIds.length > 0)
+      await runCompletionCheck(run, (tx, now) => recordCourseCompletions(tx, { courseIds, accountIds }, now));
     await announceAssignments(run, scope, previousAssignees);
   },
 };

@@ -4,6 +4,7 @@ import { updateStatistics } from '../../database/planner';
 import { equalsAny } from '../../database/queries';
 import { selectValue, toJsonArray } from '../../database/subqueries';
 import type { ImportRun } from '../../import/section';
+import { runCompletionCheck } from '../catalog/completion-checks';
 import { courseLessons, courses, materials } from '../catalog/tables';
 import { recordCourseCompletions } from '../exams/course-completions';
 
@@ -63,5 +64,7 @@ export async function recordPendingCompletions(run: ImportRun): Promise<void> {
     .set({ completionCheckPending: false })
     .where(eq(courses.completionCheckPending, true))
     .returning({ id: courses.id });
-  await recordCourseCompletions(run.tx, { courseIds: changedCourses.map(({ id }) => id) }, run.now);
+  if (changedCourses.length === 0) return;
+  const courseIds = changedCourses.map(({ id }) => id);
+  await runCompletionCheck(run, (tx, now) => recordCourseCompletions(tx, { courseIds }, now));
 }

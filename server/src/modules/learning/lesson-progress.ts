@@ -69,7 +69,7 @@ export async function saveLessonProgress(
   const { db, clock } = context;
   const material = await getReadableMaterial(db, account, materialId);
   const lessonContext = await getLessonContext(context, account, materialId, update.courseId);
-  const { countsFrom } = lessonContext;
+  const { currentCourseId, isCourseInProgress, countsFrom } = lessonContext;
   const now = clock.now();
   const reportedAt = getEarliestDate([now, update.updatedAt ?? now]);
   const key = { accountId: account.id, materialId };
@@ -93,8 +93,8 @@ export async function saveLessonProgress(
     if (stored.completedAt && newRow.completedAt !== stored.completedAt)
       await tx.insert(earlierLessonCompletions).values({ ...key, completedAt: stored.completedAt });
     // Reading a completed lesson again starts no course.
-    if (!isCounted(stored.completedAt, countsFrom) || lessonContext.isCourseInProgress)
-      await recordCourseStudy(tx, newRow, lessonContext, now);
+    if (!isCounted(stored.completedAt, countsFrom) || isCourseInProgress)
+      await recordCourseStudy(tx, newRow, currentCourseId, now);
     return newRow;
   });
   return {

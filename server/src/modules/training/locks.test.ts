@@ -1,9 +1,9 @@
 import { authApi } from '@sonbit/contract/auth';
 import { type Program, trainingApi } from '@sonbit/contract/training';
-import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createMember, type TestUser } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
+import { countLockWaiters } from '../../../test/postgres';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import {
   bookSession,
@@ -37,13 +37,6 @@ const callSessionOff = () => updateWorkshop(server, { sessions: [{ key: '2027-01
 const deleteAccount = () => member.call(authApi.deleteAccount, { body: { password: member.password } });
 const sendBooking = () => member.send(trainingApi.createBooking, { body: buildBookingBody(program) });
 
-async function countLockWaiters() {
-  const { rowCount } = await server.context.db.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
-
 /** Keeps the transaction of `takeLock` open until all `actions` have started, in order, and wait for a lock. */
 async function runBehindLock(
   takeLock: (tx: Executor) => Promise<unknown>,
@@ -54,7 +47,10 @@ async function runBehindLock(
     await takeLock(tx);
     for (const action of actions) {
       results.push(action());
-      await vi.waitUntil(async () => (await countLockWaiters()) === results.length, WAIT_TIMEOUT_MS);
+      await vi.waitUntil(
+        async () => (await countLockWaiters(server.databaseName)) === results.length,
+        WAIT_TIMEOUT_MS,
+      );
     }
   });
   return Promise.all(results);
