@@ -7,8 +7,13 @@ import { expect, test } from '../support/fixtures';
 import { pauseRequests } from '../support/network';
 import { markNewNoteForReview } from '../support/notes';
 
-async function createAlert(server: TestServer, user: TestUser, kind: NewAlert['kind'], body = 'Subject') {
-  const alert = { accountId: user.account.id, kind, body, targetRoute: '/progress' };
+async function createAlert(
+  server: TestServer,
+  user: TestUser,
+  kind: NewAlert['kind'],
+  dates?: NewAlert['dates'],
+) {
+  const alert = { accountId: user.account.id, kind, body: 'Subject', dates, targetRoute: '/progress' };
   await createAlerts(server.context.db, server.clock.now(), [alert]);
   return (await user.call(alertsApi.listAlerts)).items[0];
 }
@@ -101,7 +106,11 @@ test('a muted category shows no notification, and the inbox keeps its alert', as
 
 test('a leave alert shows its dates in the format of the language', async ({ app, server }) => {
   const staff = await createStaff(server);
-  await createAlert(server, staff, 'leave_approved', '2027-02-03 – 2027-02-04');
+  await createAlert(server, staff, 'leave_approved', {
+    type: 'leave',
+    start: '2027-02-03',
+    end: '2027-02-04',
+  });
 
   await app.open('/alerts', staff);
 
