@@ -19,7 +19,7 @@ export const noteAnswerSchema = createUntrimmedTextSchema({ max: MAX_NOTE_LENGTH
 
 const noteSchema = z.object({
   id: idSchema,
-  /** Empty in a deletion marker. */
+  /** Empty in a tombstone. */
   text: z.string(),
   /** The back of a flash card, or null. It is absent only from what version 1.0.0 stored on a device. */
   answer: z.string().nullish(),
@@ -70,7 +70,7 @@ export const notesApi = {
   listChanges: defineEndpoint({
     method: 'GET',
     path: '/notes/changes',
-    summary: 'List up to 200 notes and deletion markers written after a revision',
+    summary: 'List up to 200 notes and tombstones written after a revision',
     access: 'learning',
     query: z.object({ afterRevision: z.coerce.number<number>().int().min(0).default(0) }),
     response: noteChangesSchema,
@@ -87,7 +87,7 @@ export const notesApi = {
   deleteNote: defineEndpoint({
     method: 'DELETE',
     path: '/notes/:id',
-    summary: 'Replace a note with a deletion marker. The latest updatedAt wins.',
+    summary: 'Replace a note with a tombstone. The latest updatedAt wins.',
     access: 'learning',
     params: idParamsSchema,
     query: z.object({ updatedAt: timestampSchema.optional() }),

@@ -21,8 +21,8 @@ import { loadSamples } from './load-samples';
 import type { SampleLogin } from './logins';
 import { createSampleSession } from './sample-context';
 
-// A capitalized word. It matches no id, enum value, abbreviation ("SPF") or locale ("zh-Hans").
-const ENGLISH_TEXT_PATTERN = /(?<!zh-)\b[A-Z][a-z]+\b[^"]*/g;
+// A capitalized word. It matches no id, enum value, abbreviation ("SPF") or locale ("zh-Hans"), nor the app's name.
+const ENGLISH_TEXT_PATTERN = /(?<!zh-)\b(?!Sonbit)[A-Z][a-z]+\b[^"]*/g;
 // The app sends the account's locale, which selects the language of alerts and subtitles.
 const HEADERS = { 'accept-language': 'ko' };
 

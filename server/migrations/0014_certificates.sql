@@ -37,7 +37,7 @@ JOIN courses ON courses.id = course_id
 LEFT JOIN organizations ON organizations.id = courses.org_id;--> statement-breakpoint
 INSERT INTO certificates (account_id, kind, booking_id, number, holder_name, title, earned_at, issued_at, duration_sec)
 SELECT account_id, 'session', bookings.id, generate_certificate_number(), display_name, programs.title,
-	starts_at, ends_at, extract(epoch FROM ends_at - starts_at)
+	starts_at, ends_at, CASE WHEN ends_at - starts_at < interval '24 hours' THEN extract(epoch FROM ends_at - starts_at) END
 FROM bookings
 JOIN accounts ON accounts.id = account_id
 JOIN programs ON programs.id = bookings.program_id

@@ -88,11 +88,11 @@ export function ExamResult({ attempt }: { attempt: GradedAttempt }): ReactNode {
   const wrongResults = results.filter(({ isCorrect }) => !isCorrect);
   // These are not among the wrong answers, but the learner may have learned their earlier key.
   const correctedResults = results.filter(({ isCorrect, isKeyCorrected }) => isCorrect && isKeyCorrected);
-  const [wantsAll, setWantsAll] = useState(false);
-  const isShowingAll = wantsAll || wrongResults.length === 0;
+  const [isAllSelected, setIsAllSelected] = useState(false);
+  const isShowingAll = isAllSelected || wrongResults.length === 0;
   const toggleAction = {
     label: t(isShowingAll ? 'exams.wrongOnly' : 'exams.allQuestions'),
-    onPress: () => setWantsAll(!isShowingAll),
+    onPress: () => setIsAllSelected(!isShowingAll),
   };
 
   return (

@@ -180,13 +180,13 @@ describe('a deck', () => {
 describe('a question bank', () => {
   async function importBank(content, { file = 'bank.csv', ...options } = {}) {
     const questions = { file, ...options };
-    const course = buildCourse('Basics', ['Intro'], {
-      exam: buildExam(0, { questions }),
-      practice: questions,
-    });
+    const courses = [
+      buildCourse('Examined', ['Intro'], { exam: buildExam(0, { questions }) }),
+      buildCourse('Practised', ['Intro'], { practice: questions }),
+    ];
     return tryImport(
       server,
-      { materials: [buildMaterial('Intro')], courses: [course] },
+      { materials: [buildMaterial('Intro')], courses },
       { [file]: content, 'skin.png': await createImage() },
     );
   }

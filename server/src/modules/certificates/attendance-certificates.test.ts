@@ -56,6 +56,15 @@ it('states the session’s date and length', () => {
   });
 });
 
+it('states no length for a session that includes a night', async () => {
+  const sessions = [buildSession('2027-02-01', { end: '2027-02-02T17:00:00+09:00' })];
+  const tourBooking = await bookSession(member, await importWorkshop(server, { sessions }));
+  await decideBooking(server, tourBooking.id, 'confirmed');
+  server.clock.setTime('2027-02-03T00:00:00Z');
+  await decideBooking(server, tourBooking.id, 'attended');
+  expect(await listCertificates()).toMatchObject([{ durationSec: null }, { id: certificate.id }]);
+});
+
 it('is referred to by the booking', async () => {
   expect(await reloadBooking()).toMatchObject({ certificateId: certificate.id });
 });

@@ -43,7 +43,7 @@ async function selectNotes(
   return rows.map((row) => ({ ...row, accountId, updatedAt: row.updatedAt.toISOString() }));
 }
 
-/** Also returns a deletion marker. */
+/** Also returns a tombstone. */
 export async function findNote(
   db: Executor,
   accountId: string,

@@ -1,4 +1,5 @@
 import type { SessionTime } from '@sonbit/contract/training';
+import { secondsInDay } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
@@ -12,6 +13,12 @@ interface AttendedBooking {
   accountId: string;
   programTitle: string;
   session: SessionTime;
+}
+
+/** A session of a day or more includes nights, so its hours of teaching are not known. */
+function getCertifiedSeconds({ start, end }: SessionTime): number | null {
+  const durationSec = differenceInSeconds(end, start);
+  return durationSec < secondsInDay ? durationSec : null;
 }
 
 export async function issueAttendanceCertificate(
@@ -30,7 +37,7 @@ export async function issueAttendanceCertificate(
       holderName,
       title: programTitle,
       earnedAt: new Date(session.start),
-      durationSec: differenceInSeconds(session.end, session.start),
+      durationSec: getCertifiedSeconds(session),
     },
   ]);
 }
