@@ -16,8 +16,11 @@ import { type SampleServer, startSampleServer } from './sample-server';
 // The bundle tests run the WebView's page.
 jest.mock('@/features/files/pdf/webview/pdf-document', () => ({ __esModule: true, default: jest.fn() }));
 
-function LoadedDocument({ onPageChange }) {
-  const reportFirstPage = useEffectEvent(() => onPageChange?.({ pageIndex: 0, pageCount: 3, jumped: true }));
+function LoadedDocument({ pageIndex = 0, onPageChange, onPageRender }) {
+  const reportFirstPage = useEffectEvent(() => {
+    onPageChange?.({ pageIndex, pageCount: 3, jumped: true });
+    onPageRender?.(pageIndex);
+  });
   useEffect(() => reportFirstPage(), []);
   return null;
 }

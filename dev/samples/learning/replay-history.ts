@@ -29,14 +29,20 @@ async function replayReviewItem(
   }
 }
 
+/** Raises each week's total, which already holds its lessons, to `weeklyMinutes`. */
 async function replayStudyTime(
   samples: SampleContext,
   { login, weeklyMinutes }: StudyHistory,
 ): Promise<void> {
   samples.setDay(0);
   const api = await samples.signIn(login);
-  for (const [weeksAgo, minutes] of weeklyMinutes.toReversed().entries()) {
-    await api.call(learningApi.reportStudyTime, { body: { date: samples.getDate(-7 * weeksAgo), minutes } });
+  const { weeks } = await api.call(learningApi.getStudyProgress);
+  for (const [weeksAgo, totalMinutes] of weeklyMinutes.toReversed().entries()) {
+    const minutes = totalMinutes - (weeks.at(-1 - weeksAgo)?.minutes ?? 0);
+    if (minutes > 0)
+      await api.call(learningApi.reportStudyTime, {
+        body: { date: samples.getDate(-7 * weeksAgo), minutes },
+      });
   }
 }
 
@@ -126,8 +132,8 @@ async function replayReviewMarks(
 
 /** Sends a history through the API, with the sample clock set to the day of each event. */
 export async function replayHistory(samples: SampleContext, history: StudyHistory): Promise<void> {
-  await replayStudyTime(samples, history);
   await replayLessons(samples, history);
+  await replayStudyTime(samples, history);
   await replayAttempts(samples, history);
   await addResumeCertificates(samples, history);
   await replayNotes(samples, history);
