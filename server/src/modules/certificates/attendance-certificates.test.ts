@@ -57,8 +57,8 @@ it('states the session’s date and length', () => {
 });
 
 it('states no length for a session that includes a night', async () => {
-  const sessions = [buildSession('2027-02-01', { end: '2027-02-02T17:00:00+09:00' })];
-  const tourBooking = await bookSession(member, await importWorkshop(server, { sessions }));
+  const sessions = [buildSession(DATE), buildSession('2027-02-01', { end: '2027-02-02T17:00:00+09:00' })];
+  const tourBooking = await bookSession(member, await importWorkshop(server, { sessions }), 1);
   await decideBooking(server, tourBooking.id, 'confirmed');
   server.clock.setTime('2027-02-03T00:00:00Z');
   await decideBooking(server, tourBooking.id, 'attended');
