@@ -9,10 +9,11 @@ const NOTE_LINE = 'Clean, rinse and dry each instrument before it is packed.';
 
 /** Opens Review for a new member, whose only item is `position` of the sample material `materialKey`. */
 function reviewPosition(materialKey: string, position: number): ScreenSpec['prepare'] {
-  return async ({ app, server }) => {
+  return async ({ app, server, t }) => {
     const member = await createMember(server);
     await markSource(member, 'card', await getMaterialId(server.context, materialKey), { position });
     await app.open('/review', member);
+    await app.getButton(t('review.results.again')).waitFor();
   };
 }
 

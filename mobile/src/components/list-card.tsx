@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '@/theme/font-scale';
 import type { Tone } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
 import { useIsNarrow, useIsVeryNarrow } from '@/theme/use-is-narrow';
@@ -9,6 +10,8 @@ import { Icon, type IconComponent, IconTile } from './icon';
 import { Column, Divider, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+const MAX_TITLE_LINES = 3;
 
 const styles = StyleSheet.create({
   row: {
@@ -72,13 +75,14 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrow();
   const hasTile = !useIsVeryNarrow();
+  const maxTitleLines = Math.ceil(MAX_TITLE_LINES * useFontScale());
   const trailingContent = trailing ?? (!isNarrow && pill);
   const hasChevron = onPress && !trailingContent && !action;
   const content = (
     <>
       {leading ?? (hasTile && icon && <IconTile icon={icon} tone={tone} size={caption ? 40 : 32} />)}
       <Column gap="none" isFlexible>
-        <Text variant={titleVariant} numberOfLines={selection ? undefined : 3}>
+        <Text variant={titleVariant} numberOfLines={selection ? undefined : maxTitleLines}>
           {title}
         </Text>
         {caption ? <Text variant="caption">{caption}</Text> : null}

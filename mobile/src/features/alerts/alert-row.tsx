@@ -65,6 +65,11 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const createdAtText = isCreatedToday(alert)
     ? formatter.formatTime(alert.createdAt)
     : formatter.formatRelativeDay(alert.createdAt);
+  // Beside a session's hours, the alert's own time would read as a part of them.
+  const caption =
+    alert.dates?.type === 'session'
+      ? `${describeSubject(alert)}\n${createdAtText}`
+      : joinCaption(describeSubject(alert), createdAtText);
   const unreadMark = (
     <LabeledIcon icon={Circle} label={t('alerts.unread')} color="primary" size={10} isFilled />
   );
@@ -73,7 +78,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       icon={KIND_ICONS[alert.kind] ?? icon}
       tone={tone}
       title={alert.title}
-      caption={joinCaption(describeSubject(alert), createdAtText)}
+      caption={caption}
       trailing={!alert.read && unreadMark}
       onPress={openAlert}
     />

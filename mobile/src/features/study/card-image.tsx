@@ -15,12 +15,13 @@ const PLACEHOLDER_ASPECT_RATIO = 2;
 
 const useStyles = createStylesHook(({ colors, tints }) => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.tile, backgroundColor: tints.muted },
+  // Small and in the corner, so that it covers no label of a diagram.
   enlargeIcon: {
     position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    padding: SPACING.sm,
-    borderRadius: SPACING.sm,
+    right: 0,
+    bottom: 0,
+    padding: SPACING.xs,
+    borderTopLeftRadius: SPACING.sm,
     backgroundColor: colors.surface,
   },
 }));
@@ -51,7 +52,7 @@ export function CardImage({ url, label }: { url: string; label: string }): React
         />
       )}
       <View style={styles.enlargeIcon}>
-        <Icon icon={Maximize2} color="ink" size={18} />
+        <Icon icon={Maximize2} color="ink" size={14} />
       </View>
     </Touchable>
   );
