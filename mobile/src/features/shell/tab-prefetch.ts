@@ -8,11 +8,9 @@ import { learningApi } from '@sonbit/contract/learning';
 import { leaveApi } from '@sonbit/contract/leave';
 import { recordsApi } from '@sonbit/contract/records';
 import { trainingApi } from '@sonbit/contract/training';
+import type { QueryKey } from '@tanstack/react-query';
 import { buildListOptions, buildQueryOptions } from '@/lib/api/use-api-query';
 import type { Session } from '@/lib/session/session';
-
-// A tab refetches when it is opened, so a cached response of any age will do.
-const UNLESS_CACHED = { staleTime: 'static' } as const;
 
 const TAB_RESPONSES = [
   learningApi.getHome,
@@ -38,11 +36,18 @@ const RECORD_LISTS = [
 /** Requests the responses that the tabs of `account` open with. */
 export function prefetchTabs({ api, queryClient }: Session, account: Account): void {
   const isAllowed = ({ access }: { access: Feature }): boolean => canUseFeature(account, access);
-  for (const endpoint of TAB_RESPONSES.filter(isAllowed))
-    void queryClient.prefetchQuery({ ...buildQueryOptions(api, endpoint, {}), ...UNLESS_CACHED });
-  for (const endpoint of [...TAB_LISTS.filter(isAllowed), ...RECORD_LISTS.filter(isAllowed).slice(0, 1)])
-    void queryClient.prefetchInfiniteQuery({
-      ...buildListOptions(api, endpoint, { query: {} }),
-      ...UNLESS_CACHED,
-    });
+  // A tab refetches when it is opened, so a cached response of any age will do. Repeating a failed request would
+  // replace its screen's error and Retry button with the skeleton.
+  function needsPrefetch(queryKey: QueryKey): boolean {
+    return (queryClient.getQueryState(queryKey)?.status ?? 'pending') === 'pending';
+  }
+
+  for (const endpoint of TAB_RESPONSES.filter(isAllowed)) {
+    const options = buildQueryOptions(api, endpoint, {});
+    if (needsPrefetch(options.queryKey)) void queryClient.prefetchQuery(options);
+  }
+  for (const endpoint of [...TAB_LISTS.filter(isAllowed), ...RECORD_LISTS.filter(isAllowed).slice(0, 1)]) {
+    const options = buildListOptions(api, endpoint, { query: {} });
+    if (needsPrefetch(options.queryKey)) void queryClient.prefetchInfiniteQuery(options);
+  }
 }
