@@ -1,12 +1,13 @@
 import { type LearnHome, learningApi } from '@sonbit/contract/learning';
-import { router } from 'expo-router';
+import { useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -17,8 +18,9 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { OpenAttemptBanner } from '@/features/exams/open-attempt-banner';
 import { NoteConflictBanner } from '@/features/notes/conflict-banner';
-import { useApiQuery } from '@/lib/api/use-api-query';
-import { getCurrentTime } from '@/lib/clock';
+import { useApi } from '@/lib/api/api-provider';
+import { buildQueryOptions } from '@/lib/api/use-api-query';
+import { getCurrentTime, getServiceToday } from '@/lib/clock';
 import { useAccount } from '@/lib/session/session-provider';
 import { CourseCard } from '../course-card';
 import { ContinueStrip } from './continue-strip';
@@ -30,7 +32,8 @@ function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-function LearnContent({ home }: { home: LearnHome }): ReactNode {
+// Memoized, because the screen renders again when it loses the focus, which is while a lesson opens.
+const LearnContent = memo(function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { t } = useTranslation();
   const { summary, courses, materials } = home;
   return (
@@ -88,12 +91,17 @@ function LearnContent({ home }: { home: LearnHome }): ReactNode {
       )}
     </>
   );
-}
+});
 
 export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useAccount();
-  const homeQuery = useApiQuery(learningApi.getHome, {});
+  // `useApiQuery` unsubscribes in a transition, which an opening lesson delays past its first progress report.
+  // That report would then refetch and render this screen while it is covered.
+  const homeQuery = useQuery({
+    ...buildQueryOptions(useApi(), learningApi.getHome, {}),
+    subscribed: useIsFocused(),
+  });
   const header = (
     <TabHeader
       overline={t(`learning.greetings.${getDayPeriod()}`)}
@@ -109,7 +117,10 @@ export function LearnScreen(): ReactNode {
   return (
     <Screen header={header} onRefresh={homeQuery.refetch}>
       <QueryState query={homeQuery} skeleton={['numberCards', 'heading', 'card', 'card', 'heading', 'rows']}>
-        {(home) => <LearnContent home={home} />}
+        {(home) => (
+          // An assignment can become overdue at midnight with no change to `home`.
+          <LearnContent key={getServiceToday()} home={home} />
+        )}
       </QueryState>
     </Screen>
   );

@@ -43,11 +43,13 @@ async function readBytes(sizeBytes: number, readBase64: PdfSourceProps['readBase
 }
 
 export default function PdfDocument(props: PdfSourceProps & PdfModeProps): ReactNode {
-  const [worker, setWorker] = useState<PDFWorker>();
+  const [workerPromise, setWorkerPromise] = useState<Promise<PDFWorker>>();
   const [pdfDocument, setPdfDocument] = useState<PDFDocumentProxy>();
 
   const loadRuntime = useEffectEvent((signal: AbortSignal) => {
-    startRuntime(props, signal).then(setWorker, () => {
+    const promise = startRuntime(props, signal);
+    setWorkerPromise(promise);
+    promise.catch(() => {
       if (!signal.aborted) props.onFailure('rendererFailed');
     });
   });
@@ -57,13 +59,11 @@ export default function PdfDocument(props: PdfSourceProps & PdfModeProps): React
     return () => abortController.abort();
   }, []);
 
-  const openDocument = useEffectEvent(async (pdfWorker: PDFWorker, sizeBytes: number) => {
+  const openDocument = useEffectEvent(async (pendingWorker: Promise<PDFWorker>, sizeBytes: number) => {
     try {
-      const loadedDocument = await loadPdfDocument(
-        await readBytes(sizeBytes, props.readBase64),
-        pdfWorker,
-        props,
-      );
+      // The bytes cross the bridge while pdf.js loads.
+      const [bytes, worker] = await Promise.all([readBytes(sizeBytes, props.readBase64), pendingWorker]);
+      const loadedDocument = await loadPdfDocument(bytes, worker, props);
       // Rejects if the page tree is damaged.
       await loadedDocument.getPage(1);
       setPdfDocument(loadedDocument);
@@ -72,8 +72,8 @@ export default function PdfDocument(props: PdfSourceProps & PdfModeProps): React
     }
   });
   useEffect(() => {
-    if (worker && props.sizeBytes !== null) void openDocument(worker, props.sizeBytes);
-  }, [worker, props.sizeBytes]);
+    if (workerPromise && props.sizeBytes !== null) void openDocument(workerPromise, props.sizeBytes);
+  }, [workerPromise, props.sizeBytes]);
 
   if (!pdfDocument) return null;
   const label = decodeURIComponent(props.encodedLabel);
