@@ -117,6 +117,18 @@ test('a lesson finished offline still counts after the session has expired', asy
     .toMatchObject([{ completedAt: expect.any(Date) }]);
 });
 
+test('signing out asks before it discards a lesson finished offline', async ({ app, server }) => {
+  await openCourse(app, server);
+  await app.goOffline();
+  await finishFirstLesson(app);
+  await expect(app.getText('33%')).toBeVisible();
+
+  await app.relaunch('/me');
+  await app.pressButton('Sign out');
+
+  await expect(app.getText(/^What you last studied or read is recorded only on this device/)).toBeVisible();
+});
+
 test('a course finished offline agrees with Learn home that its exam is ready', async ({ app, server }) => {
   await importCatalog(server, {
     materials: [buildMaterial('Deck')],
