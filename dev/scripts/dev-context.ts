@@ -18,8 +18,11 @@ import { getSampleLanguage } from './sample-language';
 
 // Every account sees the public content, so each language needs its own database.
 const DATABASE_NAMES: Record<SampleLanguage, string> = { en: 'sonbit_dev', ko: 'sonbit_dev_ko' };
-// Outside the checkout, like the database: every checkout on this computer shares both.
-const MEDIA_DIRECTORY = join(homedir(), '.sonbit', 'dev-media');
+// Outside the checkout, like the databases. Pruning one database would delete another's files from a shared directory.
+const MEDIA_DIRECTORIES: Record<SampleLanguage, string> = {
+  en: join(homedir(), '.sonbit', 'dev-media'),
+  ko: join(homedir(), '.sonbit', 'dev-media-ko'),
+};
 
 export const PORTS = {
   PORT: Number(process.env.PORT ?? 3000),
@@ -28,12 +31,12 @@ export const PORTS = {
   SMTP_PORT: Number(process.env.SMTP_PORT ?? 2525),
 };
 
-function createDevContext(databaseName: string): AppContext {
+function createDevContext(databaseName: string, language: SampleLanguage): AppContext {
   const settings = parseSettings({
     DATABASE_URL: getDatabaseUrl(databaseName),
     SMTP_URL: `smtp://127.0.0.1:${PORTS.SMTP_PORT}`,
     MAIL_FROM: 'Sonbit <sonbit@example.com>',
-    MEDIA_DIR: MEDIA_DIRECTORY,
+    MEDIA_DIR: MEDIA_DIRECTORIES[language],
     PUBLIC_URL: `http://localhost:${PORTS.PORT}`,
     SECRET_KEY: randomBytes(32).toString('hex'),
   });
@@ -44,7 +47,7 @@ function createDevContext(databaseName: string): AppContext {
 async function createSampleDatabase(language: SampleLanguage): Promise<void> {
   console.log(`Creating the database ${DATABASE_NAMES[language]} with sample content…`);
   const temporaryName = await createMigratedDatabase();
-  const context = createDevContext(temporaryName);
+  const context = createDevContext(temporaryName, language);
   try {
     await loadSamples(context, language).finally(() => closeContext(context));
     await queryServer(`alter database ${temporaryName} rename to ${DATABASE_NAMES[language]}`);
@@ -58,7 +61,7 @@ export async function openDevContext(): Promise<AppContext> {
   const databaseName = DATABASE_NAMES[language];
   const { rowCount } = await queryServer('select from pg_database where datname = $1', [databaseName]);
   if (rowCount === 0) await createSampleDatabase(language);
-  const context = createDevContext(databaseName);
+  const context = createDevContext(databaseName, language);
   await migrateDatabase(context.db);
   return context;
 }
