@@ -1,7 +1,10 @@
 import { CODE_LIFETIME_MINUTES } from '@sonbit/contract/auth';
 import { formatMessage, type Locale, type LocalizedText } from '@sonbit/contract/locale';
+import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { isActiveAccount } from './accounts';
 import { type CodePurpose, type CodeScope, issueCode } from './codes';
+import { accounts } from './tables';
 
 const SUBJECTS: Record<CodePurpose, LocalizedText> = {
   'verify-email': {
@@ -40,12 +43,19 @@ interface CodeMail extends CodeScope {
   locale: Locale;
 }
 
+async function hasEmail({ db }: AppContext, accountId: string, email: string): Promise<boolean> {
+  return (await db.$count(accounts, and(eq(accounts.id, accountId), isActiveAccount(email)))) > 0;
+}
+
 /** Issues a code and mails it. Returns whether the mail server accepted the message. */
 export async function sendCodeMail(
   context: AppContext,
   { email, locale, ...scope }: CodeMail,
 ): Promise<boolean> {
   const code = await issueCode(context, scope);
+  // Checked after `issueCode`, because a concurrent address change revokes only the codes that already exist.
+  const isRecipientCurrent = email === scope.newEmail || (await hasEmail(context, scope.accountId, email));
+  if (!isRecipientCurrent) return false;
   try {
     await context.mailer.sendMail({
       to: email,

@@ -4,6 +4,7 @@ import { createMember, type TestUser } from '../../../test/accounts';
 import { getOutcome } from '../../../test/api-client';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { getLatestCode } from '../../../test/smtp-server';
+import { sendCodeMail } from './code-mail';
 
 const OLD_EMAIL = 'mistyped@example.com';
 const NEW_EMAIL = 'kim@example.com';
@@ -83,6 +84,19 @@ it('revokes a reset code that the owner of the previous address holds', async ()
     const body = { email, code, password: 'quiet harbor lantern' };
     expect(getOutcome(await server.anonymous.send(authApi.resetPassword, { body }))).toBe('400 wrong_code');
   }
+});
+
+it('mails no code to the previous address for a reset request that overlaps the change', async () => {
+  await requestChange();
+  await confirmChange();
+  await sendCodeMail(server.context, {
+    accountId: member.account.id,
+    purpose: 'reset-password',
+    email: OLD_EMAIL,
+    locale: 'en',
+  });
+
+  expect(() => getLatestCode(server.mails, OLD_EMAIL)).toThrow();
 });
 
 it('mails at most ten codes an hour, whatever the addresses', async () => {
