@@ -6,6 +6,7 @@ import type { Executor } from '../../database/connection';
 import { equalsAny } from '../../database/queries';
 import { commonErrors } from '../../http/common-errors';
 import { isVisibleTo } from '../catalog/access';
+import { HAS_LESSONS } from '../catalog/course-progress';
 import { courses, materials } from '../catalog/tables';
 import { IS_QUESTION_LESSON, QUESTION_COLUMNS, toQuestion, toSolution } from '../questions/question-content';
 import { questions } from '../questions/tables';
@@ -18,12 +19,19 @@ import { examAttempts, exams } from './tables';
 // What review may show of a question. An exam decides that for its questions; practice questions are open.
 
 const IS_QUESTION_EXAM = and(eq(questions.purpose, 'exam'), eq(exams.courseId, questions.courseId));
-const IS_WITHDRAWN = sql<boolean>`(${questions.archived} or ${exams.archived} is true)`;
+// Practice closes with its course. An exam question stays readable, like the attempts that asked it.
+const IS_PRACTICE_CLOSED = and(
+  eq(questions.purpose, 'practice'),
+  sql`(${courses.archived} or ${HAS_LESSONS} is not true)`,
+);
+const IS_WITHDRAWN = sql<boolean>`(${questions.archived} or ${exams.archived} is true or ${IS_PRACTICE_CLOSED})`;
 
-/** True if `questionId` is an archived question, or a question of an archived exam. */
+/** True if `questionId` is archived, belongs to an archived exam, or is a practice question of a hidden course. */
 export function buildWithdrawnCondition(questionId: SQLWrapper): SQL {
   return sql`exists (
-    select from ${questions} left join ${exams} on ${IS_QUESTION_EXAM}
+    select from ${questions}
+    join ${courses} on ${courses.id} = ${questions.courseId}
+    left join ${exams} on ${IS_QUESTION_EXAM}
     where ${questions.id} = ${questionId} and ${IS_WITHDRAWN}
   )`;
 }

@@ -105,6 +105,11 @@ describe('the item of an exam question', () => {
     expect(await listDuePrompts()).toEqual(['How long?']);
   });
 
+  it('stays when its course is archived', async () => {
+    await importCatalog(server, { courses: [buildCourse('Basics', ['Intro'], { archived: true })] });
+    expect(await listDuePrompts()).toEqual(['How long?']);
+  });
+
   it('has no answer while the exam hides its answers', async () => {
     await importExam([{ ...HAND_RUB, explanation: 'Until dry.' }], { hideAnswersUntilPassed: true });
     const [item] = await listDueItems(member);
@@ -144,6 +149,17 @@ describe('practice questions', () => {
     const questionIds = await importPractice(buildPractice(2));
     await member.call(reviewApi.addQuestions, { body: { questionIds } });
     expect(await listDuePrompts()).toEqual(['Practice 1?', 'Practice 2?']);
+  });
+
+  it.each([
+    ['their course', { courses: [buildCourse('Basics', ['Intro'], { archived: true })] }],
+    ['the only lesson of their course', { materials: [buildMaterial('Intro', { archived: true })] }],
+  ])('leave review when %s is archived', async (_, content) => {
+    const questionIds = await importPractice(buildPractice(1));
+    await member.call(reviewApi.addQuestions, { body: { questionIds } });
+    await importCatalog(server, content);
+    expect(await member.call(reviewApi.listDueItems)).toMatchObject({ items: [], dueCount: 0 });
+    expect((await member.call(learningApi.getHome)).summary.reviewDueCount).toBe(0);
   });
 
   it('keep their picture and all their correct options', async () => {
