@@ -100,6 +100,9 @@ export async function findAttemptCertificateId(db: Executor, attempt: AttemptRow
       lte(courseCompletions.startedAt, attempt.startedAt),
     ),
   );
-  const { rows } = await db.execute<{ id: string | null }>(sql`select ${certificateId} as id`);
-  return rows[0]?.id ?? null;
+  const [certificate] = await db
+    .select({ id: certificates.id })
+    .from(certificates)
+    .where(eq(certificates.id, certificateId));
+  return certificate?.id ?? null;
 }
