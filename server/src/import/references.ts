@@ -19,6 +19,7 @@ export async function resolveOrganizations<
     .select()
     .from(organizations)
     .where(and(equalsAny(organizations.code, codes), buildScopeCondition(run.actor, organizations.id)));
+  for (const { id } of storedRows) run.reportOrganization(id);
   const idsByCode = new Map(storedRows.map(({ code, id }) => [code, id]));
   return rows.flatMap((row) => {
     const orgId = idsByCode.get(row.value[field]);

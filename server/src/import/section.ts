@@ -56,6 +56,8 @@ export interface ImportRun extends ImportDiagnostics {
   countOutcome(label: string, outcome: ImportOutcome): void;
   /** Adds `count` to a consequence for people, such as "people told". A dry run reports it too. */
   reportEffect(label: string, count: number): void;
+  /** Records, for the organization's audit report, that a row belongs to `orgId`. */
+  reportOrganization(orgId: string): void;
   reportPassword(authSubject: string, password: string): void;
   /** Runs `action` in a transaction of its own if the import commits. Its failure is only logged. */
   runAfterCommit(action: TransactionAction): void;

@@ -15,7 +15,7 @@ import type {
 } from '../../import/section';
 import { runImportTransaction } from '../../import/transaction';
 import { MODULES } from '../../modules';
-import { writeAuditEntry } from '../../modules/audit/audit';
+import { writeAuditEntries, writeAuditEntry } from '../../modules/audit/audit';
 import type { Actor } from '../../modules/auth/actor';
 import { stageMedia } from '../../modules/files/import-file';
 import { MediaStaging } from '../../modules/files/media-staging';
@@ -68,6 +68,22 @@ async function runPostCommitAction(
   }
 }
 
+/** An entry has only section names, because the file names and counts can concern other organizations. */
+function writeOrganizationAuditEntries(
+  tx: Executor,
+  actor: Actor,
+  sectionNamesByOrgId: Map<string, Set<string>>,
+  createdAt: Date,
+): Promise<void> {
+  const entries = Array.from(sectionNamesByOrgId, ([orgId, sectionNames]) => ({
+    action: 'import' as const,
+    orgId,
+    details: { sections: [...sectionNames] },
+    createdAt,
+  }));
+  return writeAuditEntries(tx, actor, entries);
+}
+
 async function importFiles(
   context: AppContext,
   actor: Actor,
@@ -83,6 +99,7 @@ async function importFiles(
   const { rowsBySection, rejectedRows } = await parseImportFiles(diagnostics, { files, filePaths }, sections);
   const media = new MediaStaging(context, { isDryRun });
   const postCommitActions: TransactionAction[] = [];
+  const sectionNamesByOrgId = new Map<string, Set<string>>();
 
   const createRun = (tx: Executor, now: Date, sectionName?: string): ImportRun => ({
     ...diagnostics,
@@ -102,6 +119,11 @@ async function importFiles(
     },
     reportEffect(label, count) {
       if (count > 0) report.effects[label] = (report.effects[label] ?? 0) + count;
+    },
+    reportOrganization(orgId) {
+      if (!sectionName) return;
+      const sectionNames = sectionNamesByOrgId.get(orgId) ?? new Set<string>();
+      sectionNamesByOrgId.set(orgId, sectionNames.add(sectionName));
     },
     reportPassword(authSubject, password) {
       report.passwords[authSubject] = password;
@@ -124,6 +146,7 @@ async function importFiles(
       details: { files: filePaths.map((path) => basename(path)), counts: report.counts },
       createdAt: now,
     });
+    if (actor.role === 'system') await writeOrganizationAuditEntries(tx, actor, sectionNamesByOrgId, now);
   }
 
   try {

@@ -3,6 +3,7 @@ import { recordsApi } from '@sonbit/contract/records';
 import { trainingApi } from '@sonbit/contract/training';
 import { describe, expect, it } from 'vitest';
 import { createAdministrator, createMember, createPublisher, createStaff } from '../../../test/accounts';
+import { importContent } from '../../../test/admin';
 import { listReportRows } from '../../../test/admin-api';
 import { setUpTestServer } from '../../../test/set-up-test-server';
 import { TEST_START_TIME } from '../../../test/test-clock';
@@ -74,7 +75,8 @@ it('lists a program’s roster with answers and attendance', async () => {
 describe('the audit report', () => {
   it('says who decided what, and when', async () => {
     const { staff, operator, id } = await approveOneOfTwoLeaveRequests();
-    expect(await listReportRows(operator, 'audit')).toEqual([
+    const rows = await listReportRows(operator, 'audit');
+    expect(rows.filter(({ action }) => action === 'decide')).toEqual([
       {
         createdAt: TEST_START_TIME,
         actor: operator.account.authSubject,
@@ -82,6 +84,25 @@ describe('the audit report', () => {
         organization: staff.organization.code,
         account: staff.account.authSubject,
         details: { kind: 'leave', id, previousStatus: 'pending', status: 'approved' },
+      },
+    ]);
+  });
+
+  it('shows an organization only its own part of an import with the command', async () => {
+    const { organization } = await createStaff(server);
+    const operator = await createAdministrator(server, organization);
+    await importContent(server, {
+      organizations: [{ code: 'other', name: 'Other clinic' }],
+      staff: [{ organization: organization.code, staffId: 'new-nurse', displayName: 'Nurse' }],
+    });
+    expect(await listReportRows(operator, 'audit')).toEqual([
+      {
+        createdAt: TEST_START_TIME,
+        actor: 'command line',
+        action: 'import',
+        organization: organization.code,
+        account: null,
+        details: { sections: ['staff'] },
       },
     ]);
   });

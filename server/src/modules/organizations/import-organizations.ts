@@ -35,11 +35,12 @@ export const organizationsSection: ImportSection<z.infer<typeof rowSchema>> = {
       const featureFlags = { ...storedFlagsByCode.get(row.value.code), ...row.value.featureFlags };
       return { source: row, values: { ...row.value, featureFlags } };
     });
-    await upsertRecords(run, organizations, {
+    const results = await upsertRecords(run, organizations, {
       label: 'organizations',
       keyColumns: ['code'],
       records,
       storedRows,
     });
+    for (const { id } of results) run.reportOrganization(id);
   },
 };
