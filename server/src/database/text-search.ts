@@ -29,7 +29,7 @@ export interface IndexLookup {
 }
 
 const BIGRAM_LOOKUP: IndexLookup = {
-  condition: sql`${INDEXED_NGRAMS} @> ${hideFromPlanner(sql.placeholder('ngrams'), 'text[]')}`,
+  condition: sql`${INDEXED_NGRAMS} @> ${sql.placeholder('ngrams')}::text[]`,
   scanRowCount: 250,
 };
 
@@ -57,7 +57,7 @@ export function createSearchIndex(tableName: string): IndexBuilder {
  */
 export function buildSearchCondition(searchText: SQLWrapper, search?: TextSearch): SQL {
   const patterns = search ? sql.param(search.patterns) : sql.placeholder('patterns');
-  return sql`${searchText} like all(${hideFromPlanner(patterns, 'text[]')})`;
+  return sql`${searchText} like all(${patterns}::text[])`;
 }
 
 /** Returns a `LIKE` pattern that matches `word` literally. */

@@ -4,7 +4,6 @@ import { CARD_PAGE_SIZE } from '@sonbit/contract/learning-rules';
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import { and, eq, lte, not, or, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import { hideFromPlanner } from '../../database/planner';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
@@ -63,10 +62,7 @@ const FILE_JSON = buildJsonObject({
   mime: files.mime,
   sizeBytes: files.sizeBytes,
 });
-const IS_SERVED_WHOLE = or(
-  lte(materials.length, CARD_PAGE_SIZE),
-  not(hideFromPlanner(sql.placeholder('isPaged'), 'boolean')),
-);
+const IS_SERVED_WHOLE = or(lte(materials.length, CARD_PAGE_SIZE), not(sql.placeholder('isPaged')));
 
 const getMaterialQuery = definePreparedQuery((db) =>
   db

@@ -1,33 +1,34 @@
 import { buildExcerpt } from '@sonbit/contract/excerpts';
 import { MATERIAL_TYPES } from '@sonbit/contract/learning';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { hasIndexedNgram, PASSAGE_LOOKUP } from '../../database/passage-search';
-import { hideFromPlanner } from '../../database/planner';
 import { definePreparedQuery } from '../../database/queries';
-import { buildJsonObject } from '../../database/subqueries';
+import { buildJsonObject, selectValue } from '../../database/subqueries';
 import { MATCHES_SEARCH } from '../../database/text-search';
 import { IS_RESTRICTED_MATERIAL, materials, passages } from '../catalog/tables';
 import {
   AFTER_SORT_INDEX,
-  HAS_REQUESTED_TYPE,
+  REQUESTED_TYPE,
   type SearchSource,
   selectAudienceRows,
   toPlaceholderValues,
 } from './search-source';
 
 const PASSAGE_ORDER = sql`sort_index, ordinal`;
-const IS_AFTER_KEY = sql`(${PASSAGE_ORDER}) > (${AFTER_SORT_INDEX}, ${hideFromPlanner(sql.placeholder('ordinal'), 'bigint')})`;
-const IS_READABLE = sql`material_id not in (
-  select id from ${materials}
-  where ${IS_RESTRICTED_MATERIAL} and (archived or not ${hideFromPlanner(sql.placeholder('isVerified'), 'boolean')})
-)`;
+const IS_AFTER_KEY = sql`(${passages.sortIndex}, ${passages.ordinal}) > (${AFTER_SORT_INDEX}, ${sql.placeholder('ordinal')}::bigint)`;
+const IS_READABLE = notInArray(
+  passages.materialId,
+  selectValue(materials.id)
+    .from(materials)
+    .where(and(IS_RESTRICTED_MATERIAL, or(materials.archived, not(sql.placeholder('isVerified'))))),
+);
 
 const PASSAGE_JSON = buildJsonObject({
   sortIndex: passages.sortIndex,
   ordinal: passages.ordinal,
   type: passages.type,
   id: passages.materialId,
-  title: sql<string>`(select title from ${materials} where ${materials.id} = material_id)`,
+  title: sql<string>`${selectValue(materials.title).from(materials).where(eq(materials.id, passages.materialId))}`,
   position: passages.position,
   cardId: passages.cardId,
   language: passages.language,
@@ -55,7 +56,7 @@ function definePassageQueries(name: string, filter?: SQL) {
 }
 
 const ANY_TYPE_QUERIES = definePassageQueries('passages');
-const ONE_TYPE_QUERIES = definePassageQueries('passages_of_type', HAS_REQUESTED_TYPE);
+const ONE_TYPE_QUERIES = definePassageQueries('passages_of_type', eq(passages.type, REQUESTED_TYPE));
 
 /** The cards, pages and cues of the lessons that the account can open: the latest import first, in reading order. */
 export const passageSource: SearchSource = {

@@ -2,7 +2,6 @@ import type { Account } from '@sonbit/contract/auth';
 import type { SearchResult } from '@sonbit/contract/lesson-search';
 import { and, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
-import { hideFromPlanner } from '../../database/planner';
 import { type RowSelection, selectFirstRows, type TextSearch } from '../../database/text-search';
 import { VIEWER } from './catalog-sql';
 
@@ -29,8 +28,8 @@ export interface SearchSource {
   findHits(db: Database, query: SourceQuery): Promise<SearchHit[]>;
 }
 
-export const AFTER_SORT_INDEX = hideFromPlanner(sql.placeholder('sortIndex'), 'bigint');
-export const HAS_REQUESTED_TYPE = sql`type = ${hideFromPlanner(sql.placeholder('type'), 'text')}`;
+export const AFTER_SORT_INDEX = sql`${sql.placeholder('sortIndex')}::bigint`;
+export const REQUESTED_TYPE = sql.placeholder('type');
 
 export function toPlaceholderValues(query: SourceQuery): Record<string, unknown> {
   const { account, search, type, rowLimit } = query;

@@ -1,12 +1,12 @@
 import { isContentLocked } from '@sonbit/contract/access';
 import { MATERIAL_TYPES } from '@sonbit/contract/learning';
-import { and, gt, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject } from '../../database/subqueries';
 import { type CatalogTable, courses, materials } from '../catalog/tables';
 import {
   AFTER_SORT_INDEX,
-  HAS_REQUESTED_TYPE,
+  REQUESTED_TYPE,
   type SearchSource,
   selectAudienceRows,
   toPlaceholderValues,
@@ -39,7 +39,7 @@ const getLessonOfTypeQuery = defineTitleQuery(
   'search_lesson_titles_of_type',
   materials,
   LESSON_JSON,
-  HAS_REQUESTED_TYPE,
+  eq(materials.type, REQUESTED_TYPE),
 );
 
 export const courseTitleSource: SearchSource = {
