@@ -1,7 +1,6 @@
 import DataLoader from 'dataloader';
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { Database } from './connection';
-import { hideFromPlanner } from './planner';
 import { definePreparedQuery } from './queries';
 
 // Lookups made in one turn of the event loop share a query. Nothing is cached.
@@ -16,11 +15,8 @@ export function defineBatchedLookup<Row extends { key: unknown }>(
   keyColumn: Column,
   buildQuery: (db: Database, matchesKeys: SQL) => KeyedQuery<Row>,
 ): (db: Database, key: string) => Promise<Row | undefined> {
-  // Otherwise PostgreSQL plans every batch for its size, which costs more than the lookup.
-  const keyArray = hideFromPlanner(sql.placeholder('keys'), `${keyColumn.getSQLType()}[]`);
-
   const getLoader = definePreparedQuery((db) => {
-    const query = buildQuery(db, sql`${keyColumn} = any(${keyArray})`);
+    const query = buildQuery(db, sql`${keyColumn} = any(${sql.placeholder('keys')})`);
     async function findRows(keys: readonly string[]): Promise<(Row | undefined)[]> {
       const rowsByKey = new Map((await query.execute({ keys })).map((row) => [row.key, row]));
       return keys.map((key) => rowsByKey.get(key));

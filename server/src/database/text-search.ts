@@ -1,7 +1,6 @@
 import { splitSearchWords } from '@sonbit/contract/search';
 import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { type IndexBuilder, index } from 'drizzle-orm/pg-core';
-import { hideFromPlanner } from './planner';
 
 // The contract's search rule, over a table's `search_text` column.
 // pg_trgm is not used because it cannot look up one or two characters, and depends on the database's locale.
@@ -80,6 +79,14 @@ export function parseTextSearch(query = ''): TextSearch | undefined {
 }
 
 /**
+ * Wraps a row limit in a subquery, which the planner does not evaluate. It then reuses one plan, which reads an
+ * index in order. Learn home's throughput target needs this: without it, the route serves a quarter fewer requests.
+ */
+function hideFromPlanner(rowLimit: SQL | number): SQL {
+  return sql`(select ${rowLimit}::int)`;
+}
+
+/**
  * Selects the first `limit` rows that satisfy `condition`.
  * In a search, a common term fills the limit within the first rows, so only a rare one is looked up in the
  * search index. The planner cannot make that choice, because it has no statistics on substrings.
@@ -93,9 +100,9 @@ export function selectFirstRows({
   lookup = BIGRAM_LOOKUP,
 }: RowSelection): SQL {
   const fromOrderedRows = sql`from ${table} where ${condition} order by ${order}`;
-  if (!isSearch) return sql`select * ${fromOrderedRows} limit ${hideFromPlanner(limit, 'int')}`;
+  if (!isSearch) return sql`select * ${fromOrderedRows} limit ${hideFromPlanner(limit)}`;
 
-  const scanRowCount = hideFromPlanner(lookup.scanRowCount, 'int');
+  const scanRowCount = hideFromPlanner(lookup.scanRowCount);
   const needsLookup = sql`(select count(*) from scanned_matches) < ${limit}
     and exists (select ${fromOrderedRows} offset ${scanRowCount})`;
   // `is true` keeps the planner from using an index on `condition` in place of the search index.
