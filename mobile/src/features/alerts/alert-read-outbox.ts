@@ -1,6 +1,6 @@
-import { type Alert, alertsApi } from '@sonbit/contract/alerts';
-import type { Page } from '@sonbit/contract/pagination';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { alertsApi } from '@sonbit/contract/alerts';
+import type { QueryClient } from '@tanstack/react-query';
+import { updateCachedPages } from '@/lib/api/cache-updates';
 import { getQueryKey, invalidateEndpoints, listCachedPages } from '@/lib/api/query-keys';
 import { logFailure } from '@/lib/log';
 import { queueWrite } from '@/lib/outbox/outbox';
@@ -15,14 +15,10 @@ function markCachedAlertRead(queryClient: QueryClient, id: string): void {
     items.some((alert) => alert.id === id && !alert.read),
   );
   if (!isUnread) return;
-  const updatePage = (page: Page<Alert>): Page<Alert> => ({
+  updateCachedPages(queryClient, listAlerts, (page) => ({
     ...page,
     items: page.items.map((alert) => (alert.id === id ? { ...alert, read: true } : alert)),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<Alert>>>(
-    { queryKey: [listAlerts.path, 'pages'] },
-    (list) => list && { ...list, pages: list.pages.map(updatePage) },
-  );
+  }));
   queryClient.setQueryData(
     getQueryKey(getUnreadCount, {}),
     (response) => response && { ...response, unreadCount: Math.max(response.unreadCount - 1, 0) },

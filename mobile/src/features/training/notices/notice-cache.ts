@@ -1,6 +1,6 @@
-import type { Page } from '@sonbit/contract/pagination';
-import { type BookingSummary, trainingApi } from '@sonbit/contract/training';
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { trainingApi } from '@sonbit/contract/training';
+import type { QueryClient } from '@tanstack/react-query';
+import { updateCachedPages } from '@/lib/api/cache-updates';
 import { getQueryKey, listCachedResponses } from '@/lib/api/query-keys';
 import { cacheBooking } from '../queries';
 
@@ -12,14 +12,10 @@ function decrementUnreadCount<Item extends { unreadNoticeCount: number }>(item: 
 }
 
 function decrementListedCount(queryClient: QueryClient, bookingId: string): void {
-  const updatePage = (page: Page<BookingSummary>): Page<BookingSummary> => ({
+  updateCachedPages(queryClient, listBookings, (page) => ({
     ...page,
     items: page.items.map((item) => (item.id === bookingId ? decrementUnreadCount(item) : item)),
-  });
-  queryClient.setQueriesData<InfiniteData<Page<BookingSummary>>>(
-    { queryKey: [listBookings.path] },
-    (list) => list && { ...list, pages: list.pages.map(updatePage) },
-  );
+  }));
 }
 
 /** Updates every cached response that counts the notice as unread. Several bookings can share a notice. */
