@@ -152,3 +152,24 @@ test('muting Learning and signing out each cancel the review reminders', async (
   await app.pressButton('Sign out');
   await expect.poll(() => getFirstReminder(app)).toBeUndefined();
 });
+
+test('an alert opened offline is read at once, and on the server after reconnecting', async ({
+  app,
+  page,
+  server,
+}) => {
+  const staff = await createStaff(server);
+  await createAlert(server, staff, 'course_assigned');
+  await app.open('/alerts', staff);
+  await expect(app.getButton(/New course assigned/)).toBeVisible();
+  const alertsTab = page.getByRole('tab', { name: 'Alerts' });
+  await expect(alertsTab).toHaveAccessibleName('Alerts, 1 unread');
+  await app.goOffline();
+
+  await app.pressButton(/New course assigned/);
+  await app.pressButton('Back');
+
+  await expect(alertsTab).toHaveAccessibleName('Alerts');
+  await app.goOnline();
+  await expect.poll(() => staff.call(alertsApi.getUnreadCount)).toMatchObject({ unreadCount: 0 });
+});
