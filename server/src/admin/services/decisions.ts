@@ -1,10 +1,10 @@
 import type { Page, PageQuery } from '@sonbit/contract/pagination';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
-import { commonErrors } from '../../http/common-errors';
+import { commonErrors, requireFound } from '../../http/common-errors';
 import { MODULES } from '../../modules';
-import { writeAuditEntry } from '../../modules/audit/audit';
-import { getAccount, lockAccount } from '../../modules/auth/accounts';
+import { writeAuditEntries } from '../../modules/audit/audit';
+import { lockAccounts, type RowOwner } from '../../modules/auth/accounts';
 import { type Actor, buildScopeCondition, isInScope } from '../../modules/auth/actor';
 import { accounts } from '../../modules/auth/tables';
 import type { DecisionKind, RequestFields } from '../../modules/decision-kind';
@@ -22,11 +22,6 @@ interface RequestReference {
   id: string;
 }
 
-interface RequestOwner {
-  accountId: string;
-  orgId: string | null;
-}
-
 interface DecisionInput {
   kind: DecisionKind;
   ids: string[];
@@ -36,14 +31,18 @@ interface DecisionInput {
 }
 
 /** A request outside the actor's scope is reported like a missing one. */
-async function getRequestOwner(
+async function getRequestOwners(
   db: Executor,
   actor: Actor,
-  { kind, id }: RequestReference,
-): Promise<RequestOwner> {
-  const { id: accountId, orgId } = await getAccount(db, await kind.getOwnerId(db, id));
-  if (!isInScope(actor, orgId)) throw commonErrors.create('not_found');
-  return { accountId, orgId };
+  kind: DecisionKind,
+  ids: string[],
+): Promise<RowOwner[]> {
+  const ownersById = new Map((await kind.listOwners(db, ids)).map((owner) => [owner.id, owner]));
+  return [...new Set(ids)].map((id) => {
+    const owner = requireFound(ownersById.get(id));
+    if (!isInScope(actor, owner.orgId)) throw commonErrors.create('not_found');
+    return owner;
+  });
 }
 
 /** Lists what waits for a decision or, with `programKey`, all of that program's requests. */
@@ -61,10 +60,10 @@ export async function listRequests(
 export async function getRequest(
   context: AppContext,
   actor: Actor,
-  request: RequestReference,
+  { kind, id }: RequestReference,
 ): Promise<RequestFields> {
-  await getRequestOwner(context.db, actor, request);
-  return request.kind.getDetails(context, request.id);
+  await getRequestOwners(context.db, actor, kind, [id]);
+  return kind.getDetails(context, id);
 }
 
 /** Applies one decision to all of `ids`, or to none. */
@@ -78,25 +77,24 @@ export async function decideRequests(
     throw adminErrors.create('invalid_status', { statuses: statuses.join(', ') });
 
   await db.transaction(async (tx) => {
-    const ownersById = new Map<string, RequestOwner>();
-    for (const id of ids) ownersById.set(id, await getRequestOwner(tx, actor, { kind, id }));
-    // Accounts are locked first and in id order, so that two transactions cannot deadlock over them.
-    const accountIds = [...ownersById.values()].map(({ accountId }) => accountId);
-    for (const accountId of accountIds.sort()) await lockAccount(tx, accountId);
-    await kind.lockSharedRows?.(tx, ids);
+    const owners = await getRequestOwners(tx, actor, kind, ids);
+    await lockAccounts(
+      tx,
+      owners.map(({ accountId }) => accountId),
+    );
+    const requests = await kind.lockRequests(tx, ids);
+    const statusesById = new Map(requests.map((request) => [request.id, request.status]));
 
     const now = clock.now();
-    for (const [id, owner] of ownersById) {
-      const request = await kind.lockRequest(tx, id);
-      if (!kind.transitions[status]?.includes(request.status))
-        throw adminErrors.create('invalid_transition', {
-          id,
-          currentStatus: request.status,
-          nextStatus: status,
-        });
-      await kind.applyDecision(tx, request, { status, reason: reason ?? null, now });
-      const details = { kind: kind.name, id, previousStatus: request.status, status };
-      await writeAuditEntry(tx, actor, { action: 'decide', ...owner, details, createdAt: now });
-    }
+    const auditEntries = owners.map(({ id, ...owner }) => {
+      // The owner can have deleted the account before it was locked.
+      const currentStatus = requireFound(statusesById.get(id));
+      if (!kind.transitions[status]?.includes(currentStatus))
+        throw adminErrors.create('invalid_transition', { id, currentStatus, nextStatus: status });
+      const details = { kind: kind.name, id, previousStatus: currentStatus, status };
+      return { action: 'decide' as const, ...owner, details, createdAt: now };
+    });
+    await kind.applyDecision(tx, requests, { status, reason: reason ?? null, now });
+    await writeAuditEntries(tx, actor, auditEntries);
   });
 }

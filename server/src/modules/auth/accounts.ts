@@ -1,9 +1,10 @@
 import type { FeatureFlags } from '@sonbit/contract/access';
 import { type Account, type AccountChanges, applyNotificationChanges } from '@sonbit/contract/auth';
 import type { Locale } from '@sonbit/contract/locale';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, type SQL, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/connection';
 import type { OwnedTable } from '../../database/idempotency';
+import { equalsAny } from '../../database/queries';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { accounts, organizations } from './tables';
 
@@ -61,14 +62,41 @@ export async function getAccount(db: Executor, accountId: string): Promise<Accou
   return toAccount(requireFound(row));
 }
 
-export async function getRowOwnerId(db: Executor, table: OwnedTable, id: string): Promise<string> {
-  const [row] = await db.select({ accountId: table.accountId }).from(table).where(eq(table.id, id));
-  return String(requireFound(row).accountId);
+export interface RowOwner {
+  /** The id of the owned row. */
+  id: string;
+  accountId: string;
+  orgId: string | null;
 }
 
-/** Serializes transactions per account. `NO KEY UPDATE` does not block inserts that reference the row. */
-export async function lockAccount(tx: Executor, accountId: string): Promise<void> {
-  await tx.select({ id: accounts.id }).from(accounts).where(eq(accounts.id, accountId)).for('no key update');
+/** Returns the owner of each of `ids` that the column `id` holds. */
+export function listRowOwners(
+  db: Executor,
+  { id, accountId }: Pick<OwnedTable, 'id' | 'accountId'>,
+  ids: string[],
+): Promise<RowOwner[]> {
+  return db
+    .select({ id: sql`${id}`.mapWith(String), accountId: accounts.id, orgId: accounts.orgId })
+    .from(id.table)
+    .innerJoin(accounts, eq(accounts.id, accountId))
+    .where(equalsAny(id, ids));
+}
+
+/**
+ * Serializes transactions per account. Locking in id order keeps two transactions from deadlocking, and
+ * `NO KEY UPDATE` does not block inserts that reference the rows.
+ */
+export async function lockAccounts(tx: Executor, accountIds: string[]): Promise<void> {
+  await tx
+    .select({ id: accounts.id })
+    .from(accounts)
+    .where(equalsAny(accounts.id, accountIds))
+    .orderBy(accounts.id)
+    .for('no key update');
+}
+
+export function lockAccount(tx: Executor, accountId: string): Promise<void> {
+  return lockAccounts(tx, [accountId]);
 }
 
 export async function markVerified(tx: Executor, accountId: string): Promise<void> {

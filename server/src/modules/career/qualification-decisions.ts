@@ -1,8 +1,9 @@
 import type { VerifyStatus } from '@sonbit/contract/career-entries';
 import { and, eq } from 'drizzle-orm';
+import { equalsAny } from '../../database/queries';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { createAlerts } from '../alerts/alerts';
-import { getRowOwnerId } from '../auth/accounts';
+import { createAlerts, type NewAlert } from '../alerts/alerts';
+import { listRowOwners } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { files } from '../files/tables';
@@ -11,6 +12,7 @@ import { careerErrors } from './errors';
 import { qualifications, supersededRequests } from './tables';
 
 interface VerificationRequest {
+  id: string;
   qualificationId: string;
   accountId: string;
   name: string;
@@ -27,7 +29,7 @@ const summaryColumns = {
   verifyStatus: qualifications.verifyStatus,
 };
 
-/** `getOwnerId` has accepted `requestId`, so one that matches no qualification is superseded. */
+/** `listOwners` has found `requestId`, so one that matches no qualification is superseded. */
 function requireCurrentVersion<Row>(row: Row | undefined, requestId: string): Row {
   if (row === undefined) throw careerErrors.create('request_superseded', { id: requestId });
   return row;
@@ -37,9 +39,12 @@ export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified
   name: 'qualification',
   transitions: { verified: ['pending'], rejected: ['pending'] },
 
-  async getOwnerId(db, id) {
-    const [row] = await db.select().from(qualifications).where(eq(qualifications.requestId, id));
-    return row?.accountId ?? getRowOwnerId(db, supersededRequests, id);
+  async listOwners(db, ids) {
+    const { requestId, accountId } = qualifications;
+    return [
+      ...(await listRowOwners(db, { id: requestId, accountId }, ids)),
+      ...(await listRowOwners(db, supersededRequests, ids)),
+    ];
   },
 
   async listPending({ db }, scope, { cursor, limit }) {
@@ -74,28 +79,32 @@ export const qualificationDecisions: DecisionKind<VerificationRequest, 'verified
     return { ...details, proof: proof && { ...proof, url: getFileUrl(settings, proof.id) } };
   },
 
-  async lockRequest(tx, id) {
-    const [row] = await tx
-      .select()
+  async lockRequests(tx, ids) {
+    const { id, requestId, accountId, name, verifyStatus } = qualifications;
+    const requests = await tx
+      .select({ id: requestId, qualificationId: id, accountId, name, status: verifyStatus })
       .from(qualifications)
-      .where(eq(qualifications.requestId, id))
+      .where(equalsAny(requestId, ids))
       .for('update');
-    const { id: qualificationId, accountId, name, verifyStatus } = requireCurrentVersion(row, id);
-    return { qualificationId, accountId, name, status: verifyStatus };
+    const requestsById = new Map(requests.map((request) => [request.id, request]));
+    for (const requestedId of ids) requireCurrentVersion(requestsById.get(requestedId), requestedId);
+    return requests;
   },
 
-  async applyDecision(tx, { qualificationId, accountId, name }, { status, reason, now }) {
+  async applyDecision(tx, requests, { status, reason, now }) {
+    const ids = requests.map(({ id }) => id);
     await tx
       .update(qualifications)
       .set({ verifyStatus: status, decisionReason: reason })
-      .where(eq(qualifications.id, qualificationId));
-    await createAlerts(tx, now, [
-      {
+      .where(equalsAny(qualifications.requestId, ids));
+    const newAlerts = requests.map(
+      ({ qualificationId, accountId, name }): NewAlert => ({
         accountId,
         kind: `qualification_${status}`,
         body: name,
         targetRoute: `/qualifications/${qualificationId}`,
-      },
-    ]);
+      }),
+    );
+    await createAlerts(tx, now, newAlerts);
   },
 };

@@ -1,9 +1,10 @@
-import type { Application, ApplicationStatus } from '@sonbit/contract/jobs';
+import type { ApplicationStatus } from '@sonbit/contract/jobs';
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Executor } from '../../database/connection';
+import { equalsAny } from '../../database/queries';
+import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { createAlerts } from '../alerts/alerts';
-import { getRowOwnerId } from '../auth/accounts';
+import { createAlerts, type NewAlert } from '../alerts/alerts';
+import { listRowOwners } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { getApplication } from './applications';
@@ -11,12 +12,15 @@ import { applications, jobs } from './tables';
 
 const PENDING_STATUSES: ApplicationStatus[] = ['submitted', 'viewed', 'interview'];
 
-async function getApplicationById(db: Executor, id: string): Promise<Application> {
-  return getApplication(db, await getRowOwnerId(db, applications, id), id);
+interface LockedApplication {
+  id: string;
+  accountId: string;
+  status: ApplicationStatus;
+  job: { title: string; employerName: string };
 }
 
 export const applicationDecisions: DecisionKind<
-  Application,
+  LockedApplication,
   'viewed' | 'interview' | 'offered' | 'declined'
 > = {
   name: 'application',
@@ -27,7 +31,7 @@ export const applicationDecisions: DecisionKind<
     offered: PENDING_STATUSES,
     declined: PENDING_STATUSES,
   },
-  getOwnerId: (db, id) => getRowOwnerId(db, applications, id),
+  listOwners: (db, ids) => listRowOwners(db, applications, ids),
 
   async listPending({ db }, scope, { cursor, limit }) {
     const { id, status, createdAt } = applications;
@@ -51,15 +55,35 @@ export const applicationDecisions: DecisionKind<
     return buildPage(rows, { limit, getSortKey: (row) => [row.createdAt, row.id], toItem: (row) => row });
   },
 
-  getDetails: ({ db }, id) => getApplicationById(db, id),
-  // Every write to an application holds its account's lock.
-  lockRequest: getApplicationById,
+  async getDetails({ db }, id) {
+    const [owner] = await listRowOwners(db, applications, [id]);
+    return getApplication(db, requireFound(owner).accountId, id);
+  },
 
-  async applyDecision(tx, { id, accountId, job }, { status, reason, now }) {
-    await tx.update(applications).set({ status, decisionReason: reason }).where(eq(applications.id, id));
-    const body = `${job.title} · ${job.employerName}`;
-    await createAlerts(tx, now, [
-      { accountId, kind: `application_${status}`, body, targetRoute: `/applications/${id}` },
-    ]);
+  // Every write to an application holds its account's lock.
+  lockRequests(tx, ids) {
+    const { id, accountId, status } = applications;
+    return tx
+      .select({ id, accountId, status, job: { title: jobs.title, employerName: jobs.employerName } })
+      .from(applications)
+      .innerJoin(jobs, eq(jobs.id, applications.jobId))
+      .where(equalsAny(id, ids));
+  },
+
+  async applyDecision(tx, requests, { status, reason, now }) {
+    const ids = requests.map(({ id }) => id);
+    await tx
+      .update(applications)
+      .set({ status, decisionReason: reason })
+      .where(equalsAny(applications.id, ids));
+    const newAlerts = requests.map(
+      ({ id, accountId, job }): NewAlert => ({
+        accountId,
+        kind: `application_${status}`,
+        body: `${job.title} · ${job.employerName}`,
+        targetRoute: `/applications/${id}`,
+      }),
+    );
+    await createAlerts(tx, now, newAlerts);
   },
 };

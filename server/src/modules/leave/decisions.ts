@@ -1,9 +1,10 @@
 import { dateSchema } from '@sonbit/contract/dates';
 import { and, eq } from 'drizzle-orm';
+import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { createAlerts } from '../alerts/alerts';
-import { getRowOwnerId } from '../auth/accounts';
+import { createAlerts, type NewAlert } from '../alerts/alerts';
+import { listRowOwners } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { selectChargedBalances } from './balances';
@@ -15,7 +16,7 @@ const staffColumns = { staff: accounts.authSubject, name: accounts.displayName }
 export const leaveDecisions: DecisionKind<LeaveRequestRow, 'approved' | 'rejected' | 'cancelled'> = {
   name: 'leave',
   transitions: { approved: ['pending'], rejected: ['pending'], cancelled: ['approved'] },
-  getOwnerId: (db, id) => getRowOwnerId(db, leaveRequests, id),
+  listOwners: (db, ids) => listRowOwners(db, leaveRequests, ids),
 
   async listPending({ db }, scope, { cursor, limit }) {
     const { id, type, start, end, days, halfDayPart, workingDates } = leaveRequests;
@@ -45,17 +46,29 @@ export const leaveDecisions: DecisionKind<LeaveRequestRow, 'approved' | 'rejecte
     return { staff, name, ...toLeaveRequest(request), balances };
   },
 
-  async lockRequest(tx, id) {
-    const [row] = await tx.select().from(leaveRequests).where(eq(leaveRequests.id, id)).for('update');
-    return requireFound(row);
-  },
+  lockRequests: (tx, ids) =>
+    tx
+      .select()
+      .from(leaveRequests)
+      .where(equalsAny(leaveRequests.id, ids))
+      .orderBy(leaveRequests.id)
+      .for('update'),
 
-  async applyDecision(tx, { id, accountId, start, end }, { status, reason, now }) {
-    await tx.update(leaveRequests).set({ status, decisionReason: reason }).where(eq(leaveRequests.id, id));
-    const body = start === end ? start : `${start} – ${end}`;
-    const dates = { type: 'leave', start, end } as const;
-    await createAlerts(tx, now, [
-      { accountId, kind: `leave_${status}`, body, dates, targetRoute: `/leave-requests/${id}` },
-    ]);
+  async applyDecision(tx, requests, { status, reason, now }) {
+    const ids = requests.map(({ id }) => id);
+    await tx
+      .update(leaveRequests)
+      .set({ status, decisionReason: reason })
+      .where(equalsAny(leaveRequests.id, ids));
+    const newAlerts = requests.map(
+      ({ id, accountId, start, end }): NewAlert => ({
+        accountId,
+        kind: `leave_${status}`,
+        body: start === end ? start : `${start} – ${end}`,
+        dates: { type: 'leave', start, end },
+        targetRoute: `/leave-requests/${id}`,
+      }),
+    );
+    await createAlerts(tx, now, newAlerts);
   },
 };

@@ -3,7 +3,8 @@ import { secondsInDay } from 'date-fns/constants';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../../database/connection';
-import { getOnlyRow } from '../../database/queries';
+import { equalsAny } from '../../database/queries';
+import { requireFound } from '../../http/common-errors';
 import { accounts } from '../auth/tables';
 import { issueCertificates } from '../certificates/issue-certificates';
 import { certificates } from '../certificates/tables';
@@ -21,29 +22,34 @@ function getCertifiedSeconds({ start, end }: SessionTime): number | null {
   return durationSec < secondsInDay ? durationSec : null;
 }
 
-export async function issueAttendanceCertificate(
+export async function issueAttendanceCertificates(
   tx: Executor,
-  { id, accountId, programTitle, session }: AttendedBooking,
+  attendedBookings: AttendedBooking[],
   now: Date,
 ): Promise<void> {
-  const { holderName } = getOnlyRow(
-    await tx.select({ holderName: accounts.displayName }).from(accounts).where(eq(accounts.id, accountId)),
-  );
-  await issueCertificates(tx, now, [
-    {
+  const accountIds = attendedBookings.map(({ accountId }) => accountId);
+  const holders = await tx
+    .select({ id: accounts.id, name: accounts.displayName })
+    .from(accounts)
+    .where(equalsAny(accounts.id, accountIds));
+  const namesByAccountId = new Map(holders.map(({ id, name }) => [id, name]));
+  await issueCertificates(
+    tx,
+    now,
+    attendedBookings.map(({ id, accountId, programTitle, session }) => ({
       kind: 'session',
       bookingId: id,
       accountId,
-      holderName,
+      holderName: requireFound(namesByAccountId.get(accountId)),
       title: programTitle,
       earnedAt: new Date(session.start),
       durationSec: getCertifiedSeconds(session),
-    },
-  ]);
+    })),
+  );
 }
 
-export async function withdrawAttendanceCertificate(tx: Executor, bookingId: string): Promise<void> {
-  await tx.delete(certificates).where(eq(certificates.bookingId, bookingId));
+export async function withdrawAttendanceCertificates(tx: Executor, bookingIds: string[]): Promise<void> {
+  await tx.delete(certificates).where(equalsAny(certificates.bookingId, bookingIds));
 }
 
 export async function findAttendanceCertificateId(db: Executor, bookingId: string): Promise<string | null> {

@@ -16,11 +16,12 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { Executor } from '../../database/connection';
 import { findPreviousCreate } from '../../database/idempotency';
+import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { getBooking } from './booking-reads';
 import { trainingErrors } from './errors';
 import { listQuestions } from './programs';
-import { releaseSeat, takeSeat } from './seats';
+import { releaseSeats, takeSeats } from './seats';
 import { toSessionTime } from './sessions';
 import { type BookingRow, bookings, programSessions, programs } from './tables';
 
@@ -89,33 +90,44 @@ export async function createBooking(
     const answers = parseAnswers(await listQuestions(tx, input.programId), input.answers);
     // The insert comes first, so that a duplicate is reported as one even when the session is full.
     const id = await insertBooking(tx, { ...input, accountId, answers, status: 'applied', createdAt: now });
-    await takeSeat(tx, input.sessionId);
+    await takeSeats(tx, [input.sessionId]);
     return id;
   });
   return getBooking(context, accountId, bookingId);
 }
 
-/** Serializes the status changes of the booking that `condition` selects. */
-export async function lockBooking(tx: Executor, condition: SQL | undefined): Promise<LockedBooking> {
-  const [row] = await tx
+/** Serializes the status changes of the bookings that `condition` selects. */
+export async function selectLockedBookings(
+  tx: Executor,
+  condition: SQL | undefined,
+): Promise<LockedBooking[]> {
+  const rows = await tx
     .select({ booking: bookings, session: programSessions, programTitle: programs.title })
     .from(bookings)
     .innerJoin(programSessions, eq(programSessions.id, bookings.sessionId))
     .innerJoin(programs, eq(programs.id, bookings.programId))
     .where(condition)
     .for('update', { of: bookings });
-  const { booking, session, programTitle } = requireFound(row);
-  return { ...booking, session: toSessionTime(session), isSessionCalledOff: session.calledOff, programTitle };
+  return rows.map(({ booking, session, programTitle }) => ({
+    ...booking,
+    session: toSessionTime(session),
+    isSessionCalledOff: session.calledOff,
+    programTitle,
+  }));
 }
 
-export async function changeBookingStatus(
+export async function changeBookingStatuses(
   tx: Executor,
-  booking: LockedBooking,
+  lockedBookings: LockedBooking[],
   change: { status: BookingStatus; decisionReason: string | null },
 ): Promise<void> {
-  await tx.update(bookings).set(change).where(eq(bookings.id, booking.id));
-  if (!holdsSeat(booking.status) && holdsSeat(change.status)) await takeSeat(tx, booking.sessionId);
-  if (holdsSeat(booking.status) && !holdsSeat(change.status)) await releaseSeat(tx, booking.sessionId);
+  const ids = lockedBookings.map(({ id }) => id);
+  await tx.update(bookings).set(change).where(equalsAny(bookings.id, ids));
+  const sessionIds = lockedBookings
+    .filter(({ status }) => holdsSeat(status) !== holdsSeat(change.status))
+    .map(({ sessionId }) => sessionId);
+  if (holdsSeat(change.status)) await takeSeats(tx, sessionIds);
+  else await releaseSeats(tx, sessionIds);
 }
 
 export async function cancelBooking(
@@ -124,11 +136,15 @@ export async function cancelBooking(
   bookingId: string,
 ): Promise<Booking> {
   await context.db.transaction(async (tx) => {
-    const booking = await lockBooking(tx, and(eq(bookings.id, bookingId), eq(bookings.accountId, accountId)));
+    const [row] = await selectLockedBookings(
+      tx,
+      and(eq(bookings.id, bookingId), eq(bookings.accountId, accountId)),
+    );
+    const booking = requireFound(row);
     if (booking.status === 'cancelled') return;
     if (!canCancelBooking(booking, context.clock.now()))
       throw trainingErrors.create('booking_not_cancellable');
-    await changeBookingStatus(tx, booking, { status: 'cancelled', decisionReason: null });
+    await changeBookingStatuses(tx, [booking], { status: 'cancelled', decisionReason: null });
   });
   return getBooking(context, accountId, bookingId);
 }

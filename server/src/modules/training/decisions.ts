@@ -6,12 +6,12 @@ import type { Executor } from '../../database/connection';
 import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { buildCursorCondition, buildPage } from '../../http/pagination';
-import { createAlerts } from '../alerts/alerts';
-import { getRowOwnerId } from '../auth/accounts';
+import { createAlerts, type NewAlert } from '../alerts/alerts';
+import { listRowOwners } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
-import { issueAttendanceCertificate, withdrawAttendanceCertificate } from './attendance-certificates';
-import { changeBookingStatus, type LockedBooking, lockBooking } from './booking-writes';
+import { issueAttendanceCertificates, withdrawAttendanceCertificates } from './attendance-certificates';
+import { changeBookingStatuses, type LockedBooking, selectLockedBookings } from './booking-writes';
 import { trainingErrors } from './errors';
 import { lockBookings, lockSessions } from './locks';
 import { listRoster } from './roster';
@@ -55,7 +55,7 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
     rejected: ['applied', 'confirmed'],
     attended: ['confirmed'],
   },
-  getOwnerId: (db, id) => getRowOwnerId(db, bookings, id),
+  listOwners: (db, ids) => listRowOwners(db, bookings, ids),
 
   async listPending({ db, clock }, scope, { cursor, limit }) {
     const now = clock.now();
@@ -87,33 +87,33 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
     return { ...summary, ...details };
   },
 
-  async lockSharedRows(tx, ids) {
-    const lockedBookings = await lockBookings(tx, equalsAny(bookings.id, ids));
-    await lockSessions(
-      tx,
-      lockedBookings.map(({ sessionId }) => sessionId),
-    );
+  async lockRequests(tx, ids) {
+    const isRequested = equalsAny(bookings.id, ids);
+    const sessionIds = (await lockBookings(tx, isRequested)).map(({ sessionId }) => sessionId);
+    await lockSessions(tx, sessionIds);
+    return selectLockedBookings(tx, isRequested);
   },
 
-  lockRequest: (tx, id) => lockBooking(tx, eq(bookings.id, id)),
+  async applyDecision(tx, requests, { status, reason, now }) {
+    for (const { id, session, isSessionCalledOff } of requests) {
+      if (isSessionCalledOff) throw trainingErrors.create('session_called_off');
+      if (status === 'attended' && !hasSessionStarted(session, now))
+        throw trainingErrors.create('session_not_started', { id });
+    }
 
-  async applyDecision(tx, booking, { status, reason, now }) {
-    const { id, accountId, programTitle, session } = booking;
-    if (booking.isSessionCalledOff) throw trainingErrors.create('session_called_off');
-    if (status === 'attended' && !hasSessionStarted(session, now))
-      throw trainingErrors.create('session_not_started', { id });
-
-    await changeBookingStatus(tx, booking, { status, decisionReason: reason });
-    if (status === 'attended') await issueAttendanceCertificate(tx, booking, now);
-    if (booking.status === 'attended') await withdrawAttendanceCertificate(tx, id);
-    await createAlerts(tx, now, [
-      {
-        accountId,
+    const ids = requests.map(({ id }) => id);
+    await changeBookingStatuses(tx, requests, { status, decisionReason: reason });
+    if (status === 'attended') await issueAttendanceCertificates(tx, requests, now);
+    else await withdrawAttendanceCertificates(tx, ids);
+    const newAlerts = requests.map(
+      (booking): NewAlert => ({
+        accountId: booking.accountId,
         kind: booking.status === 'attended' ? 'attendance_withdrawn' : `booking_${status}`,
-        body: programTitle,
-        dates: { type: 'session', ...session },
-        targetRoute: `/bookings/${id}`,
-      },
-    ]);
+        body: booking.programTitle,
+        dates: { type: 'session', ...booking.session },
+        targetRoute: `/bookings/${booking.id}`,
+      }),
+    );
+    await createAlerts(tx, now, newAlerts);
   },
 };

@@ -16,7 +16,7 @@ import {
 } from '../../../test/training';
 import type { Executor } from '../../database/connection';
 import { lockSessions } from './locks';
-import { takeSeat } from './seats';
+import { takeSeats } from './seats';
 import { bookings, programSessions } from './tables';
 
 const WAIT_TIMEOUT_MS = 15_000;
@@ -83,7 +83,7 @@ it('calls off a booking that commits while the import waits for its session', as
   async function insertBooking(tx: Executor) {
     const values = { ...buildBookingBody(program), accountId: member.account.id, answers: [] };
     await tx.insert(bookings).values({ ...values, status: 'applied', createdAt: server.clock.now() });
-    await takeSeat(tx, values.sessionId);
+    await takeSeats(tx, [values.sessionId]);
   }
   await runBehindLock(insertBooking, [callSessionOff]);
   expect(await server.context.db.select().from(bookings)).toMatchObject([{ status: 'cancelled' }]);
