@@ -40,6 +40,16 @@ it('replaces and verifies the address', async () => {
   expect(await signIn(OLD_EMAIL)).toBe('400 wrong_email_or_password');
 });
 
+it('keeps the count of wrong codes across the change', async () => {
+  await requestChange();
+  const wrongCode = { email: 'other@example.com' };
+  await Promise.all(Array.from({ length: 9 }, () => confirmChange(wrongCode)));
+  await confirmChange();
+
+  expect(await confirmChange(wrongCode)).toBe('400 wrong_code');
+  expect(await confirmChange(wrongCode)).toBe('429 too_many_code_attempts');
+});
+
 it('keeps the address until the code is entered', async () => {
   await requestChange();
 

@@ -10,7 +10,7 @@ import { redeemCode, revokeCodes } from './codes';
 import { authErrors } from './errors';
 import { runWithPassword } from './password-check';
 import { accounts } from './tables';
-import { countCodeRequest } from './throttle';
+import { copyCodeAttempts, countCodeRequest } from './throttle';
 
 /** Mails a code to `email`. The account keeps its address until `confirmEmailChange`. */
 export async function requestEmailChange(
@@ -56,8 +56,14 @@ export async function confirmEmailChange(
   account: Account,
   { email: newEmail, code }: { email: string; code: string },
 ): Promise<Account> {
-  await redeemCode(context, { email: account.authSubject, purpose: 'change-email', newEmail, code }, (tx) =>
-    replaceEmail(tx, account.id, newEmail),
+  const previousSubject = account.authSubject;
+  await redeemCode(
+    context,
+    { email: previousSubject, purpose: 'change-email', newEmail, code },
+    async (tx) => {
+      await replaceEmail(tx, account.id, newEmail);
+      await copyCodeAttempts(tx, context.settings, { previousSubject, newSubject: newEmail });
+    },
   );
   return getAccount(context.db, account.id);
 }

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { and, count, eq, gt, max } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { insertInBatches } from '../../database/batches';
 import type { Executor } from '../../database/connection';
 import { getOnlyRow, lockKey } from '../../database/queries';
 import type { ApiError } from '../../http/api-error';
@@ -83,6 +84,21 @@ export function runThrottled<Result>(
 
 export async function countCodeRequest(context: AppContext, authSubject: string): Promise<void> {
   await runThrottled(context, { action: 'send-code', authSubject }, async () => undefined);
+}
+
+/** Gives an account's new address the wrong codes of its previous one, so that a change resets no count. */
+export async function copyCodeAttempts(
+  tx: Executor,
+  settings: Settings,
+  { previousSubject, newSubject }: { previousSubject: string; newSubject: string },
+): Promise<void> {
+  const { subjectHash, action, attemptedAt } = throttledAttempts;
+  const attempts = await tx
+    .select({ action, attemptedAt })
+    .from(throttledAttempts)
+    .where(and(eq(subjectHash, hashSubject(settings, previousSubject)), eq(action, 'check-code')));
+  const copies = attempts.map((attempt) => ({ ...attempt, subjectHash: hashSubject(settings, newSubject) }));
+  await insertInBatches(tx, throttledAttempts, copies);
 }
 
 /** Clears one action's count, or every count when `action` is omitted. */
