@@ -51,6 +51,23 @@ it('does not alert someone who has finished when the due date changes', async ()
   expect(await listAlerts(staff)).toMatchObject([{ kind: 'course_assigned' }]);
 });
 
+it('gives a key other content while nobody has finished it', async () => {
+  const staff = await createStaff(server);
+  await importAssignment(staff);
+  await importAssignment(staff, { course: undefined, material: 'intro' });
+  expect(await getCourse(staff)).toMatchObject({ assignment: null });
+});
+
+it('refuses other content for a key that someone has finished', async () => {
+  const staff = await createStaff(server);
+  await importAssignment(staff);
+  await completeLessons(staff, (await getCourse(staff)).lessonIds);
+  await expect(importAssignment(staff, { course: undefined, material: 'intro' })).rejects.toThrow(
+    'material: People have finished "first"',
+  );
+  expect(await getCourse(staff)).toMatchObject({ assignment: { completedAt: expect.any(String) } });
+});
+
 it('alerts a colleague to whom the key is reassigned', async () => {
   const staff = await createStaff(server);
   const colleague = await createStaff(server, { organization: staff.organization });

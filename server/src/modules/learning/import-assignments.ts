@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { equalsAny } from '../../database/queries';
 import type { ImportRun, ImportSection } from '../../import/section';
 import { upsertRecords } from '../../import/upsert';
@@ -43,9 +43,27 @@ function warnOfEmptyGroups(run: ImportRun, records: AssignmentRecord[], staff: S
   }
 }
 
+/** Other content would replace the rows of those who have finished, which are the organization's training record. */
+async function rejectFinishedAssignments(
+  run: ImportRun,
+  results: ImportedAssignment[],
+  ids: string[],
+): Promise<void> {
+  const finishedRows = await run.tx
+    .selectDistinct({ id: assignees.assignmentId })
+    .from(assignees)
+    .where(and(equalsAny(assignees.assignmentId, ids), isNotNull(assignees.completedAt)));
+  const finishedIds = new Set(finishedRows.map(({ id }) => id));
+  for (const { source, values } of results.filter(({ id }) => finishedIds.has(id))) {
+    const message = `People have finished "${values.key}", so it cannot assign other content. Use a new key`;
+    run.reportError(source, [values.courseId ? 'course' : 'material'], message);
+  }
+}
+
 async function applyChanges(run: ImportRun, results: ImportedAssignment[]): Promise<void> {
   const { tx, now } = run;
   const idsWithNewContent = listChangedIds(results, ['courseId', 'materialId']);
+  await rejectFinishedAssignments(run, results, idsWithNewContent);
   await tx.delete(assignees).where(equalsAny(assignees.assignmentId, idsWithNewContent));
   await reopenOutdatedAssignees(tx, listChangedIds(results, ['countsFrom']));
   await tx
