@@ -17,8 +17,11 @@ export interface DatabaseOptions {
 }
 
 export const ADVISORY_LOCKS = { migration: 1, import: 2, completion: 3 };
-/** A statement, because connection poolers refuse `lock_timeout` as a startup parameter. */
-export const SESSION_SETUP_STATEMENT = "set lock_timeout = '5s'";
+/**
+ * A statement, because connection poolers refuse these as startup parameters. On tables without statistics,
+ * PostgreSQL would spend far longer compiling a query with JIT than running it.
+ */
+export const SESSION_SETUP_STATEMENT = "set lock_timeout = '5s'; set jit = off";
 
 const POOL_SIZE = 10;
 // Transactions can all be waiting for one lock, so they never get the whole pool.
