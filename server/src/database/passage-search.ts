@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import { toUnqualifiedNames } from './columns';
 import type { IndexLookup, TextSearch } from './text-search';
 
 // The search index for long texts. A page of English holds nearly every pair of letters, so the pairs of
@@ -6,11 +7,13 @@ import type { IndexLookup, TextSearch } from './text-search';
 
 const MIN_NGRAM_BYTES = 3;
 
-/** Every run of three Latin letters in `search_text`, and every CJK character and adjacent pair. */
-export const PASSAGE_NGRAMS = sql`(split_passage_ngrams(search_text) collate "C")`;
+/** Every run of three Latin letters in `searchText`, and every CJK character and adjacent pair. */
+export function buildPassageNgrams(searchText: Column): SQL {
+  return sql`(split_passage_ngrams(${toUnqualifiedNames(searchText)}) collate "C")`;
+}
 
 export const PASSAGE_LOOKUP: IndexLookup = {
-  condition: sql`${PASSAGE_NGRAMS} @> array(
+  buildCondition: (searchText) => sql`${buildPassageNgrams(searchText)} @> array(
     select unnest(split_passage_ngrams(word)) from unnest(${sql.placeholder('words')}::text[]) word
   )`,
   scanRowCount: 1000,

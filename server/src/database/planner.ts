@@ -1,8 +1,13 @@
-import { sql, type Table } from 'drizzle-orm';
+import { type Column, sql, type Table } from 'drizzle-orm';
+import { toUnqualifiedNames } from './columns';
 import type { Executor } from './connection';
 
 /** Call after a bulk write, so that plans do not depend on when autovacuum runs. */
-export async function updateStatistics(tx: Executor, table: Table, columnNames: string[]): Promise<void> {
-  const columns = columnNames.map((name) => sql.identifier(name));
-  await tx.execute(sql`analyze ${table} (${sql.join(columns, sql`, `)})`);
+export async function updateStatistics<Name extends string>(
+  tx: Executor,
+  table: Table & Record<NoInfer<Name>, Column>,
+  columnNames: Name[],
+): Promise<void> {
+  const columns = columnNames.map((name) => table[name]);
+  await tx.execute(sql`analyze ${table} (${toUnqualifiedNames(...columns)})`);
 }

@@ -1,12 +1,11 @@
 import { splitSearchWords } from '@sonbit/contract/search';
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
-import { type IndexBuilder, index } from 'drizzle-orm/pg-core';
+import { type Column, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { type IndexBuilder, index, type PgTable } from 'drizzle-orm/pg-core';
+import { toUnqualifiedNames } from './columns';
 
-// The contract's search rule, over a table's `search_text` column.
+// The contract's search rule, over a table's `searchText` column.
 // pg_trgm is not used because it cannot look up one or two characters, and depends on the database's locale.
 
-/** Every character of `search_text`, and every adjacent pair. A migration defines `split_bigrams`. */
-const INDEXED_NGRAMS = sql`((string_to_array(search_text, null) || split_bigrams(search_text)) collate "C")`;
 // Every lookup reads the index's whole pending list, but without one an import takes much longer.
 const PENDING_LIST_LIMIT_KB = 256;
 
@@ -17,23 +16,30 @@ export interface TextSearch {
   ngrams: string[];
 }
 
-export const MATCHES_SEARCH = buildSearchCondition(sql`search_text`);
-
 /** How a search uses a table's search index. */
 export interface IndexLookup {
   /** Selects, by the index, at least the rows that match. */
-  condition: SQL;
+  buildCondition(searchText: Column): SQL;
   /** The number of rows that are read in order before the index is used. */
   scanRowCount: number;
 }
 
+/** Every character of `searchText`, and every adjacent pair. A migration defines `split_bigrams`. */
+function buildIndexedNgrams(searchText: Column): SQL {
+  const text = toUnqualifiedNames(searchText);
+  return sql`((string_to_array(${text}, null) || split_bigrams(${text})) collate "C")`;
+}
+
 const BIGRAM_LOOKUP: IndexLookup = {
-  condition: sql`${INDEXED_NGRAMS} @> ${sql.placeholder('ngrams')}::text[]`,
+  buildCondition: (searchText) =>
+    sql`${buildIndexedNgrams(searchText)} @> ${sql.placeholder('ngrams')}::text[]`,
   scanRowCount: 250,
 };
 
+export type SearchableTable = PgTable & Record<'id' | 'searchText', Column>;
+
 export interface RowSelection {
-  table: SQL;
+  table: SearchableTable;
   condition: SQL | undefined;
   /** Unqualified columns, in an order that an index provides. */
   order: SQL;
@@ -44,9 +50,9 @@ export interface RowSelection {
   lookup?: IndexLookup;
 }
 
-export function createSearchIndex(tableName: string): IndexBuilder {
+export function createSearchIndex(tableName: string, searchText: Column): IndexBuilder {
   return index(`${tableName}_search_index`)
-    .using('gin', INDEXED_NGRAMS)
+    .using('gin', buildIndexedNgrams(searchText))
     .with({ gin_pending_list_limit: PENDING_LIST_LIMIT_KB });
 }
 
@@ -102,6 +108,8 @@ export function selectFirstRows({
   const fromOrderedRows = sql`from ${table} where ${condition} order by ${order}`;
   if (!isSearch) return sql`select * ${fromOrderedRows} limit ${hideFromPlanner(limit)}`;
 
+  const id = toUnqualifiedNames(table.id);
+  const matchesSearch = buildSearchCondition(toUnqualifiedNames(table.searchText));
   const scanRowCount = hideFromPlanner(lookup.scanRowCount);
   const needsLookup = sql`(select count(*) from scanned_matches) < ${limit}
     and exists (select ${fromOrderedRows} offset ${scanRowCount})`;
@@ -109,12 +117,12 @@ export function selectFirstRows({
   return sql`
     with scanned_matches as (
       select * from (select * ${fromOrderedRows} limit ${scanRowCount}) scanned
-      where ${MATCHES_SEARCH} limit ${limit}
+      where ${matchesSearch} limit ${limit}
     )
     select * from scanned_matches
     union all
     select * from ${table}
-    where ${needsLookup} and ${lookup.condition} and ${MATCHES_SEARCH} and (${condition}) is true
-      and id not in (select id from scanned_matches)
+    where ${needsLookup} and ${lookup.buildCondition(table.searchText)} and ${matchesSearch}
+      and (${condition}) is true and ${id} not in (select ${id} from scanned_matches)
     order by ${order} limit ${limit}`;
 }

@@ -99,6 +99,6 @@ export const materialsSection: ImportSection<MaterialRow> = {
       run,
       newlyArchived.map(({ id }) => id),
     );
-    await updateStatistics(run.tx, materials, ['archived', 'org_id', 'type']);
+    await updateStatistics(run.tx, materials, ['archived', 'orgId', 'type']);
   },
 };

@@ -49,5 +49,5 @@ export async function replacePassages(
 /** Call after writing passages: every search reads the index's whole pending list. */
 export async function optimizePassageIndex(db: Executor): Promise<void> {
   await db.execute(sql`select gin_clean_pending_list(${PASSAGE_SEARCH_INDEX}::regclass)`);
-  await updateStatistics(db, passages, ['org_id', 'type', 'sort_index']);
+  await updateStatistics(db, passages, ['orgId', 'type', 'sortIndex']);
 }

@@ -18,7 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { createIdColumn, createTimestampColumn } from '../../database/columns';
-import { PASSAGE_NGRAMS } from '../../database/passage-search';
+import { buildPassageNgrams } from '../../database/passage-search';
 import { createSearchIndex } from '../../database/text-search';
 import { accounts, createAccountIdColumn, organizations } from '../auth/tables';
 import { files } from '../files/tables';
@@ -58,7 +58,7 @@ export const materials = pgTable(
     index().on(table.orgId, table.sortIndex).where(sql`not archived`),
     index().on(table.orgId, table.type, table.sortIndex).where(sql`not archived`),
     unique('materials_archived_unique').on(table.id, table.archived),
-    createSearchIndex('materials'),
+    createSearchIndex('materials', table.searchText),
     index().on(table.fileId),
     index('materials_restricted_index').on(table.id).where(IS_RESTRICTED_MATERIAL),
   ],
@@ -141,7 +141,7 @@ export const passages = pgTable(
     primaryKey({ columns: [table.materialId, table.ordinal] }),
     index().on(table.orgId, table.sortIndex, table.ordinal),
     index().on(table.orgId, table.type, table.sortIndex, table.ordinal),
-    index(PASSAGE_SEARCH_INDEX).using('gin', PASSAGE_NGRAMS),
+    index(PASSAGE_SEARCH_INDEX).using('gin', buildPassageNgrams(table.searchText)),
   ],
 );
 
@@ -157,7 +157,7 @@ export const courses = pgTable(
   (table) => [
     unique('courses_key_unique').on(table.key, table.orgId).nullsNotDistinct(),
     index().on(table.orgId, table.sortIndex).where(sql`not archived`),
-    createSearchIndex('courses'),
+    createSearchIndex('courses', table.searchText),
     index().on(table.coverFileId),
   ],
 );

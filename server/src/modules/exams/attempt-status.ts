@@ -1,6 +1,6 @@
 import { addSeconds } from 'date-fns/addSeconds';
 import { type SQL, sql } from 'drizzle-orm';
-import type { AttemptRow } from './tables';
+import { type AttemptRow, examAttempts } from './tables';
 
 // An attempt is graded once it is submitted, or once its deadline and the grace period have passed.
 // That depends only on the time, so no job has to close abandoned attempts.
@@ -19,5 +19,6 @@ export function getGradedAt(
 /** `getGradedAt(...) !== null` as a condition on `exam_attempts`. */
 export function buildGradedCondition(now: SQL | Date): SQL {
   const gracePeriod = sql.raw(`interval '${GRACE_PERIOD_SECONDS} seconds'`);
-  return sql`(submitted_at is not null or coalesce(deadline + ${gracePeriod} < ${now}, false))`;
+  const { submittedAt, deadline } = examAttempts;
+  return sql`(${submittedAt} is not null or coalesce(${deadline} + ${gracePeriod} < ${now}, false))`;
 }

@@ -72,6 +72,6 @@ export const jobsSection: ImportSection<z.infer<typeof rowSchema>> = {
       return [{ source: row, values: { ...fields, ownerId, searchText: buildJobSearchText(fields) } }];
     });
     await upsertRecords(run, jobs, { label: 'jobs', keyColumns: ['key'], records });
-    await updateStatistics(run.tx, jobs, ['archived', 'region', 'employment', 'shift', 'salary_krw']);
+    await updateStatistics(run.tx, jobs, ['archived', 'region', 'employment', 'shift', 'salaryKrw']);
   },
 };

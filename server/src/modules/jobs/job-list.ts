@@ -4,6 +4,7 @@ import { isJobOpen, type JobFilters, type JobQuery, type JobSummary } from '@son
 import type { Page } from '@sonbit/contract/pagination';
 import { and, asc, desc, isNull, not, type SQL, sql } from 'drizzle-orm';
 import * as z from 'zod';
+import { toUnqualifiedNames } from '../../database/columns';
 import type { Database } from '../../database/connection';
 import { parseTextSearch, selectFirstRows, type TextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
@@ -36,15 +37,10 @@ interface JobRange {
 /** Selects the first `limit` jobs that satisfy `condition` and match the statement's `TextSearch`. */
 function buildFirstMatchesCondition(condition: SQL | undefined, { direction, limit }: JobRange): SQL {
   const { buildOrder } = DIRECTIONS[direction];
-  const order = sql`${buildOrder(sql`closes_on`)}, ${buildOrder(sql`id`)}`;
-  const matches = selectFirstRows({
-    table: sql`${jobs}`,
-    condition,
-    order,
-    limit: sql`${limit}`,
-    isSearch: true,
-  });
-  return sql`${jobs.id} = any(array(select id from (${matches}) matches))`;
+  const id = toUnqualifiedNames(jobs.id);
+  const order = sql`${buildOrder(toUnqualifiedNames(jobs.closesOn))}, ${buildOrder(id)}`;
+  const matches = selectFirstRows({ table: jobs, condition, order, limit: sql`${limit}`, isSearch: true });
+  return sql`${jobs.id} = any(array(select ${id} from (${matches}) matches))`;
 }
 
 function selectJobRange(db: Database, accountId: string, range: JobRange): Promise<JobSummary[]> {

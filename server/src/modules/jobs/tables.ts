@@ -34,7 +34,7 @@ export const jobs = pgTable(
     index().on(table.shift),
     index().on(table.salaryKrw),
     index().on(table.ownerId),
-    createSearchIndex('jobs'),
+    createSearchIndex('jobs', table.searchText),
   ],
 );
 

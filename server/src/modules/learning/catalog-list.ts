@@ -7,7 +7,7 @@ import { definePreparedQuery } from '../../database/queries';
 import { parseTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { CatalogTable } from '../catalog/tables';
-import { CATALOG_ORDER, type CatalogRange, selectCatalogRange } from './catalog-order';
+import { buildCatalogOrder, type CatalogRange, selectCatalogRange } from './catalog-order';
 import { getViewerValues } from './catalog-sql';
 import { getStudyPlan, type StudyPlan } from './study-plan';
 
@@ -56,7 +56,7 @@ export function defineCatalogList<Row extends { id: string }, Summary>(
       db
         .select({ sortIndex: sql`${table.sortIndex}`.mapWith(Number), fields: rowJson })
         .from(rows)
-        .orderBy(CATALOG_ORDER)
+        .orderBy(buildCatalogOrder(table))
         .prepare(`${mode}_${name}`),
     );
   };

@@ -1,5 +1,6 @@
 import { and, eq, gt, isNull, not, type SQL, sql } from 'drizzle-orm';
-import { MATCHES_SEARCH, selectFirstRows } from '../../database/text-search';
+import { toUnqualifiedNames } from '../../database/columns';
+import { buildSearchCondition, selectFirstRows } from '../../database/text-search';
 import { isVisibleTo } from '../catalog/access';
 import type { CatalogTable } from '../catalog/tables';
 import { VIEWER } from './catalog-sql';
@@ -14,12 +15,12 @@ export interface CatalogRange {
   isSearch?: boolean;
 }
 
-export const CATALOG_ORDER = sql`pinned_position, sort_index`;
+/** Sorts the rows of `selectCatalogRange`: the pinned ones, and then the latest imports. */
+export function buildCatalogOrder(table: CatalogTable): SQL {
+  return sql`pinned_position, ${toUnqualifiedNames(table.sortIndex)}`;
+}
 
-/**
- * Returns a subquery, with the name and columns of `table`, of the visible rows in `range`.
- * `CATALOG_ORDER` sorts them: the pinned ones, and then the latest imports.
- */
+/** Returns a subquery, with the name and columns of `table`, of the visible rows in `range`. */
 export function selectCatalogRange(
   table: CatalogTable,
   { pinnedIdsName, limit, after, filter, isSearch }: CatalogRange,
@@ -29,12 +30,12 @@ export function selectCatalogRange(
     isVisibleTo(table, VIEWER),
     filter,
     after && gt(sql`pinned_position`, after.pinnedCount),
-    isSearch ? MATCHES_SEARCH : undefined,
+    isSearch ? buildSearchCondition(table.searchText) : undefined,
   );
   // The rows of one audience are one index range, which holds no other organization's rows.
   const selectLatestRows = (isInAudience: SQL): SQL =>
     selectFirstRows({
-      table: sql`${table}`,
+      table,
       condition: and(
         not(table.archived),
         isInAudience,
@@ -42,7 +43,7 @@ export function selectCatalogRange(
         filter,
         after && gt(table.sortIndex, after.sortIndex),
       ),
-      order: sql`org_id, sort_index`,
+      order: toUnqualifiedNames(table.orgId, table.sortIndex),
       limit,
       isSearch,
     });
@@ -56,6 +57,6 @@ export function selectCatalogRange(
     )
     union all select *, null from (${selectLatestRows(isNull(table.orgId))}) public_rows
     union all select *, null from (${selectLatestRows(eq(table.orgId, VIEWER.orgId))}) own_rows
-    order by ${CATALOG_ORDER} limit ${limit}
+    order by ${buildCatalogOrder(table)} limit ${limit}
   ) ${table}`;
 }

@@ -15,7 +15,7 @@ import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
 import { isDueFor } from '../review/conditions';
 import { reviewItems } from '../review/tables';
-import { CATALOG_ORDER, selectCatalogRange } from './catalog-order';
+import { buildCatalogOrder, selectCatalogRange } from './catalog-order';
 import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
 import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
 import { COURSE_JSON, toCourseSummary } from './course-summary';
@@ -81,8 +81,12 @@ const getAccountStateQuery = definePreparedQuery((db) =>
 const getListsQuery = definePreparedQuery((db) =>
   db
     .select({
-      courseRows: toJsonArray(selectValue(COURSE_JSON).from(COURSE_RANGE).orderBy(CATALOG_ORDER)),
-      materialRows: toJsonArray(selectValue(MATERIAL_JSON).from(MATERIAL_RANGE).orderBy(CATALOG_ORDER)),
+      courseRows: toJsonArray(
+        selectValue(COURSE_JSON).from(COURSE_RANGE).orderBy(buildCatalogOrder(courses)),
+      ),
+      materialRows: toJsonArray(
+        selectValue(MATERIAL_JSON).from(MATERIAL_RANGE).orderBy(buildCatalogOrder(materials)),
+      ),
     })
     .from(accounts)
     .where(eq(accounts.id, ACCOUNT_ID))

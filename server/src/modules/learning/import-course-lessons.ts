@@ -54,7 +54,7 @@ export async function replaceLessons(
     })),
   );
   await insertInBatches(run.tx, courseLessons, rows);
-  await updateStatistics(run.tx, courseLessons, ['course_id', 'material_id', 'archived']);
+  await updateStatistics(run.tx, courseLessons, ['courseId', 'materialId', 'archived']);
 }
 
 /** Runs after all sections, so that archiving a lesson and adding its replacement completes nothing. */

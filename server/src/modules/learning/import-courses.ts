@@ -118,7 +118,7 @@ export const coursesSection: ImportSection<z.infer<typeof rowSchema>> = {
         affectedCourses.map(({ id }) => id),
       ),
     );
-    await updateStatistics(run.tx, courses, ['archived', 'org_id']);
+    await updateStatistics(run.tx, courses, ['archived', 'orgId']);
     await importExams(run, results);
     await importPractice(run, results);
     await warnOfExamOverlap(run, results);

@@ -4,7 +4,7 @@ import { and, eq, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
 import { hasIndexedNgram, PASSAGE_LOOKUP } from '../../database/passage-search';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue } from '../../database/subqueries';
-import { MATCHES_SEARCH } from '../../database/text-search';
+import { buildSearchCondition } from '../../database/text-search';
 import { IS_RESTRICTED_MATERIAL, materials, passages } from '../catalog/tables';
 import {
   AFTER_SORT_INDEX,
@@ -14,7 +14,8 @@ import {
   toPlaceholderValues,
 } from './search-source';
 
-const PASSAGE_ORDER = sql`sort_index, ordinal`;
+const SORT_COLUMNS = [passages.sortIndex, passages.ordinal];
+const MATCHES_SEARCH = buildSearchCondition(passages.searchText);
 const IS_AFTER_KEY = sql`(${passages.sortIndex}, ${passages.ordinal}) > (${AFTER_SORT_INDEX}, ${sql.placeholder('ordinal')}::bigint)`;
 const IS_READABLE = notInArray(
   passages.materialId,
@@ -36,21 +37,24 @@ const PASSAGE_JSON = buildJsonObject({
 });
 
 function definePassageQueries(name: string, filter?: SQL) {
-  const table = sql`${passages}`;
-  const order = PASSAGE_ORDER;
+  const selection = { table: passages, sortColumns: SORT_COLUMNS };
   const condition = and(IS_AFTER_KEY, IS_READABLE, filter);
   const defineQuery = (statementName: string, rows: SQL) =>
     definePreparedQuery((db) =>
-      db.select({ row: PASSAGE_JSON }).from(rows).orderBy(order).prepare(statementName),
+      db
+        .select({ row: PASSAGE_JSON })
+        .from(rows)
+        .orderBy(...SORT_COLUMNS)
+        .prepare(statementName),
     );
   return {
     getLookupQuery: defineQuery(
       `search_${name}`,
-      selectAudienceRows({ table, order, condition, isSearch: true, lookup: PASSAGE_LOOKUP }),
+      selectAudienceRows({ ...selection, condition, isSearch: true, lookup: PASSAGE_LOOKUP }),
     ),
     getScanQuery: defineQuery(
       `scan_${name}`,
-      selectAudienceRows({ table, order, condition: and(condition, MATCHES_SEARCH) }),
+      selectAudienceRows({ ...selection, condition: and(condition, MATCHES_SEARCH) }),
     ),
   };
 }

@@ -1,8 +1,14 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { SearchResult } from '@sonbit/contract/lesson-search';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { toUnqualifiedNames } from '../../database/columns';
 import type { Database } from '../../database/connection';
-import { type RowSelection, selectFirstRows, type TextSearch } from '../../database/text-search';
+import {
+  type RowSelection,
+  type SearchableTable,
+  selectFirstRows,
+  type TextSearch,
+} from '../../database/text-search';
 import { VIEWER } from './catalog-sql';
 
 /** Orders the results of one source, ascending. */
@@ -45,19 +51,25 @@ export function toPlaceholderValues(query: SourceQuery): Record<string, unknown>
   };
 }
 
+interface AudienceSelection extends Omit<RowSelection, 'order' | 'limit'> {
+  table: SearchableTable & { orgId: Column };
+  sortColumns: Column[];
+}
+
 /** Returns a subquery, named as the table, of its first rows that are public or of the viewer's organization. */
-export function selectAudienceRows({ condition, order, ...selection }: Omit<RowSelection, 'limit'>): SQL {
+export function selectAudienceRows({ condition, sortColumns, ...selection }: AudienceSelection): SQL {
+  const { orgId } = selection.table;
   const limit = sql`${sql.placeholder('rowLimit')}::int`;
   const selectIndexRange = (isInAudience: SQL): SQL =>
     selectFirstRows({
       ...selection,
       condition: and(isInAudience, condition),
-      order: sql`org_id, ${order}`,
+      order: toUnqualifiedNames(orgId, ...sortColumns),
       limit,
     });
   return sql`(
-    select * from (${selectIndexRange(sql`org_id is null`)}) public_rows
-    union all select * from (${selectIndexRange(sql`org_id = ${VIEWER.orgId}`)}) own_rows
-    order by ${order} limit ${limit}
+    select * from (${selectIndexRange(isNull(orgId))}) public_rows
+    union all select * from (${selectIndexRange(eq(orgId, VIEWER.orgId))}) own_rows
+    order by ${toUnqualifiedNames(...sortColumns)} limit ${limit}
   ) ${selection.table}`;
 }

@@ -1,6 +1,6 @@
 import { isContentLocked } from '@sonbit/contract/access';
 import { MATERIAL_TYPES } from '@sonbit/contract/learning';
-import { and, eq, gt, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject } from '../../database/subqueries';
 import { type CatalogTable, courses, materials } from '../catalog/tables';
@@ -23,9 +23,9 @@ const LESSON_JSON = buildJsonObject({
 
 function defineTitleQuery<Row>(name: string, table: CatalogTable, rowJson: SQL<Row>, filter?: SQL) {
   const rows = selectAudienceRows({
-    table: sql`${table}`,
+    table,
     condition: and(not(table.archived), gt(table.sortIndex, AFTER_SORT_INDEX), filter),
-    order: sql`sort_index`,
+    sortColumns: [table.sortIndex],
     isSearch: true,
   });
   return definePreparedQuery((db) =>

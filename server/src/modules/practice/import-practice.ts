@@ -60,5 +60,5 @@ export async function importPractice(run: ImportRun, importedCourses: PracticeCo
 
   await replaceTopics(run, courses, activeQuestions);
   await regradePracticeAnswers(run, previousQuestions, activeQuestions);
-  await updateStatistics(run.tx, questions, ['course_id', 'purpose', 'topic', 'archived']);
+  await updateStatistics(run.tx, questions, ['courseId', 'purpose', 'topic', 'archived']);
 }
