@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '@/lib/error-message';
 import type { Tone } from '@/theme/palettes';
 import { useTheme } from '@/theme/theme-provider';
@@ -9,6 +9,7 @@ import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { TextButton } from './button';
 import { Icon, type IconComponent } from './icon';
 import { Row } from './layout';
+import { useAnnouncement } from './live-text';
 import { Text } from './text';
 
 const styles = StyleSheet.create({
@@ -33,9 +34,7 @@ interface BannerProps {
 export function Banner({ icon, message, tone = 'primary', action }: BannerProps): ReactNode {
   const backgroundColor = useTheme().tints[tone];
   const isStacked = useIsVeryNarrow();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -4,7 +4,14 @@ import { Text, type TextProps } from './text';
 
 // `aria-live` does nothing on a native `Text`, and nothing at all on iOS.
 
-/** Announces `message` to screen readers each time that it changes, but not when it first shows. */
+/** Announces `message` to screen readers when it first shows, and each time that it changes. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
+
+/** Like `useAnnouncement`, but skips the first `message`. */
 export function useChangeAnnouncement(message: string): void {
   const announcedMessage = useRef(message);
   useEffect(() => {
@@ -20,9 +27,7 @@ export function LiveText(props: TextProps & { children: string }): ReactNode {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <Text role="alert" variant="caption" color="danger">
       {message}
