@@ -48,10 +48,12 @@ async function packStylesheet(path: string): Promise<string> {
 }
 
 const contentsByName: Record<PdfjsFileName, string> = {
-  'library.js': await packScript('legacy/build/pdf.mjs'),
-  'worker.js': await packScript('legacy/build/pdf.worker.mjs'),
-  // The legacy viewer would repeat the library's polyfills. It otherwise differs only in automatic links and the
-  // default text matcher, and the reader uses neither.
+  'library.js': await packScript('build/pdf.mjs'),
+  'worker.js': await packScript('build/pdf.worker.mjs'),
+  'legacy-library.js': await packScript('legacy/build/pdf.mjs'),
+  'legacy-worker.js': await packScript('legacy/build/pdf.worker.mjs'),
+  // The legacy viewer would repeat the legacy library's polyfills. It otherwise differs only in automatic links and
+  // the default text matcher, and the reader uses neither.
   'viewer.js': await packScript('web/pdf_viewer.mjs'),
   'viewer.css': await packStylesheet('legacy/web/pdf_viewer.css'),
   'cmaps.json': await packDirectory('cmaps', /\.bcmap$/),

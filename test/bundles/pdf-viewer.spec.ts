@@ -27,6 +27,12 @@ const createFindProps = (query: string, sequence = 0, isBackward = false) => ({
   encodedFindRequest: { query: encodeURIComponent(query), sequence, isBackward },
 });
 
+function recordRequestedFileNames(page: Page) {
+  const fileNames: string[] = [];
+  page.on('request', (request) => fileNames.push(basename(request.url())));
+  return fileNames;
+}
+
 function countDarkPixels(page: Page) {
   return page.locator('canvas:visible').evaluate((canvas: HTMLCanvasElement) => {
     const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
@@ -68,6 +74,29 @@ for (const [language, text] of [
   });
 }
 
+test('a current WebView loads no legacy build', async ({ page }) => {
+  const fileNames = recordRequestedFileNames(page);
+
+  await openPdfViewer(page, await createLatinPdf());
+
+  await expect(page.getByText('Test page 1')).toBeVisible();
+  expect(fileNames.filter((name) => name.startsWith('legacy-'))).toEqual([]);
+});
+
+test('an older WebView draws and finds text with the legacy build', async ({ page }) => {
+  const fileNames = recordRequestedFileNames(page);
+  await page.addInitScript(() => {
+    delete Map.prototype.getOrInsertComputed;
+    delete Promise.try;
+    delete Promise.withResolvers;
+  });
+
+  await openPdfViewer(page, await createLatinPdf(), createFindProps('page 1'));
+
+  await expect(page.locator('.highlight.selected')).toHaveText('page 1');
+  expect(fileNames).toEqual(expect.arrayContaining(['legacy-library.js', 'legacy-worker.js']));
+});
+
 for (const [usesSystemFonts, expectedPacks] of [
   [true, []],
   [false, ['fonts.json']],
@@ -75,8 +104,7 @@ for (const [usesSystemFonts, expectedPacks] of [
   test(`with usesSystemFonts ${usesSystemFonts}, a Helvetica document loads the packs [${expectedPacks}]`, async ({
     page,
   }) => {
-    const fileNames: string[] = [];
-    page.on('request', (request) => fileNames.push(basename(request.url())));
+    const fileNames = recordRequestedFileNames(page);
 
     await openPdfViewer(page, await createLatinPdf(), { usesSystemFonts });
 

@@ -2,6 +2,8 @@
 export const PDFJS_FILE_NAMES = [
   'library.js',
   'worker.js',
+  'legacy-library.js',
+  'legacy-worker.js',
   'viewer.js',
   'viewer.css',
   'cmaps.json',

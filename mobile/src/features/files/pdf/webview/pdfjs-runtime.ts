@@ -7,6 +7,9 @@ declare global {
   var pdfjsViewer: typeof PdfViewerLibrary;
 }
 
+// The newest feature that pdf.js needs. The legacy build's polyfills take longer to load than pdf.js itself.
+const BUILD_PREFIX = 'getOrInsertComputed' in Map.prototype ? '' : 'legacy-';
+
 export interface RuntimeOptions {
   /** See `Device.pdfjsUrls`. */
   pdfjsUrls?: Record<string, string>;
@@ -47,7 +50,11 @@ function loadLibrary(options: RuntimeOptions): Promise<unknown> {
   const createStylesheet = (name: PdfjsFileName): HTMLElement =>
     Object.assign(document.createElement('link'), { rel: 'stylesheet', href: getFileUrl(name, options) });
   libraryLoad ??= Promise.all(
-    [createScript('library.js'), createScript('viewer.js'), createStylesheet('viewer.css')].map(appendToHead),
+    [
+      createScript(`${BUILD_PREFIX}library.js`),
+      createScript('viewer.js'),
+      createStylesheet('viewer.css'),
+    ].map(appendToHead),
   ).catch((error: unknown) => {
     libraryLoad = undefined;
     throw error;
@@ -60,7 +67,7 @@ function loadLibrary(options: RuntimeOptions): Promise<unknown> {
  * reject them, and pdf.js's viewer logs each such rejection as an error.
  */
 async function startWorker(options: RuntimeOptions, signal: AbortSignal): Promise<Worker> {
-  const source = await readFile(getFileUrl('worker.js', options));
+  const source = await readFile(getFileUrl(`${BUILD_PREFIX}worker.js`, options));
   signal.throwIfAborted();
   // A page with a file:// origin can start a worker only from a blob.
   const url = URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
