@@ -33,7 +33,7 @@ async function listRestoredKeys(appVersion?: string) {
 
 beforeEach(() => {
   store = createMemoryStore();
-  registerRetainedResponses([retainedCard]);
+  registerRetainedResponses(() => [retainedCard]);
 });
 
 test('evicts the least recently updated response when the budget is exceeded', async () => {
@@ -87,7 +87,9 @@ test('drops the responses of another app version', async () => {
 });
 
 test('retains only the lists whose first page is selected', async () => {
-  registerRetainedResponses([{ endpoint: { path: 'list' }, isRetained: (page) => page === 'upcoming' }]);
+  registerRetainedResponses(() => [
+    { endpoint: { path: 'list' }, isRetained: (page) => page === 'upcoming' },
+  ]);
   const queryClient = await restoreClient();
   for (const page of ['upcoming', 'past'])
     queryClient.setQueryData(['list', page], { pages: [page], pageParams: [null] });

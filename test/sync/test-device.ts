@@ -23,7 +23,7 @@ import { listAllPages } from '../../server/test/pages';
 import type { TestServer } from '../../server/test/test-server';
 import { createMemoryStore } from './memory-store';
 
-registerOutboxKinds([noteEditKind]);
+registerOutboxKinds(() => [noteEditKind]);
 
 type TextsById = Record<string, string>;
 

@@ -11,8 +11,9 @@ import { OUTBOX_KINDS } from './outbox-kinds';
 import { RETAINED_RESPONSES } from './retained-responses';
 
 async function loadStoredState(): Promise<void> {
-  registerOutboxKinds(OUTBOX_KINDS);
-  registerRetainedResponses(RETAINED_RESPONSES);
+  // Getters, so that inline requires load these features only for a session, and not before Sign in shows.
+  registerOutboxKinds(() => OUTBOX_KINDS);
+  registerRetainedResponses(() => RETAINED_RESPONSES);
   await usePreferences.persist.rehydrate();
   await initializeI18n();
   await restoreSession();

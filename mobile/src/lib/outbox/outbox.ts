@@ -142,14 +142,14 @@ export function createOutbox(session: Session, kinds: readonly OutboxKind[]): Ou
   };
 }
 
-let registeredKinds: readonly OutboxKind[] = [];
+let getRegisteredKinds: () => readonly OutboxKind[] = () => [];
 
 /** The shell calls this once at start, because `lib/` cannot import the features that define the kinds. */
-export function registerOutboxKinds(kinds: readonly OutboxKind[]): void {
-  registeredKinds = kinds;
+export function registerOutboxKinds(getKinds: typeof getRegisteredKinds): void {
+  getRegisteredKinds = getKinds;
 }
 
-export const getOutbox = defineSessionService((session) => createOutbox(session, registeredKinds));
+export const getOutbox = defineSessionService((session) => createOutbox(session, getRegisteredKinds()));
 
 /** Queues `payload`, and sends it now or on reconnect. Resolves once it is stored on the device. */
 export async function queueWrite<Payload>(

@@ -9,15 +9,15 @@ export interface RetainedResponse<E extends Endpoint = Endpoint> {
   isRetained?(response: EndpointResponse<E>): boolean;
 }
 
-let declarations: readonly RetainedResponse[] = [];
+let getDeclarations: () => readonly RetainedResponse[] = () => [];
 
 /** The shell calls this once at start, because `lib/` cannot import the features that declare them. */
-export function registerRetainedResponses(retainedResponses: readonly RetainedResponse[]): void {
-  declarations = retainedResponses;
+export function registerRetainedResponses(getResponses: typeof getDeclarations): void {
+  getDeclarations = getResponses;
 }
 
 function findDeclaration([path]: QueryKey): RetainedResponse | undefined {
-  return declarations.find(({ endpoint }) => endpoint.path === path);
+  return getDeclarations().find(({ endpoint }) => endpoint.path === path);
 }
 
 export function isPagedList(data: unknown): data is InfiniteData<unknown> {
