@@ -12,6 +12,9 @@
       * { scrollbar-width: none; }
       [dir="auto"] { min-width: 0; }
       :lang(ko), :lang(en) { word-break: keep-all; }
+      /* A phone keeps the layout of a covered screen. With no size, its lists would mount and load every row. */
+      /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style */
+      [aria-hidden="true"][style*="display: none"] { display: flex !important; content-visibility: hidden; pointer-events: none; }
     </style>
   </head>
   <body>
