@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, memo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/theme/font-scale';
 import type { ColorName, Tone } from '@/theme/palettes';
@@ -38,7 +38,7 @@ interface ButtonProps {
   isDisabled?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   onPress,
   variant = 'solid',
@@ -77,7 +77,7 @@ export function Button({
       )}
     </Touchable>
   );
-}
+});
 
 /** Gives its children equal widths, and stacks them when large text leaves too little room. */
 export function ButtonRow({
@@ -106,7 +106,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -128,7 +128,7 @@ export function IconButton({
       </View>
     </Touchable>
   );
-}
+});
 
 interface TextButtonProps extends Omit<ButtonProps, 'variant' | 'isDisabled'> {
   /** Positions a label that is narrower than the touch target. */

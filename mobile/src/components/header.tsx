@@ -71,7 +71,7 @@ export const BackButton = memo(function BackButton({ parentHref, isModal }: Back
   );
 });
 
-export function DetailHeader({
+export const DetailHeader = memo(function DetailHeader({
   title,
   trailing,
   ...backButtonProps
@@ -86,7 +86,7 @@ export function DetailHeader({
       </Column>
     </HeaderBar>
   );
-}
+});
 
 /** A back button over a cover that extends under the status bar. */
 export function CoverHeader({

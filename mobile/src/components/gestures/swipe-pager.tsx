@@ -1,7 +1,13 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  GestureDetector,
+  GestureHandlerRootView,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import Animated, {
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -20,12 +26,37 @@ const TIMING = { duration: MOTION_DURATION_MS };
 interface SwipePagerProps {
   pageIndex: number;
   pageCount: number;
-  onPageChange(pageIndex: number): void;
+  /** `step` is 1 for the next page, and -1 for the previous one. A new function rebuilds the gesture. */
+  onStep(step: number): void;
   /** The current page. */
   children: ReactNode;
 }
 
-export function SwipePager({ pageIndex, pageCount, onPageChange, children }: SwipePagerProps): ReactNode {
+function createSwipeGesture(
+  offset: SharedValue<number>,
+  { isFirst, isLast }: { isFirst: boolean; isLast: boolean },
+  onStep: SwipePagerProps['onStep'],
+): PanGesture {
+  function isBlocked(distance: number): boolean {
+    'worklet';
+    return distance > 0 ? isFirst : isLast;
+  }
+
+  return Gesture.Pan()
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) =>
+      offset.set(translationX * (isBlocked(translationX) ? EDGE_RESISTANCE : 1)),
+    )
+    .onEnd(({ translationX, velocityX }, isReleased) => {
+      const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
+      const isSwipe = isReleased && Math.abs(distance) >= SWIPE_DISTANCE;
+      if (isSwipe && !isBlocked(distance)) scheduleOnRN(onStep, -Math.sign(distance));
+      else offset.set(withTiming(0, TIMING));
+    });
+}
+
+export function SwipePager({ pageIndex, pageCount, onStep, children }: SwipePagerProps): ReactNode {
   const { width } = useWindowDimensions();
   const offset = useSharedValue(0);
   const shownIndex = useRef(pageIndex);
@@ -37,25 +68,12 @@ export function SwipePager({ pageIndex, pageCount, onPageChange, children }: Swi
       offset.set(withSequence(withTiming((direction * width) / 2, { duration: 0 }), withTiming(0, TIMING)));
   }, [pageIndex, offset, width]);
 
-  function findTargetIndex(distance: number): number | undefined {
-    'worklet';
-    const targetIndex = pageIndex - Math.sign(distance);
-    return targetIndex >= 0 && targetIndex < pageCount ? targetIndex : undefined;
-  }
-
-  const swipe = Gesture.Pan()
-    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onUpdate(({ translationX }) =>
-      offset.set(translationX * (findTargetIndex(translationX) === undefined ? EDGE_RESISTANCE : 1)),
-    )
-    .onEnd(({ translationX, velocityX }, isReleased) => {
-      const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
-      const isSwipe = isReleased && Math.abs(distance) >= SWIPE_DISTANCE;
-      const targetIndex = isSwipe ? findTargetIndex(distance) : undefined;
-      if (targetIndex === undefined) offset.set(withTiming(0, TIMING));
-      else scheduleOnRN(onPageChange, targetIndex);
-    });
+  const isFirst = pageIndex === 0;
+  const isLast = pageIndex === pageCount - 1;
+  const swipe = useMemo(
+    () => createSwipeGesture(offset, { isFirst, isLast }, onStep),
+    [offset, isFirst, isLast, onStep],
+  );
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (

@@ -3,7 +3,7 @@ import { learningApi, type MaterialSummary } from '@sonbit/contract/learning';
 import { useQueryClient } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
@@ -32,7 +32,8 @@ interface MaterialRowProps {
   lesson?: { courseId: string; number: number; isNext: boolean };
 }
 
-export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
+// Memoized, because its list renders again when it loses the focus, which is while the material opens.
+export const MaterialRow = memo(function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = isContentLocked(useAccount(), material);
   const hasTile = !useIsVeryNarrow();
@@ -80,4 +81,4 @@ export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
       onPress={() => openMaterial(material.id, { courseId: lesson?.courseId })}
     />
   );
-}
+});

@@ -14,6 +14,7 @@ import { Touchable } from '@/components/touchable';
 import { openMaterial } from '@/features/study/material-links';
 import { useFormatter } from '@/lib/format';
 import { useOutboxEntry } from '@/lib/outbox/use-outbox';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import type { ColorName } from '@/theme/palettes';
 import { SPACING } from '@/theme/tokens';
 import { AnchorPill } from './anchor-pill';
@@ -68,11 +69,12 @@ interface NoteCardProps {
 export const NoteCard = memo(function NoteCard({ note, onRead, onEdit }: NoteCardProps): ReactNode {
   const { t } = useTranslation();
   const { text, answer, materialId, position, cardId } = note;
+  const editNote = useStableCallback(() => onEdit(note));
   return (
     <Card variant="flush">
       <Touchable
         feedback="highlight"
-        onPress={() => (materialId ? openMaterial(materialId, { position, cardId }) : onEdit(note))}
+        onPress={() => (materialId ? openMaterial(materialId, { position, cardId }) : editNote())}
         style={styles.body}
       >
         <TextPreview text={text} />
@@ -92,13 +94,7 @@ export const NoteCard = memo(function NoteCard({ note, onRead, onEdit }: NoteCar
         </>
       )}
       <View style={styles.editButton}>
-        <IconButton
-          icon={Pencil}
-          label={t('notes.edit')}
-          color="muted"
-          isPlain
-          onPress={() => onEdit(note)}
-        />
+        <IconButton icon={Pencil} label={t('notes.edit')} color="muted" isPlain onPress={editNote} />
       </View>
     </Card>
   );

@@ -13,6 +13,7 @@ import { DetailHeader } from '@/components/header';
 import { Screen } from '@/components/screen';
 import { SearchField } from '@/components/text-field';
 import { VirtualList } from '@/components/virtual-list';
+import { useStableCallback } from '@/lib/use-stable-callback';
 import { NoteConflictBanner } from './conflict-banner';
 import { NoteCard } from './note-card';
 import type { NoteInput } from './note-edits';
@@ -53,11 +54,11 @@ export function NotesScreen(): ReactNode {
   const [readNoteId, setReadNoteId] = useState<string>();
   const readNote = notes.find(({ id }) => id === readNoteId);
 
-  function createNote(): void {
+  const createNote = useStableCallback(() => {
     // An active search could filter out the new note.
     setSearchText('');
     editor.createNote();
-  }
+  });
 
   const empty: EmptyStateProps =
     notes.length === 0
@@ -90,6 +91,8 @@ export function NotesScreen(): ReactNode {
         query={{ data: hasPulled || notes.length > 0 ? matchingNotes : undefined, error, refetch }}
         variant="cards"
         renderItem={(note) => <NoteCard note={note} onRead={setReadNoteId} onEdit={editor.editNote} />}
+        // A card has no state, so a keystroke can update each row in place, without moving it.
+        getKey={(_note, index) => String(index)}
         empty={empty}
         // A saved note becomes the first one, so saving also scrolls to it.
         scrollResetKey={`${notes[0]?.id}/${searchText}`}

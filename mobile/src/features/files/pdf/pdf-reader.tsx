@@ -36,6 +36,8 @@ interface PdfReaderProps {
   /** Must answer with a new `seekRequest`. */
   onSeek(pageIndex: number): void;
   onPageChange?(change: PageChange): void;
+  /** Called once the first page has been drawn. */
+  onLoad?(): void;
   /** Opens Find with this text, at its first match from the requested page on. */
   initialFindQuery?: string;
   /** Follow Contents and Find in the toolbar. */
@@ -67,6 +69,11 @@ export function PdfReader(props: PdfReaderProps): ReactNode {
     setCurrentPage(change);
     setResumeRequest({ ...seekRequest, position: change.pageIndex });
     props.onPageChange?.(change);
+  }
+
+  function handleOutlineLoad(entries: OutlineEntry[]): void {
+    setOutline(entries);
+    props.onLoad?.();
   }
 
   const contentsButton = contentsAction && (
@@ -104,7 +111,7 @@ export function PdfReader(props: PdfReaderProps): ReactNode {
           encodedFindRequest={{ ...find.request, query: encodeURIComponent(find.request.query.trim()) }}
           onPageChange={handlePageChange}
           onZoomChange={setZoom}
-          onOutlineLoad={setOutline}
+          onOutlineLoad={handleOutlineLoad}
           onFindResult={find.setResult}
         >
           {currentPage && (

@@ -25,7 +25,10 @@ const styles = StyleSheet.create({
 
 export function DocumentLesson({ material }: { material: Material<'document'> }): ReactNode {
   const { t } = useTranslation();
-  const { position, seekRequest, seekTo, reportPosition, markComplete } = useLessonPosition(material);
+  const [isShown, setIsShown] = useState(false);
+  const { position, seekRequest, seekTo, reportPosition, markComplete } = useLessonPosition(material, {
+    isShown,
+  });
   const { actions, noteSheet } = useLessonActions(material, { position });
   const notes = useLessonNotes(material);
   const findQuery = searchQuerySchema.safeParse(useLocalSearchParams().find).data;
@@ -48,6 +51,7 @@ export function DocumentLesson({ material }: { material: Material<'document'> })
       seekRequest={seekRequest}
       onSeek={seekTo}
       onPageChange={handlePageChange}
+      onLoad={() => setIsShown(true)}
       initialFindQuery={findQuery}
       actions={[
         { icon: SquarePen, label: t('notes.add'), onPress: actions.onAddNote },

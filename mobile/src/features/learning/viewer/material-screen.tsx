@@ -1,6 +1,7 @@
+import type { Material } from '@sonbit/contract/learning';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '@/components/header';
 import { getVisibleData, QueryFallback } from '@/components/query-state';
@@ -14,6 +15,22 @@ import { useLinkedAnchor } from './use-linked-anchor';
 import { useNextLesson } from './use-next-lesson';
 import { VideoLesson } from './video-lesson';
 
+const Lesson = memo(function Lesson({ material }: { material: Material }): ReactNode {
+  switch (material.type) {
+    case 'card':
+      return <CardLesson material={material} />;
+    case 'document':
+      return <DocumentLesson material={material} />;
+    case 'video':
+      return <VideoLesson material={material} />;
+  }
+});
+
+/** Turning a page also changes `material.progress`, and that second render must not delay the new page. */
+function DeferredLesson({ material }: { material: Material }): ReactNode {
+  return <Lesson material={useDeferredValue(material)} />;
+}
+
 export function MaterialScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -24,18 +41,10 @@ export function MaterialScreen(): ReactNode {
   const material = getVisibleData(materialQuery);
   useLessonPrefetch(useNextLesson(material).nextLesson);
 
-  switch (material?.type) {
-    case 'card':
-      return <CardLesson key={id} material={material} />;
-    case 'document':
-      return <DocumentLesson key={id} material={material} />;
-    case 'video':
-      return <VideoLesson key={id} material={material} />;
-    default:
-      return (
-        <Screen header={<DetailHeader title={t('learning.material')} parentHref="/learn" />}>
-          <QueryFallback query={materialQuery} skeleton={['page']} />
-        </Screen>
-      );
-  }
+  if (material) return <DeferredLesson key={id} material={material} />;
+  return (
+    <Screen header={<DetailHeader title={t('learning.material')} parentHref="/learn" />}>
+      <QueryFallback query={materialQuery} skeleton={['page']} />
+    </Screen>
+  );
 }

@@ -49,8 +49,11 @@ export function resolveAnchor(
   return material.length > 0 ? Math.min(position, material.length - 1) : position;
 }
 
-/** Resumes a material where it was left, and records the position and completion as the learner moves. */
-export function useLessonPosition(material: Material): LessonPosition {
+/**
+ * Resumes a material where it was left, and records the position and completion as the learner moves.
+ * The material counts as started once `isShown`.
+ */
+export function useLessonPosition(material: Material, { isShown = true } = {}): LessonPosition {
   const session = useSession();
   // The server would reject every report that carried a link's malformed id.
   const courseId = idSchema.safeParse(useLocalSearchParams().courseId).data;
@@ -114,8 +117,8 @@ export function useLessonPosition(material: Material): LessonPosition {
   // After a renewal, the refresh of a cached lesson can show it as unfinished again.
   const isCompleted = material.progress?.completed === true;
   useEffect(() => {
-    if (!isCompleted) recordOpening();
-  }, [isCompleted]);
+    if (isShown && !isCompleted) recordOpening();
+  }, [isShown, isCompleted]);
 
   const saveLastPosition = useEffectEvent(() => {
     if (position !== savedPosition.current || unsavedRanges.current.length > 0)
