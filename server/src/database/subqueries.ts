@@ -19,7 +19,7 @@ export type JsonRow<Fields> = {
 /** A query that began with `selectValue`. */
 type ValueQuery<Value> = SQLWrapper & { _: { result: { value: Value }[] } };
 
-const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
+export const queryBuilder = new QueryBuilder({ casing: 'snake_case' });
 
 export function buildJsonObject<Fields extends Record<string, Field>>(fields: Fields): SQL<JsonRow<Fields>> {
   const entries = Object.entries(fields).map(([name, field]) => {

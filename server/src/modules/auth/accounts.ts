@@ -1,17 +1,18 @@
 import type { FeatureFlags } from '@sonbit/contract/access';
 import { type Account, type AccountChanges, applyNotificationChanges } from '@sonbit/contract/auth';
 import type { Locale } from '@sonbit/contract/locale';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../database/connection';
 import type { OwnedTable } from '../../database/idempotency';
 import { equalsAny } from '../../database/queries';
+import { buildJsonObject } from '../../database/subqueries';
 import { commonErrors, requireFound } from '../../http/common-errors';
 import { accounts, organizations } from './tables';
 
 export const DEFAULT_ACCOUNT_LOCALE = 'ko';
 
-/** Select these from `accounts` left-joined to `organizations`, and convert with `toAccount`. */
-export const accountColumns = {
+/** Select this from `accounts` left-joined to `organizations`. */
+export const ACCOUNT_JSON: SQL<Account> = buildJsonObject({
   id: accounts.id,
   authSubject: accounts.authSubject,
   type: accounts.type,
@@ -20,30 +21,15 @@ export const accountColumns = {
   staffId: accounts.staffId,
   orgId: accounts.orgId,
   organizationName: organizations.name,
-  featureFlags: organizations.featureFlags,
-  locale: accounts.locale,
+  featureFlags: sql<FeatureFlags>`coalesce(${organizations.featureFlags}, '{}')`,
+  locale: sql<Locale>`coalesce(${accounts.locale}, ${DEFAULT_ACCOUNT_LOCALE})`,
+  hasChosenLocale: isNotNull(accounts.locale).mapWith(Boolean),
   verified: accounts.verified,
   mustChangePassword: accounts.mustChangePassword,
   canAdminister: accounts.canAdminister,
   mutedCategories: accounts.mutedCategories,
   createdAt: accounts.createdAt,
-};
-
-type AccountRow = Omit<Account, 'featureFlags' | 'locale' | 'hasChosenLocale' | 'createdAt'> & {
-  locale: Locale | null;
-  featureFlags: FeatureFlags | null;
-  createdAt: Date;
-};
-
-export function toAccount(row: AccountRow): Account {
-  return {
-    ...row,
-    featureFlags: row.featureFlags ?? {},
-    locale: row.locale ?? DEFAULT_ACCOUNT_LOCALE,
-    hasChosenLocale: row.locale !== null,
-    createdAt: row.createdAt.toISOString(),
-  };
-}
+});
 
 export function buildStaffSubject(organizationCode: string, staffId: string): string {
   return `${organizationCode}/${staffId}`;
@@ -55,11 +41,11 @@ export function isActiveAccount(authSubject: string): SQL | undefined {
 
 export async function getAccount(db: Executor, accountId: string): Promise<Account> {
   const [row] = await db
-    .select(accountColumns)
+    .select({ account: ACCOUNT_JSON })
     .from(accounts)
     .leftJoin(organizations, eq(organizations.id, accounts.orgId))
     .where(eq(accounts.id, accountId));
-  return toAccount(requireFound(row));
+  return requireFound(row).account;
 }
 
 export interface RowOwner {

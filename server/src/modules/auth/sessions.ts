@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { Account, Credentials } from '@sonbit/contract/auth';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, eq, ne, not } from 'drizzle-orm';
@@ -6,7 +6,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { AppContext } from '../../context';
 import { defineBatchedLookup } from '../../database/batched-lookup';
 import type { Executor } from '../../database/connection';
-import { accountColumns, getAccount, toAccount } from './accounts';
+import { ACCOUNT_JSON, getAccount } from './accounts';
 import { accounts, organizations, sessions } from './tables';
 
 const TOKEN_BYTES = 32;
@@ -22,14 +22,14 @@ export interface Session {
 type SessionLookup = (context: AppContext, value: string) => Promise<Session | undefined>;
 
 function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 function defineSessionLookup(statementName: string, column: PgColumn): SessionLookup {
   // Batched, because a signed-in read of one row misses its throughput target with two queries of its own.
   const findRow = defineBatchedLookup(column, (db, matchesKeys) =>
     db
-      .select({ key: column, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, ...accountColumns })
+      .select({ key: column, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, account: ACCOUNT_JSON })
       .from(sessions)
       .innerJoin(accounts, eq(accounts.id, sessions.accountId))
       .leftJoin(organizations, eq(organizations.id, accounts.orgId))
@@ -40,14 +40,14 @@ function defineSessionLookup(statementName: string, column: PgColumn): SessionLo
   return async ({ db, clock }, value) => {
     const row = await findRow(db, value);
     if (!row) return undefined;
-    const { key, sessionId, lastUsedAt, ...accountRow } = row;
+    const { sessionId, lastUsedAt, account } = row;
     const now = clock.now();
     const idleMs = now.getTime() - lastUsedAt.getTime();
     if (idleMs >= IDLE_TIMEOUT_MS) return undefined;
     if (idleMs >= LAST_USED_RESOLUTION_MS) {
       await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, sessionId));
     }
-    return { id: sessionId, account: toAccount(accountRow) };
+    return { id: sessionId, account };
   };
 }
 

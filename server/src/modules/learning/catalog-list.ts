@@ -18,7 +18,7 @@ const sortKeySchema = z.tuple([z.int32(), z.int32()]);
 type SortKey = z.infer<typeof sortKeySchema>;
 
 const PAGE_RANGE: CatalogRange = {
-  pinnedIdsName: 'pinnedIds',
+  pinnedIds: sql`${sql.placeholder('pinnedIds')}::uuid[]`,
   after: {
     pinnedCount: sql`${sql.placeholder('pinnedCount')}`,
     sortIndex: sql`${sql.placeholder('sortIndex')}`,

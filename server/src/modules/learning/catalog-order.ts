@@ -1,4 +1,4 @@
-import { and, eq, gt, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, not, type SQL, type SQLWrapper, sql } from 'drizzle-orm';
 import { toUnqualifiedNames } from '../../database/columns';
 import { buildSearchCondition, selectFirstRows } from '../../database/text-search';
 import { isVisibleTo } from '../catalog/access';
@@ -6,8 +6,8 @@ import type { CatalogTable } from '../catalog/tables';
 import { VIEWER } from './catalog-sql';
 
 export interface CatalogRange {
-  /** The placeholder that holds the ids to list first, in their order. */
-  pinnedIdsName: string;
+  /** An array of the ids to list first, in their order. A repeated id is listed once. */
+  pinnedIds: SQLWrapper;
   limit: SQL;
   /** What earlier pages have listed: a number of pinned ids, and the other rows up to a sort index. */
   after?: { pinnedCount: SQL; sortIndex: SQL };
@@ -23,10 +23,10 @@ export function buildCatalogOrder(table: CatalogTable): SQL {
 /** Returns a subquery, with the name and columns of `table`, of the visible rows in `range`. */
 export function selectCatalogRange(
   table: CatalogTable,
-  { pinnedIdsName, limit, after, filter, isSearch }: CatalogRange,
+  { pinnedIds, limit, after, filter, isSearch }: CatalogRange,
 ): SQL {
-  const pinnedIds = sql`${sql.placeholder(pinnedIdsName)}::uuid[]`;
   const isListedIfPinned = and(
+    sql`pinned_position = array_position(${pinnedIds}, pinned_id)`,
     isVisibleTo(table, VIEWER),
     filter,
     after && gt(sql`pinned_position`, after.pinnedCount),

@@ -17,7 +17,7 @@ import {
 import { recordCourseCompletions } from '../exams/course-completions';
 import { getViewerValues } from './catalog-sql';
 import { HOLDING_COURSE_IDS, IS_REQUESTED_MATERIAL } from './materials';
-import { chooseCourseId, getLessonCountsFrom, STUDY_PLAN_FIELDS } from './study-plan';
+import { chooseCourseId, getLessonCountsFrom, STUDY_PLAN_JSON } from './study-plan';
 
 /** How one lesson relates to an account's courses and assignments. */
 interface LessonContext {
@@ -30,7 +30,7 @@ interface LessonContext {
 
 const getContextQuery = definePreparedQuery((db) =>
   db
-    .select({ plan: STUDY_PLAN_FIELDS, courseIds: HOLDING_COURSE_IDS })
+    .select({ plan: STUDY_PLAN_JSON, courseIds: HOLDING_COURSE_IDS })
     .from(materials)
     .where(IS_REQUESTED_MATERIAL)
     .prepare('lesson_context'),

@@ -55,20 +55,24 @@ export type CourseRow = JsonRow<typeof COURSE_FIELDS>;
 export const COURSE_JSON = buildJsonObject(COURSE_FIELDS);
 
 export function toCourseSummary(
-  { coverFileId, lessons, lastPassStartedAt, ...row }: CourseRow,
+  { id, orgId, title, fieldTag, examId, coverFileId, lessons, lastPassStartedAt }: CourseRow,
   plan: StudyPlan,
   { settings }: AppContext,
 ): CourseSummary {
-  const assignment = findAssignment(plan, row.id);
+  const assignment = findAssignment(plan, id);
   const completedLessons = lessons.filter(({ completedAt }) =>
     isCounted(completedAt, assignment?.countsFrom),
   );
   return {
-    ...row,
+    id,
+    orgId,
+    title,
+    fieldTag,
+    examId,
     assignment,
     coverUrl: coverFileId && getFileUrl(settings, coverFileId),
-    lessonIds: lessons.map(({ id }) => id),
-    completedLessonIds: completedLessons.map(({ id }) => id),
+    lessonIds: lessons.map((lesson) => lesson.id),
+    completedLessonIds: completedLessons.map((lesson) => lesson.id),
     completedLessonCount: completedLessons.length,
     completionPercent: computeCompletionPercent(completedLessons.length, lessons.length),
     examPassed: isCounted(lastPassStartedAt, assignment?.countsFrom),

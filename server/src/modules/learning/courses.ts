@@ -16,13 +16,13 @@ import { defineCatalogList } from './catalog-list';
 import { ACCOUNT_ID, getViewerValues, NOW, VIEWER } from './catalog-sql';
 import { COURSE_JSON, IS_EXAM_OF_COURSE, toCourseSummary } from './course-summary';
 import { MATERIAL_JSON, toLessonSummary } from './material-summary';
-import { listPinnedCourseIds, STUDY_PLAN_FIELDS } from './study-plan';
+import { STUDY_PLAN_JSON } from './study-plan';
 
 export const listCourses = defineCatalogList('courses', {
   table: courses,
   rowJson: COURSE_JSON,
   filter: HAS_LESSONS,
-  listPinnedIds: listPinnedCourseIds,
+  listPinnedIds: (plan) => plan.pinnedCourseIds,
   toSummary: toCourseSummary,
 });
 
@@ -60,7 +60,7 @@ const CERTIFICATE_ID = selectCourseCertificateId(
 const getCourseQuery = definePreparedQuery((db) =>
   db
     .select({
-      plan: STUDY_PLAN_FIELDS,
+      plan: STUDY_PLAN_JSON,
       course: COURSE_JSON,
       description: courses.description,
       lessons: toJsonArray(

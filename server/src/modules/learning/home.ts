@@ -7,7 +7,6 @@ import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toAggregate, toJsonArray } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
-import { accounts } from '../auth/tables';
 import { HAS_LESSONS } from '../catalog/course-progress';
 import { courses, materials, studySessions } from '../catalog/tables';
 import { closeExpiredAttempts } from '../exams/attempt-reads';
@@ -20,16 +19,16 @@ import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
 import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
 import { COURSE_JSON, toCourseSummary } from './course-summary';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
-import { listPinnedCourseIds, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
+import { STUDY_PLAN_FIELDS, studyPlan } from './study-plan';
 import { PASSED_EXAM_COUNT } from './study-progress';
 
 const COURSE_RANGE = selectCatalogRange(courses, {
-  pinnedIdsName: 'pinnedCourseIds',
+  pinnedIds: STUDY_PLAN_FIELDS.pinnedCourseIds,
   limit: sql`3`,
   filter: HAS_LESSONS,
 });
 const MATERIAL_RANGE = selectCatalogRange(materials, {
-  pinnedIdsName: 'pinnedMaterialIds',
+  pinnedIds: STUDY_PLAN_FIELDS.pinnedMaterialIds,
   limit: sql`5`,
 });
 
@@ -60,10 +59,10 @@ const ATTEMPT_JSON = buildJsonObject({
   isExpired: buildGradedCondition(NOW).mapWith(Boolean),
 });
 
-const getAccountStateQuery = definePreparedQuery((db) =>
+const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
-      plan: STUDY_PLAN_FIELDS,
+      plan: buildJsonObject(STUDY_PLAN_FIELDS),
       totals: TOTALS_JSON,
       continueRows: CONTINUE_FIELDS,
       unsubmittedAttempts: toJsonArray(
@@ -72,15 +71,6 @@ const getAccountStateQuery = definePreparedQuery((db) =>
           .where(and(eq(examAttempts.accountId, ACCOUNT_ID), isNull(examAttempts.submittedAt)))
           .orderBy(desc(examAttempts.startedAt)),
       ),
-    })
-    .from(accounts)
-    .where(eq(accounts.id, ACCOUNT_ID))
-    .prepare('learn_home_account_state'),
-);
-
-const getListsQuery = definePreparedQuery((db) =>
-  db
-    .select({
       courseRows: toJsonArray(
         selectValue(COURSE_JSON).from(COURSE_RANGE).orderBy(buildCatalogOrder(courses)),
       ),
@@ -88,9 +78,8 @@ const getListsQuery = definePreparedQuery((db) =>
         selectValue(MATERIAL_JSON).from(MATERIAL_RANGE).orderBy(buildCatalogOrder(materials)),
       ),
     })
-    .from(accounts)
-    .where(eq(accounts.id, ACCOUNT_ID))
-    .prepare('learn_home_lists'),
+    .from(studyPlan)
+    .prepare('learn_home'),
 );
 
 export async function getLearnHome(
@@ -103,20 +92,13 @@ export async function getLearnHome(
   const weekStart = getWeekStart(today);
   const values = { ...getViewerValues(account, now), today, weekStart, weekEnd: addDaysToDate(weekStart, 6) };
 
-  let [state] = await getAccountStateQuery(db).execute(values);
+  let [home] = await getHomeQuery(db).execute(values);
   // An attempt that ended at its deadline can have completed its course.
-  if (state?.unsubmittedAttempts.some(({ isExpired }) => isExpired)) {
+  if (home?.unsubmittedAttempts.some(({ isExpired }) => isExpired)) {
     await closeExpiredAttempts(db, [account.id], now);
-    [state] = await getAccountStateQuery(db).execute(values);
+    [home] = await getHomeQuery(db).execute(values);
   }
-  const { plan, totals, continueRows, unsubmittedAttempts } = requireFound(state);
-
-  const [lists] = await getListsQuery(db).execute({
-    ...values,
-    pinnedCourseIds: listPinnedCourseIds(plan),
-    pinnedMaterialIds: listPinnedMaterialIds(plan),
-  });
-  const { courseRows, materialRows } = requireFound(lists);
+  const { plan, totals, continueRows, unsubmittedAttempts, courseRows, materialRows } = requireFound(home);
   const { secondsThisWeek, ...counts } = totals;
   return {
     summary: { ...counts, minutesThisWeek: toStudyMinutes(secondsThisWeek) },

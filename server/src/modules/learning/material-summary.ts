@@ -35,10 +35,10 @@ export const MATERIAL_JSON = buildJsonObject(MATERIAL_FIELDS);
 
 function toCountedProgress(row: MaterialRow['progress'], countsFrom: string | null): LessonProgress | null {
   if (!row) return null;
-  const { startedAt, completedAt, ...position } = row;
+  const { startedAt, completedAt, positionSec, pageIndex, playedRanges, updatedAt } = row;
   const completed = isCounted(completedAt, countsFrom);
   const isOutdated = countsFrom !== null && !completed && !isCounted(startedAt, countsFrom);
-  return isOutdated ? null : { ...position, completed };
+  return isOutdated ? null : { completed, positionSec, pageIndex, playedRanges, updatedAt };
 }
 
 /** Shows the material as unfinished while any assignment asks for it again. */

@@ -16,12 +16,12 @@ import { defineCatalogList } from './catalog-list';
 import { getViewerValues, VIEWER } from './catalog-sql';
 import { CARD_JSON, getPagedDeckBody, toCard } from './decks';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
-import { chooseCourseId, listPinnedMaterialIds, STUDY_PLAN_FIELDS } from './study-plan';
+import { chooseCourseId, STUDY_PLAN_JSON, type StudyPlan } from './study-plan';
 
 const LIST_OPTIONS = {
   table: materials,
   rowJson: MATERIAL_JSON,
-  listPinnedIds: listPinnedMaterialIds,
+  listPinnedIds: (plan: StudyPlan) => plan.pinnedMaterialIds,
   toSummary: toMaterialSummary,
 };
 
@@ -67,7 +67,7 @@ const IS_SERVED_WHOLE = or(lte(materials.length, CARD_PAGE_SIZE), not(sql.placeh
 const getMaterialQuery = definePreparedQuery((db) =>
   db
     .select({
-      plan: STUDY_PLAN_FIELDS,
+      plan: STUDY_PLAN_JSON,
       material: MATERIAL_JSON,
       courseIds: HOLDING_COURSE_IDS,
       fileRow: toScalar(selectValue(FILE_JSON).from(files).where(eq(files.id, materials.fileId))),

@@ -1,11 +1,17 @@
 import type { Assignment } from '@sonbit/contract/learning';
-import { and, desc, eq, isNotNull, not, sql } from 'drizzle-orm';
+import { and, type Column, desc, eq, isNotNull, not, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { definePreparedQuery } from '../../database/queries';
-import { buildJsonObject, type JsonRow, selectValue, toJsonArray } from '../../database/subqueries';
+import {
+  buildJsonObject,
+  type JsonRow,
+  queryBuilder,
+  selectValue,
+  toAggregate,
+  toJsonArray,
+} from '../../database/subqueries';
 import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
-import { accounts } from '../auth/tables';
 import { ASSIGNMENT_ORDER, COUNTS_FROM } from '../catalog/assignments';
 import { assignees, assignments, courseLessons, courseProgress, courses, materials } from '../catalog/tables';
 import { ACCOUNT_ID } from './catalog-sql';
@@ -29,28 +35,55 @@ const ITEM_SORT_INDEX = sql`coalesce(
   ${selectValue(materials.sortIndex).from(materials).where(eq(materials.id, assignments.materialId))}
 )`;
 
+const assigned = queryBuilder
+  .select({
+    json: buildJsonObject(ASSIGNMENT_FIELDS).as('json'),
+    courseId: assignments.courseId,
+    materialId: assignments.materialId,
+  })
+  .from(assignees)
+  .innerJoin(assignments, eq(assignments.id, assignees.assignmentId))
+  .where(and(eq(assignees.accountId, ACCOUNT_ID), not(assignments.archived)))
+  .orderBy(ASSIGNMENT_ORDER, ITEM_SORT_INDEX)
+  .as('assigned');
+
+const startedCourseIds = selectValue(courseProgress.courseId)
+  .from(courseProgress)
+  .where(and(eq(courseProgress.accountId, ACCOUNT_ID), isNotNull(courseProgress.lastStudiedAt)))
+  .orderBy(desc(courseProgress.lastStudiedAt), courseProgress.courseId);
+
+function aggregateIds(id: Column): SQL {
+  return sql`coalesce(array_remove(array_agg(${id}), null), '{}')`;
+}
+
+/** A subquery of one row. */
+export const studyPlan = queryBuilder
+  .select({
+    assignments: sql`coalesce(json_agg(${assigned.json}), '[]')`.as('assignment_rows'),
+    startedCourseIds: sql`array${startedCourseIds}`.as('started_course_ids'),
+    assignedCourseIds: aggregateIds(assigned.courseId).as('assigned_course_ids'),
+    assignedMaterialIds: aggregateIds(assigned.materialId).as('assigned_material_ids'),
+  })
+  .from(assigned)
+  .as('study_plan');
+
+/** For a query that selects from `studyPlan`. */
 export const STUDY_PLAN_FIELDS = {
-  assignments: toJsonArray(
-    selectValue(buildJsonObject(ASSIGNMENT_FIELDS))
-      .from(assignees)
-      .innerJoin(assignments, eq(assignments.id, assignees.assignmentId))
-      .where(and(eq(assignees.accountId, ACCOUNT_ID), not(assignments.archived)))
-      .orderBy(ASSIGNMENT_ORDER, ITEM_SORT_INDEX),
-  ),
+  assignments: sql<AssignmentRow[]>`${studyPlan.assignments}`,
   /** The courses in progress, most recently studied first. */
-  startedCourseIds: toJsonArray(
-    selectValue(courseProgress.courseId)
-      .from(courseProgress)
-      .where(and(eq(courseProgress.accountId, ACCOUNT_ID), isNotNull(courseProgress.lastStudiedAt)))
-      .orderBy(desc(courseProgress.lastStudiedAt), courseProgress.courseId),
-  ),
+  startedCourseIds: sql<string[]>`${studyPlan.startedCourseIds}`,
+  /** The rows that lead the lists. An id can repeat. */
+  pinnedCourseIds: sql<string[]>`(${studyPlan.assignedCourseIds} || ${studyPlan.startedCourseIds})`,
+  pinnedMaterialIds: sql<string[]>`${studyPlan.assignedMaterialIds}`,
 };
 
 /** What one account has been assigned and has started. It orders the lists, and decides which study counts. */
 export type StudyPlan = JsonRow<typeof STUDY_PLAN_FIELDS>;
 
+export const STUDY_PLAN_JSON = toAggregate(selectValue(buildJsonObject(STUDY_PLAN_FIELDS)).from(studyPlan));
+
 const getPlanQuery = definePreparedQuery((db) =>
-  db.select(STUDY_PLAN_FIELDS).from(accounts).where(eq(accounts.id, ACCOUNT_ID)).prepare('study_plan'),
+  db.select(STUDY_PLAN_FIELDS).from(studyPlan).prepare('study_plan'),
 );
 
 export async function getStudyPlan(db: Database, accountId: string): Promise<StudyPlan> {
@@ -79,19 +112,8 @@ export function getLessonCountsFrom(plan: StudyPlan, lessonId: string): string |
   return times.sort().at(-1) ?? null;
 }
 
-/** The courses that lead the list: assigned ones, and then those in progress. */
-export function listPinnedCourseIds(plan: StudyPlan): string[] {
-  return [
-    ...new Set([...plan.assignments.flatMap(({ courseId }) => courseId ?? []), ...plan.startedCourseIds]),
-  ];
-}
-
-export function listPinnedMaterialIds(plan: StudyPlan): string[] {
-  return [...new Set(plan.assignments.flatMap(({ materialId }) => materialId ?? []))];
-}
-
 /** Returns which of `courseIds` the account is taking: the one last studied, an assigned one, or the first. */
 export function chooseCourseId(plan: StudyPlan, courseIds: string[]): string | null {
-  const preferredIds = [...plan.startedCourseIds, ...listPinnedCourseIds(plan)];
+  const preferredIds = [...plan.startedCourseIds, ...plan.pinnedCourseIds];
   return preferredIds.find((id) => courseIds.includes(id)) ?? courseIds[0] ?? null;
 }
