@@ -57,6 +57,8 @@ async function createSampleDatabase(language: SampleLanguage): Promise<void> {
 }
 
 export async function openDevContext(): Promise<AppContext> {
+  // Imports and reports start worker processes from the server's build.
+  await import('../../server/build');
   const language = getSampleLanguage();
   const databaseName = DATABASE_NAMES[language];
   const { rowCount } = await queryServer('select from pg_database where datname = $1', [databaseName]);

@@ -1,7 +1,8 @@
 import { createMigratedDatabase, dropDatabase } from './postgres';
 
-/** Migrates once; each test server copies the result. Returns the teardown. */
+/** Builds the server for its child processes, and migrates once; each test server copies the result. Returns the teardown. */
 export default async function createTemplateDatabase(): Promise<() => Promise<void>> {
+  await import('../build');
   const name = await createMigratedDatabase();
   process.env.TEST_TEMPLATE_DATABASE = name;
   return () => dropDatabase(name);

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const SOURCE_ENTRY_ARGS = ['--import', 'tsx', fileURLToPath(new URL('../src/main.ts', import.meta.url))];
+const BUILT_ENTRY_PATH = fileURLToPath(new URL('../dist/main.js', import.meta.url));
 
 export interface ServerProcess {
   url: string;
@@ -12,10 +12,10 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the real server as a separate process on a free loopback port. `nodeArgs` defaults to its source. */
+/** Starts the real server as a separate process on a free loopback port. `nodeArgs` defaults to its build. */
 export async function startServerProcess(
   environment: Record<string, string>,
-  nodeArgs = SOURCE_ENTRY_ARGS,
+  nodeArgs = [BUILT_ENTRY_PATH],
 ): Promise<ServerProcess> {
   const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment };
   const child = spawn(process.execPath, nodeArgs, { env, stdio: ['ignore', 'pipe', 'inherit'] });

@@ -8,9 +8,11 @@ const ERROR_LOG_LEVEL = 50;
 /** One statement, so that foreign keys are checked only after every table is empty. */
 async function deleteAllRows({ context }: TestServer): Promise<void> {
   const pool = context.db.$client;
-  const { rows } = await pool.query("select tablename from pg_tables where schemaname = 'public'");
-  const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from "${tablename}")`);
-  await pool.query(`with ${deletions.join(', ')} select`);
+  const { rows } = await pool.query(
+    "select relname from pg_class where relnamespace = 'public'::regnamespace and relkind = 'r' and pg_relation_size(oid) > 0",
+  );
+  const deletions = rows.map(({ relname }) => `deleted_${relname} as (delete from "${relname}")`);
+  if (rows.length > 0) await pool.query(`with ${deletions.join(', ')} select`);
 }
 
 /** Gives a test file one server, and each of its tests an empty database at `TEST_START_TIME`. */

@@ -81,7 +81,7 @@ it('follows the deployment page from an empty database to a restored backup', {
 }, async () => {
   const home = await mkdtemp(join(tmpdir(), 'sonbit-deployment-'));
   onTestFinished(() => rm(home, { recursive: true }));
-  await runShell(`npm run build -w server\n${getCodeBlock('Install')}`, CHECKOUT_DIRECTORY, {
+  await runShell(getCodeBlock('Install'), CHECKOUT_DIRECTORY, {
     SONBIT_HOME: home,
   });
   const settings = await createEmptyDeployment(join(home, 'media'));

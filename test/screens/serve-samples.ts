@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { migrateDatabase } from '@sonbit/server/migrate';
 import { createApiClient } from '@sonbit/server/test/api-client';
+import createTemplateDatabase from '@sonbit/server/test/global-setup';
 import { startTestServer } from '@sonbit/server/test/test-server';
 import { loadSamples } from '../../dev/samples/load-samples';
 import { createSampleSession } from '../../dev/samples/sample-context';
@@ -9,9 +9,9 @@ import { SCREENS } from './catalog';
 
 // A child process of the Jest tests, which cannot load the server. It serves the samples until its parent disconnects.
 
-const server = await startTestServer();
+const dropTemplateDatabase = await createTemplateDatabase();
+const server = await startTestServer().finally(dropTemplateDatabase);
 try {
-  await migrateDatabase(server.context.db);
   await loadSamples(server.context);
   const translateSample = createTranslator('en');
   const screens = [];

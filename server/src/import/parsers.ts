@@ -2,7 +2,7 @@ import type { InputFile } from './file-source';
 import type { ParserTasks } from './parser-worker';
 import { defineWorker, type TaskRunner } from './worker-process';
 
-const WORKER_ENTRY = { baseUrl: import.meta.url, entryName: 'parser-worker' };
+const WORKER_ENTRY = { entryName: 'parser-worker' };
 
 const runUnlimitedParser = defineWorker<ParserTasks>(WORKER_ENTRY);
 const runLimitedParser = defineWorker<ParserTasks>({

@@ -1,6 +1,5 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { dirname, extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { createRequire } from 'node:module';
 import pLimit from 'p-limit';
 import { InputFileError } from './file-source';
 
@@ -17,9 +16,7 @@ export type TaskRunner<WorkerTasks extends Tasks> = <Name extends keyof WorkerTa
 ) => Promise<Awaited<ReturnType<WorkerTasks[Name]>>>;
 
 interface WorkerOptions {
-  /** The caller's `import.meta.url`. */
-  baseUrl: string;
-  /** A module beside the caller that calls `serveTasks`, without its extension. build.ts lists it as an entry point. */
+  /** An entry point of build.ts that calls `serveTasks`. It runs from `dist/`, even if this process runs from source. */
   entryName: string;
   /** Per task. Without them, a task has Node's default heap and no timeout. */
   limits?: { heapMegabytes: number; timeoutSec: number };
@@ -49,14 +46,10 @@ function receiveReply(worker: ChildProcess): Promise<WorkerReply | undefined> {
   });
 }
 
-async function startWorker({ baseUrl, entryName, limits }: WorkerOptions): Promise<ChildProcess> {
-  const extension = extname(fileURLToPath(baseUrl));
-  const entryPath = fileURLToPath(new URL(entryName + extension, baseUrl));
-  const loaderArgs = extension === '.ts' ? ['--import', 'tsx'] : [];
-  const heapArgs = limits ? [`--max-old-space-size=${limits.heapMegabytes}`] : [];
+async function startWorker({ entryName, limits }: WorkerOptions): Promise<ChildProcess> {
+  const entryPath = createRequire(import.meta.url).resolve(`#dist/${entryName}`);
   const worker = fork(entryPath, {
-    cwd: dirname(entryPath),
-    execArgv: [...loaderArgs, ...heapArgs],
+    execArgv: limits ? [`--max-old-space-size=${limits.heapMegabytes}`] : [],
     serialization: 'advanced',
     stdio: 'ignore',
   });

@@ -10,7 +10,7 @@ import type { XlsxTasks } from './xlsx-worker';
 const MAX_DATA_ROWS = 100_000;
 
 // A workbook is built whole and synchronously, which in this process would hold up every request.
-const runXlsxTask = defineWorker<XlsxTasks>({ baseUrl: import.meta.url, entryName: 'xlsx-worker' });
+const runXlsxTask = defineWorker<XlsxTasks>({ entryName: 'xlsx-worker' });
 
 async function* serializeBatches(batches: AsyncIterable<Cell[][]>): AsyncGenerator<string> {
   let rowCount = 0;

@@ -1,14 +1,15 @@
 import { MAX_IMAGE_DIMENSION } from '@sonbit/contract/files';
-import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
+import { defineWorker } from '../../import/worker-process';
 import { fileErrors } from './errors';
+import type { ImageTasks } from './image-worker';
 
 const MAX_MEGAPIXELS = 50;
 // Enough for a 12-megapixel photo in any progressive JPEG.
 const MAX_INTERLACED_BYTES = 80 * 1024 ** 2;
 
-// A decoded picture can take hundreds of megabytes, so only one is decoded at a time and none is cached.
-const enqueueDecode = pLimit(1);
+const runImageTask = defineWorker<ImageTasks>({ entryName: 'image-worker' });
+// A cached header would outlive its file, which an import can replace under the same path.
 sharp.cache(false);
 
 function rejectAsDamaged(): never {
@@ -39,11 +40,7 @@ export async function normalizeImage(path: string): Promise<Buffer> {
     });
   if (metadata.isProgressive && estimateDecodedBytes(metadata) > MAX_INTERLACED_BYTES)
     throw fileErrors.create('interlaced_image_too_large');
-  return enqueueDecode(() =>
-    sharp(path, { failOn: 'error' })
-      .autoOrient()
-      .resize(MAX_IMAGE_DIMENSION, MAX_IMAGE_DIMENSION, { fit: 'inside', withoutEnlargement: true })
-      .toBuffer()
-      .catch(rejectAsDamaged),
+  return (
+    (await runImageTask('convertImage', { path, maxDimension: MAX_IMAGE_DIMENSION })) ?? rejectAsDamaged()
   );
 }

@@ -2,7 +2,6 @@ import { defineWorker } from '../../import/worker-process';
 import type { PdfTasks } from './pdf-worker';
 
 const runPdfTask = defineWorker<PdfTasks>({
-  baseUrl: import.meta.url,
   entryName: 'pdf-worker',
   limits: { heapMegabytes: 256, timeoutSec: 60 },
 });
