@@ -4,6 +4,8 @@ import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { openScreen, SCREENS, test } from './catalog';
 
 const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+// pdf.js gives a tagged link an `aria-owns` that matches no element, on whichever pages it has drawn so far.
+const EXCLUDED_SELECTOR = `${INACTIVE_TAB_SELECTOR}, .pdfViewer .structTree`;
 const THEMES = [
   {
     colorScheme: 'light',
@@ -33,7 +35,7 @@ for (const screen of SCREENS.filter(({ repeatsLayout }) => !repeatsLayout)) {
     for (const { colorScheme, surfaceColor, runOnly } of THEMES) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('body')).toHaveCSS('background-color', surfaceColor);
-      expect(await page.evaluate(findViolations, { runOnly, exclude: INACTIVE_TAB_SELECTOR })).toEqual([]);
+      expect(await page.evaluate(findViolations, { runOnly, exclude: EXCLUDED_SELECTOR })).toEqual([]);
     }
   });
 }
