@@ -13,8 +13,9 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-// React Native itself is written in Flow, which needs the preset's Babel transform.
-const ESBUILD_FILES = '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$';
+// The preset's Babel transform is left for React Native's Flow, and for hoisting `jest.mock` in the tests.
+const ESBUILD_FILES =
+  '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$|/(mobile|contract)/src/.+(?<!\\.test)\\.tsx?$';
 
 // Only tests of code that differs between the two phones run under both presets.
 const PLATFORM_DEPENDENT_TESTS = [

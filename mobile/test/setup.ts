@@ -29,3 +29,6 @@ for (const name of [
 
 // Every pending request listens to its session's AbortSignal. Only Node warns above ten listeners.
 require('node:events').setMaxListeners(0);
+
+// React captures a stack for every element, and Jest's limit of 100 frames makes that a tenth of a run.
+Error.stackTraceLimit = 10;

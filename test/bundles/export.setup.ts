@@ -12,7 +12,18 @@ setup('export the iOS and Android bundles', async () => {
   await promisify(execFile)(
     'npm',
     // Optimizing takes minutes, so contents.spec.ts compiles the bytecode without it.
-    ['run', 'build', '--', '--no-bytecode', '--no-minify', '--source-maps', '--output-dir', EXPORT_DIRECTORY],
+    [
+      'run',
+      'build',
+      '--',
+      '--no-bytecode',
+      '--no-minify',
+      '--source-maps',
+      '--max-workers',
+      '1',
+      '--output-dir',
+      EXPORT_DIRECTORY,
+    ],
     {
       cwd: MOBILE_DIRECTORY,
       env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
