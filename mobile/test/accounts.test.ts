@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { FEATURE_FLAGS } from '@sonbit/contract/access';
+import { focusManager } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import { useIsUpdateRequired } from '@/lib/app-version';
 import { setPendingLink, usePendingLink } from '@/lib/pending-link';
+import { useToastStore } from '@/lib/toast';
 import devices from '../../test/upgrade/fixture/devices.json';
 import { ids } from '../../test/upgrade/fixture/manifest.json';
 import { version } from '../package.json';
-import { flushUpdates, launchApp, MEMBER, STAFF } from './launch-app';
+import { flushUpdates, ID, launchApp, MEMBER, STAFF } from './launch-app';
 import type { NativeRequest } from './network';
 
 // A build embeds the app config, which jest-expo leaves empty.
@@ -15,6 +19,8 @@ jest.mock('expo-constants', () => {
   const expoConfig = require('../create-app-config').createAppConfig('.');
   return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
 });
+
+jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), getLocales: jest.fn() }));
 
 type Handler = (request: NativeRequest) => void;
 
@@ -72,11 +78,19 @@ async function submitForm(valuesByLabel: Record<string, string>, buttonName: str
   await pressControl(buttonName);
 }
 
+async function returnToForeground() {
+  act(() => focusManager.setFocused(false));
+  act(() => focusManager.setFocused(true));
+  await flushUpdates();
+}
+
 beforeEach(() => {
   handlers = { 'POST /auth/logout': respondEmpty };
   requestsByRoute = {};
   useIsUpdateRequired.setState(false);
   usePendingLink.setState(usePendingLink.getInitialState());
+  useToastStore.setState(useToastStore.getInitialState());
+  jest.mocked(getLocales).mockReturnValue([{ languageTag: 'en-US' }]);
   jest.mocked(Linking.openURL).mockResolvedValue(true);
 });
 
@@ -133,6 +147,67 @@ describe('with the storage of version 1.0.0', () => {
   });
 });
 
+describe('Sign-in', () => {
+  test('shows the reason for a wrong password on the filled form, and no expired session', async () => {
+    handlers['POST /auth/member/login'] = rejectWith(400, 'wrong_email_or_password');
+    await startApp();
+
+    await submitForm({ 'E-mail': MEMBER.email, Password: 'not the password' }, 'Sign in');
+
+    expect(screen.getByText('Reason: wrong_email_or_password')).toBeVisible();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(MEMBER.email);
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('not the password');
+    expect(screen.queryByText(/You were signed out/)).toBeNull();
+  });
+
+  test('keeps its input while the other account type is selected', async () => {
+    await startApp();
+    fireEvent.changeText(screen.getByLabelText('E-mail'), MEMBER.email);
+
+    await pressControl('Staff', 'radio');
+    await pressControl('Member', 'radio');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(MEMBER.email);
+  });
+
+  test('starts in the device language and offers the others', async () => {
+    jest.mocked(getLocales).mockReturnValue([{ languageTag: 'zh-TW' }]);
+    await startApp();
+    expect(screen.getByRole('button', { name: '登入' })).toBeVisible();
+
+    await pressControl('繁體中文');
+    await pressControl('日本語', 'radio');
+
+    expect(screen.getByRole('button', { name: 'ログイン' })).toBeVisible();
+  });
+
+  test('translates its validation errors after a language change', async () => {
+    await startApp();
+    await submitForm({ 'E-mail': MEMBER.email }, 'Sign in');
+    expect(screen.getByText('This is required')).toBeVisible();
+
+    await pressControl('English');
+    await pressControl('한국어', 'radio');
+
+    expect(screen.getByText(/^필수/)).toBeVisible();
+  });
+
+  test('returns to the screen that was open at a 401, without its unsaved input', async () => {
+    handlers['GET /me'] = respondWith(MEMBER);
+    handlers['POST /auth/member/login'] = respondWith({ token: 'new-token', account: MEMBER });
+    await startApp({ account: MEMBER, initialUrl: '/change-password' });
+    fireEvent.changeText(screen.getByLabelText('Current password'), 'unsaved input');
+    handlers['GET /me'] = rejectWith(401, 'unauthenticated');
+    await returnToForeground();
+    expect(screen.getByText('You were signed out. Sign in again to continue.')).toBeVisible();
+    handlers['GET /me'] = respondWith(MEMBER);
+
+    await submitForm({ 'E-mail': MEMBER.email, Password: PASSWORD }, 'Sign in');
+
+    expect(screen.getByLabelText('Current password')).toHaveDisplayValue('');
+  });
+});
+
 describe('sign-up', () => {
   const credentials = { token: 'new-token', account: UNVERIFIED_MEMBER };
   const signUp = () => submitForm({ Name: 'Mina', 'E-mail': MEMBER.email, Password: PASSWORD }, 'Sign up');
@@ -184,6 +259,18 @@ describe('sign-up', () => {
     expect(screen.getByText('Reason: email_in_use')).toBeVisible();
   });
 
+  test('asks before discarding its input', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Mina');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mina');
+
+    await pressControl('Close');
+    await pressControl('Discard');
+    expect(screen).toHavePathname('/sign-in');
+  });
+
   test("leads to the privacy notice and the operator's policy", async () => {
     process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = 'https://example.com/privacy';
 
@@ -229,6 +316,18 @@ describe('a password reset', () => {
       { email: MEMBER.email, code: '123456', password: PASSWORD },
     ]);
   });
+});
+
+test('a restored session of new staff reaches no tab until the temporary password is replaced', async () => {
+  handlers['POST /me/password'] = respondEmpty;
+  await startApp({ account: { ...STAFF, mustChangePassword: true } });
+  expect(screen.getByText('Choose your own password')).toBeVisible();
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+
+  await submitForm({ 'Temporary password': 'temporary', 'New password': PASSWORD }, 'Change password');
+
+  expect(listBodies('POST /me/password')).toEqual([{ currentPassword: 'temporary', newPassword: PASSWORD }]);
+  expect(screen).toHavePathname('/learn');
 });
 
 test('the first password change succeeds on Retry after a lost response', async () => {
@@ -342,4 +441,91 @@ test('a 403 refreshes the flags, and leaves the locked tab for an allowed one', 
 
   expect(screen).toHavePathname('/work');
   expect(screen.queryByRole('tab', { name: 'Learn' })).toBeNull();
+});
+
+test('a link to an attempt that the server hides from the account leads home', async () => {
+  handlers[`GET /attempts/${ID}`] = rejectWith(404, 'not_found');
+  await startApp({ account: MEMBER, initialUrl: `/attempts/${ID}` });
+  expect(await screen.findByText('This page was not found')).toBeVisible();
+
+  await pressControl('Go to home');
+
+  expect(screen).toHavePathname('/learn');
+});
+
+describe('feature flags', () => {
+  const NOT_AVAILABLE = 'Not available for your account';
+  /** The control that leads to each flag's feature, by the tab that shows it. */
+  const CONTROLS_BY_TAB = {
+    Work: [
+      { flag: 'learning', role: 'tab', name: 'Learn' },
+      { flag: 'leave', role: 'heading', name: 'Leave' },
+      { flag: 'documents', role: 'heading', name: 'My documents' },
+      { flag: 'idCard', role: 'button', name: /Show my staff ID card/ },
+    ],
+    Records: [
+      { flag: 'records', role: 'radio', name: 'Praise/Violations' },
+      { flag: 'missions', role: 'radio', name: 'Missions' },
+      { flag: 'feedback', role: 'radio', name: 'Customer feedback' },
+      { flag: 'reports', role: 'radio', name: 'Reports' },
+    ],
+  };
+
+  async function openAsStaff(initialUrl: string) {
+    handlers['GET /me'] = respondWith(STAFF);
+    await startApp({ account: STAFF, initialUrl });
+    await flushUpdates();
+  }
+
+  async function disableFlag(flag: string) {
+    handlers['GET /me'] = respondWith({ ...STAFF, featureFlags: { ...STAFF.featureFlags, [flag]: false } });
+    await returnToForeground();
+  }
+
+  async function listHiddenFeatures() {
+    const hiddenControls = [];
+    for (const [tab, controls] of Object.entries(CONTROLS_BY_TAB)) {
+      await pressControl(tab, 'tab');
+      hiddenControls.push(...controls.filter(({ role, name }) => !screen.queryByRole(role, { name })));
+    }
+    return hiddenControls.map(({ flag }) => flag);
+  }
+
+  test('leave only Alerts and Me when all are off', async () => {
+    await startApp({ account: { ...STAFF, featureFlags: {} } });
+
+    expect(screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel)).toEqual(['Alerts', 'Me']);
+  });
+
+  test('each hide their own feature and no other', async () => {
+    await openAsStaff('/work');
+
+    for (const flag of FEATURE_FLAGS) {
+      await disableFlag(flag);
+      expect(await listHiddenFeatures()).toEqual([flag]);
+    }
+  });
+
+  test('replace the open tab with an allowed one when learning is turned off', async () => {
+    await openAsStaff('/learn');
+
+    await disableFlag('learning');
+
+    expect(screen.getByText(NOT_AVAILABLE)).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Learn' })).toBeNull();
+    expect(screen).toHavePathname('/work');
+  });
+
+  test.each([
+    ['leave', '/leave-requests/new'],
+    ['documents', '/documents'],
+    ['idCard', '/staff-card'],
+  ])('gate the open screen when %s is turned off', async (flag, path) => {
+    await openAsStaff(path);
+    expect(screen.queryByText(NOT_AVAILABLE)).toBeNull();
+
+    await disableFlag(flag);
+
+    expect(screen.getByText(NOT_AVAILABLE)).toBeVisible();
+  });
 });

@@ -1,14 +1,17 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { prepareUpload } from '@/features/files/upload/prepare-upload';
 import { LocalizedError } from '@/lib/error-message';
 import { fillField, getDayName, launchForm, parseBody, pickDate, pressControl } from './forms';
 import { flushUpdates, ID, MEMBER } from './launch-app';
 
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@/features/files/upload/pick-file', () => ({ pickFile: async () => ({}) }));
 jest.mock('@/features/files/upload/prepare-upload', () => ({ prepareUpload: jest.fn() }));
 
 const PHOTO = { id: ID, url: `/files/${ID}`, name: 'licence.jpg', mime: 'image/jpeg', sizeBytes: 1024 };
 const PROFILE = { accountId: ID, displayName: 'Mina', photoUrl: null, headline: '', visibility: 'private' };
+const SKILL = { id: ID, accountId: ID, name: 'Wound care' };
 
 beforeEach(() => {
   jest.mocked(prepareUpload).mockResolvedValue({
@@ -49,6 +52,34 @@ describe('the profile form', () => {
     await pressControl('button', 'Save');
 
     expect(writes.map(parseBody)).toEqual([{ headline: 'Nurse' }]);
+  });
+
+  test('previews unsaved edits', async () => {
+    const sharedProfile = { ...PROFILE, workHistory: [], skills: [], qualifications: [] };
+    await launchForm({
+      account: MEMBER,
+      initialUrl: '/profile',
+      responses: { '/profile': PROFILE, [`/profiles/${ID}`]: sharedProfile },
+    });
+    await fillField('Headline', 'Unsaved headline');
+    await pressControl('radio', /^Public/);
+    await pressControl('button', 'Preview what others see');
+
+    expect(screen.getByText(/^Anyone signed in to Sonbit sees this/)).toBeOnTheScreen();
+    expect(screen.getByText('Unsaved headline')).toBeOnTheScreen();
+  });
+
+  test('updates only the unedited fields after a refetch', async () => {
+    const responses = { '/profile': PROFILE };
+    await launchForm({ account: MEMBER, initialUrl: '/profile', responses });
+    await fillField('Headline', 'Local headline');
+    act(() => focusManager.setFocused(false));
+    responses['/profile'] = { ...PROFILE, displayName: 'Remote Name', headline: 'Remote headline' };
+    act(() => focusManager.setFocused(true));
+    await flushUpdates();
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Remote Name');
+    expect(screen.getByLabelText('Headline')).toHaveDisplayValue('Local headline');
   });
 
   test('sends a field that was changed back after a failed save', async () => {
@@ -198,6 +229,27 @@ describe('the position form', () => {
     expect(error).not.toBeOnTheScreen();
   });
 
+  test('gives a current position an end date', async () => {
+    const writes = await openPosition({ startDate: '2021-03-20', endDate: null });
+    jest.setSystemTime(new Date('2027-01-08T03:00:00Z'));
+    await pressControl('switch', 'I work here now');
+    await pickDate('End date', '2027-01-07');
+    await pressControl('button', 'Save');
+
+    expect(writes.map(parseBody)).toEqual([{ endDate: '2027-01-07' }]);
+  });
+
+  test('pages its calendar from March 31 to a date in January', async () => {
+    const writes = await openPosition({ startDate: '2021-03-31', endDate: null });
+    await pressControl('button', /^Start date/);
+    await pressControl('button', 'Previous month');
+    await pressControl('button', 'Previous month');
+    await pressControl('button', getDayName('2021-01-11'));
+    await pressControl('button', 'Save');
+
+    expect(writes.map(parseBody)).toEqual([{ startDate: '2021-01-11' }]);
+  });
+
   test('offers no start date in the future', async () => {
     await openPosition({ startDate: '2999-03-20', endDate: null });
     await pressControl('button', /^Start date/);
@@ -211,11 +263,11 @@ describe('an edit after a failed save', () => {
     const writes = await launchForm({ account: MEMBER, initialUrl: '/skills/new' });
     await fillField('Skill', 'Wound care');
     await pressControl('button', 'Save');
-    return writes[0];
+    return writes;
   }
 
   test('clears a refusal', async () => {
-    const write = await saveNewSkill();
+    const [write] = await saveNewSkill();
     await settleRequest(() => write.respond(409, { code: 'duplicate_skill', reason: 'Already added' }));
     const refusal = screen.getByText('Already added');
     await fillField('Skill', 'Laser care');
@@ -224,10 +276,38 @@ describe('an edit after a failed save', () => {
   });
 
   test('keeps Retry after a lost response', async () => {
-    const write = await saveNewSkill();
+    const [write] = await saveNewSkill();
     await settleRequest(() => write.fail({ isTimeout: true }));
     await fillField('Skill', 'Laser care');
 
     expect(screen.getByText('Retry')).toBeOnTheScreen();
   });
+
+  test('is applied on Retry to the entry that a lost response created', async () => {
+    const writes = await saveNewSkill();
+    const { id } = parseBody(writes[0]);
+    await settleRequest(() => writes[0].fail({ isTimeout: false }));
+    await fillField('Skill', 'Laser care');
+    await pressControl('button', 'Retry');
+    await settleRequest(() => writes[1].respond(201, { ...SKILL, id }));
+
+    expect(parseBody(writes[1])).toMatchObject({ id });
+    expect(writes[2]).toMatchObject({ method: 'PATCH', url: expect.stringContaining(`/skills/${id}`) });
+    expect(parseBody(writes[2])).toEqual({ name: 'Laser care' });
+  });
+});
+
+test('an entry is deleted after a confirmation, and leaves its list', async () => {
+  const responses = { '/skills': { items: [SKILL], nextCursor: null }, [`/skills/${ID}`]: SKILL };
+  const writes = await launchForm({ account: MEMBER, initialUrl: '/skills', responses });
+  await pressControl('button', SKILL.name);
+  await pressControl('button', 'Delete');
+  expect(writes).toEqual([]);
+
+  await pressControl('button', 'Delete');
+  responses['/skills'] = { items: [], nextCursor: null };
+  await settleRequest(() => writes[0].respond(204, ''));
+
+  expect(writes).toMatchObject([{ method: 'DELETE', url: expect.stringContaining(`/skills/${ID}`) }]);
+  expect(await screen.findByText('No skills yet')).toBeOnTheScreen();
 });

@@ -1,6 +1,5 @@
 import { authApi } from '@sonbit/contract/auth';
-import { createMember, createOperator, createStaff } from '@sonbit/server/test/accounts';
-import { importContent } from '@sonbit/server/test/admin';
+import { createMember, createOperator } from '@sonbit/server/test/accounts';
 import { getLatestCode } from '@sonbit/server/test/smtp-server';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
@@ -19,21 +18,6 @@ test('acceptance check 2: an operator sees the Operator Notice and no tabs', asy
   await expect(app.getButton('Sign in')).toBeVisible();
 });
 
-test('a wrong password shows its reason on the filled form, and is not an expired sign-in', async ({
-  app,
-  server,
-}) => {
-  const member = await createMember(server, { email: EMAIL });
-
-  await app.open('/');
-  await app.signIn({ ...member, password: 'not the password' });
-
-  await expect(app.getByRole('alert')).toHaveText('Wrong e-mail address or password');
-  await expect(app.getField('E-mail')).toHaveValue(EMAIL);
-  await expect(app.getField('Password')).toHaveValue('not the password');
-  await expect(app.getText(/You were signed out/)).toBeHidden();
-});
-
 test('the reason for a refused sign-in is in the viewport on a small screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await app.open('/');
@@ -47,42 +31,6 @@ test('the reason for a refused sign-in is in the viewport on a small screen', as
   await page.keyboard.type('not the password\n');
 
   await expect(app.getByRole('alert')).toBeInViewport({ ratio: 1 });
-});
-
-test('Sign-in keeps its input while the other account type is selected', async ({ app }) => {
-  await app.open('/');
-  await app.fillFields({ 'E-mail': EMAIL });
-
-  await app.getByRole('radio', 'Staff').click();
-  await app.getByRole('radio', 'Member').click();
-
-  await expect(app.getField('E-mail')).toHaveValue(EMAIL);
-});
-
-test('validation errors follow a language change on Sign-in', async ({ app }) => {
-  await app.open('/');
-  await app.fillFields({ 'E-mail': EMAIL });
-  await app.pressButton('Sign in');
-  await expect(app.getText('This is required')).toBeVisible();
-
-  await app.pressButton('English');
-  await app.getByRole('radio', '한국어').click();
-
-  await expect(app.getText(/^필수/)).toBeVisible();
-});
-
-test('leaving a filled form asks before discarding the input', async ({ app }) => {
-  await app.open('/');
-  await app.pressButton('Create an account');
-  await app.fillFields({ Name: 'New Member' });
-
-  await app.pressButton('Close');
-  await app.pressButton('Keep editing');
-  await expect(app.getField('Name')).toHaveValue('New Member');
-
-  await app.pressButton('Close');
-  await app.pressButton('Discard');
-  await expect(app.getButton('Sign in')).toBeVisible();
 });
 
 test('a locked lesson says how to open it, and opens after verification', async ({ app, server }) => {
@@ -155,20 +103,6 @@ test('changing the password keeps this device signed in', async ({ app, server }
   expect(response.statusCode).toBe(200);
 });
 
-test('new staff reach no tab until they replace the temporary password', async ({ app, server }) => {
-  const staff = await createStaff(server, { mustChangePassword: true });
-  await app.open('/');
-  await app.signIn(staff);
-  await expect(app.getText('Choose your own password')).toBeVisible();
-
-  await app.relaunch();
-  await app.fillFields({ 'Temporary password': staff.password, 'New password': NEW_PASSWORD });
-  await expect(app.getByRole('tab')).toHaveCount(0);
-  await app.pressButton('Change password');
-
-  await expect(app.getText('To review')).toBeVisible();
-});
-
 test('a member deletes the account with the password', async ({ app, server }) => {
   const member = await createMember(server);
   await app.open('/me', member);
@@ -181,21 +115,4 @@ test('a member deletes the account with the password', async ({ app, server }) =
 
   await expect(app.getByRole('alert')).toHaveText('Wrong e-mail address or password');
   expect(await app.readStoredData()).not.toContain(member.account.id);
-});
-
-test('a flag turned off while the app is open removes its tab and shows an allowed one', async ({
-  app,
-  server,
-}) => {
-  const staff = await createStaff(server);
-  const { code, name } = staff.organization;
-  await app.open('/', staff);
-  await expect(app.getText('To review')).toBeVisible();
-
-  await app.waitForIdleNetwork();
-  await importContent(server, { organizations: [{ code, name, featureFlags: { learning: false } }] });
-  await app.returnToForeground();
-
-  await expect(app.getByRole('tab', 'Learn')).toBeHidden();
-  await expect(app.getByRole('heading', 'Work')).toBeVisible();
 });

@@ -7,13 +7,8 @@ import { expect, test } from '../support/fixtures';
 import { pauseRequests } from '../support/network';
 import { markNewNoteForReview } from '../support/notes';
 
-async function createAlert(
-  server: TestServer,
-  user: TestUser,
-  kind: NewAlert['kind'],
-  dates?: NewAlert['dates'],
-) {
-  const alert = { accountId: user.account.id, kind, body: 'Subject', dates, targetRoute: '/progress' };
+async function createAlert(server: TestServer, user: TestUser, kind: NewAlert['kind']) {
+  const alert = { accountId: user.account.id, kind, body: 'Subject', targetRoute: '/progress' };
   await createAlerts(server.context.db, server.clock.now(), [alert]);
   return (await user.call(alertsApi.listAlerts)).items[0];
 }
@@ -38,27 +33,6 @@ function getFirstReminder(app: AppDriver) {
   return app.page.evaluate('sonbitPreview.getScheduledReminders()[0]');
 }
 
-test('the badge refreshes on a change of tab and in the foreground, with no push', async ({
-  app,
-  page,
-  server,
-}) => {
-  const staff = await createStaff(server);
-  const alertsTab = page.getByRole('tab', { name: 'Alerts' });
-  await createAlert(server, staff, 'course_assigned');
-  await pausePolling(app);
-  await app.open('/learn', staff);
-  await expect(alertsTab).toHaveAccessibleName('Alerts, 1 unread');
-
-  await createAlert(server, staff, 'course_assigned');
-  await app.selectTab('Me');
-  await expect(alertsTab).toHaveAccessibleName('Alerts, 2 unread');
-
-  await createAlert(server, staff, 'course_assigned');
-  await app.returnToForeground();
-  await expect(alertsTab).toHaveAccessibleName('Alerts, 3 unread');
-});
-
 test('a pushed alert shows a notification, whose tap opens the target and marks it read', async ({
   app,
   page,
@@ -73,48 +47,6 @@ test('a pushed alert shows a notification, whose tap opens the target and marks 
 
   await expect(app.getByRole('heading', 'Progress')).toBeVisible();
   await expect.poll(() => staff.call(alertsApi.getUnreadCount)).toEqual({ unreadCount: 0 });
-});
-
-test('a work notification shows no detail', async ({ app, page, server }) => {
-  const staff = await createStaff(server);
-  await pausePolling(app);
-  await openWithNotifications(app, staff);
-
-  await pushAlert(app, await createAlert(server, staff, 'conduct_recorded'));
-
-  await expect(page.getByTestId('system-notification')).toHaveText('Sonbit You have a new work alert');
-});
-
-test('a muted category shows no notification, and the inbox keeps its alert', async ({
-  app,
-  page,
-  server,
-}) => {
-  const staff = await createStaff(server);
-  await openWithNotifications(app, staff);
-  await app.getByRole('switch', 'Learning').click();
-  await expect(app.getByRole('switch', 'Learning')).not.toBeChecked();
-  await app.selectTab('Alerts');
-  await expect(app.getText(/^No alerts yet/)).toBeVisible();
-  await app.waitForIdleNetwork();
-
-  await pushAlert(app, await createAlert(server, staff, 'course_assigned'));
-
-  await expect(app.getText('New course assigned')).toBeVisible();
-  expect(await page.getByTestId('system-notification').count()).toBe(0);
-});
-
-test('a leave alert shows its dates in the format of the language', async ({ app, server }) => {
-  const staff = await createStaff(server);
-  await createAlert(server, staff, 'leave_approved', {
-    type: 'leave',
-    start: '2027-02-03',
-    end: '2027-02-04',
-  });
-
-  await app.open('/alerts', staff);
-
-  await expect(app.getButton(/^Leave approved Your Feb 3 – Feb 4 request/)).toBeVisible();
 });
 
 test('the review reminder moves to the next day with items due', async ({ app, server }) => {
@@ -136,21 +68,6 @@ test('the review reminder moves to the next day with items due', async ({ app, s
   await expect
     .poll(() => getFirstReminder(app))
     .toMatchObject({ date: new Date('2027-01-10T19:00:00+09:00') });
-});
-
-test('muting Learning and signing out each cancel the review reminders', async ({ app, server }) => {
-  const member = await createMember(server);
-  await markNewNoteForReview(member, 'Marked note');
-  await openWithNotifications(app, member);
-  await expect.poll(() => getFirstReminder(app)).toBeDefined();
-
-  await app.getByRole('switch', 'Learning').click();
-  await expect.poll(() => getFirstReminder(app)).toBeUndefined();
-  await app.getByRole('switch', 'Learning').click();
-  await expect.poll(() => getFirstReminder(app)).toBeDefined();
-
-  await app.pressButton('Sign out');
-  await expect.poll(() => getFirstReminder(app)).toBeUndefined();
 });
 
 test('an alert opened offline is read at once, and on the server after reconnecting', async ({

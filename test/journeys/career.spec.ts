@@ -1,13 +1,11 @@
 import { careerApi } from '@sonbit/contract/career';
-import { skillsApi, workHistoryApi } from '@sonbit/contract/career-entries';
 import { jobsApi } from '@sonbit/contract/jobs';
 import { createMember } from '@sonbit/server/test/accounts';
 import { runAdmin } from '@sonbit/server/test/admin';
-import { buildJob, createApplicant, importJobs, POSITION_FIELDS } from '@sonbit/server/test/career';
+import { buildJob, createApplicant, importJobs } from '@sonbit/server/test/career';
 import { createPdf } from '@sonbit/server/test/files';
 import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-import { dropNextResponse } from '../support/network';
 
 test('a member goes from an empty profile to an application, a status alert and a withdrawal', async ({
   app,
@@ -107,73 +105,6 @@ test('a member goes from an empty profile to an application, a status alert and 
   });
 });
 
-test('the profile preview shows unsaved edits', async ({ app, server }) => {
-  await app.open('/profile', await createMember(server));
-  await app.fillFields({ Headline: 'Unsaved headline' });
-  await app.getByRole('radio', /^Public/).click();
-  await app.pressButton('Preview what others see');
-  await expect(app.getByRole('dialog')).toContainText(
-    /Anyone signed in to Sonbit sees this.*Unsaved headline/,
-  );
-});
-
-test('a refetch updates only the fields that the member has not edited', async ({ app, server }) => {
-  const member = await createMember(server);
-  await app.open('/profile', member);
-  await app.fillFields({ Headline: 'Local headline' });
-  await member.call(careerApi.updateProfile, {
-    body: { displayName: 'Remote Name', headline: 'Remote headline' },
-  });
-  await app.returnToForeground();
-  await expect(app.getField('Name')).toHaveValue('Remote Name');
-  await expect(app.getField('Headline')).toHaveValue('Local headline');
-});
-
-test('a current position can be given an end date', async ({ app, server }) => {
-  const member = await createMember(server);
-  await member.call(workHistoryApi.createEntry, { body: POSITION_FIELDS });
-  await app.open('/work-history', member);
-  await app.pressButton(/^Nurse/);
-  await app.getByRole('switch', 'I work here now').click();
-  await pickDate(app, 'End date', '2027-01-07');
-  await app.pressButton('Save');
-  await expect(app.getButton(/Mar 2021 – Jan 2027/)).toBeVisible();
-});
-
-test('a new entry keeps an edit made after a lost response', async ({ app, page, server }) => {
-  await app.open('/skills/new', await createMember(server));
-  await dropNextResponse(page, '/skills');
-  await app.fillFields({ Skill: 'Wound dresing' });
-  await app.pressButton('Save');
-  await app.getButton('Retry').waitFor();
-  await app.fillFields({ Skill: 'Wound dressing' });
-  await app.pressButton('Retry');
-  await expect(app.getButton(/^Wound/)).toHaveText(['Wound dressing']);
-});
-
-test('an entry is deleted after a confirmation', async ({ app, server }) => {
-  const member = await createMember(server);
-  await member.call(skillsApi.createEntry, { body: { name: 'Wound dressing' } });
-  await app.open('/skills', member);
-  await app.pressButton('Wound dressing');
-  await app.pressButton('Delete');
-  await app.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(app.getText('No skills yet')).toBeVisible();
-});
-
-test('a Korean search and a region filter narrow the job list', async ({ app, server }) => {
-  await importJobs(server, [
-    buildJob('외래 간호사'),
-    buildJob('병동 간호사', { region: 'busan' }),
-    buildJob('치과위생사', { region: 'busan' }),
-  ]);
-  await app.open('/jobs', await createMember(server));
-  await app.getByRole('searchbox').fill('간호');
-  await app.pressButton('Region');
-  await app.getByRole('radio', 'Busan').click();
-  await expect(app.getButton(/Maru Clinic/)).toHaveText([/병동 간호사/]);
-});
-
 test('See all opens the job list with the preferred conditions as filters', async ({ app, server }) => {
   await importJobs(server, [
     buildJob('Head nurse', { salaryKrw: 50_000_000 }),
@@ -187,30 +118,6 @@ test('See all opens the job list with the preferred conditions as filters', asyn
   await expect(app.getButton(/Maru Clinic/)).toHaveText([/Head nurse/]);
 });
 
-test('a double tap on Withdraw application does not confirm the withdrawal', async ({
-  app,
-  page,
-  server,
-}) => {
-  const jobIds = await importJobs(server, [buildJob('Nurse')]);
-  const member = await createApplicant(server);
-  const { id } = await member.call(jobsApi.createApplication, { body: { jobId: jobIds.Nurse } });
-  await page.clock.install();
-  await app.open(`/applications/${id}`, member);
-  await app.getButton('Withdraw application').waitFor();
-  // Paused timers keep both taps within the double-tap interval on a slow run.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
-
-  await app.pressButton('Withdraw application');
-  await app.getButton('Withdraw').click({ force: true });
-  await page.clock.resume();
-
-  await app.pressButton('Keep it');
-  expect(await member.call(jobsApi.getApplication, { params: { id } })).toMatchObject({
-    status: 'submitted',
-  });
-});
-
 test('the job list shows that an application was declined', async ({ app, server }) => {
   const jobIds = await importJobs(server, [buildJob('Nurse')]);
   const member = await createApplicant(server);
@@ -218,12 +125,6 @@ test('the job list shows that an application was declined', async ({ app, server
   await runAdmin(server, ['decide', 'application', id, 'declined']);
   await app.open('/jobs', member);
   await expect(app.getButton(/^Nurse.*Declined$/)).toBeVisible();
-});
-
-test('a job past its closing date disables Apply', async ({ app, server }) => {
-  const jobIds = await importJobs(server, [buildJob('Nurse', { closesOn: '2027-01-07' })]);
-  await app.open(`/jobs/${jobIds.Nurse}`, await createApplicant(server));
-  await expect(app.getButton('Apply')).toBeDisabled();
 });
 
 test.describe('on a device outside Korea', () => {

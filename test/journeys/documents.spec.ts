@@ -2,7 +2,6 @@ import { createStaff } from '@sonbit/server/test/accounts';
 import { countMediaFiles, createPdf } from '@sonbit/server/test/files';
 import { uploadDocument } from '@sonbit/server/test/work';
 import { expect, test } from '../support/fixtures';
-import { dropNextResponse } from '../support/network';
 
 async function choosePdf(app) {
   await app.pressButton('Choose a file');
@@ -34,27 +33,6 @@ test('a picked PDF shows a preview before it is sent', async ({ app, server }) =
 
   await expect(app.getByRole('img', 'Contract.pdf').locator('canvas')).toBeVisible();
   expect(app.apiRequests).not.toContain('POST /uploads');
-});
-
-test('choosing a file keeps a title that was typed', async ({ app, server }) => {
-  await app.open('/documents/new', await createStaff(server));
-  await app.fillFields({ Title: 'Employment terms' });
-  await choosePdf(app);
-
-  await expect(app.getButton('Remove file')).toBeVisible();
-  await expect(app.getField('Title')).toHaveValue('Employment terms');
-});
-
-test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
-  await app.open('/documents/new', await createStaff(server));
-  await choosePdf(app);
-  await dropNextResponse(page, '/documents');
-  await app.pressButton('Upload');
-  await app.getButton('Retry').waitFor();
-  await app.fillFields({ Title: 'Employment terms' });
-  await app.pressButton('Retry');
-
-  await expect(app.getText(/^Your document had already arrived/)).toBeVisible();
 });
 
 test('deleting a document asks first, then removes its file', async ({ app, server }) => {
