@@ -19,7 +19,7 @@ async function fillField(label: string, text: string) {
 
 afterEach(() => act(() => onlineManager.setOnline(true)));
 
-describe('the note editor', () => {
+describe('Notes', () => {
   const NOTE = {
     id: ID,
     accountId: ID,
@@ -118,7 +118,40 @@ describe('the note editor', () => {
     expect(writes).toMatchObject([{ id, text: 'Old draft' }]);
   });
 
-  test('is not needed to read a long note to its end', async () => {
+  test('queues no edit for a note that is saved unchanged', async () => {
+    const writes = await openNotes([NOTE]);
+    await pressButton('Edit note');
+
+    await fillField('Note', NOTE.text);
+    await pressButton('Save');
+
+    expect(screen.queryByLabelText('Save')).toBeNull();
+    expect(writes).toEqual([]);
+  });
+
+  test('finds a note offline by one Hangul character', async () => {
+    await openNotes(['손 위생', '레이저 안전'].map((text) => ({ ...NOTE, id: randomUUID(), text })));
+    expect(screen.getByText('레이저 안전')).toBeOnTheScreen();
+    act(() => onlineManager.setOnline(false));
+
+    await fillField('Search notes', '손');
+
+    expect(screen.queryByText('레이저 안전')).toBeNull();
+    expect(screen.getByText('손 위생')).toBeOnTheScreen();
+  });
+
+  test('lists a note that is created during a search', async () => {
+    await openNotes([NOTE]);
+    await fillField('Search notes', NOTE.text);
+
+    await pressButton('New note');
+    await fillField('Note', 'Unrelated');
+    await pressButton('Save');
+
+    expect(screen.getByText('Unrelated')).toBeOnTheScreen();
+  });
+
+  test('shows a long note to its end without the editor', async () => {
     await openNotes([{ ...NOTE, text: `${'Long text. '.repeat(100)}The end` }]);
     expect(screen.queryByText(/The end/)).toBeNull();
 
@@ -214,6 +247,34 @@ describe('a review sitting', () => {
     await pressButton('Got it');
 
     expect(screen.getByText(expectedPrompt)).toBeOnTheScreen();
+  });
+
+  test('grades one item for a double tap on Got it', async () => {
+    const grades = await openReview(2);
+
+    fireEvent.press(screen.getByLabelText('Got it'));
+    await pressButton('Got it');
+
+    expect(grades).toEqual(['Prompt 1: got-it']);
+  });
+
+  test('moves past an item that was removed on another device', async () => {
+    let items = [buildItem(1)];
+    await launchApp({
+      account: MEMBER,
+      initialUrl: '/review',
+      handleRequest({ url, respond }) {
+        const { pathname } = new URL(url);
+        if (pathname === '/review-items') respond(200, { items, nextCursor: null, dueCount: items.length });
+        if (pathname.endsWith('/grade')) respond(404, { code: 'not_found', reason: 'Not found' });
+      },
+    });
+    await flushUpdates();
+    items = [];
+
+    await pressButton('Got it');
+
+    expect(screen.getByText('Nothing left to review today')).toBeOnTheScreen();
   });
 
   test('offline on the next day, shows the card that has become due', async () => {

@@ -111,6 +111,141 @@ describe('an exam', () => {
   const launchAttempt = (attempt, action) =>
     launchScreen(ATTEMPT_PATH, { [ATTEMPT_PATH]: attempt }, `${ATTEMPT_PATH}/${action}`);
 
+  const HOUR_MS = 3_600_000;
+
+  function buildOpenAttempt(answers, deadline = null) {
+    const questions = answers.map((_, index) => ({ ...SINGLE_QUESTION, text: `Prompt ${index + 1}?` }));
+    return { ...EXPIRED_ATTEMPT, deadline, questions, answers };
+  }
+
+  /** Opens an attempt with 6:00 left on the server's clock, which is stopped. Returns its submissions. */
+  async function launchWithServerClock(deviceClockErrorMs) {
+    const serverTimeMs = Date.parse(DEADLINE) - 6 * 60_000;
+    const submissions = [];
+    jest.useFakeTimers({ now: serverTimeMs + deviceClockErrorMs });
+    await launchApp({
+      account: MEMBER,
+      initialUrl: ATTEMPT_PATH,
+      handleRequest(request) {
+        if (request.url.endsWith('/submit')) submissions.push(request);
+        if (request.url.endsWith(ATTEMPT_PATH))
+          request.respond(200, buildOpenAttempt([UNANSWERED], DEADLINE), {
+            'server-time': String(serverTimeMs),
+          });
+      },
+    });
+    await flushUpdates();
+    return submissions;
+  }
+
+  test.each([
+    ['ahead', HOUR_MS],
+    ['behind', -HOUR_MS],
+  ])('counts down on the server’s clock when the phone is an hour %s', async (_, deviceClockErrorMs) => {
+    await launchWithServerClock(deviceClockErrorMs);
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/^5:5\d$/);
+  });
+
+  test('stays open when the phone’s clock is moved past the deadline', async () => {
+    const submissions = await launchWithServerClock(0);
+
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    // The countdown reaches 0:00, and then the app reads the server's clock.
+    await flushUpdates();
+    await flushUpdates();
+
+    expect(submissions).toEqual([]);
+    expect(screen.getByRole('timer')).toHaveTextContent(/^5:5\d$/);
+    expect(screen.getByRole('radio', { name: /Dermis/ })).toBeEnabled();
+  });
+
+  test('submits itself when its time runs out', async () => {
+    const deadline = new Date(Date.now() + HOUR_MS);
+    const submissions = await launchAttempt(
+      buildOpenAttempt([1, UNANSWERED], deadline.toISOString()),
+      'submit',
+    );
+    expect(submissions).toEqual([]);
+
+    jest.setSystemTime(deadline);
+    // The countdown reaches 0:00, and then the app submits.
+    await flushUpdates();
+    await flushUpdates();
+    act(() => submissions[0].respond(200, buildFailedAttempt([1, UNANSWERED])));
+    await flushUpdates();
+
+    expect(screen.getByText('Not passed')).toBeVisible();
+  });
+
+  test('says in its result that a choice missed the deadline', async () => {
+    let attempt = buildOpenAttempt([UNANSWERED]);
+    await launchApp({
+      account: MEMBER,
+      initialUrl: ATTEMPT_PATH,
+      handleRequest({ url, respond }) {
+        if (url.endsWith(ATTEMPT_PATH)) respond(200, attempt);
+        if (url.endsWith('/answers')) respond(409, { code: 'attempt_closed', reason: 'The exam has ended' });
+      },
+    });
+    await flushUpdates();
+    attempt = buildFailedAttempt([UNANSWERED]);
+
+    await pressControl('radio', /Epidermis/);
+
+    expect(screen.getByText(/^1 answer arrived after the exam had ended/)).toBeVisible();
+    expect(screen.queryByText('Not answered')).toBeNull();
+  });
+
+  test('ignores the second tap of a double tap on Next, which lands on Submit', async () => {
+    const submissions = await launchAttempt(buildOpenAttempt([0, 0]), 'submit');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+    await pressControl('button', 'Submit');
+
+    expect(submissions).toEqual([]);
+  });
+
+  test('ignores the second tap of a double tap on Submit, which lands on Done', async () => {
+    const passedAttempt = { ...buildFailedAttempt([0], { correct: true }), score: 100, passed: true };
+    const submissions = await launchAttempt(buildOpenAttempt([0]), 'submit');
+    await pressControl('button', 'Submit');
+    act(() => submissions[0].respond(200, passedAttempt));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    await pressControl('button', 'Done');
+
+    expect(screen.getByText('Passed')).toBeVisible();
+  });
+
+  describe('with unanswered questions', () => {
+    async function submitFromLastQuestion() {
+      const submissions = await launchAttempt(buildOpenAttempt([0, UNANSWERED, UNANSWERED]), 'submit');
+      await pressControl('button', 'All questions');
+      await pressControl('button', 'Question 3, not answered');
+      await pressControl('button', 'Submit');
+      return submissions;
+    }
+
+    test('is submitted only after a confirmation', async () => {
+      const submissions = await submitFromLastQuestion();
+      expect(screen.getByText('2 questions are unanswered')).toBeOnTheScreen();
+      expect(submissions).toEqual([]);
+
+      await pressControl('button', 'Submit anyway');
+
+      expect(submissions).toHaveLength(1);
+    });
+
+    test('shows the first of them when the confirmation is declined', async () => {
+      await submitFromLastQuestion();
+
+      await pressControl('button', 'Keep answering');
+
+      expect(screen.getByText('Prompt 2?')).toBeVisible();
+    });
+  });
+
   test('submits again after its submit at 0:00 fails, and says that time ran out', async () => {
     const submissions = await launchAttempt(EXPIRED_ATTEMPT, 'submit');
     act(() => submissions[0].respond(503, { code: 'unavailable', reason: 'Try again' }));

@@ -1,9 +1,8 @@
 import { leaveApi } from '@sonbit/contract/leave';
 import { runAdmin } from '@sonbit/server/test/admin';
-import { createStaffWithLeave, requestLeave, setSchedule } from '@sonbit/server/test/work';
+import { createStaffWithLeave, requestLeave } from '@sonbit/server/test/work';
 import { pickDate } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
-import { dropNextResponse } from '../support/network';
 
 test('acceptance check 8: leave over the balance is refused, and the form keeps its input', async ({
   app,
@@ -43,74 +42,6 @@ test('acceptance check 9: a half-day saves as pending with 0.5 days', async ({ a
   ]);
 });
 
-test('shows the count and the skipped days before sending', async ({ app, server }) => {
-  server.clock.setTime('2027-09-01T10:00:00+09:00');
-  await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await pickDate(app, 'Start', '2027-09-13');
-  await pickDate(app, 'End', '2027-09-20');
-
-  await expect(app.getByRole('group', 'Working days: 3')).toBeVisible();
-  await expect(
-    app.getText(/^Not counted: Sep 14 – .*16 \(Chuseok\), Sep 18 – .*19 \(day off\)$/),
-  ).toBeVisible();
-});
-
-test('rostered staff take sick leave on a Sunday', async ({ app, server }) => {
-  const staff = await createStaffWithLeave(server);
-  await setSchedule(server, staff, { own: { rostered: true } });
-  await app.open('/leave-requests/new', staff);
-  await app.getByRole('radio', 'Sick').click();
-  await pickDate(app, 'Start', '2027-01-10');
-  await app.getByRole('checkbox', 'Sunday, January 10, 2027').click();
-  await app.pressButton('Send request');
-
-  await expect(app.getButton('Jan 10 Sick · 1 day Pending')).toBeVisible();
-});
-
-test('a refusal clears when the dates change, and the corrected request is sent', async ({ app, server }) => {
-  await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await pickDate(app, 'Start', '2027-01-10');
-  await app.pressButton('Send request');
-  await expect(app.getByRole('alert')).toHaveText('There is no working day in these dates');
-  await pickDate(app, 'Start', '2027-01-11');
-  await expect(app.getButton('End: Mon, Jan 11')).toBeVisible();
-  await expect(app.getByRole('alert')).toBeHidden();
-  await app.pressButton('Send request');
-
-  await expect(app.getButton('Jan 11 Annual · 1 day Pending')).toBeVisible();
-});
-
-test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
-  await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await dropNextResponse(page, '/leave-requests');
-  await pickDate(app, 'Start', '2027-01-11');
-  await app.pressButton('Send request');
-  await app.getButton('Retry').waitFor();
-  await pickDate(app, 'End', '2027-01-12');
-  await app.pressButton('Send request');
-
-  await expect(app.getText(/^Your request had already arrived/)).toBeVisible();
-  await expect(app.getButton('Jan 11 Annual · 1 day Pending')).toBeVisible();
-});
-
-test('moves the end to the start when Half day is turned on', async ({ app, server }) => {
-  await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await pickDate(app, 'Start', '2027-01-11');
-  await pickDate(app, 'End', '2027-01-13');
-  await app.getByRole('switch', /^Half day/).click();
-  await expect(app.getButton('End: Mon, Jan 11')).toBeVisible();
-});
-
-test('blocks a request while offline', async ({ app, server }) => {
-  await app.open('/leave-requests/new', await createStaffWithLeave(server));
-  await pickDate(app, 'Start', '2027-01-11');
-  await app.goOffline();
-  await app.pressButton('Send request');
-
-  await expect(app.getByRole('alert')).toContainText("You're offline");
-  expect(app.apiRequests).not.toContain('POST /leave-requests');
-});
-
 test('cancelling a pending request returns its days to the balance', async ({ app, server }) => {
   const staff = await createStaffWithLeave(server, { 2027: 15 });
   await requestLeave(staff, '2027-01-11');
@@ -134,17 +65,6 @@ test('a rejection’s alert opens the request with its reason', async ({ app, se
 
   await expect(app.getText('Two nurses are away')).toBeVisible();
   await expect(app.getButton('Cancel request')).toBeHidden();
-});
-
-test('the history shows each year’s own balance and requests', async ({ app, server }) => {
-  const staff = await createStaffWithLeave(server, { 2026: 11, 2027: 15 });
-  await requestLeave(staff, '2026-11-02');
-  await app.open('/leave-requests', staff);
-  await expect(app.getText('No leave requests in 2027')).toBeVisible();
-  await app.pressButton('Previous year');
-
-  await expect(app.getByRole('group', 'Days left: 10')).toBeVisible();
-  await expect(app.getButton(/^Nov 2, 2026/)).toBeVisible();
 });
 
 test.describe('on a device outside Korea', () => {

@@ -77,18 +77,6 @@ test('a note deleted offline leaves the list at once and the server on reconnect
   await expect.poll(() => listServerNoteTexts(member)).toEqual([]);
 });
 
-test('saving a note without changing it queues no edit', async ({ app, server }) => {
-  const member = await createMember(server);
-  await saveServerNote(member, { text: 'Original' });
-  await app.open('/notes', member);
-  await expect(app.getText('Original')).toBeVisible();
-  await app.goOffline();
-
-  await writeNote(app, 'Edit note', 'Original');
-
-  await expect(app.getButton('Original Today')).toBeVisible();
-});
-
 test('a draft survives the app being killed', async ({ app, server }) => {
   const ids = await importBasicsCourse(server);
   await app.open(`/materials/${ids.Deck}`, await createMember(server));
@@ -116,31 +104,6 @@ test('a draft left on one card does not take over a note begun on another', asyn
 
   await expect(app.getButton(/^Second card Deck · card 2/)).toBeVisible();
   await expect(app.getText('You have an unsaved note')).toBeVisible();
-});
-
-test('search finds a note offline by one Hangul character', async ({ app, server }) => {
-  const member = await createMember(server);
-  await saveServerNote(member, { text: '손 위생' });
-  await saveServerNote(member, { text: '레이저 안전' });
-  await app.open('/notes', member);
-  await expect(app.getText('레이저 안전')).toBeVisible();
-  await app.goOffline();
-
-  await app.getByRole('searchbox').fill('손');
-
-  await expect(app.getText('레이저 안전')).toBeHidden();
-  await expect(app.getText('손 위생')).toBeVisible();
-});
-
-test('a note created during a search is listed', async ({ app, server }) => {
-  const member = await createMember(server);
-  await saveServerNote(member, { text: 'Original' });
-  await app.open('/notes', member);
-  await app.getByRole('searchbox').fill('Original');
-
-  await writeNote(app, 'New note', 'Unrelated');
-
-  await expect(app.getButton(/^Unrelated/)).toBeVisible();
 });
 
 test('a note made in a viewer leads back to its card, from the viewer and from Notes', async ({

@@ -1,11 +1,9 @@
 import { learningApi } from '@sonbit/contract/learning';
-import { reviewApi } from '@sonbit/contract/review';
 import { reviewItems } from '@sonbit/server/modules/review/tables';
 import { createMember } from '@sonbit/server/test/accounts';
 import { readTestVideo } from '@sonbit/server/test/files';
 import { buildVideo, importCatalog } from '@sonbit/server/test/learning';
 import { markSource } from '@sonbit/server/test/review';
-import { doubleTapButton } from '../support/double-tap';
 import { expect, test } from '../support/fixtures';
 import { importBasicsCourse } from '../support/lessons';
 import { markNewNoteForReview } from '../support/notes';
@@ -76,32 +74,6 @@ test('a marked second of a video without subtitles shows its frame', async ({ ap
   await expect(page.locator('video')).toHaveJSProperty('currentTime', 3);
   await expect(page.locator('video')).toHaveJSProperty('paused', true);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
-});
-
-test('an item removed on another device does not block the queue', async ({ app, server }) => {
-  const member = await createMember(server);
-  await markNewNoteForReview(member, 'Marked note');
-  await app.open('/review', member);
-  await expect(app.getText('Marked note')).toBeVisible();
-  const { items } = await member.call(reviewApi.listDueItems);
-  await member.call(reviewApi.removeItem, { params: { id: items[0].id } });
-
-  await app.pressButton('Got it');
-  await app.waitForIdleNetwork();
-
-  await expect(app.getText('Nothing left to review today')).toBeVisible();
-});
-
-test('a double tap on Got it grades one item', async ({ app, page, server }) => {
-  const member = await createMember(server);
-  for (const text of ['First note', 'Second note']) await markNewNoteForReview(member, text);
-  await page.clock.install();
-  await app.open('/review', member);
-
-  await doubleTapButton(app, 'Got it');
-
-  await app.waitForIdleNetwork();
-  expect(await member.call(reviewApi.getSchedule)).toMatchObject({ dueCount: 1 });
 });
 
 test('a whole deck is added from its card list, and one of its items is removed from the list', async ({

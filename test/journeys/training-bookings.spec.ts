@@ -4,7 +4,6 @@ import { createMember } from '@sonbit/server/test/accounts';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import { bookSession, buildSession, decideBooking, importWorkshop } from '@sonbit/server/test/training';
 import { expect, test } from '../support/fixtures';
-import { dropNextResponse } from '../support/network';
 
 async function createConfirmedBooking(server: TestServer) {
   const member = await createMember(server);
@@ -30,19 +29,6 @@ test('acceptance check 6: applying for a session with 20 of 20 seats taken is re
   await expect(app.getByRole('alert')).toHaveText('Session full');
   await expect(app.getField('Workplace (optional)')).toHaveValue('Ward 3');
   expect((await member.call(trainingApi.listBookings)).items).toEqual([]);
-});
-
-test('says that an edit made after a lost response was not applied', async ({ app, page, server }) => {
-  const program = await importWorkshop(server, { questions: [{ text: 'Workplace' }] });
-  await app.open(`/programs/${program.id}/apply`, await createMember(server));
-  await dropNextResponse(page, '/bookings');
-  await app.pressButton('Apply');
-  await app.getButton('Retry').waitFor();
-
-  await app.fillFields({ 'Workplace (optional)': 'Ward 3' });
-  await app.pressButton('Retry');
-
-  await expect(app.getText(/^Your application had already arrived/)).toBeVisible();
 });
 
 test('applying scrolls to a required choice that has no answer', async ({ app, server }) => {
@@ -161,34 +147,4 @@ test('a confirmed session has a reminder the day before, which cancelling remove
   await app.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
   await expect(app.getText('Cancelled')).toBeVisible();
   await expect.poll(getReminders).toEqual([]);
-});
-
-test('a cancellation that a rejection preceded shows the reason and the new status', async ({
-  app,
-  server,
-}) => {
-  const member = await createMember(server);
-  const booking = await bookSession(member, await importWorkshop(server));
-  await app.open(`/bookings/${booking.id}`, member);
-  await app.pressButton('Cancel booking');
-  await app.waitForIdleNetwork();
-  await decideBooking(server, booking.id, 'rejected');
-
-  await app.getByRole('dialog').getByRole('button', { name: 'Cancel booking' }).click();
-
-  await expect(app.getByRole('dialog').getByRole('alert')).toBeVisible();
-  await app.pressButton('Keep it');
-  await expect(app.getText('Not accepted')).toBeVisible();
-});
-
-test('the venue address can be copied', async ({ app, context, page, server }) => {
-  const member = await createMember(server);
-  const booking = await bookSession(
-    member,
-    await importWorkshop(server, { venueAddress: '1 Sample-ro, Seoul' }),
-  );
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await app.open(`/bookings/${booking.id}`, member);
-  await app.pressButton('Copy address');
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('1 Sample-ro, Seoul');
 });

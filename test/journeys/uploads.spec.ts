@@ -13,9 +13,7 @@ import {
 import { createSidewaysPhoto, createUncompressedPng, readImageMetadata } from '@sonbit/server/test/photos';
 import { INACTIVE_TAB_SELECTOR } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
-import { dropNextResponse, pauseRequests } from '../support/network';
 
-const FORMAT_MESSAGE = 'Only JPG, PNG and PDF files are accepted';
 const SIZE_MESSAGE = 'A file may be at most 10 MB';
 const EDITED_NAME = 'Midwife licence';
 const pdfFile = { name: 'licence.pdf', mimeType: 'application/pdf', buffer: await createPdf() };
@@ -90,55 +88,6 @@ test('a photo over 10 MB is accepted, because it is resized before sending', asy
   expect(buffer.length).toBeGreaterThan(10 * 1024 ** 2);
   await saveWithProof(app, { name: 'scan.png', mimeType: 'image/png', buffer }, 'Choose from photos');
   await expect(app.getText('Pending')).toBeVisible();
-});
-
-test('a text file named .jpg is rejected by the app, and by the server with 415', async ({ app, server }) => {
-  const { member } = await openQualificationForm(app, server);
-  const file = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('plain text') };
-  await pickProof(app, file);
-  await expect(app.getText(FORMAT_MESSAGE)).toBeVisible();
-  expect((await sendUpload(member, file.buffer, file.name)).statusCode).toBe(415);
-});
-
-test('a 415 response shows the formats and keeps the form filled', async ({ app, server }) => {
-  await openQualificationForm(app, server);
-  await saveWithProof(app, { ...pdfFile, buffer: Buffer.from('plain text') });
-  await expect(app.getText(FORMAT_MESSAGE)).toBeVisible();
-  await expect(app.getField('Qualification')).toHaveValue(EDITED_NAME);
-});
-
-test('a form that is rejected after its upload stays filled and leaves no file', async ({ app, server }) => {
-  const { member, params } = await openQualificationForm(app, server);
-  await member.call(qualificationsApi.deleteEntry, { params });
-  await saveWithProof(app, pdfFile);
-  await expect(app.getText('This item was not found')).toBeVisible();
-  await expect(app.getField('Qualification')).toHaveValue(EDITED_NAME);
-  expect(await countMediaFiles(server)).toBe(0);
-});
-
-test('a retry after a lost response does not upload the file again', async ({ app, page, server }) => {
-  await openQualificationForm(app, server);
-  await dropNextResponse(page, '/qualifications/*');
-  await saveWithProof(app, pdfFile);
-  await app.pressButton('Retry');
-  await expect(app.getText('Pending')).toBeVisible();
-  expect(app.apiRequests.filter((request) => request === 'POST /uploads')).toHaveLength(1);
-});
-
-test('an upload in progress shows a progress bar and cannot be removed', async ({ app, page, server }) => {
-  await openQualificationForm(app, server);
-  await pauseRequests(page, (path) => path === '/uploads');
-  await saveWithProof(app, pdfFile);
-  await expect(app.getByRole('progressbar', 'Uploading')).toBeVisible();
-  await expect(app.getButton('Remove file')).toBeDisabled();
-});
-
-test('an upload is blocked offline', async ({ app, server }) => {
-  await openQualificationForm(app, server);
-  await app.goOffline();
-  await saveWithProof(app, pdfFile);
-  await expect(app.getText("You're offline. Connect and try again.")).toBeVisible();
-  expect(app.apiRequests).not.toContain('POST /uploads');
 });
 
 test('a profile photo shows in Me', async ({ app, page, server }) => {

@@ -178,6 +178,17 @@ test('announces why a file was refused', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining('10 MB'));
 });
 
+test('names the accepted formats for a picture that cannot be decoded', async () => {
+  jest
+    .mocked(ImageManipulator.manipulate)
+    .mockReturnValue({ renderAsync: () => Promise.reject(new Error('Decoding failed')) });
+
+  await pickFrom('Choose from photos');
+
+  expect(screen.getByText('Only JPG, PNG and PDF files are accepted')).toBeOnTheScreen();
+  expect(onChange).not.toHaveBeenCalled();
+});
+
 describe('after Android kills the app while the camera is open', () => {
   beforeEach(async () => {
     jest.mocked(launchCameraAsync).mockReturnValue(new Promise(() => undefined));
