@@ -10,18 +10,27 @@ interface KeyedQuery<Row> {
   execute(placeholderValues: Record<string, unknown>): Promise<Row[]>;
 }
 
+/** `loadValues` must return one value for each of `keys`, in their order. */
+export function defineBatchedLoad<Key, Value>(
+  loadValues: (db: Database, keys: readonly Key[]) => Promise<Value[]>,
+  maxBatchSize?: number,
+): (db: Database, key: Key) => Promise<Value> {
+  const getLoader = definePreparedQuery(
+    (db) => new DataLoader<Key, Value>((keys) => loadValues(db, keys), { ...LOADER_OPTIONS, maxBatchSize }),
+  );
+  return (db, key) => getLoader(db).load(key);
+}
+
 /** Finds a row by the unique `keyColumn`, which the query must select as `key`. An invalid key fails its batch. */
 export function defineBatchedLookup<Row extends { key: unknown }>(
   keyColumn: Column,
   buildQuery: (db: Database, matchesKeys: SQL) => KeyedQuery<Row>,
 ): (db: Database, key: string) => Promise<Row | undefined> {
-  const getLoader = definePreparedQuery((db) => {
-    const query = buildQuery(db, sql`${keyColumn} = any(${sql.placeholder('keys')})`);
-    async function findRows(keys: readonly string[]): Promise<(Row | undefined)[]> {
-      const rowsByKey = new Map((await query.execute({ keys })).map((row) => [row.key, row]));
-      return keys.map((key) => rowsByKey.get(key));
-    }
-    return new DataLoader(findRows, LOADER_OPTIONS);
+  const getQuery = definePreparedQuery((db) =>
+    buildQuery(db, sql`${keyColumn} = any(${sql.placeholder('keys')})`),
+  );
+  return defineBatchedLoad(async (db, keys: readonly string[]) => {
+    const rowsByKey = new Map((await getQuery(db).execute({ keys })).map((row) => [row.key, row]));
+    return keys.map((key) => rowsByKey.get(key));
   });
-  return (db, key) => getLoader(db).load(key);
 }

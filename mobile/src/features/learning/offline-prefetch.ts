@@ -1,12 +1,5 @@
 import { isContentLocked } from '@sonbit/contract/access';
-import type { Account } from '@sonbit/contract/auth';
-import {
-  type Card,
-  learningApi,
-  type Material,
-  type MaterialSummary,
-  type MaterialType,
-} from '@sonbit/contract/learning';
+import { type Card, learningApi, type Material, type MaterialSummary } from '@sonbit/contract/learning';
 import { useEffect } from 'react';
 import { getFileCache } from '@/features/files/file-cache';
 import { toImageReference } from '@/features/files/queries';
@@ -20,14 +13,6 @@ import { countUtf8Bytes } from '@/lib/storage/storage-area';
 import { buildMaterialQueryOptions, getCardPageInput, listCardPageOffsets } from './material-query';
 
 const PREFETCH_STALE_TIME_MS = 600_000;
-
-function filterUnlocked(
-  account: Account,
-  materials: MaterialSummary[],
-  type: MaterialType,
-): MaterialSummary[] {
-  return materials.filter((material) => material.type === type && !isContentLocked(account, material));
-}
 
 async function saveCardImages(session: Session, cards: Card[]): Promise<void> {
   for (const image of cards.flatMap(({ imageUrl }) => toImageReference(imageUrl) ?? [])) {
@@ -74,23 +59,11 @@ export function useCardLessonPrefetch(lessons: MaterialSummary[]): void {
   const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return;
-    saveCardLessons(session, filterUnlocked(account, lessons, 'card')).catch(logFailure('Lesson prefetch'));
+    const cardLessons = lessons.filter(
+      (lesson) => lesson.type === 'card' && !isContentLocked(account, lesson),
+    );
+    saveCardLessons(session, cardLessons).catch(logFailure('Lesson prefetch'));
   }, [session, account, isOnline, lessons]);
-}
-
-/** Caches the documents among `materials` without their files, so that a reader can start with the tap. */
-export function useDocumentPrefetch(materials: MaterialSummary[]): void {
-  const session = useSession();
-  const account = useAccount();
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    if (!isOnline) return;
-    for (const { id } of filterUnlocked(account, materials, 'document'))
-      void session.queryClient.prefetchQuery({
-        ...buildMaterialQueryOptions(session, id),
-        staleTime: Infinity,
-      });
-  }, [session, account, isOnline, materials]);
 }
 
 export function useCardImagePrefetch(cards: Card[] | undefined): void {

@@ -8,7 +8,7 @@ import { parseTextSearch } from '../../database/text-search';
 import { buildPage, decodeCursor } from '../../http/pagination';
 import type { CatalogTable } from '../catalog/tables';
 import { buildCatalogOrder, type CatalogRange, selectCatalogRange } from './catalog-order';
-import { getViewerValues } from './catalog-sql';
+import { getViewerValues, VIEWERS } from './catalog-sql';
 import { getStudyPlan, type StudyPlan } from './study-plan';
 
 const MIN_SORT_INDEX = -(2 ** 31);
@@ -55,7 +55,8 @@ export function defineCatalogList<Row extends { id: string }, Summary>(
     return definePreparedQuery((db) =>
       db
         .select({ sortIndex: sql`${table.sortIndex}`.mapWith(Number), fields: rowJson })
-        .from(rows)
+        .from(VIEWERS)
+        .crossJoinLateral(rows)
         .orderBy(buildCatalogOrder(table))
         .prepare(`${mode}_${name}`),
     );
@@ -66,13 +67,14 @@ export function defineCatalogList<Row extends { id: string }, Summary>(
   return async (context, account, { cursor, limit, q, ...filterValues }) => {
     const { db, clock } = context;
     const [pinnedCount, sortIndex] = cursor ? decodeCursor(cursor, sortKeySchema) : [0, MIN_SORT_INDEX];
-    const plan = await getStudyPlan(db, account.id);
+    const viewer = { account, now: clock.now() };
+    const plan = await getStudyPlan(db, viewer);
     const pinnedIds = listPinnedIds(plan);
     const search = parseTextSearch(q);
     const rows = await (search ? getSearchQuery(db) : getListQuery(db)).execute({
       ...filterValues,
       ...search,
-      ...getViewerValues(account, clock.now()),
+      ...getViewerValues(viewer),
       pinnedIds,
       pinnedCount,
       sortIndex,

@@ -1,12 +1,33 @@
 import type { Account } from '@sonbit/contract/auth';
+import type { IsoDate } from '@sonbit/contract/dates';
 import { sql } from 'drizzle-orm';
 
-// The placeholders that the prepared reads of materials and courses share.
+// Who a prepared read of materials or courses is for. It is a row, so that one statement can serve several.
 
-export const ACCOUNT_ID = sql.placeholder('accountId');
-export const NOW = sql`${sql.placeholder('now')}::timestamptz`;
-export const VIEWER = { orgId: sql.placeholder('orgId') };
+export interface Viewer {
+  account: Account;
+  now: Date;
+  /** The date on the account's device. */
+  today?: IsoDate;
+}
 
-export function getViewerValues(account: Account, now: Date): Record<string, unknown> {
-  return { accountId: account.id, orgId: account.orgId, now: now.toISOString() };
+/** A statement that uses the columns below selects from this, and takes `getViewerValues`. */
+export const VIEWERS = sql`json_to_recordset(${sql.placeholder('viewers')})
+  viewer ("viewerIndex" int, "accountId" uuid, "orgId" uuid, now timestamptz, today date)`;
+
+export const VIEWER_INDEX = sql`viewer."viewerIndex"`;
+export const ACCOUNT_ID = sql`viewer."accountId"`;
+export const VIEWER = { orgId: sql`viewer."orgId"` };
+export const NOW = sql`viewer.now`;
+export const TODAY = sql`viewer.today`;
+
+export function getViewerValues(...viewers: Viewer[]): { viewers: string } {
+  const rows = viewers.map(({ account, now, today }, viewerIndex) => ({
+    viewerIndex,
+    accountId: account.id,
+    orgId: account.orgId,
+    now,
+    today,
+  }));
+  return { viewers: JSON.stringify(rows) };
 }

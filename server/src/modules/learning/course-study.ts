@@ -15,7 +15,7 @@ import {
   materials,
 } from '../catalog/tables';
 import { recordCourseCompletions } from '../exams/course-completions';
-import { getViewerValues } from './catalog-sql';
+import { getViewerValues, VIEWERS } from './catalog-sql';
 import { HOLDING_COURSE_IDS, IS_REQUESTED_MATERIAL } from './materials';
 import { chooseCourseId, getLessonCountsFrom, STUDY_PLAN_JSON } from './study-plan';
 
@@ -32,6 +32,7 @@ const getContextQuery = definePreparedQuery((db) =>
   db
     .select({ plan: STUDY_PLAN_JSON, courseIds: HOLDING_COURSE_IDS })
     .from(materials)
+    .crossJoin(VIEWERS)
     .where(IS_REQUESTED_MATERIAL)
     .prepare('lesson_context'),
 );
@@ -43,7 +44,10 @@ export async function getLessonContext(
   materialId: string,
   reportedCourseId: string | undefined,
 ): Promise<LessonContext> {
-  const [row] = await getContextQuery(db).execute({ ...getViewerValues(account, clock.now()), materialId });
+  const [row] = await getContextQuery(db).execute({
+    ...getViewerValues({ account, now: clock.now() }),
+    materialId,
+  });
   const { plan, courseIds } = requireFound(row);
   const currentCourseId = courseIds.find((id) => id === reportedCourseId) ?? chooseCourseId(plan, courseIds);
   return {

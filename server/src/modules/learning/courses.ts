@@ -13,7 +13,7 @@ import { buildGradedCondition } from '../exams/attempt-status';
 import { selectCourseCertificateId } from '../exams/course-certificates';
 import { examAttempts, exams } from '../exams/tables';
 import { defineCatalogList } from './catalog-list';
-import { ACCOUNT_ID, getViewerValues, NOW, VIEWER } from './catalog-sql';
+import { ACCOUNT_ID, getViewerValues, NOW, VIEWER, VIEWERS } from './catalog-sql';
 import { COURSE_JSON, IS_EXAM_OF_COURSE, toCourseSummary } from './course-summary';
 import { MATERIAL_JSON, toLessonSummary } from './material-summary';
 import { STUDY_PLAN_JSON } from './study-plan';
@@ -74,13 +74,14 @@ const getCourseQuery = definePreparedQuery((db) =>
       certificateId: CERTIFICATE_ID,
     })
     .from(courses)
+    .crossJoin(VIEWERS)
     .where(and(eq(courses.id, sql.placeholder('courseId')), isVisibleTo(courses, VIEWER), HAS_LESSONS))
     .prepare('get_course'),
 );
 
 export async function getCourse(context: AppContext, account: Account, courseId: string): Promise<Course> {
   const [row] = await getCourseQuery(context.db).execute({
-    ...getViewerValues(account, context.clock.now()),
+    ...getViewerValues({ account, now: context.clock.now() }),
     courseId,
   });
   const { plan, course, description, lessons, exam, certificateId } = requireFound(row);

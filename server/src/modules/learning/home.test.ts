@@ -1,7 +1,7 @@
 import { examsApi } from '@sonbit/contract/exams';
 import { learningApi } from '@sonbit/contract/learning';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createMember, type TestUser } from '../../../test/accounts';
+import { createMember, createStaff, type TestUser } from '../../../test/accounts';
 import {
   buildCourse,
   buildExam,
@@ -128,4 +128,18 @@ describe('an open attempt', () => {
     server.clock.advanceTime({ minutes: 11 });
     expect((await getHome()).openAttempts).toEqual([]);
   });
+});
+
+it('gives each of several simultaneous requests the home of its own account', async () => {
+  const staff = await createStaff(server);
+  await importCatalog(server, {
+    materials: [buildMaterial('Private', { audience: staff.organization.code })],
+  });
+  await saveProgress('A', { pageIndex: 1 });
+  const users = [member, staff, await createMember(server), member];
+  const expectedHomes = [];
+  for (const user of users) expectedHomes.push(await user.call(learningApi.getHome));
+
+  expect(await Promise.all(users.map((user) => user.call(learningApi.getHome)))).toEqual(expectedHomes);
+  expect(new Set(expectedHomes.map((home) => JSON.stringify(home))).size).toBe(3);
 });

@@ -1,12 +1,12 @@
 import type { Account } from '@sonbit/contract/auth';
-import { addDaysToDate, getWeekStart, type IsoDate } from '@sonbit/contract/dates';
+import type { IsoDate } from '@sonbit/contract/dates';
 import type { LearnHome } from '@sonbit/contract/learning';
 import { toStudyMinutes } from '@sonbit/contract/learning-rules';
 import { and, between, count, desc, eq, isNull, sql, sum } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { defineBatchedLoad } from '../../database/batched-lookup';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toAggregate, toJsonArray } from '../../database/subqueries';
-import { requireFound } from '../../http/common-errors';
 import { HAS_LESSONS } from '../catalog/course-progress';
 import { courses, materials, studySessions } from '../catalog/tables';
 import { closeExpiredAttempts } from '../exams/attempt-reads';
@@ -15,12 +15,16 @@ import { examAttempts } from '../exams/tables';
 import { isDueFor } from '../review/conditions';
 import { reviewItems } from '../review/tables';
 import { buildCatalogOrder, selectCatalogRange } from './catalog-order';
-import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
+import { ACCOUNT_ID, getViewerValues, NOW, TODAY, VIEWER_INDEX, VIEWERS, type Viewer } from './catalog-sql';
 import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
 import { COURSE_JSON, toCourseSummary } from './course-summary';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
 import { STUDY_PLAN_FIELDS, studyPlan } from './study-plan';
 import { PASSED_EXAM_COUNT } from './study-progress';
+
+// Small enough that the batches of a busy process run on several connections.
+const MAX_BATCH_SIZE = 8;
+const WEEK_START = sql`date_trunc('week', ${TODAY}::timestamp)::date`;
 
 const COURSE_RANGE = selectCatalogRange(courses, {
   pinnedIds: STUDY_PLAN_FIELDS.pinnedCourseIds,
@@ -33,18 +37,14 @@ const MATERIAL_RANGE = selectCatalogRange(materials, {
 });
 
 const TOTALS_JSON = buildJsonObject({
-  reviewDueCount: toAggregate(
-    selectValue(count())
-      .from(reviewItems)
-      .where(isDueFor(ACCOUNT_ID, sql.placeholder('today'))),
-  ),
+  reviewDueCount: toAggregate(selectValue(count()).from(reviewItems).where(isDueFor(ACCOUNT_ID, TODAY))),
   secondsThisWeek: toAggregate(
     selectValue(sql`coalesce(${sum(studySessions.seconds)}, 0)`.mapWith(Number))
       .from(studySessions)
       .where(
         and(
           eq(studySessions.accountId, ACCOUNT_ID),
-          between(studySessions.date, sql.placeholder('weekStart'), sql.placeholder('weekEnd')),
+          between(studySessions.date, WEEK_START, sql`${WEEK_START} + 6`),
         ),
       ),
   ),
@@ -62,6 +62,7 @@ const ATTEMPT_JSON = buildJsonObject({
 const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
+      viewerIndex: VIEWER_INDEX.mapWith(Number),
       plan: buildJsonObject(STUDY_PLAN_FIELDS),
       totals: TOTALS_JSON,
       continueRows: CONTINUE_FIELDS,
@@ -78,9 +79,16 @@ const getHomeQuery = definePreparedQuery((db) =>
         selectValue(MATERIAL_JSON).from(MATERIAL_RANGE).orderBy(buildCatalogOrder(materials)),
       ),
     })
-    .from(studyPlan)
+    .from(VIEWERS)
+    .crossJoinLateral(studyPlan)
     .prepare('learn_home'),
 );
+
+// Batched, because Learn home misses its throughput target if PostgreSQL starts this large plan for each request.
+const loadHomeRow = defineBatchedLoad(async (db, viewers: readonly Viewer[]) => {
+  const rows = await getHomeQuery(db).execute(getViewerValues(...viewers));
+  return rows.sort((a, b) => a.viewerIndex - b.viewerIndex);
+}, MAX_BATCH_SIZE);
 
 export async function getLearnHome(
   context: AppContext,
@@ -89,16 +97,15 @@ export async function getLearnHome(
 ): Promise<LearnHome> {
   const { db, clock } = context;
   const now = clock.now();
-  const weekStart = getWeekStart(today);
-  const values = { ...getViewerValues(account, now), today, weekStart, weekEnd: addDaysToDate(weekStart, 6) };
+  const viewer = { account, now, today };
 
-  let [home] = await getHomeQuery(db).execute(values);
+  let home = await loadHomeRow(db, viewer);
   // An attempt that ended at its deadline can have completed its course.
-  if (home?.unsubmittedAttempts.some(({ isExpired }) => isExpired)) {
+  if (home.unsubmittedAttempts.some(({ isExpired }) => isExpired)) {
     await closeExpiredAttempts(db, [account.id], now);
-    [home] = await getHomeQuery(db).execute(values);
+    home = await loadHomeRow(db, viewer);
   }
-  const { plan, totals, continueRows, unsubmittedAttempts, courseRows, materialRows } = requireFound(home);
+  const { plan, totals, continueRows, unsubmittedAttempts, courseRows, materialRows } = home;
   const { secondsThisWeek, ...counts } = totals;
   return {
     summary: { ...counts, minutesThisWeek: toStudyMinutes(secondsThisWeek) },

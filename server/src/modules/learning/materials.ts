@@ -13,7 +13,7 @@ import { cards, courseLessons, courses, materials } from '../catalog/tables';
 import { files } from '../files/tables';
 import { createSignedUrl, toFileDetails } from '../files/urls';
 import { defineCatalogList } from './catalog-list';
-import { getViewerValues, VIEWER } from './catalog-sql';
+import { getViewerValues, VIEWER, VIEWERS } from './catalog-sql';
 import { CARD_JSON, getPagedDeckBody, toCard } from './decks';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
 import { chooseCourseId, STUDY_PLAN_JSON, type StudyPlan } from './study-plan';
@@ -79,6 +79,7 @@ const getMaterialQuery = definePreparedQuery((db) =>
       ),
     })
     .from(materials)
+    .crossJoin(VIEWERS)
     .where(IS_REQUESTED_MATERIAL)
     .prepare('get_material'),
 );
@@ -92,7 +93,7 @@ export async function getMaterial(
 ): Promise<Material> {
   const { db, clock, settings } = context;
   const [row] = await getMaterialQuery(db).execute({
-    ...getViewerValues(account, clock.now()),
+    ...getViewerValues({ account, now: clock.now() }),
     materialId,
     isPaged: deckQuery.paged,
   });

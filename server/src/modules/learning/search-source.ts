@@ -9,7 +9,6 @@ import {
   selectFirstRows,
   type TextSearch,
 } from '../../database/text-search';
-import { VIEWER } from './catalog-sql';
 
 /** Orders the results of one source, ascending. */
 export type SortKey = [sortIndex: number, ordinal: number];
@@ -69,7 +68,7 @@ export function selectAudienceRows({ condition, sortColumns, ...selection }: Aud
     });
   return sql`(
     select * from (${selectIndexRange(isNull(orgId))}) public_rows
-    union all select * from (${selectIndexRange(eq(orgId, VIEWER.orgId))}) own_rows
+    union all select * from (${selectIndexRange(eq(orgId, sql.placeholder('orgId')))}) own_rows
     order by ${toUnqualifiedNames(...sortColumns)} limit ${limit}
   ) ${selection.table}`;
 }

@@ -14,7 +14,7 @@ import { formatIsoTimestamp } from '../../database/timestamps';
 import { requireFound } from '../../http/common-errors';
 import { ASSIGNMENT_ORDER, COUNTS_FROM } from '../catalog/assignments';
 import { assignees, assignments, courseLessons, courseProgress, courses, materials } from '../catalog/tables';
-import { ACCOUNT_ID } from './catalog-sql';
+import { ACCOUNT_ID, getViewerValues, VIEWERS, type Viewer } from './catalog-sql';
 
 const ASSIGNMENT_FIELDS = {
   courseId: assignments.courseId,
@@ -83,12 +83,12 @@ export type StudyPlan = JsonRow<typeof STUDY_PLAN_FIELDS>;
 export const STUDY_PLAN_JSON = toAggregate(selectValue(buildJsonObject(STUDY_PLAN_FIELDS)).from(studyPlan));
 
 const getPlanQuery = definePreparedQuery((db) =>
-  db.select(STUDY_PLAN_FIELDS).from(studyPlan).prepare('study_plan'),
+  db.select({ plan: STUDY_PLAN_JSON }).from(VIEWERS).prepare('study_plan'),
 );
 
-export async function getStudyPlan(db: Database, accountId: string): Promise<StudyPlan> {
-  const [plan] = await getPlanQuery(db).execute({ accountId });
-  return requireFound(plan);
+export async function getStudyPlan(db: Database, viewer: Viewer): Promise<StudyPlan> {
+  const [row] = await getPlanQuery(db).execute(getViewerValues(viewer));
+  return requireFound(row).plan;
 }
 
 function findCurrentAssignment(plan: StudyPlan, itemId: string | null): AssignmentRow | undefined {

@@ -7,11 +7,10 @@ import type { AppContext } from '../../context';
 import { definePreparedQuery } from '../../database/queries';
 import { buildJsonObject, selectValue, toAggregate, toJsonArray } from '../../database/subqueries';
 import { requireFound } from '../../http/common-errors';
-import { accounts } from '../auth/tables';
 import { courseProgress, studySessions } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts } from '../exams/tables';
-import { ACCOUNT_ID, getViewerValues, NOW } from './catalog-sql';
+import { ACCOUNT_ID, getViewerValues, NOW, VIEWERS } from './catalog-sql';
 
 const CHART_WEEK_COUNT = 8;
 
@@ -45,8 +44,7 @@ const getProgressQuery = definePreparedQuery((db) =>
           .groupBy(studySessions.date),
       ),
     })
-    .from(accounts)
-    .where(eq(accounts.id, ACCOUNT_ID))
+    .from(VIEWERS)
     .prepare('study_progress'),
 );
 
@@ -57,7 +55,7 @@ export async function getStudyProgress(
 ): Promise<StudyProgress> {
   const firstWeekStart = addDaysToDate(getWeekStart(today), -7 * (CHART_WEEK_COUNT - 1));
   const [row] = await getProgressQuery(db).execute({
-    ...getViewerValues(account, clock.now()),
+    ...getViewerValues({ account, now: clock.now() }),
     firstWeekStart,
   });
   const { totals, days } = requireFound(row);
