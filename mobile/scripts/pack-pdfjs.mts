@@ -12,6 +12,7 @@ const PDFJS_DIRECTORY = dirname(createRequire(import.meta.url).resolve('pdfjs-di
 const OUTPUT_DIRECTORY = 'public/pdfjs';
 const READER_SELECTOR =
   /^:root$|^\[data-main-rotation="\d+"\]$|pdfViewer|textLayer|annotationLayer|hidden(Canvas|Copy)Element/;
+const EDITOR_SELECTOR = /Editor|editToolbar/;
 
 function readText(path: string): Promise<string> {
   return readFile(join(PDFJS_DIRECTORY, path), 'utf8');
@@ -42,7 +43,7 @@ async function packDirectory(directory: string, namePattern: RegExp): Promise<st
 async function packStylesheet(path: string): Promise<string> {
   const root = parse((await readText(path)).replace(/url\("?images\/[^)]*\)/g, 'none'));
   root.walkRules((rule) => {
-    if (!READER_SELECTOR.test(rule.selector)) rule.remove();
+    if (!READER_SELECTOR.test(rule.selector) || EDITOR_SELECTOR.test(rule.selector)) rule.remove();
   });
   return (await transform(root.toString(), { loader: 'css', minify: true })).code;
 }

@@ -2,7 +2,7 @@ import { learningApi } from '@sonbit/contract/learning';
 import { reviewApi } from '@sonbit/contract/review';
 import { lessonProgress } from '@sonbit/server/modules/catalog/tables';
 import { createMember } from '@sonbit/server/test/accounts';
-import { createImage } from '@sonbit/server/test/files';
+import { createImage, createPdf, createPdfOfSize } from '@sonbit/server/test/files';
 import { buildCourse, buildExam, buildMaterial, importCatalog } from '@sonbit/server/test/learning';
 import type { TestServer } from '@sonbit/server/test/test-server';
 import type { AppDriver } from '../support/app-driver';
@@ -160,6 +160,26 @@ test('the next lesson is loaded while the one before it is read', async ({ app, 
   await expect(app.getText('Test page 1')).toBeVisible();
 });
 
+test('Learn home caches a listed document of up to 1 MB, and no larger one', async ({ app, server }) => {
+  const materials = ['Large', 'Small'].map((key) =>
+    buildMaterial(key, { type: 'document', file: `${key}.pdf` }),
+  );
+  await importCatalog(
+    server,
+    { materials },
+    { 'Large.pdf': createPdfOfSize(1024 ** 2 + 1), 'Small.pdf': await createPdf() },
+  );
+  const member = await createMember(server);
+  await app.open('/', member);
+  await expect.poll(() => app.readStoredData()).toContain(`${app.baseUrl}/${member.account.id}/`);
+
+  await app.goOffline();
+
+  await expect(app.getButton(/^Large/)).toContainText('Needs a connection');
+  await app.pressButton(/^Small.*Saved offline/);
+  await expect(app.getText('Test page 1')).toBeVisible();
+});
+
 test('search works offline on the materials that the device knows', async ({ app, server }) => {
   await importBasicsCourse(server);
   await app.open('/', await createMember(server));
@@ -167,9 +187,9 @@ test('search works offline on the materials that the device knows', async ({ app
   await app.goOffline();
 
   await app.pressButton('Search');
-  await app.getByRole('searchbox').fill('HAND');
+  await app.getByRole('searchbox').fill('CLI');
 
-  await expect(app.getButton(/Needs a connection/)).toHaveText([/^Handbook/]);
+  await expect(app.getButton(/Needs a connection/)).toHaveText([/^Clip/]);
   await expect(app.getText(/Only the titles, cards, subtitles and notes on this device/)).toBeVisible();
 });
 

@@ -30,6 +30,7 @@ async function queueNoteOffline(app: AppDriver, user: TestUser) {
 
 test('after A signs out, the device holds nothing of A and B sees none of it offline', async ({
   app,
+  page,
   server,
 }) => {
   const ids = await importBasicsCourse(server);
@@ -39,6 +40,8 @@ test('after A signs out, the device holds nothing of A and B sees none of it off
   await writeNote(app, 'Add note', 'Private note');
 
   await signOut(app);
+  // B's own Learn home would otherwise load the document again.
+  await page.route(`**/api/materials/${ids.Handbook}?*`, (route) => route.abort());
   await signInAndOpenNotes(app, memberB);
   await expect(app.getText(NO_NOTES)).toBeVisible();
   await app.goOffline();

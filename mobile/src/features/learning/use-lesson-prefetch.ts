@@ -6,24 +6,43 @@ import { useIsOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 import { useAccount, useSession } from '@/lib/session/session-provider';
-import { buildMaterialQueryOptions } from '../material-query';
+import { buildMaterialQueryOptions } from './material-query';
 
 // A larger document waits until it is opened, because the learner may be on mobile data and stop here.
-const MAX_DOCUMENT_BYTES = 5 * 1024 ** 2;
+const MAX_DOCUMENT_BYTES = { next: 5 * 1024 ** 2, listed: 1024 ** 2 };
 
-async function prefetchLesson(session: Session, id: string): Promise<void> {
-  const material = await session.queryClient.ensureQueryData(buildMaterialQueryOptions(session, id));
-  if (material.type === 'document' && material.body.file.sizeBytes <= MAX_DOCUMENT_BYTES)
-    await getFileCache(session).saveFile(material.body.file);
+async function prefetchLessons(session: Session, ids: string[], maxDocumentBytes: number): Promise<void> {
+  for (const id of ids) {
+    const material = await session.queryClient.ensureQueryData(buildMaterialQueryOptions(session, id));
+    if (material.type === 'document' && material.body.file.sizeBytes <= maxDocumentBytes)
+      await getFileCache(session).saveFile(material.body.file);
+  }
 }
 
-/** Loads `lesson` in the background, so that it opens without a round trip. */
-export function useLessonPrefetch(lesson: MaterialSummary | undefined): void {
+function useLessonPrefetch(lessons: MaterialSummary[], maxDocumentBytes: number): void {
   const session = useSession();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const id = lesson && !isContentLocked(account, lesson) ? lesson.id : undefined;
+  // A string, so that the effect does not repeat when only a lesson's progress changes.
+  const joinedIds = lessons
+    .filter((lesson) => !isContentLocked(account, lesson))
+    .map(({ id }) => id)
+    .join();
   useEffect(() => {
-    if (isOnline && id) prefetchLesson(session, id).catch(logFailure('Next lesson prefetch'));
-  }, [session, isOnline, id]);
+    if (isOnline && joinedIds)
+      prefetchLessons(session, joinedIds.split(','), maxDocumentBytes).catch(logFailure('Lesson prefetch'));
+  }, [session, isOnline, joinedIds, maxDocumentBytes]);
+}
+
+/** Loads `lesson` in the background, so that it opens without a round trip. */
+export function useNextLessonPrefetch(lesson: MaterialSummary | undefined): void {
+  useLessonPrefetch(lesson ? [lesson] : [], MAX_DOCUMENT_BYTES.next);
+}
+
+/** Loads the documents among `materials`, which would otherwise each take two round trips to open. */
+export function useDocumentPrefetch(materials: MaterialSummary[]): void {
+  useLessonPrefetch(
+    materials.filter(({ type }) => type === 'document'),
+    MAX_DOCUMENT_BYTES.listed,
+  );
 }

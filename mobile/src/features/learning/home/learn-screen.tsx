@@ -23,7 +23,7 @@ import { buildQueryOptions } from '@/lib/api/use-api-query';
 import { getCurrentTime, getServiceToday } from '@/lib/clock';
 import { useAccount } from '@/lib/session/session-provider';
 import { CourseCard } from '../course-card';
-import { useDocumentPrefetch } from '../offline-prefetch';
+import { useDocumentPrefetch } from '../use-lesson-prefetch';
 import { ContinueStrip } from './continue-strip';
 import { HomeMaterials } from './home-materials';
 
@@ -37,8 +37,7 @@ function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
 const LearnContent = memo(function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { t } = useTranslation();
   const { summary, courses, materials } = home;
-  useDocumentPrefetch(home.continue);
-  useDocumentPrefetch(materials);
+  useDocumentPrefetch([...home.continue, ...materials]);
   return (
     <>
       {home.openAttempts.map((attempt) => (

@@ -8,9 +8,9 @@ import { getVisibleData, QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useSession } from '@/lib/session/session-provider';
 import { buildMaterialQueryOptions } from '../material-query';
+import { useNextLessonPrefetch } from '../use-lesson-prefetch';
 import { CardLesson } from './card-lesson';
 import { DocumentLesson } from './document-lesson';
-import { useLessonPrefetch } from './use-lesson-prefetch';
 import { useLinkedAnchor } from './use-linked-anchor';
 import { useNextLesson } from './use-next-lesson';
 import { VideoLesson } from './video-lesson';
@@ -39,7 +39,7 @@ export function MaterialScreen(): ReactNode {
     subscribed: useIsFocused(),
   });
   const material = getVisibleData(materialQuery);
-  useLessonPrefetch(useNextLesson(material).nextLesson);
+  useNextLessonPrefetch(useNextLesson(material).nextLesson);
 
   if (material) return <DeferredLesson key={id} material={material} />;
   return (

@@ -1,4 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFViewer } from 'pdfjs-dist/web/pdf_viewer.mjs';
 import { FIXED_COLORS } from '@/theme/palettes';
 import type { FindRequest, FindResult, OutlineEntry, PageChange } from '../bridge-messages';
 import { createFinder } from './pdf-finder';
@@ -8,6 +9,9 @@ import { createZoomController } from './zoom-controller';
 const COMMENT_ICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 20 20"><path d="M2 2h16v12H9l-4 4v-4H2z" fill="${FIXED_COLORS.brandAccent}" stroke="${FIXED_COLORS.print}" stroke-linejoin="round"/></svg>`;
 // pdf.js appends an icon's file name to this path, where it becomes an ignored fragment.
 const COMMENT_ICON_PATH = `data:image/svg+xml,${encodeURIComponent(COMMENT_ICON)}#`;
+
+// Without an `l10n`, the viewer parses all of its messages before the first page. It calls only these methods.
+const DEFERRED_L10N = { pause() {}, resume() {} } as PDFViewer['l10n'];
 
 export interface PdfListeners {
   onPageChange(change: PageChange): void;
@@ -42,6 +46,7 @@ export function createPdfController(
     eventBus,
     linkService,
     findController: finder.findController,
+    l10n: DEFERRED_L10N,
     removePageBorders: true,
     enableAutoLinking: false,
     imageResourcesPath: COMMENT_ICON_PATH,
@@ -83,6 +88,11 @@ export function createPdfController(
     padLastPage();
   }
 
+  async function handleFirstPageDrawn(): Promise<void> {
+    getListeners().onOutlineLoad(await readOutline(pdfDocument));
+    await new pdfjsViewer.GenericL10n(undefined).translate(container);
+  }
+
   const resizeObserver = new ResizeObserver(fitToContainer);
   const pagesReady = new Promise((resolve) => eventBus.on('pagesinit', resolve));
   function runWhenReady(action: () => void): void {
@@ -100,9 +110,7 @@ export function createPdfController(
     // A page has the size of the first one until it has been loaded.
     eventBus.on('pagerender', padLastPage);
   });
-  eventBus.on('textlayerrendered', async () => getListeners().onOutlineLoad(await readOutline(pdfDocument)), {
-    once: true,
-  });
+  eventBus.on('textlayerrendered', handleFirstPageDrawn, { once: true });
   linkService.setViewer(viewer);
   linkService.setDocument(pdfDocument);
   viewer.setDocument(pdfDocument);
