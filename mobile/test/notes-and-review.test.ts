@@ -58,6 +58,17 @@ describe('Notes', () => {
     await fillField('Answer (optional)', 'UVA protection');
   }
 
+  test('a confirmation over the editor is the only sheet that screen readers reach', async () => {
+    await openNotes([NOTE]);
+    await pressButton('Edit note');
+
+    fireEvent.press(screen.getByText('Delete'));
+    await flushUpdates();
+
+    expect(screen.getByText('Delete this note?')).toBeVisible();
+    expect(screen.queryByLabelText('Note')).toBeNull();
+  });
+
   test('adds a new note with an answer to review', async () => {
     const writes = await openNotes([]);
     await writeFlashCard();

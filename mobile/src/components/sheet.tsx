@@ -179,14 +179,19 @@ function SheetPanel({ footer, children, ...headingProps }: SheetProps): ReactNod
  */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
-  useSheetRegistration();
+  const { isCovered } = useSheetRegistration();
   // A keyboard that is already open would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Dialog.Root open onOpenChange={props.onClose} style={styles.root}>
       <Dialog.Portal>
         {/* VoiceOver skips only the siblings of a modal view, and the navigator is the overlay's sibling. */}
-        <Dialog.Overlay accessibilityViewIsModal tabIndex={-1} style={styles.scrim}>
+        <Dialog.Overlay
+          accessibilityViewIsModal={!isCovered}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+          tabIndex={-1}
+          style={styles.scrim}
+        >
           <SheetPanel {...props} />
         </Dialog.Overlay>
       </Dialog.Portal>
