@@ -35,7 +35,7 @@ test('acceptance check 7: with location denied, the list sorts by date and Near 
   await app.open('/training', await createMember(server));
 
   await expect.poll(() => listTitles(app)).toEqual(['January class', 'Repeated class', 'March tour']);
-  await expect(app.getText('Near me needs your location, so the list is sorted by date.')).toBeVisible();
+  await expect(app.getText('Location is off, so the list is sorted by date.')).toBeVisible();
 
   await app.getByRole('switch', 'Near me').click();
   await app.pressButton('Continue');

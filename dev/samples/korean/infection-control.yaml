@@ -82,7 +82,7 @@ The heels of the hands: 손바닥 아래쪽
 Thumbs and fingertips: 엄지와 손끝
 The fronts of the fingers: 손가락 앞면
 A palm-to-palm rub does not reach them, so each needs a step of its own.: 손바닥만 비벼서는 닿지 않으므로 따로 문질러야 합니다.
-What comes first for a used instrument?: 사용한 기구는 무엇부터 하나요?
+What comes first for a used instrument?: 사용한 기구는 가장 먼저 어떻게 처리하나요?
 Cleaning: 세척
 Disinfection: 소독
 Packing: 포장
