@@ -11,7 +11,7 @@ const COMMENT_ICON = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 20 20
 const COMMENT_ICON_PATH = `data:image/svg+xml,${encodeURIComponent(COMMENT_ICON)}#`;
 
 // Without an `l10n`, the viewer parses all of its messages before the first page. It calls only these methods.
-const DEFERRED_L10N = { pause() {}, resume() {} } as PDFViewer['l10n'];
+const DEFERRED_L10N = { pause: (): void => undefined, resume: (): void => undefined } as PDFViewer['l10n'];
 
 export interface PdfListeners {
   onPageChange(change: PageChange): void;
@@ -88,7 +88,9 @@ export function createPdfController(
     padLastPage();
   }
 
+  /** Loads what the first page does not need, once that page and its text are on screen. */
   async function handleFirstPageDrawn(): Promise<void> {
+    await new Promise(requestAnimationFrame);
     getListeners().onOutlineLoad(await readOutline(pdfDocument));
     await new pdfjsViewer.GenericL10n(undefined).translate(container);
   }
