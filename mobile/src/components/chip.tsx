@@ -14,7 +14,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: SPACING.xs },
   chip: {
     minHeight: 36,
     paddingHorizontal: 14,

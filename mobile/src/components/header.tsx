@@ -88,15 +88,20 @@ export const DetailHeader = memo(function DetailHeader({
   );
 });
 
-/** A back button over a cover that extends under the status bar. */
+/** A back button over a cover. A picture starts below the status bar, whose icons it could make unreadable. */
 export function CoverHeader({
   parentHref,
   ...coverProps
 }: Omit<CoverProps, 'style'> & { parentHref: Href }): ReactNode {
-  const height = (useIsNarrow() ? NARROW_COVER_HEIGHT : COVER_HEIGHT) + useSafeAreaInsets().top;
+  const { top } = useSafeAreaInsets();
+  const height = (useIsNarrow() ? NARROW_COVER_HEIGHT : COVER_HEIGHT) + top;
   return (
     <View style={[styles.cover, { height }]}>
-      <Cover iconSize={48} {...coverProps} style={StyleSheet.absoluteFill} />
+      <Cover
+        iconSize={48}
+        {...coverProps}
+        style={[StyleSheet.absoluteFill, coverProps.uri !== undefined && { top }]}
+      />
       <HeaderBar>
         <BackButton parentHref={parentHref} />
       </HeaderBar>

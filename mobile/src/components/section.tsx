@@ -13,9 +13,10 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
     rowGap: 0,
     alignContent: 'center',
+    justifyContent: 'flex-end',
     zIndex: 1,
   },
-  title: { paddingVertical: SPACING.sm },
+  title: { flexGrow: 1, paddingVertical: SPACING.sm },
 });
 
 interface SectionProps {

@@ -8,7 +8,14 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
-  track: { flexDirection: 'row', padding: 3, borderRadius: RADIUS.control, boxShadow: shadows.sunken },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: RADIUS.control,
+    boxShadow: shadows.sunken,
+  },
   stackedTrack: { flexDirection: 'column' },
   equalWidth: { flex: 1 },
   segment: {

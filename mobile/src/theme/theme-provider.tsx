@@ -13,6 +13,11 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   return <ThemeContext value={scheme === 'dark' ? DARK_THEME : LIGHT_THEME}>{children}</ThemeContext>;
 }
 
+/** For controls over a surface that is dark in both themes. */
+export function DarkThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  return <ThemeContext value={DARK_THEME}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

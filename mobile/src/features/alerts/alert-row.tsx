@@ -56,7 +56,7 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
       case 'due':
         return joinCaption(body, t('alerts.due', { date: formatter.formatDate(dates.date) }));
       case 'session':
-        return joinCaption(body, createSessionTimeFormatter(formatter).formatSession(dates));
+        return `${body}\n${createSessionTimeFormatter(formatter).formatSession(dates)}`;
       default:
         return body;
     }
@@ -65,11 +65,10 @@ export function AlertRow({ alert }: { alert: Alert }): ReactNode {
   const createdAtText = isCreatedToday(alert)
     ? formatter.formatTime(alert.createdAt)
     : formatter.formatRelativeDay(alert.createdAt);
-  // Beside a session's hours, the alert's own time would read as a part of them.
-  const caption =
-    alert.dates?.type === 'session'
-      ? `${describeSubject(alert)}\n${createdAtText}`
-      : joinCaption(describeSubject(alert), createdAtText);
+  // Beside the subject's dates, the alert's own time would read as a part of them.
+  const caption = alert.dates
+    ? `${describeSubject(alert)}\n${createdAtText}`
+    : joinCaption(describeSubject(alert), createdAtText);
   const unreadMark = (
     <LabeledIcon icon={Circle} label={t('alerts.unread')} color="primary" size={10} isFilled />
   );

@@ -12,6 +12,8 @@ const LOGO_SIZE = 52;
 const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.md },
   names: { alignSelf: 'stretch' },
+  field: { columnGap: SPACING.md },
+  value: { marginLeft: 'auto', textAlign: 'right' },
 });
 
 export function CertificateCard({ text }: { text: CertificateText }): ReactNode {
@@ -34,9 +36,9 @@ export function CertificateCard({ text }: { text: CertificateText }): ReactNode 
       <Divider />
       <Column>
         {text.fields.map(({ label, value }) => (
-          <Row key={label} gap="xs" justify="space-between" isWrapping>
+          <Row key={label} gap="xs" justify="space-between" isWrapping style={styles.field}>
             <Text variant="caption">{label}</Text>
-            <Text variant="strong" selectable>
+            <Text variant="strong" selectable style={styles.value}>
               {value}
             </Text>
           </Row>

@@ -33,8 +33,8 @@ import { useCardLessonPrefetch } from './offline-prefetch';
 import { RenewalBanner } from './renewal-banner';
 import { SaveCourseButton, SaveCourseProgress } from './saved/save-course-button';
 
-// The details wrap beside the Save button, which moves below them only when less than this width is left.
-const DETAILS_STYLE = { flexGrow: 1, flexBasis: 160, rowGap: SPACING.sm };
+// The Save button stays beside the details if they fit on one line with it, and otherwise moves below them.
+const DETAILS_STYLE = { flexGrow: 1, flexShrink: 1, rowGap: SPACING.sm };
 
 // The estimated time for one unit of a material's length: a card, a page or a second.
 const SECONDS_PER_UNIT: Record<MaterialType, number> = { card: 30, document: 120, video: 1 };

@@ -76,7 +76,7 @@ export function WorkingDaysCard({
     <Card>
       <Row accessible role="group" aria-label={`${label}: ${formatNumber(days)}`} justify="space-between">
         <Text variant="strong">{label}</Text>
-        <LiveText variant="number" color="primary">
+        <LiveText variant="number" color="primary" style={{ flexShrink: 0 }}>
           {formatNumber(days)}
         </LiveText>
       </Row>

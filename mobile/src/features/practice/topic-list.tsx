@@ -45,7 +45,7 @@ function TopicRow({ topic, isSelected, onSelect }: TopicRowProps): ReactNode {
       : t('practice.rightCount', { correct: correctCount, count: correctCount + wrongCount });
   const content = (
     <>
-      <Row gap="xs" justify="space-between" isWrapping>
+      <Row gap="xs" justify="space-between" isWrapping style={{ columnGap: SPACING.md }}>
         <Row gap="sm" style={styles.name}>
           {isSelected && <Icon icon={CircleCheck} color="primary" size={18} />}
           <Text variant="strong" color={isSelected ? 'primary' : 'ink'}>

@@ -18,6 +18,7 @@ import { RecordList } from './record-list';
 function MissionCard({ mission, onMarkDone }: { mission: Mission; onMarkDone(): void }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
+  const date = formatDate(mission.due);
   const isOpen = mission.status === 'open';
   const isOverdue = isOpen && mission.due < getServiceToday();
   return (
@@ -31,7 +32,7 @@ function MissionCard({ mission, onMarkDone }: { mission: Mission; onMarkDone(): 
         <Column gap="none" isFlexible>
           <Text variant="strong">{mission.title}</Text>
           <Row gap="sm" isWrapping>
-            <Text variant="caption">{t('records.missions.due', { date: formatDate(mission.due) })}</Text>
+            <Text variant="caption">{isOpen ? t('records.missions.due', { date }) : date}</Text>
             {isOverdue && <Pill tone="danger" label={t('records.missions.overdue')} />}
           </Row>
         </Column>

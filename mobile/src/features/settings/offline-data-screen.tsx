@@ -85,6 +85,7 @@ function CacheRow(): ReactNode {
             label={t('offline.cache.button')}
             color="danger"
             isPlain
+            isDisabled={sizeQuery.data === 0}
             onPress={sheet.open}
           />
         }

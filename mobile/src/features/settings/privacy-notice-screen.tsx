@@ -19,10 +19,10 @@ import { useSessionStore } from '@/lib/session/session-store';
 import { showErrorToast } from '@/lib/toast';
 
 const TOPICS = [
-  { name: 'account', icon: User, tone: 'primary' },
-  { name: 'learning', icon: BookOpen, tone: 'success' },
-  { name: 'training', icon: CalendarDays, tone: 'violet' },
-  { name: 'career', icon: Briefcase, tone: 'rose' },
+  { name: 'account', icon: User, tone: 'success' },
+  { name: 'learning', icon: BookOpen, tone: 'primary' },
+  { name: 'training', icon: CalendarDays, tone: 'rose' },
+  { name: 'career', icon: Briefcase, tone: 'violet' },
   { name: 'work', icon: Hospital, tone: 'teal' },
   { name: 'device', icon: HardDrive, tone: 'warning' },
   { name: 'deletion', icon: UserX, tone: 'danger' },

@@ -18,10 +18,10 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
   // Small and in the corner, so that it covers no label of a diagram.
   enlargeIcon: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
+    right: SPACING.xs,
+    bottom: SPACING.xs,
     padding: SPACING.xs,
-    borderTopLeftRadius: SPACING.sm,
+    borderRadius: SPACING.sm,
     backgroundColor: colors.surface,
   },
 }));

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useFormatter } from '@/lib/format';
+import { SPACING } from '@/theme/tokens';
 import { formatSalary } from './condition-labels';
 
 // A value that wraps under its label stays aligned with the other values.
@@ -12,7 +13,7 @@ const styles = StyleSheet.create({ value: { flexGrow: 1, textAlign: 'right' } })
 
 export function ConditionRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap="xs" isWrapping>
+    <Row gap="xs" isWrapping style={{ columnGap: SPACING.lg }}>
       <Text color="muted">{label}</Text>
       <Text variant="strong" style={styles.value}>
         {value}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { FieldFrame, type FieldFrameProps } from '@/components/field-frame';
+import { Column } from '@/components/layout';
 import { ListCard } from '@/components/list-card';
 import { ProgressBar } from '@/components/progress';
 import { getErrorMessage } from '@/lib/error-message';
@@ -65,39 +66,41 @@ export function FileField({
       hint={hint ?? t('files.limits')}
       error={picker.error ? getErrorMessage(picker.error) : error}
     >
-      {file && (
-        <ListCard>
-          {change?.mime === 'application/pdf' && (
-            <PdfPagePreview key={change.uri} file={change} pageIndex={0} />
-          )}
-          {change && change.mime !== 'application/pdf' && (
-            <Image
-              source={{ uri: change.uri }}
-              accessible
-              accessibilityLabel={t('files.preview')}
-              contentFit="contain"
-              cachePolicy="none"
-              style={styles.preview}
+      <Column>
+        {file && (
+          <ListCard>
+            {change?.mime === 'application/pdf' && (
+              <PdfPagePreview key={change.uri} file={change} pageIndex={0} />
+            )}
+            {change && change.mime !== 'application/pdf' && (
+              <Image
+                source={{ uri: change.uri }}
+                accessible
+                accessibilityLabel={t('files.preview')}
+                contentFit="contain"
+                cachePolicy="none"
+                style={styles.preview}
+              />
+            )}
+            <FileRow
+              file={file}
+              onPress={'id' in file ? () => openFile(file) : undefined}
+              action={removeButton}
             />
-          )}
-          <FileRow
-            file={file}
-            onPress={'id' in file ? () => openFile(file) : undefined}
-            action={removeButton}
+          </ListCard>
+        )}
+        {uploadProgress === undefined ? (
+          <Button
+            variant="secondary"
+            icon={Paperclip}
+            label={t(file ? 'files.replace' : 'files.choose')}
+            isBusy={picker.isPreparing}
+            onPress={picker.open}
           />
-        </ListCard>
-      )}
-      {uploadProgress === undefined ? (
-        <Button
-          variant="secondary"
-          icon={Paperclip}
-          label={t(file ? 'files.replace' : 'files.choose')}
-          isBusy={picker.isPreparing}
-          onPress={picker.open}
-        />
-      ) : (
-        <ProgressBar label={t('files.uploading')} fraction={uploadProgress} />
-      )}
+        ) : (
+          <ProgressBar label={t('files.uploading')} fraction={uploadProgress} />
+        )}
+      </Column>
       {picker.sheet}
       {removalSheet.isOpen && (
         <ConfirmSheet

@@ -7,6 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePreferences } from '@/lib/preferences';
 import { CompactFontScale } from '@/theme/font-scale';
 import { FIXED_COLORS } from '@/theme/palettes';
+import { DarkThemeProvider } from '@/theme/theme-provider';
 import { RADIUS, SIZE, SPACING } from '@/theme/tokens';
 import type { SeekRequest } from '../seek-request';
 import { PlaybackChips, SKIP_SECONDS } from './playback-chips';
@@ -112,7 +113,7 @@ export function VideoPlayer({
             onSeek={seekTo}
             onSkip={skipSeconds}
           >
-            {fullScreen.isActive && chips}
+            {fullScreen.isActive && <DarkThemeProvider>{chips}</DarkThemeProvider>}
           </VideoOverlay>
         </View>
         {fullScreen.isActive ? <StatusBar hidden={isFocused} /> : chips}

@@ -4,11 +4,15 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand';
 import { EmptyState } from '@/components/empty-state';
+import { IconCaption } from '@/components/icon-caption';
+import { Column } from '@/components/layout';
 import { FailedState, QueryFallback, type QueryResult } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { RequestError } from '@/lib/api/request-error';
 import { useIsOnline } from '@/lib/connectivity';
 import { LocalizedError } from '@/lib/error-message';
+import { SIZE } from '@/theme/tokens';
+import { useIsNarrow } from '@/theme/use-is-narrow';
 import { type SeekRequest, selectLatestRequest } from '../seek-request';
 import { ViewerFallback } from '../viewer-fallback';
 import { PlaybackTimeContext } from './playback-time';
@@ -68,6 +72,8 @@ export function VideoScreen({
   children,
   ...playbackProps
 }: VideoScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const isOnline = useIsOnline();
   const sourceQuery = useVideoSource(fileId, signedUrl);
   const [timeStore] = useState(() => createStore(() => seekRequest.position));
@@ -79,6 +85,22 @@ export function VideoScreen({
   useEffect(() => {
     if (isOnline) setFailure(markRetried);
   }, [isOnline]);
+
+  // On a small screen, the whole empty state would leave no room to read the transcript offline.
+  const fallback =
+    isNarrow && !isOnline && children ? (
+      <Column style={{ padding: SIZE.gutter }}>
+        <IconCaption icon={WifiOff} text={t('files.videoOffline')} />
+      </Column>
+    ) : (
+      <ViewerFallback>
+        <VideoFallback
+          sourceQuery={sourceQuery}
+          playbackError={playbackError}
+          onRetry={() => setFailure(markRetried)}
+        />
+      </ViewerFallback>
+    );
 
   return (
     <PlaybackTimeContext value={timeStore}>
@@ -96,13 +118,7 @@ export function VideoScreen({
             }
           />
         ) : (
-          <ViewerFallback>
-            <VideoFallback
-              sourceQuery={sourceQuery}
-              playbackError={playbackError}
-              onRetry={() => setFailure(markRetried)}
-            />
-          </ViewerFallback>
+          fallback
         )}
         {!fullScreen.isActive && children}
       </Screen>

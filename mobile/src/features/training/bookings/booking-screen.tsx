@@ -20,6 +20,7 @@ import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime } from '@/lib/clock';
 import { useDisclosure } from '@/lib/use-disclosure';
 import { SPACING } from '@/theme/tokens';
+import { useIsVeryNarrow } from '@/theme/use-is-narrow';
 import { BookingStatusPill, getDisplayStatus } from '../booking-status';
 import { CONTACT_ICONS, openContactLink } from '../contact-actions';
 import { findContactLinks } from '../contact-links';
@@ -31,7 +32,7 @@ import { BookingSummaryText } from './booking-summary';
 import { CancelBookingSheet } from './cancel-booking-sheet';
 import { getReminderTime } from './use-session-reminders';
 
-// The buttons' touch targets supply the spacing around them.
+// The buttons' touch targets supply the spacing around them, unless large text fills the targets.
 const CONTACT_ROW_STYLE = { marginVertical: -SPACING.md, rowGap: 0 };
 
 function BookingContent({
@@ -43,6 +44,7 @@ function BookingContent({
 }): ReactNode {
   const { t } = useTranslation();
   const { status, decisionReason, answers, program } = booking;
+  const isVeryNarrow = useIsVeryNarrow();
   const contactLinks = findContactLinks(program.contact);
   const hasReminder = status === 'confirmed' && getReminderTime(booking.session) > getCurrentTime();
   return (
@@ -51,7 +53,7 @@ function BookingContent({
       <Card>
         <BookingSummaryText booking={booking} />
         {contactLinks.length > 0 && (
-          <Row isWrapping style={CONTACT_ROW_STYLE}>
+          <Row isWrapping style={!isVeryNarrow && CONTACT_ROW_STYLE}>
             {contactLinks.map((link) => (
               <TextButton
                 key={link.text}
