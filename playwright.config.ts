@@ -10,7 +10,8 @@ export default defineConfig({
   globalSetup: './server/test/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: availableParallelism(),
+  // Each worker loads the server and the app anew, and keeps about two cores busy.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

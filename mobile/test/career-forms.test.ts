@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { prepareUpload } from '@/features/files/upload/prepare-upload';
 import { LocalizedError } from '@/lib/error-message';
-import { fillField, getDayName, launchForm, parseBody, pickDate, pressControl } from './forms';
+import { fillField, getDayName, launchForm, parseBody, pickDate, pressControl, settleRequest } from './forms';
 import { flushUpdates, ID, MEMBER } from './launch-app';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -30,11 +30,6 @@ function openForm(path: string, savedValues: object, initialUrl = path) {
 async function pickPhoto(buttonName: string) {
   await pressControl('button', buttonName);
   await pressControl('button', 'Choose from photos');
-}
-
-async function settleRequest(settle: () => void) {
-  act(settle);
-  await flushUpdates();
 }
 
 describe('the profile form', () => {

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@sonbit/contract/dates';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, launchApp } from './launch-app';
 import type { NativeRequest } from './network';
 
@@ -20,6 +20,11 @@ export async function launchForm({
   // The form mounts when its data arrives, and its submit button then ignores a double tap.
   await flushUpdates();
   return writes;
+}
+
+export async function settleRequest(settle: () => void): Promise<void> {
+  act(settle);
+  await flushUpdates();
 }
 
 export function parseBody({ body }: NativeRequest): unknown {

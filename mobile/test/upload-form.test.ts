@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-import { fillField, launchForm, parseBody, pressControl } from './forms';
-import { flushUpdates, ID, MEMBER } from './launch-app';
+import { fillField, launchForm, parseBody, pressControl, settleRequest } from './forms';
+import { ID, MEMBER } from './launch-app';
 import type { NativeRequest } from './network';
 
 jest.mock('@/features/files/upload/pick-file', () => ({
@@ -43,11 +43,6 @@ async function submitForm() {
   const writes = await fillForm();
   await pressControl('button', 'Save');
   return writes;
-}
-
-async function settleRequest(settle: () => void) {
-  act(settle);
-  await flushUpdates();
 }
 
 function describeRequest({ method, url }: NativeRequest) {

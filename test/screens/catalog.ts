@@ -5,12 +5,7 @@ import { startTestServer, type TestServer } from '@sonbit/server/test/test-serve
 import { loadSamples } from '../../dev/samples/load-samples';
 import type { SampleLogin } from '../../dev/samples/logins';
 import { createSampleSession } from '../../dev/samples/sample-context';
-import {
-  createTranslator,
-  type SampleLanguage,
-  type Translator,
-  toSampleLanguage,
-} from '../../dev/samples/translation';
+import { createTranslator, type Translator, toSampleLanguage } from '../../dev/samples/translation';
 import type { AppDriver } from '../support/app-driver';
 import { test as baseTest, expect } from '../support/fixtures';
 
@@ -43,15 +38,7 @@ const specFileNames = readdirSync(new URL('.', import.meta.url)).filter((name) =
 const specModules = await Promise.all(specFileNames.map((name) => import(`./${name}`)));
 export const SCREENS: ScreenSpec[] = specModules.flatMap((module) => module.default);
 
-export const test = baseTest.extend<object, { sampleServers: Map<SampleLanguage, TestServer> }>({
-  sampleServers: [
-    async ({}, use) => {
-      const servers = new Map<SampleLanguage, TestServer>();
-      await use(servers);
-      for (const server of servers.values()) await server.stop();
-    },
-    { scope: 'worker' },
-  ],
+export const test = baseTest.extend({
   server: [
     async ({ sampleServers, locale }, use) => {
       const language = toSampleLanguage(locale);

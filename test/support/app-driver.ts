@@ -54,7 +54,8 @@ export class AppDriver {
       'preview/manual-preload': 'true',
       ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),
     };
-    await this.page.goto(`${this.baseUrl}/metadata.json`);
+    const blankUrl = `${this.baseUrl}/metadata.json`;
+    if (this.page.url() !== blankUrl) await this.page.goto(blankUrl);
     await this.page.evaluate((values) => void Object.assign(localStorage, values), entries);
     await this.page.goto(this.baseUrl + path);
   }

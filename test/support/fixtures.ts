@@ -9,8 +9,22 @@ interface TestFixtures {
   app: AppDriver;
 }
 
+interface WorkerFixtures {
+  previewServer: PreviewServer;
+  /** By language. It is declared here, because Playwright restarts its workers for a file with other worker fixtures. */
+  sampleServers: Map<string, TestServer>;
+}
+
 /** Gives each test its own server and database, and fails it on a console error or a request to another host. */
-export const test = baseTest.extend<TestFixtures, { previewServer: PreviewServer }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  sampleServers: [
+    async ({}, use) => {
+      const servers = new Map<string, TestServer>();
+      await use(servers);
+      for (const server of servers.values()) await server.stop();
+    },
+    { scope: 'worker' },
+  ],
   previewServer: [
     async ({}, use) => {
       const previewServer = await startPreviewServer();
