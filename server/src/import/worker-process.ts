@@ -47,7 +47,7 @@ function receiveReply(worker: ChildProcess): Promise<WorkerReply | undefined> {
 }
 
 async function startWorker({ entryName, limits }: WorkerOptions): Promise<ChildProcess> {
-  const entryPath = createRequire(import.meta.url).resolve(`#dist/${entryName}`);
+  const entryPath = createRequire(import.meta.url).resolve(`@sonbit/server/dist/${entryName}`);
   const worker = fork(entryPath, {
     execArgv: limits ? [`--max-old-space-size=${limits.heapMegabytes}`] : [],
     serialization: 'advanced',
