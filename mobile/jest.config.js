@@ -13,7 +13,8 @@ const TRANSFORMED_PACKAGES = [
   'yocto-queue',
 ];
 
-// The preset's Babel transform is left for React Native's Flow, and for hoisting `jest.mock` in the tests.
+// Babel is needed only for React Native's Flow, and for hoisting `jest.mock` in the tests.
+const REACT_NATIVE_FILES = '/node_modules/@?react-native/.+\\.js$';
 const ESBUILD_FILES =
   '/node_modules/(?!@?react-native/).+\\.m?[jt]sx?$|/(mobile|contract)/src/.+(?<!\\.test)\\.tsx?$';
 
@@ -32,7 +33,10 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['<rootDir>/test/setup.ts'],
-    transform: { [ESBUILD_FILES]: ['<rootDir>/test/esbuild-transformer.js', { platform }] },
+    transform: {
+      [ESBUILD_FILES]: ['<rootDir>/test/esbuild-transformer.js', { platform }],
+      [REACT_NATIVE_FILES]: '<rootDir>/test/react-native-transformer.js',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
