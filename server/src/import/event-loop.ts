@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TIME_SLICE_MS = 2;
+const TIME_SLICE_MS = 0.5;
 
 let sliceStartMs = 0;
 

@@ -8,7 +8,7 @@ import { type KeyedTable, type RowUpdate, updateInBatches } from './bulk-update'
 import type { ImportOutcome, ImportRun, ImportSource } from './section';
 
 // Drizzle blocks the event loop while it builds an INSERT, for about 60 ms per 1,000 rows.
-const INSERT_BATCH_SIZE = 100;
+const INSERT_BATCH_SIZE = 50;
 
 type ColumnName<Table extends KeyedTable> = keyof Table['$inferSelect'] & string;
 type UntypedRow = Record<string, unknown>;

@@ -23,8 +23,8 @@ import type { Cell, ReportDefinition } from '../reports/report-definition';
 import { resolveReportScope } from '../reports/scope';
 import { createXlsxStream } from '../reports/xlsx';
 
-// Other requests wait while a batch is read or converted, so each step is kept to a few milliseconds of work.
-const BATCH_SIZE = 100;
+// Other requests wait while a batch is read or converted, so each step is kept to about a millisecond of work.
+const BATCH_SIZE = 50;
 
 export const REPORTS: Record<ReportKind, ReportDefinition> = {
   completions: completionsReport,
