@@ -40,14 +40,27 @@ it('replaces and verifies the address', async () => {
   expect(await signIn(OLD_EMAIL)).toBe('400 wrong_email_or_password');
 });
 
+const sendWrongCode = () => confirmChange({ email: 'other@example.com' });
+
 it('keeps the count of wrong codes across the change', async () => {
   await requestChange();
-  const wrongCode = { email: 'other@example.com' };
-  await Promise.all(Array.from({ length: 9 }, () => confirmChange(wrongCode)));
+  await Promise.all(Array.from({ length: 9 }, sendWrongCode));
   await confirmChange();
 
-  expect(await confirmChange(wrongCode)).toBe('400 wrong_code');
-  expect(await confirmChange(wrongCode)).toBe('429 too_many_code_attempts');
+  expect([await sendWrongCode(), await sendWrongCode()]).toEqual([
+    '400 wrong_code',
+    '429 too_many_code_attempts',
+  ]);
+});
+
+it('counts no wrong code twice after a change back', async () => {
+  await requestChange();
+  await Promise.all(Array.from({ length: 9 }, sendWrongCode));
+  await confirmChange();
+  await requestChange({ email: OLD_EMAIL });
+  expect(await confirmChange({ email: OLD_EMAIL, code: getLatestCode(server.mails, OLD_EMAIL) })).toBe('200');
+
+  expect(await sendWrongCode()).toBe('400 wrong_code');
 });
 
 it('keeps the address until the code is entered', async () => {

@@ -93,10 +93,13 @@ export async function copyCodeAttempts(
   { previousSubject, newSubject }: { previousSubject: string; newSubject: string },
 ): Promise<void> {
   const { subjectHash, action, attemptedAt } = throttledAttempts;
-  const attempts = await tx
-    .select({ action, attemptedAt })
-    .from(throttledAttempts)
-    .where(and(eq(subjectHash, hashSubject(settings, previousSubject)), eq(action, 'check-code')));
+  const selectAttempts = (authSubject: string) =>
+    tx
+      .select({ action, attemptedAt })
+      .from(throttledAttempts)
+      .where(and(eq(subjectHash, hashSubject(settings, authSubject)), eq(action, 'check-code')));
+  // After a change back, the new address already has some of them.
+  const attempts = await selectAttempts(previousSubject).exceptAll(selectAttempts(newSubject));
   const copies = attempts.map((attempt) => ({ ...attempt, subjectHash: hashSubject(settings, newSubject) }));
   await insertInBatches(tx, throttledAttempts, copies);
 }
