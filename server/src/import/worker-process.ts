@@ -25,6 +25,8 @@ interface WorkerOptions {
 /** Call once in a worker's entry module. */
 export function serveTasks(tasks: Tasks): void {
   const sendReply = (reply: WorkerReply): unknown => process.send?.(reply);
+  // A service manager signals every process, and the server still needs this one for its requests in flight.
+  process.on('SIGTERM', () => undefined);
   process.on('message', async ({ name, input }: { name: string; input: never }) => {
     try {
       sendReply({ result: await tasks[name]?.(input) });
@@ -50,6 +52,8 @@ async function startWorker({ entryName, limits }: WorkerOptions): Promise<ChildP
   const entryPath = createRequire(import.meta.url).resolve(`@sonbit/server/dist/${entryName}`);
   const worker = fork(entryPath, {
     execArgv: limits ? [`--max-old-space-size=${limits.heapMegabytes}`] : [],
+    // Tasks run one at a time, and each further thread would keep an allocator arena of its own.
+    env: { ...process.env, UV_THREADPOOL_SIZE: '1' },
     serialization: 'advanced',
     stdio: 'ignore',
   });
@@ -91,7 +95,7 @@ export function defineWorker<WorkerTasks extends Tasks>(options: WorkerOptions):
       // An idle worker does not keep this process alive, and exits when its channel closes.
       worker.unref();
       worker.channel?.unref();
-      idleTimer = setTimeout(() => worker.kill(), IDLE_TIMEOUT_MS).unref();
+      idleTimer = setTimeout(() => worker.kill('SIGKILL'), IDLE_TIMEOUT_MS).unref();
     }
   }
 

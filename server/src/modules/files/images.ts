@@ -1,5 +1,6 @@
 import { MAX_IMAGE_DIMENSION } from '@sonbit/contract/files';
 import sharp, { type Metadata } from 'sharp';
+import { InputFileError } from '../../import/file-source';
 import { defineWorker } from '../../import/worker-process';
 import { fileErrors } from './errors';
 import type { ImageTasks } from './image-worker';
@@ -14,6 +15,12 @@ sharp.cache(false);
 
 function rejectAsDamaged(): never {
   throw fileErrors.create('damaged_image');
+}
+
+/** A picture that crashes the decoder counts as damaged. */
+function ignoreWorkerExit(error: unknown): null {
+  if (error instanceof InputFileError) return null;
+  throw error;
 }
 
 /** An interlaced PNG or progressive JPEG is decoded whole, where any other picture is decoded in strips. */
@@ -40,7 +47,6 @@ export async function normalizeImage(path: string): Promise<Buffer> {
     });
   if (metadata.isProgressive && estimateDecodedBytes(metadata) > MAX_INTERLACED_BYTES)
     throw fileErrors.create('interlaced_image_too_large');
-  return (
-    (await runImageTask('convertImage', { path, maxDimension: MAX_IMAGE_DIMENSION })) ?? rejectAsDamaged()
-  );
+  const task = runImageTask('convertImage', { path, maxDimension: MAX_IMAGE_DIMENSION });
+  return (await task.catch(ignoreWorkerExit)) ?? rejectAsDamaged();
 }

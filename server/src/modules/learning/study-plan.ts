@@ -35,7 +35,7 @@ const ITEM_SORT_INDEX = sql`coalesce(
   ${selectValue(materials.sortIndex).from(materials).where(eq(materials.id, assignments.materialId))}
 )`;
 
-const assigned = queryBuilder
+const orderedAssignments = queryBuilder
   .select({
     json: buildJsonObject(ASSIGNMENT_FIELDS).as('json'),
     courseId: assignments.courseId,
@@ -45,7 +45,7 @@ const assigned = queryBuilder
   .innerJoin(assignments, eq(assignments.id, assignees.assignmentId))
   .where(and(eq(assignees.accountId, ACCOUNT_ID), not(assignments.archived)))
   .orderBy(ASSIGNMENT_ORDER, ITEM_SORT_INDEX)
-  .as('assigned');
+  .as('ordered_assignments');
 
 const startedCourseIds = selectValue(courseProgress.courseId)
   .from(courseProgress)
@@ -59,12 +59,12 @@ function aggregateIds(id: Column): SQL {
 /** A subquery of one row. */
 export const studyPlan = queryBuilder
   .select({
-    assignments: sql`coalesce(json_agg(${assigned.json}), '[]')`.as('assignment_rows'),
+    assignments: sql`coalesce(json_agg(${orderedAssignments.json}), '[]')`.as('assignment_rows'),
     startedCourseIds: sql`array${startedCourseIds}`.as('started_course_ids'),
-    assignedCourseIds: aggregateIds(assigned.courseId).as('assigned_course_ids'),
-    assignedMaterialIds: aggregateIds(assigned.materialId).as('assigned_material_ids'),
+    assignedCourseIds: aggregateIds(orderedAssignments.courseId).as('assigned_course_ids'),
+    assignedMaterialIds: aggregateIds(orderedAssignments.materialId).as('assigned_material_ids'),
   })
-  .from(assigned)
+  .from(orderedAssignments)
   .as('study_plan');
 
 /** For a query that selects from `studyPlan`. */

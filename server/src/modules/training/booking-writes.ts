@@ -97,7 +97,7 @@ export async function createBooking(
 }
 
 /** Serializes the status changes of the bookings that `condition` selects. */
-export async function selectLockedBookings(
+export async function selectBookingsForUpdate(
   tx: Executor,
   condition: SQL | undefined,
 ): Promise<LockedBooking[]> {
@@ -136,7 +136,7 @@ export async function cancelBooking(
   bookingId: string,
 ): Promise<Booking> {
   await context.db.transaction(async (tx) => {
-    const [row] = await selectLockedBookings(
+    const [row] = await selectBookingsForUpdate(
       tx,
       and(eq(bookings.id, bookingId), eq(bookings.accountId, accountId)),
     );

@@ -11,7 +11,7 @@ import { listRowOwners } from '../auth/accounts';
 import { accounts } from '../auth/tables';
 import type { DecisionKind } from '../decision-kind';
 import { issueAttendanceCertificates, withdrawAttendanceCertificates } from './attendance-certificates';
-import { changeBookingStatuses, type LockedBooking, selectLockedBookings } from './booking-writes';
+import { changeBookingStatuses, type LockedBooking, selectBookingsForUpdate } from './booking-writes';
 import { trainingErrors } from './errors';
 import { lockBookings, lockSessions } from './locks';
 import { listRoster } from './roster';
@@ -91,7 +91,7 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
     const isRequested = equalsAny(bookings.id, ids);
     const sessionIds = (await lockBookings(tx, isRequested)).map(({ sessionId }) => sessionId);
     await lockSessions(tx, sessionIds);
-    return selectLockedBookings(tx, isRequested);
+    return selectBookingsForUpdate(tx, isRequested);
   },
 
   async applyDecision(tx, requests, { status, reason, now }) {
