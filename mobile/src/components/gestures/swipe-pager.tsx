@@ -52,7 +52,7 @@ function createSwipeGesture(
       const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
       const isSwipe = isReleased && Math.abs(distance) >= SWIPE_DISTANCE;
       if (isSwipe && !isBlocked(distance)) scheduleOnRN(onStep, -Math.sign(distance));
-      else offset.set(withTiming(0, TIMING));
+      offset.set(withTiming(0, TIMING));
     });
 }
 

@@ -3,7 +3,7 @@ import { learningApi, type MaterialSummary } from '@sonbit/contract/learning';
 import { useQueryClient } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, LabeledIcon } from '@/components/icon';
 import { ListRow } from '@/components/list-card';
@@ -32,8 +32,7 @@ interface MaterialRowProps {
   lesson?: { courseId: string; number: number; isNext: boolean };
 }
 
-// Memoized, because its list renders again when it loses the focus, which is while the material opens.
-export const MaterialRow = memo(function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
+export function MaterialRow({ material, lesson }: MaterialRowProps): ReactNode {
   const { t } = useTranslation();
   const isLocked = isContentLocked(useAccount(), material);
   const hasTile = !useIsVeryNarrow();
@@ -81,4 +80,4 @@ export const MaterialRow = memo(function MaterialRow({ material, lesson }: Mater
       onPress={() => openMaterial(material.id, { courseId: lesson?.courseId })}
     />
   );
-});
+}

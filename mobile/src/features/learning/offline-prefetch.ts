@@ -14,6 +14,13 @@ import { buildMaterialQueryOptions, getCardPageInput, listCardPageOffsets } from
 
 const PREFETCH_STALE_TIME_MS = 600_000;
 
+export function prefetchMaterial(session: Session, id: string): Promise<Material> {
+  return session.queryClient.fetchQuery({
+    ...buildMaterialQueryOptions(session, id),
+    staleTime: PREFETCH_STALE_TIME_MS,
+  });
+}
+
 async function saveCardImages(session: Session, cards: Card[]): Promise<void> {
   for (const image of cards.flatMap(({ imageUrl }) => toImageReference(imageUrl) ?? [])) {
     await getFileCache(session).saveFile(image);
@@ -43,10 +50,7 @@ async function cacheDeckCards({ api, queryClient }: Session, deck: Material<'car
 async function saveCardLessons(session: Session, lessons: MaterialSummary[]): Promise<void> {
   const decks: Card[][] = [];
   for (const { id } of lessons) {
-    const material = await session.queryClient.fetchQuery({
-      ...buildMaterialQueryOptions(session, id),
-      staleTime: PREFETCH_STALE_TIME_MS,
-    });
+    const material = await prefetchMaterial(session, id);
     if (material.type === 'card') decks.push(await cacheDeckCards(session, material));
   }
   await saveCardImages(session, decks.flat());

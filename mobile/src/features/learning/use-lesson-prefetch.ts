@@ -6,17 +6,20 @@ import { useIsOnline } from '@/lib/connectivity';
 import { logFailure } from '@/lib/log';
 import type { Session } from '@/lib/session/session';
 import { useAccount, useSession } from '@/lib/session/session-provider';
-import { buildMaterialQueryOptions } from './material-query';
+import { prefetchMaterial } from './offline-prefetch';
 
 // A larger document waits until it is opened, because the learner may be on mobile data and stop here.
 const MAX_DOCUMENT_BYTES = { next: 5 * 1024 ** 2, listed: 1024 ** 2 };
 
+async function prefetchLesson(session: Session, id: string, maxDocumentBytes: number): Promise<void> {
+  const material = await prefetchMaterial(session, id);
+  if (material.type === 'document' && material.body.file.sizeBytes <= maxDocumentBytes)
+    await getFileCache(session).saveFile(material.body.file);
+}
+
 async function prefetchLessons(session: Session, ids: string[], maxDocumentBytes: number): Promise<void> {
-  for (const id of ids) {
-    const material = await session.queryClient.ensureQueryData(buildMaterialQueryOptions(session, id));
-    if (material.type === 'document' && material.body.file.sizeBytes <= maxDocumentBytes)
-      await getFileCache(session).saveFile(material.body.file);
-  }
+  for (const id of ids)
+    await prefetchLesson(session, id, maxDocumentBytes).catch(logFailure(`Prefetch of lesson ${id}`));
 }
 
 function useLessonPrefetch(lessons: MaterialSummary[], maxDocumentBytes: number): void {
@@ -29,8 +32,7 @@ function useLessonPrefetch(lessons: MaterialSummary[], maxDocumentBytes: number)
     .map(({ id }) => id)
     .join();
   useEffect(() => {
-    if (isOnline && joinedIds)
-      prefetchLessons(session, joinedIds.split(','), maxDocumentBytes).catch(logFailure('Lesson prefetch'));
+    if (isOnline && joinedIds) void prefetchLessons(session, joinedIds.split(','), maxDocumentBytes);
   }, [session, isOnline, joinedIds, maxDocumentBytes]);
 }
 

@@ -36,7 +36,10 @@ export function CardLesson({ material }: { material: Material<'card'> }): ReactN
   useCardImagePrefetch(pageCards);
 
   /** Paging over cards that have not loaded is not reading, so it completes nothing. */
-  const stepToCard = useStableCallback((step: number) => reportPosition(index + step, { jumped: !card }));
+  const stepToCard = useStableCallback((step: number) => {
+    // A second swipe can end on the UI thread before the gesture knows that the deck has no further card.
+    reportPosition(Math.min(Math.max(index + step, 0), cardCount - 1), { jumped: !card });
+  });
 
   /** The list is a native modal, which would cover the sheet and its toast. */
   function openAddDeckSheet(): void {

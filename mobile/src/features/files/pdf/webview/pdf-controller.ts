@@ -91,7 +91,8 @@ export function createPdfController(
   /** Loads what the first page does not need, once that page and its text are on screen. */
   async function handleFirstPageDrawn(): Promise<void> {
     await new Promise(requestAnimationFrame);
-    getListeners().onOutlineLoad(await readOutline(pdfDocument));
+    // A document with a damaged outline is still readable.
+    getListeners().onOutlineLoad(await readOutline(pdfDocument).catch(() => []));
     await new pdfjsViewer.GenericL10n(undefined).translate(container);
   }
 
