@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxios } from 'axios';
 import type { FileArea, FileStore, StoredFile } from '@/lib/device';
 import { StorageFullError } from '@/lib/storage/account-storage';
 import type { KeyValueStore } from '@/lib/storage/storage-area';
@@ -115,7 +115,7 @@ export const browserFileStore: FileStore = {
   getPartialSize: async (fileId) => (await readPartialBlob(fileId)).size,
 
   async downloadChunk({ fileId, isContinuation, url, headers, signal, onProgress }) {
-    const { data } = await axios.get<Blob>(url, {
+    const { data } = await createAxios().get<Blob>(url, {
       headers,
       signal,
       responseType: 'blob',

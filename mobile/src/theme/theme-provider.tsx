@@ -22,16 +22,17 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
-/** Builds one style sheet per theme, and returns a hook that picks the current one. */
+/** Returns a hook for the current theme's style sheet, which is built on its first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const createStyles = (theme: Theme): Styles =>
-    StyleSheet.create(addShadowFallbacks(buildStyles(theme), theme));
-  const lightStyles = createStyles(LIGHT_THEME);
-  const darkStyles = createStyles(DARK_THEME);
+  const stylesByTheme = new Map<Theme, Styles>();
   // biome-ignore lint/correctness/noComponentHookFactories: called once per module, so the hook is stable
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const theme = useTheme();
+    const styles =
+      stylesByTheme.get(theme) ?? StyleSheet.create(addShadowFallbacks(buildStyles(theme), theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
   };
 }

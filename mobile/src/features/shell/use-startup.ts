@@ -15,8 +15,7 @@ async function loadStoredState(): Promise<void> {
   registerOutboxKinds(() => OUTBOX_KINDS);
   registerRetainedResponses(() => RETAINED_RESPONSES);
   await usePreferences.persist.rehydrate();
-  await initializeI18n();
-  await restoreSession();
+  await Promise.all([initializeI18n(), restoreSession().catch(logFailure('Session restore'))]);
   await captureInitialLink();
 }
 

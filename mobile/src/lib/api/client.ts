@@ -6,7 +6,14 @@ import {
   type EndpointResponse,
   type UntypedInput,
 } from '@sonbit/contract/endpoint';
-import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  AxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create as createAxios,
+  isAxiosError,
+} from 'axios';
 import { parseResponse } from './parse-response';
 import { RequestError } from './request-error';
 
@@ -53,22 +60,25 @@ function isAlreadyDeleted(endpoint: Endpoint, { status, data }: AxiosResponse): 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { baseUrl, token, signal } = options;
   const authHeaders: ApiClient['authHeaders'] = token ? { Authorization: `Bearer ${token}` } : {};
-  const http = axios.create({
+  const httpConfig = {
     baseURL: baseUrl,
     headers: authHeaders,
     signal,
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     validateStatus: null,
-  });
+  };
+  // Created by the first request, so that the first screen does not wait for axios to load.
+  let http: AxiosInstance | undefined;
 
   async function sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
     if (!options.isOnline()) throw new RequestError('offline');
+    http ??= createAxios(httpConfig);
     const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
     try {
       return await http.request({ ...config, headers: { ...options.getHeaders(), ...config.headers } });
     } catch (error) {
-      if (!axios.isAxiosError(error)) throw error;
+      if (!isAxiosError(error)) throw error;
       // Android reports an expired timeout as a plain network error.
       const hasTimedOut = error.code === AxiosError.ETIMEDOUT || Date.now() >= deadlineMs;
       throw new RequestError(hasTimedOut ? 'timeout' : 'network');
