@@ -1,9 +1,9 @@
 import type { CourseSummary } from '@sonbit/contract/learning';
 import { computeCompletionPercent, isCounted } from '@sonbit/contract/learning-rules';
-import { and, eq, max, not } from 'drizzle-orm';
+import { and, eq, max, not, sql } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import { buildJsonObject, type JsonRow, selectValue, toJsonArray, toScalar } from '../../database/subqueries';
-import { formatIsoTimestamp } from '../../database/timestamps';
+import { formatIsoTimestamp, keepJsonTimestamp } from '../../database/timestamps';
 import { IS_LESSON_OF_COURSE } from '../catalog/course-progress';
 import { courseLessons, courses, lessonProgress } from '../catalog/tables';
 import { buildGradedCondition } from '../exams/attempt-status';
@@ -15,12 +15,17 @@ import { findAssignment, type StudyPlan } from './study-plan';
 export const IS_EXAM_OF_COURSE = and(eq(exams.courseId, courses.id), not(exams.archived));
 
 const LESSON_COMPLETED_AT = toScalar(
-  selectValue(formatIsoTimestamp(lessonProgress.completedAt))
+  selectValue(keepJsonTimestamp(lessonProgress.completedAt))
     .from(lessonProgress)
     .where(
       and(eq(lessonProgress.accountId, ACCOUNT_ID), eq(lessonProgress.materialId, courseLessons.materialId)),
     ),
 );
+
+// An array, because a list of courses holds hundreds of them.
+const LESSON_JSON = sql<
+  [id: string, completedAt: string | null]
+>`json_build_array(${courseLessons.materialId}, ${LESSON_COMPLETED_AT})`;
 
 const LAST_PASS_STARTED_AT = toScalar(
   selectValue(max(examAttempts.startedAt))
@@ -42,10 +47,7 @@ const COURSE_FIELDS = {
   fieldTag: courses.fieldTag,
   coverFileId: courses.coverFileId,
   lessons: toJsonArray(
-    selectValue(buildJsonObject({ id: courseLessons.materialId, completedAt: LESSON_COMPLETED_AT }))
-      .from(courseLessons)
-      .where(IS_LESSON_OF_COURSE)
-      .orderBy(courseLessons.position),
+    selectValue(LESSON_JSON).from(courseLessons).where(IS_LESSON_OF_COURSE).orderBy(courseLessons.position),
   ),
   examId: toScalar(selectValue(exams.id).from(exams).where(IS_EXAM_OF_COURSE)),
   lastPassStartedAt: formatIsoTimestamp(LAST_PASS_STARTED_AT),
@@ -60,7 +62,7 @@ export function toCourseSummary(
   { settings }: AppContext,
 ): CourseSummary {
   const assignment = findAssignment(plan, id);
-  const completedLessons = lessons.filter(({ completedAt }) =>
+  const completedLessons = lessons.filter(([, completedAt]) =>
     isCounted(completedAt, assignment?.countsFrom),
   );
   return {
@@ -71,8 +73,8 @@ export function toCourseSummary(
     examId,
     assignment,
     coverUrl: coverFileId && getFileUrl(settings, coverFileId),
-    lessonIds: lessons.map((lesson) => lesson.id),
-    completedLessonIds: completedLessons.map((lesson) => lesson.id),
+    lessonIds: lessons.map(([lessonId]) => lessonId),
+    completedLessonIds: completedLessons.map(([lessonId]) => lessonId),
     completedLessonCount: completedLessons.length,
     completionPercent: computeCompletionPercent(completedLessons.length, lessons.length),
     examPassed: isCounted(lastPassStartedAt, assignment?.countsFrom),

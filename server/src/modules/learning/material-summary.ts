@@ -2,13 +2,14 @@ import type { LessonProgress, MaterialSummary } from '@sonbit/contract/learning'
 import { isCounted } from '@sonbit/contract/learning-rules';
 import { and, eq } from 'drizzle-orm';
 import { buildJsonObject, type JsonRow, selectValue, toScalar } from '../../database/subqueries';
+import { keepJsonTimestamp } from '../../database/timestamps';
 import { lessonProgress, materials } from '../catalog/tables';
 import { ACCOUNT_ID } from './catalog-sql';
 import { findAssignment, getLessonCountsFrom, type StudyPlan } from './study-plan';
 
 const PROGRESS_FIELDS = {
-  startedAt: lessonProgress.startedAt,
-  completedAt: lessonProgress.completedAt,
+  startedAt: keepJsonTimestamp(lessonProgress.startedAt),
+  completedAt: keepJsonTimestamp(lessonProgress.completedAt),
   positionSec: lessonProgress.positionSec,
   pageIndex: lessonProgress.pageIndex,
   playedRanges: lessonProgress.playedRanges,
