@@ -1,10 +1,10 @@
 import type { Material } from '@sonbit/contract/learning';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '@/components/header';
-import { getVisibleData, QueryFallback, type QueryResult } from '@/components/query-state';
+import { getVisibleData, QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
 import { useSession } from '@/lib/session/session-provider';
 import { buildMaterialQueryOptions } from '../material-query';
@@ -15,36 +15,36 @@ import { useLinkedAnchor } from './use-linked-anchor';
 import { useNextLesson } from './use-next-lesson';
 import { VideoLesson } from './video-lesson';
 
-function useMaterialQuery(id: string): QueryResult<Material> {
-  const session = useSession();
-  const { queryClient } = session;
-  const options = buildMaterialQueryOptions(session, id, useLinkedAnchor());
-  // `useQuery` reports a change from a timer, so a turned page and its cached progress would each render the lesson.
-  useSyncExternalStore(queryClient.getQueryCache().subscribe, () =>
-    queryClient.getQueryData(options.queryKey),
-  );
-  return useQuery({ ...options, subscribed: useIsFocused() });
+const Lesson = memo(function Lesson({ material }: { material: Material }): ReactNode {
+  switch (material.type) {
+    case 'card':
+      return <CardLesson material={material} />;
+    case 'document':
+      return <DocumentLesson material={material} />;
+    case 'video':
+      return <VideoLesson material={material} />;
+  }
+});
+
+/** Turning a page also changes `material.progress`, and that second render must not delay the new page. */
+function DeferredLesson({ material }: { material: Material }): ReactNode {
+  return <Lesson material={useDeferredValue(material)} />;
 }
 
 export function MaterialScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const materialQuery = useMaterialQuery(id);
+  const materialQuery = useQuery({
+    ...buildMaterialQueryOptions(useSession(), id, useLinkedAnchor()),
+    subscribed: useIsFocused(),
+  });
   const material = getVisibleData(materialQuery);
   useNextLessonPrefetch(useNextLesson(material).nextLesson);
 
-  switch (material?.type) {
-    case 'card':
-      return <CardLesson key={id} material={material} />;
-    case 'document':
-      return <DocumentLesson key={id} material={material} />;
-    case 'video':
-      return <VideoLesson key={id} material={material} />;
-    default:
-      return (
-        <Screen header={<DetailHeader title={t('learning.material')} parentHref="/learn" />}>
-          <QueryFallback query={materialQuery} skeleton={['page']} />
-        </Screen>
-      );
-  }
+  if (material) return <DeferredLesson key={id} material={material} />;
+  return (
+    <Screen header={<DetailHeader title={t('learning.material')} parentHref="/learn" />}>
+      <QueryFallback query={materialQuery} skeleton={['page']} />
+    </Screen>
+  );
 }
