@@ -19,8 +19,9 @@ async function createStaffWithCard(server, fields = {}) {
   return staff;
 }
 
+/** Saving a cached photo changes its URI, and expo-image keeps the previous element until the new one has loaded. */
 function getPhoto(app) {
-  return app.page.locator(`img[src^="blob:"]:not(${INACTIVE_TAB_SELECTOR} *)`);
+  return app.page.locator(`img[src^="blob:"]:not(${INACTIVE_TAB_SELECTOR} *)`).last();
 }
 
 async function decodeScreenshot(page) {
