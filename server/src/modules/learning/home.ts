@@ -15,7 +15,16 @@ import { examAttempts } from '../exams/tables';
 import { isDueFor } from '../review/conditions';
 import { reviewItems } from '../review/tables';
 import { buildCatalogOrder, selectCatalogRange } from './catalog-order';
-import { ACCOUNT_ID, getViewerValues, NOW, TODAY, VIEWER_INDEX, VIEWERS, type Viewer } from './catalog-sql';
+import {
+  ACCOUNT_ID,
+  getViewerValues,
+  NOW,
+  TODAY,
+  VIEWER_INDEX,
+  VIEWERS,
+  type Viewer,
+  WEEK_START,
+} from './catalog-sql';
 import { buildContinueList, CONTINUE_FIELDS } from './continue-list';
 import { COURSE_JSON, toCourseSummary } from './course-summary';
 import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
@@ -24,7 +33,6 @@ import { PASSED_EXAM_COUNT } from './study-progress';
 
 // Small enough that the batches of a busy process run on several connections.
 const MAX_BATCH_SIZE = 8;
-const WEEK_START = sql`date_trunc('week', ${TODAY}::timestamp)::date`;
 
 const COURSE_RANGE = selectCatalogRange(courses, {
   pinnedIds: STUDY_PLAN_FIELDS.pinnedCourseIds,

@@ -20,6 +20,7 @@ import { equalsAny } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import { getBooking } from './booking-reads';
 import { trainingErrors } from './errors';
+import { lockBookings, lockSessions } from './locks';
 import { listQuestions } from './programs';
 import { releaseSeats, takeSeats } from './seats';
 import { toSessionTime } from './sessions';
@@ -96,18 +97,19 @@ export async function createBooking(
   return getBooking(context, accountId, bookingId);
 }
 
-/** Serializes the status changes of the bookings that `condition` selects. */
+/** Locks the bookings that `condition` selects and their sessions, and then reads them. */
 export async function selectBookingsForUpdate(
   tx: Executor,
   condition: SQL | undefined,
 ): Promise<LockedBooking[]> {
+  const sessionIds = (await lockBookings(tx, condition)).map(({ sessionId }) => sessionId);
+  await lockSessions(tx, sessionIds);
   const rows = await tx
     .select({ booking: bookings, session: programSessions, programTitle: programs.title })
     .from(bookings)
     .innerJoin(programSessions, eq(programSessions.id, bookings.sessionId))
     .innerJoin(programs, eq(programs.id, bookings.programId))
-    .where(condition)
-    .for('update', { of: bookings });
+    .where(condition);
   return rows.map(({ booking, session, programTitle }) => ({
     ...booking,
     session: toSessionTime(session),

@@ -13,7 +13,6 @@ import type { DecisionKind } from '../decision-kind';
 import { issueAttendanceCertificates, withdrawAttendanceCertificates } from './attendance-certificates';
 import { changeBookingStatuses, type LockedBooking, selectBookingsForUpdate } from './booking-writes';
 import { trainingErrors } from './errors';
-import { lockBookings, lockSessions } from './locks';
 import { listRoster } from './roster';
 import { bookings, programSessions, programs } from './tables';
 
@@ -87,12 +86,7 @@ export const bookingDecisions: DecisionKind<LockedBooking, 'confirmed' | 'reject
     return { ...summary, ...details };
   },
 
-  async lockRequests(tx, ids) {
-    const isRequested = equalsAny(bookings.id, ids);
-    const sessionIds = (await lockBookings(tx, isRequested)).map(({ sessionId }) => sessionId);
-    await lockSessions(tx, sessionIds);
-    return selectBookingsForUpdate(tx, isRequested);
-  },
+  lockRequests: (tx, ids) => selectBookingsForUpdate(tx, equalsAny(bookings.id, ids)),
 
   async applyDecision(tx, requests, { status, reason, now }) {
     for (const { id, session, isSessionCalledOff } of requests) {
