@@ -3,6 +3,7 @@ import { UNANSWERED } from '@sonbit/contract/questions';
 import { act, screen } from '@testing-library/react-native';
 import { launchForm, pressControl } from './forms';
 import { flushUpdates, ID, MEMBER, STAFF } from './launch-app';
+import { QUESTION_PROMPT } from './question-prompt';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -134,15 +135,6 @@ describe('the exam of a course', () => {
     openAttemptId: null,
   };
   const COURSE_RESPONSES = { [`/courses/${COURSE_ID}`]: { ...COURSE, examId: EXAM.id, exam: EXAM } };
-  const QUESTION = {
-    id: ID,
-    text: 'Which layer has no vessels?',
-    options: ['Epidermis', 'Dermis'],
-    imageUrl: null,
-    selectCount: 1,
-    topic: 'Anatomy',
-    lesson: null,
-  };
   const NEW_ATTEMPT = {
     id: randomUUID(),
     examId: EXAM.id,
@@ -156,7 +148,7 @@ describe('the exam of a course', () => {
     submittedAt: null,
     score: null,
     passed: null,
-    questions: [QUESTION],
+    questions: [QUESTION_PROMPT],
     answers: [UNANSWERED],
   };
   const FAILED_ATTEMPT = {
@@ -167,7 +159,7 @@ describe('the exam of a course', () => {
     score: 0,
     passed: false,
     answersHidden: true,
-    questions: [{ ...QUESTION, correct: false, keyCorrected: false }],
+    questions: [{ ...QUESTION_PROMPT, correct: false, keyCorrected: false }],
     answers: [1],
   };
 

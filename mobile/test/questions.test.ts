@@ -1,15 +1,10 @@
 import { UNANSWERED } from '@sonbit/contract/questions';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { flushUpdates, ID, launchApp, MEMBER } from './launch-app';
+import { QUESTION_PROMPT } from './question-prompt';
 
 const SINGLE_QUESTION = {
-  id: ID,
-  text: 'Which layer has no vessels?',
-  options: ['Epidermis', 'Dermis'],
-  imageUrl: null,
-  selectCount: 1,
-  topic: 'Anatomy',
-  lesson: null,
+  ...QUESTION_PROMPT,
   answerIndexes: [0],
   answerIndex: 0,
   explanation: 'It is fed from below.',
