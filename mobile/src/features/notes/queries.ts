@@ -3,9 +3,9 @@ import { buildSearchText, matchesSearch, splitSearchWords } from '@sonbit/contra
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useScreenQueryOptions } from '@/lib/api/use-screen-query-options';
 import { useOutboxEntries } from '@/lib/outbox/use-outbox';
 import { useCanUseFeature, useSession } from '@/lib/session/session-provider';
-import { useDeferredFocus } from '@/lib/use-deferred-focus';
 import { compareNewestFirst } from './note-snapshot';
 import { applyQueuedEdits, getNoteStore, type NoteStore, noteEditKind } from './note-store';
 
@@ -19,8 +19,7 @@ export function useNoteSync(): UseQueryResult<null> {
   return useQuery({
     queryKey: ['note-sync'],
     queryFn: () => noteStore.sync().then(() => null),
-    enabled: useCanUseFeature('learning'),
-    subscribed: useDeferredFocus(),
+    ...useScreenQueryOptions(useCanUseFeature('learning')),
     meta: { isTransient: true },
   });
 }

@@ -1,10 +1,10 @@
 import { type UseQueryResult, useQuery } from '@tanstack/react-query';
 import { getFileCache } from '@/features/files/file-cache';
 import { sumFileBytes } from '@/features/files/saved/saved-item';
+import { useScreenQueryOptions } from '@/lib/api/use-screen-query-options';
 import type { Session } from '@/lib/session/session';
 import { useSession } from '@/lib/session/session-provider';
 import { clearCachedResponses, QUERY_KEY_PREFIX } from '@/lib/storage/query-persistence';
-import { useDeferredFocus } from '@/lib/use-deferred-focus';
 
 async function measureCache(session: Session): Promise<number> {
   const responses = await session.storage.cache.readEntries(QUERY_KEY_PREFIX);
@@ -19,7 +19,7 @@ export function useCacheSize(): UseQueryResult<number> {
     queryKey: ['cache-size'],
     queryFn: () => measureCache(session),
     networkMode: 'always',
-    subscribed: useDeferredFocus(),
+    ...useScreenQueryOptions(),
     meta: { isTransient: true },
   });
 }

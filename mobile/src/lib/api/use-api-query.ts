@@ -10,10 +10,10 @@ import {
   useInfiniteQuery,
   useQuery,
 } from '@tanstack/react-query';
-import { useDeferredFocus } from '../use-deferred-focus';
 import { useApi } from './api-provider';
 import type { ApiClient } from './client';
 import { getListKey, getQueryKey } from './query-keys';
+import { useScreenQueryOptions } from './use-screen-query-options';
 
 // A refetch requests every loaded page in turn, so a list scrolled this far is refetched less often.
 const LONG_LIST = { pageCount: 5, staleTimeMs: 300_000 };
@@ -73,8 +73,7 @@ export function useApiQuery<E extends Endpoint>(
 ): UseQueryResult<EndpointResponse<E>> {
   return useQuery<EndpointResponse<E>>({
     ...buildQueryOptions(useApi(), endpoint, input),
-    enabled: isEnabled,
-    subscribed: useDeferredFocus(),
+    ...useScreenQueryOptions(isEnabled),
     ...(isTransient && TRANSIENT_QUERY),
   });
 }
@@ -94,8 +93,7 @@ export function useApiList<E extends Endpoint>(
     select: flattenPages,
     staleTime: ({ state }) =>
       (state.data?.pages.length ?? 0) > LONG_LIST.pageCount ? LONG_LIST.staleTimeMs : 0,
-    enabled: isEnabled,
-    subscribed: useDeferredFocus(),
+    ...useScreenQueryOptions(isEnabled),
     ...(isTransient && TRANSIENT_QUERY),
   });
 }

@@ -1,6 +1,5 @@
 import { type LearnHome, learningApi } from '@sonbit/contract/learning';
-import { useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
@@ -18,8 +17,7 @@ import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
 import { OpenAttemptBanner } from '@/features/exams/open-attempt-banner';
 import { NoteConflictBanner } from '@/features/notes/conflict-banner';
-import { useApi } from '@/lib/api/api-provider';
-import { buildQueryOptions } from '@/lib/api/use-api-query';
+import { useApiQuery } from '@/lib/api/use-api-query';
 import { getCurrentTime, getServiceToday } from '@/lib/clock';
 import { useAccount } from '@/lib/session/session-provider';
 import { CourseCard } from '../course-card';
@@ -33,7 +31,7 @@ function getDayPeriod(): 'morning' | 'afternoon' | 'evening' {
   return hour < 12 ? 'morning' : 'afternoon';
 }
 
-// Memoized, because the screen renders again when it loses the focus, which is while a lesson opens.
+// Memoized, because the screen renders again whenever it regains the focus.
 const LearnContent = memo(function LearnContent({ home }: { home: LearnHome }): ReactNode {
   const { t } = useTranslation();
   const { summary, courses, materials } = home;
@@ -98,12 +96,7 @@ const LearnContent = memo(function LearnContent({ home }: { home: LearnHome }): 
 export function LearnScreen(): ReactNode {
   const { t } = useTranslation();
   const { displayName } = useAccount();
-  // `useApiQuery` unsubscribes in a transition, which an opening lesson delays past its first progress report.
-  // That report would then refetch and render this screen while it is covered.
-  const homeQuery = useQuery({
-    ...buildQueryOptions(useApi(), learningApi.getHome, {}),
-    subscribed: useIsFocused(),
-  });
+  const homeQuery = useApiQuery(learningApi.getHome, {});
   const header = (
     <TabHeader
       overline={t(`learning.greetings.${getDayPeriod()}`)}
