@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { UNANSWERED } from '@sonbit/contract/questions';
-import { act, screen } from '@testing-library/react-native';
-import { launchForm, pressControl } from './forms';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { launchForm, parseBody, pressControl, settleRequest } from './forms';
 import { flushUpdates, ID, MEMBER, STAFF } from './launch-app';
 import { QUESTION_PROMPT } from './question-prompt';
 
@@ -9,10 +9,10 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const COURSE_ID = randomUUID();
 
-function buildDeck(title: string) {
-  const cards = [1, 2, 3].map((number) => ({
+function buildDeck(title: string, cardCount = 3) {
+  const cards = Array.from({ length: cardCount }, (_, index) => ({
     id: randomUUID(),
-    title: `${title} card ${number}`,
+    title: `${title} card ${index + 1}`,
     text: '',
     imageUrl: null,
   }));
@@ -122,6 +122,38 @@ test('Learn home shows the due date of each assignment, and marks an overdue one
 
   const labels = screen.getAllByText(/^(Overdue|Due) /).map(({ props }) => props.children);
   expect(labels).toEqual(['Overdue · Jan 7', 'Due Jan 20', 'Due Jan 8']);
+});
+
+describe('the position in a deck', () => {
+  const STARTED_DECK = {
+    ...buildDeck('Long', 5),
+    progress: { ...COMPLETED_LESSON.progress, completed: false, pageIndex: 0 },
+  };
+  const DECK_PATH = `/materials/${STARTED_DECK.id}`;
+  const pressNextCard = () => fireEvent.press(screen.getByRole('button', { name: 'Next card' }));
+
+  test('is reported once for cards that are turned in quick succession', async () => {
+    const writes = await openScreen(DECK_PATH, { [DECK_PATH]: STARTED_DECK });
+
+    for (let count = 0; count < 3; count++) {
+      pressNextCard();
+      await act(() => jest.advanceTimersByTimeAsync(200));
+    }
+    await flushUpdates();
+
+    expect(writes.map(parseBody)).toMatchObject([{ pageIndex: 3, jumped: false }]);
+  });
+
+  test('is reported when the deck is closed right after a turn', async () => {
+    const writes = await openScreen(DECK_PATH, { [DECK_PATH]: STARTED_DECK });
+
+    pressNextCard();
+    await pressControl('button', 'Back');
+    // The outbox sends the study time first.
+    await settleRequest(() => writes[0].respond(204));
+
+    expect(writes.map(parseBody)).toContainEqual(expect.objectContaining({ pageIndex: 1 }));
+  });
 });
 
 describe('the exam of a course', () => {

@@ -1,11 +1,12 @@
 import type { Material } from '@sonbit/contract/learning';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '@/components/header';
 import { getVisibleData, QueryFallback } from '@/components/query-state';
 import { Screen } from '@/components/screen';
+import { useScreenQueryOptions } from '@/lib/api/use-screen-query-options';
 import { useSession } from '@/lib/session/session-provider';
 import { buildMaterialQueryOptions } from '../material-query';
 import { useNextLessonPrefetch } from '../use-lesson-prefetch';
@@ -15,7 +16,7 @@ import { useLinkedAnchor } from './use-linked-anchor';
 import { useNextLesson } from './use-next-lesson';
 import { VideoLesson } from './video-lesson';
 
-const Lesson = memo(function Lesson({ material }: { material: Material }): ReactNode {
+function Lesson({ material }: { material: Material }): ReactNode {
   switch (material.type) {
     case 'card':
       return <CardLesson material={material} />;
@@ -24,11 +25,6 @@ const Lesson = memo(function Lesson({ material }: { material: Material }): React
     case 'video':
       return <VideoLesson material={material} />;
   }
-});
-
-/** Turning a page also changes `material.progress`, and that second render must not delay the new page. */
-function DeferredLesson({ material }: { material: Material }): ReactNode {
-  return <Lesson material={useDeferredValue(material)} />;
 }
 
 export function MaterialScreen(): ReactNode {
@@ -36,12 +32,12 @@ export function MaterialScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const materialQuery = useQuery({
     ...buildMaterialQueryOptions(useSession(), id, useLinkedAnchor()),
-    subscribed: useIsFocused(),
+    ...useScreenQueryOptions(),
   });
   const material = getVisibleData(materialQuery);
   useNextLessonPrefetch(useNextLesson(material).nextLesson);
 
-  if (material) return <DeferredLesson key={id} material={material} />;
+  if (material) return <Lesson key={id} material={material} />;
   return (
     <Screen header={<DetailHeader title={t('learning.material')} parentHref="/learn" />}>
       <QueryFallback query={materialQuery} skeleton={['page']} />

@@ -12,6 +12,8 @@ import { recordProgress } from '../progress-outbox';
 import { useLinkedAnchor } from './use-linked-anchor';
 
 const VIDEO_SAVE_INTERVAL_SECONDS = 5;
+// Outlasts a card's slide animation, and makes one report of a scroll across many pages.
+const PAGE_SAVE_DELAY_MS = 300;
 
 /** How a viewer reached a position. */
 interface Movement {
@@ -63,15 +65,18 @@ export function useLessonPosition(material: Material, { isShown = true } = {}): 
   const [position, setPosition] = useState(seekRequest.position);
   const [sittingRanges, setSittingRanges] = useState<PlayedRange[]>([]);
   const savedPosition = useRef(position);
+  const hasJumped = useRef(false);
   const unsavedRanges = useRef<PlayedRange[]>([]);
   const shouldApplyServerPosition = useRef(true);
+  const isVideo = material.type === 'video';
   const playedRanges = [...(material.progress?.playedRanges ?? []), ...sittingRanges];
 
-  function savePosition(newPosition: number, change: { completed?: true; jumped: boolean }): void {
-    const details = material.type === 'video' ? { playedRanges: mergeRanges(unsavedRanges.current) } : {};
+  function savePosition(newPosition: number, change?: { completed: true }): void {
+    const details = isVideo ? { playedRanges: mergeRanges(unsavedRanges.current) } : {};
     recordProgress(session, material, {
       [getPositionField(material.type)]: newPosition,
       courseId,
+      jumped: hasJumped.current,
       ...details,
       ...change,
     });
@@ -89,14 +94,14 @@ export function useLessonPosition(material: Material, { isShown = true } = {}): 
     const { jumped = false, playedRange } = movement;
     if (newPosition !== position) shouldApplyServerPosition.current = false;
     setPosition(newPosition);
+    hasJumped.current = jumped;
     if (playedRange) {
       unsavedRanges.current.push(playedRange);
       setSittingRanges((ranges) => mergeRanges([...ranges, playedRange]));
     }
-    const saveInterval = material.type === 'video' ? VIDEO_SAVE_INTERVAL_SECONDS : 1;
-    if (isCompleting(newPosition, movement)) savePosition(newPosition, { jumped, completed: true });
-    else if (Math.abs(newPosition - savedPosition.current) >= saveInterval)
-      savePosition(newPosition, { jumped });
+    const unsavedDistance = Math.abs(newPosition - savedPosition.current);
+    if (isCompleting(newPosition, movement)) savePosition(newPosition, { completed: true });
+    else if (isVideo && unsavedDistance >= VIDEO_SAVE_INTERVAL_SECONDS) savePosition(newPosition);
   }
 
   // A cached material opens at once; its refresh may bring another device's position, or a linked card's new one.
@@ -112,7 +117,7 @@ export function useLessonPosition(material: Material, { isShown = true } = {}): 
   const recordOpening = useEffectEvent(() => {
     if (material.type === 'card' && isCompleting(0, {}))
       recordProgress(session, material, { courseId, completed: true });
-    else if (material.type !== 'video' && !material.progress) recordProgress(session, material, { courseId });
+    else if (!isVideo && !material.progress) recordProgress(session, material, { courseId });
   });
   // After a renewal, the refresh of a cached lesson can show it as unfinished again.
   const isCompleted = material.progress?.completed === true;
@@ -121,10 +126,14 @@ export function useLessonPosition(material: Material, { isShown = true } = {}): 
   }, [isShown, isCompleted]);
 
   const saveLastPosition = useEffectEvent(() => {
-    if (position !== savedPosition.current || unsavedRanges.current.length > 0)
-      savePosition(position, { jumped: true });
+    if (position !== savedPosition.current || unsavedRanges.current.length > 0) savePosition(position);
   });
   useEffect(() => (isAppActive ? () => saveLastPosition() : undefined), [isAppActive]);
+  useEffect(() => {
+    if (isVideo || position === savedPosition.current) return;
+    const timer = setTimeout(saveLastPosition, PAGE_SAVE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isVideo, position]);
 
   return {
     position,
