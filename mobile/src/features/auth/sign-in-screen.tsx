@@ -21,6 +21,7 @@ import { findPendingResetEmail } from './pending-reset';
 import { useMemberSignInForm, useStaffSignInForm } from './sign-in-forms';
 
 const SIGN_IN_TYPES = ['member', 'staff'] as const;
+type SignInType = (typeof SIGN_IN_TYPES)[number];
 
 /** Scrolls to the top of the viewport, so that it shows with the fields on a small screen or above the keyboard. */
 function SignInError(bannerProps: { error: Error; onRetry(): void }): ReactNode {
@@ -33,14 +34,34 @@ function SignInError(bannerProps: { error: Error; onRetry(): void }): ReactNode 
   );
 }
 
+interface SignInCardProps {
+  signInType: SignInType;
+  onTypeChange(signInType: SignInType): void;
+}
+
+/** A component of its own, because react-hook-form renders a form's owner a second time as it mounts. */
+function SignInCard({ signInType, onTypeChange }: SignInCardProps): ReactNode {
+  const { t } = useTranslation();
+  const options = SIGN_IN_TYPES.map((value) => ({ value, label: t(`auth.accountTypes.${value}`) }));
+  const forms = { member: useMemberSignInForm(), staff: useStaffSignInForm() };
+  const { fields, mutation, onSubmit } = forms[signInType];
+  return (
+    <Card variant="feature">
+      <Segments label={t('auth.accountType')} options={options} value={signInType} onChange={onTypeChange} />
+      {mutation.error && <SignInError error={mutation.error} onRetry={onSubmit} />}
+      <Column key={signInType} gap="lg">
+        {fields}
+      </Column>
+      <Button label={t('auth.signIn')} isBusy={mutation.isPending || mutation.isSuccess} onPress={onSubmit} />
+    </Card>
+  );
+}
+
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const lastSignInType = usePreferences((state) => (state.organizationCode ? 'staff' : 'member'));
-  const [signInType, setSignInType] = useState<(typeof SIGN_IN_TYPES)[number]>(lastSignInType);
-  const options = SIGN_IN_TYPES.map((value) => ({ value, label: t(`auth.accountTypes.${value}`) }));
-  const forms = { member: useMemberSignInForm(), staff: useStaffSignInForm() };
-  const { fields, mutation, onSubmit } = forms[signInType];
+  const [signInType, setSignInType] = useState<SignInType>(lastSignInType);
 
   useEffect(() => {
     if (findPendingResetEmail()) router.navigate('/forgot-password');
@@ -51,23 +72,7 @@ export function SignInScreen(): ReactNode {
       <LanguageButton />
       <BrandHeading />
       {hasExpired && <Banner icon={Clock} tone="warning" message={t('auth.sessionExpired')} />}
-      <Card variant="feature">
-        <Segments
-          label={t('auth.accountType')}
-          options={options}
-          value={signInType}
-          onChange={setSignInType}
-        />
-        {mutation.error && <SignInError error={mutation.error} onRetry={onSubmit} />}
-        <Column key={signInType} gap="lg">
-          {fields}
-        </Column>
-        <Button
-          label={t('auth.signIn')}
-          isBusy={mutation.isPending || mutation.isSuccess}
-          onPress={onSubmit}
-        />
-      </Card>
+      <SignInCard signInType={signInType} onTypeChange={setSignInType} />
       {signInType === 'member' ? (
         <Row gap="sm" justify="center" isWrapping>
           <Text variant="caption">{t('auth.newHere')}</Text>
