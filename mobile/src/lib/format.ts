@@ -6,6 +6,13 @@ import { useLocale } from './i18n';
 
 const BYTES_PER_KB = 1024;
 const BYTES_PER_MB = 1024 ** 2;
+const TEN_THOUSAND = 10_000;
+const TEN_THOUSAND_WON_UNITS: Partial<Record<Locale, string>> = {
+  ko: '만원',
+  ja: '万ウォン',
+  'zh-Hans': ' 万韩元',
+  'zh-Hant': ' 萬韓元',
+};
 const MONTH_AND_DAY = { month: 'short', day: 'numeric' } as const;
 
 /** Date formats add the year when it is not the current one. */
@@ -24,6 +31,8 @@ export interface Formatter {
   formatRelativeDay(timestamp: string): string;
   formatNumber(value: number): string;
   formatWon(amount: number): string;
+  /** Like `formatWon`, but in units of 10,000 where that is exact and the language has them. */
+  formatCompactWon(amount: number): string;
   formatBytes(byteCount: number): string;
 }
 
@@ -41,6 +50,7 @@ function formatInstant(locale: Locale, isoText: string, options: Intl.DateTimeFo
 function createFormatter(locale: Locale): Formatter {
   const t = i18next.getFixedT(locale);
   const { format: formatNumber } = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const formatWon: Formatter['formatWon'] = (amount) => t('common.won', { amount: formatNumber(amount) });
 
   // A date-only string parses as UTC midnight.
   const formatDateWith: Formatter['formatDateWith'] = (date, options) =>
@@ -75,11 +85,16 @@ function createFormatter(locale: Locale): Formatter {
       if (ageInDays === 0) return t('common.today');
       return ageInDays === 1 ? t('common.yesterday') : formatShortDate(date);
     },
-    formatWon: (amount) => t('common.won', { amount: formatNumber(amount) }),
+    formatWon,
+    formatCompactWon(amount) {
+      const unit = TEN_THOUSAND_WON_UNITS[locale];
+      const isExact = amount > 0 && amount % TEN_THOUSAND === 0;
+      return unit && isExact ? formatNumber(amount / TEN_THOUSAND) + unit : formatWon(amount);
+    },
     formatBytes: (byteCount) =>
       byteCount < BYTES_PER_MB
-        ? `${formatNumber(Math.ceil(byteCount / BYTES_PER_KB))} KB`
-        : `${formatNumber(byteCount / BYTES_PER_MB)} MB`,
+        ? `${formatNumber(Math.ceil(byteCount / BYTES_PER_KB))}\u00a0KB`
+        : `${formatNumber(byteCount / BYTES_PER_MB)}\u00a0MB`,
   };
 }
 

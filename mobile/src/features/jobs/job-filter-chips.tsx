@@ -21,12 +21,12 @@ interface JobFilterChipsProps {
 
 export function JobFilterChips({ filters, onChange }: JobFilterChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatWon } = useFormatter();
+  const { formatCompactWon } = useFormatter();
   const allOption = { value: undefined, label: t('common.all') };
   const shiftOptions = SHIFTS.map((value) => ({ value, label: t(`jobs.shifts.${value}`) }));
   const salaryOptions = listSalarySteps(filters.minSalaryKrw).map((value) => ({
     value,
-    label: t('jobs.salaryFrom', { amount: formatWon(value) }),
+    label: t('jobs.salaryFrom', { amount: formatCompactWon(value) }),
   }));
   return (
     <ChipRow>

@@ -12,8 +12,8 @@ export function getEmploymentOptions(): Option<Job['employment']>[] {
   return EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`jobs.employmentTypes.${value}`) }));
 }
 
-export function formatSalary({ formatWon }: Formatter, salaryKrw: number | null): string {
+export function formatSalary({ formatCompactWon }: Formatter, salaryKrw: number | null): string {
   return salaryKrw === null
     ? t('jobs.negotiable')
-    : t('jobs.salaryPerYear', { amount: formatWon(salaryKrw) });
+    : t('jobs.salaryPerYear', { amount: formatCompactWon(salaryKrw) });
 }

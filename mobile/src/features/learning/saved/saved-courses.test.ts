@@ -91,7 +91,9 @@ test('continues an interrupted file from its last whole chunk after a restart', 
 test('says how much space is missing, and downloads nothing', async () => {
   lessonFile = server.addFile('Atlas.pdf', Paths.availableDiskSpace + 30 * 1024 ** 2);
   await saveCourse(session, buildManifest());
-  expect(getDownloadErrors(session).getState()[getCourseRoute(COURSE_ID)].message).toContain('Free up 30 MB');
+  expect(getDownloadErrors(session).getState()[getCourseRoute(COURSE_ID)].message).toContain(
+    'Free up 30\u00a0MB',
+  );
   expect(server.requests).toEqual([]);
 });
 
