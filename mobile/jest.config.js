@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@?react-native',
+  '@dr.pogodin',
   '@rn-primitives',
   '@shopify/flash-list',
   'lucide-react-native',

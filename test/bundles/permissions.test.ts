@@ -78,3 +78,14 @@ test('iOS adopts the scene life cycle', () => {
     'UIWindowSceneSessionRoleApplication',
   );
 });
+
+test.each([
+  ['ios', true],
+  ['android', false],
+])('the library that excludes files from backups is linked on %s: %s', (platform, expected) => {
+  const { dependencies } = runJsonCommand(
+    `expo-modules-autolinking react-native-config --platform ${platform}`,
+  );
+
+  expect('@dr.pogodin/react-native-fs' in dependencies).toBe(expected);
+});
