@@ -21,6 +21,9 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+// The equivalent of `allowFileAccessFromFileURLs`, which Expo sets on both phones' WebViews.
+export const FILE_ACCESS_FLAG = '--allow-file-access-from-files';
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>

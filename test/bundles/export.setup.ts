@@ -1,9 +1,7 @@
 import { execFile } from 'node:child_process';
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { test as setup } from '@playwright/test';
-import { API_URL, EXPORT_DIRECTORY, MOBILE_DIRECTORY } from './exported-files';
+import { API_URL, copyPdfjsBesidePage, EXPORT_DIRECTORY, MOBILE_DIRECTORY } from './exported-files';
 
 const COLD_EXPORT_TIMEOUT_MS = 45 * 60_000;
 
@@ -29,6 +27,5 @@ setup('export the iOS and Android bundles', async () => {
       env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
     },
   );
-  // A native build puts `public/` beside the WebView's page. `expo export` puts it one level up.
-  await cp(join(EXPORT_DIRECTORY, 'pdfjs'), join(EXPORT_DIRECTORY, 'www.bundle/pdfjs'), { recursive: true });
+  await copyPdfjsBesidePage(EXPORT_DIRECTORY);
 });

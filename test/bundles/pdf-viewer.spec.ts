@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { expect, type Page, test } from '@playwright/test';
 import { createPdf as createLatinPdf } from '@sonbit/server/test/files';
-import { getLaunchOptions } from '../../dev/scripts/chromium';
+import { FILE_ACCESS_FLAG, getLaunchOptions } from '../../dev/scripts/chromium';
 import { createPdf } from './create-pdf';
 import { openPdfViewer } from './webview-host';
 
@@ -15,8 +15,7 @@ test.use({
   offline: true,
   isMobile: true,
   hasTouch: true,
-  // The equivalent of `allowFileAccessFromFileURLs`, which Expo sets on both WebViews.
-  launchOptions: getLaunchOptions(['--allow-file-access-from-files']),
+  launchOptions: getLaunchOptions([FILE_ACCESS_FLAG]),
 });
 
 const getPdfPage = (page: Page, pageNumber: number) =>

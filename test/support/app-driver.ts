@@ -11,6 +11,18 @@ const BROWSER_NETWORK_LOG = /^Failed to load resource/;
 /** A phone detaches a preloaded or visited tab that is not selected. A browser keeps it behind the selected one. */
 export const INACTIVE_TAB_SELECTOR = '[style*="z-index: -1"]';
 
+/** A page of the app's origin that runs no script. */
+export const BLANK_PAGE_PATH = '/metadata.json';
+
+/** The `localStorage` of an app that is past the first-launch disclaimer, and signed in if there is a `user`. */
+export function buildLaunchEntries(user?: Credentials): Record<string, string> {
+  return {
+    preferences: JSON.stringify({ state: { hasAcceptedDisclaimer: true }, version: 0 }),
+    'preview/manual-preload': 'true',
+    ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),
+  };
+}
+
 function serveBuildFile(route: Route): Promise<void> {
   const request = route.request();
   const filePath = request.isNavigationRequest() ? 'index.html' : new URL(request.url()).pathname;
@@ -48,13 +60,8 @@ export class AppDriver {
 
   /** Starts the app past the first-launch disclaimer, signed in as `user` if one is given. */
   async open(path: string, user?: Credentials, storedEntries?: Record<string, string>): Promise<void> {
-    const entries = {
-      ...storedEntries,
-      preferences: JSON.stringify({ state: { hasAcceptedDisclaimer: true }, version: 0 }),
-      'preview/manual-preload': 'true',
-      ...(user && { 'secret/token': user.token, 'signed-in-account': JSON.stringify(user.account) }),
-    };
-    const blankUrl = `${this.baseUrl}/metadata.json`;
+    const entries = { ...storedEntries, ...buildLaunchEntries(user) };
+    const blankUrl = this.baseUrl + BLANK_PAGE_PATH;
     if (this.page.url() !== blankUrl) await this.page.goto(blankUrl);
     await this.page.evaluate((values) => void Object.assign(localStorage, values), entries);
     await this.page.goto(this.baseUrl + path);
