@@ -19,9 +19,10 @@ export interface DatabaseOptions {
 export const ADVISORY_LOCKS = { migration: 1, import: 2, completion: 3 };
 /**
  * A statement, because connection poolers refuse these as startup parameters. On tables without statistics,
- * PostgreSQL would spend far longer compiling a query with JIT than running it.
+ * PostgreSQL would spend far longer compiling a query with JIT than running it. Its default
+ * `random_page_cost` assumes a spinning disk, and makes it sort a few rows that an index already holds in order.
  */
-export const SESSION_SETUP_STATEMENT = "set lock_timeout = '5s'; set jit = off";
+export const SESSION_SETUP_STATEMENT = "set lock_timeout = '5s'; set jit = off; set random_page_cost = 1.1";
 
 const POOL_SIZE = 10;
 // Transactions can all be waiting for one lock, so they never get the whole pool.

@@ -1,9 +1,9 @@
 import type { Account } from '@sonbit/contract/auth';
 import type { Profile, ProfileFields } from '@sonbit/contract/career';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import type { AppContext } from '../../context';
+import { defineBatchedLookup } from '../../database/batched-lookup';
 import type { Executor } from '../../database/connection';
-import { definePreparedQuery } from '../../database/queries';
 import { requireFound } from '../../http/common-errors';
 import type { Settings } from '../../settings';
 import { accounts } from '../auth/tables';
@@ -36,17 +36,17 @@ export function toProfile(settings: Settings, { photoFileId, ...fields }: Profil
   return { ...fields, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
 }
 
-const getProfileQuery = definePreparedQuery((db) =>
+const findStoredProfile = defineBatchedLookup(profiles.accountId, (db, matchesKeys) =>
   db
-    .select()
+    .select({ key: profiles.accountId, profile: profiles })
     .from(profiles)
-    .where(eq(profiles.accountId, sql.placeholder('accountId')))
+    .where(matchesKeys)
     .prepare('profile'),
 );
 
 export async function getOwnProfile({ db, settings }: AppContext, account: Account): Promise<Profile> {
-  const [storedProfile] = await getProfileQuery(db).execute({ accountId: account.id });
-  return toProfile(settings, buildProfileRow(account, storedProfile));
+  const row = await findStoredProfile(db, account.id);
+  return toProfile(settings, buildProfileRow(account, row?.profile));
 }
 
 export function updateProfile(

@@ -14,8 +14,8 @@ import {
   materials,
 } from '../catalog/tables';
 import { ACCOUNT_ID, VIEWER } from './catalog-sql';
-import { MATERIAL_JSON, toMaterialSummary } from './material-summary';
-import type { StudyPlan } from './study-plan';
+import { MATERIAL_JSON, STARTED_MATERIAL_JSON, toMaterialSummary } from './material-summary';
+import type { AssignedStudy } from './study-plan';
 
 const COUNTS_FROM = selectCourseCountsFrom(ACCOUNT_ID, courseProgress.courseId);
 
@@ -41,7 +41,7 @@ const NEXT_LESSON_ID = selectValue(courseLessons.materialId)
 
 export const CONTINUE_FIELDS = {
   startedLessons: toJsonArray(
-    selectValue(MATERIAL_JSON)
+    selectValue(STARTED_MATERIAL_JSON)
       .from(lessonProgress)
       .innerJoin(materials, eq(materials.id, lessonProgress.materialId))
       .where(
@@ -77,16 +77,18 @@ export const CONTINUE_FIELDS = {
 /** Lists the unfinished lessons and the next lesson of each course in progress, most recently studied first. */
 export function buildContinueList(
   { startedLessons, nextLessons }: JsonRow<typeof CONTINUE_FIELDS>,
-  plan: StudyPlan,
+  plan: AssignedStudy,
 ): ContinueItem[] {
   const candidates = [
-    ...nextLessons.flatMap(({ lesson, ...course }) => (lesson ? [{ lesson, ...course }] : [])),
+    ...nextLessons.flatMap(({ lesson, courseId, lastStudiedAt }) =>
+      lesson ? [{ lesson, courseId, lastStudiedAt }] : [],
+    ),
     ...startedLessons.map((lesson) => ({ lesson, courseId: null, lastStudiedAt: null })),
   ];
   return candidates
     .filter(({ lesson }, index) => index === candidates.findIndex((other) => other.lesson.id === lesson.id))
     .flatMap(({ lesson, courseId, lastStudiedAt }) => {
-      const item = { ...toMaterialSummary(lesson, plan), courseId };
+      const item = Object.assign(toMaterialSummary(lesson, plan), { courseId });
       // Neither time is set for a lesson that was started only before its renewal.
       const studiedAt = item.progress?.updatedAt ?? lastStudiedAt;
       return studiedAt ? [{ item, studiedAt }] : [];

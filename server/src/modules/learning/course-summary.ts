@@ -10,7 +10,7 @@ import { buildGradedCondition } from '../exams/attempt-status';
 import { examAttempts, exams } from '../exams/tables';
 import { getFileUrl } from '../files/urls';
 import { ACCOUNT_ID, NOW } from './catalog-sql';
-import { findAssignment, type StudyPlan } from './study-plan';
+import { type AssignedStudy, findAssignment } from './study-plan';
 
 export const IS_EXAM_OF_COURSE = and(eq(exams.courseId, courses.id), not(exams.archived));
 
@@ -58,7 +58,7 @@ export const COURSE_JSON = buildJsonObject(COURSE_FIELDS);
 
 export function toCourseSummary(
   { id, orgId, title, fieldTag, examId, coverFileId, lessons, lastPassStartedAt }: CourseRow,
-  plan: StudyPlan,
+  plan: AssignedStudy,
   { settings }: AppContext,
 ): CourseSummary {
   const assignment = findAssignment(plan, id);

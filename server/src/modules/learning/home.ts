@@ -71,7 +71,7 @@ const getHomeQuery = definePreparedQuery((db) =>
   db
     .select({
       viewerIndex: VIEWER_INDEX.mapWith(Number),
-      plan: buildJsonObject(STUDY_PLAN_FIELDS),
+      plan: buildJsonObject({ assignments: STUDY_PLAN_FIELDS.assignments }),
       totals: TOTALS_JSON,
       continueRows: CONTINUE_FIELDS,
       unsubmittedAttempts: toJsonArray(
@@ -114,9 +114,9 @@ export async function getLearnHome(
     home = await loadHomeRow(db, viewer);
   }
   const { plan, totals, continueRows, unsubmittedAttempts, courseRows, materialRows } = home;
-  const { secondsThisWeek, ...counts } = totals;
+  const { reviewDueCount, secondsThisWeek, examsPassed } = totals;
   return {
-    summary: { ...counts, minutesThisWeek: toStudyMinutes(secondsThisWeek) },
+    summary: { reviewDueCount, examsPassed, minutesThisWeek: toStudyMinutes(secondsThisWeek) },
     openAttempts: unsubmittedAttempts,
     continue: buildContinueList(continueRows, plan),
     courses: courseRows.map((row) => toCourseSummary(row, plan, context)),

@@ -5,16 +5,16 @@ import { buildJsonObject, type JsonRow, selectValue, toScalar } from '../../data
 import { keepJsonTimestamp } from '../../database/timestamps';
 import { lessonProgress, materials } from '../catalog/tables';
 import { ACCOUNT_ID } from './catalog-sql';
-import { findAssignment, getLessonCountsFrom, type StudyPlan } from './study-plan';
+import { type AssignedStudy, findAssignment, getLessonCountsFrom } from './study-plan';
 
-const PROGRESS_FIELDS = {
+const PROGRESS_JSON = buildJsonObject({
   startedAt: keepJsonTimestamp(lessonProgress.startedAt),
   completedAt: keepJsonTimestamp(lessonProgress.completedAt),
   positionSec: lessonProgress.positionSec,
   pageIndex: lessonProgress.pageIndex,
   playedRanges: lessonProgress.playedRanges,
   updatedAt: lessonProgress.updatedAt,
-};
+});
 
 const MATERIAL_FIELDS = {
   id: materials.id,
@@ -25,7 +25,7 @@ const MATERIAL_FIELDS = {
   requiresVerified: materials.requiresVerified,
   length: materials.length,
   progress: toScalar(
-    selectValue(buildJsonObject(PROGRESS_FIELDS))
+    selectValue(PROGRESS_JSON)
       .from(lessonProgress)
       .where(and(eq(lessonProgress.accountId, ACCOUNT_ID), eq(lessonProgress.materialId, materials.id))),
   ),
@@ -33,6 +33,8 @@ const MATERIAL_FIELDS = {
 export type MaterialRow = JsonRow<typeof MATERIAL_FIELDS>;
 
 export const MATERIAL_JSON = buildJsonObject(MATERIAL_FIELDS);
+/** For a query that has already joined the account's `lessonProgress`. */
+export const STARTED_MATERIAL_JSON = buildJsonObject({ ...MATERIAL_FIELDS, progress: PROGRESS_JSON });
 
 function toCountedProgress(row: MaterialRow['progress'], countsFrom: string | null): LessonProgress | null {
   if (!row) return null;
@@ -42,14 +44,29 @@ function toCountedProgress(row: MaterialRow['progress'], countsFrom: string | nu
   return isOutdated ? null : { completed, positionSec, pageIndex, playedRanges, updatedAt };
 }
 
+function buildSummary(row: MaterialRow, plan: AssignedStudy, countsFrom: string | null): MaterialSummary {
+  // Listed, because Node 20 is slow to spread an object and then add a property.
+  const { id, orgId, type, title, fieldTag, requiresVerified, length } = row;
+  const progress = toCountedProgress(row.progress, countsFrom);
+  return {
+    id,
+    orgId,
+    type,
+    title,
+    fieldTag,
+    requiresVerified,
+    length,
+    progress,
+    assignment: findAssignment(plan, id),
+  };
+}
+
 /** Shows the material as unfinished while any assignment asks for it again. */
-export function toMaterialSummary(row: MaterialRow, plan: StudyPlan): MaterialSummary {
-  const progress = toCountedProgress(row.progress, getLessonCountsFrom(plan, row.id));
-  return { ...row, progress, assignment: findAssignment(plan, row.id) };
+export function toMaterialSummary(row: MaterialRow, plan: AssignedStudy): MaterialSummary {
+  return buildSummary(row, plan, getLessonCountsFrom(plan, row.id));
 }
 
 /** Shows the progress that counts in one course. Another course's renewal does not undo it. */
-export function toLessonSummary(row: MaterialRow, plan: StudyPlan, courseId: string): MaterialSummary {
-  const progress = toCountedProgress(row.progress, findAssignment(plan, courseId)?.countsFrom ?? null);
-  return { ...row, progress, assignment: findAssignment(plan, row.id) };
+export function toLessonSummary(row: MaterialRow, plan: AssignedStudy, courseId: string): MaterialSummary {
+  return buildSummary(row, plan, findAssignment(plan, courseId)?.countsFrom ?? null);
 }

@@ -79,6 +79,8 @@ export const STUDY_PLAN_FIELDS = {
 
 /** What one account has been assigned and has started. It orders the lists, and decides which study counts. */
 export type StudyPlan = JsonRow<typeof STUDY_PLAN_FIELDS>;
+/** The part of a plan that a summary needs. */
+export type AssignedStudy = Pick<StudyPlan, 'assignments'>;
 
 export const STUDY_PLAN_JSON = toAggregate(selectValue(buildJsonObject(STUDY_PLAN_FIELDS)).from(studyPlan));
 
@@ -91,18 +93,18 @@ export async function getStudyPlan(db: Database, viewer: Viewer): Promise<StudyP
   return requireFound(row).plan;
 }
 
-function findCurrentAssignment(plan: StudyPlan, itemId: string | null): AssignmentRow | undefined {
+function findCurrentAssignment(plan: AssignedStudy, itemId: string | null): AssignmentRow | undefined {
   return plan.assignments.find(({ courseId, materialId }) => (courseId ?? materialId) === itemId);
 }
 
 /** Returns the current assignment of a course or a material. */
-export function findAssignment(plan: StudyPlan, itemId: string): Assignment | null {
+export function findAssignment(plan: AssignedStudy, itemId: string): Assignment | null {
   const row = findCurrentAssignment(plan, itemId);
   return row ? { dueDate: row.dueDate, countsFrom: row.countsFrom, completedAt: row.completedAt } : null;
 }
 
 /** Returns the latest time from which a current assignment, of the material or of a course, asks for it again. */
-export function getLessonCountsFrom(plan: StudyPlan, lessonId: string): string | null {
+export function getLessonCountsFrom(plan: AssignedStudy, lessonId: string): string | null {
   const times = plan.assignments
     .filter(
       ({ materialId, renewedLessonIds }) => materialId === lessonId || renewedLessonIds.includes(lessonId),
