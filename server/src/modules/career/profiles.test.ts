@@ -63,3 +63,15 @@ it('deletes the photo and the proofs with the account', async () => {
   await member.call(authApi.deleteAccount, { body: { password: member.password } });
   expect(await countMediaFiles(server)).toBe(0);
 });
+
+it('answers simultaneous reads with each member’s own profile', async () => {
+  const [nurse, newcomer, stylist] = await Promise.all([1, 2, 3].map(() => createMember(server)));
+  await nurse.call(careerApi.updateProfile, { body: { headline: 'Nurse' } });
+  await stylist.call(careerApi.updateProfile, { body: { headline: 'Stylist' } });
+
+  const profiles = await Promise.all(
+    [stylist, newcomer, nurse].map((member) => member.call(careerApi.getProfile)),
+  );
+
+  expect(profiles.map(({ headline }) => headline)).toEqual(['Stylist', '', 'Nurse']);
+});
