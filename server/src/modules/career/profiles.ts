@@ -36,6 +36,7 @@ export function toProfile(settings: Settings, { photoFileId, ...fields }: Profil
   return { ...fields, photoUrl: photoFileId && getFileUrl(settings, photoFileId) };
 }
 
+// Batched, because this read misses its throughput target with a query for each request.
 const findStoredProfile = defineBatchedLookup(profiles.accountId, (db, matchesKeys) =>
   db
     .select({ key: profiles.accountId, profile: profiles })

@@ -102,14 +102,16 @@ export async function selectBookingsForUpdate(
   tx: Executor,
   condition: SQL | undefined,
 ): Promise<LockedBooking[]> {
-  const sessionIds = (await lockBookings(tx, condition)).map(({ sessionId }) => sessionId);
+  const lockedRows = await lockBookings(tx, condition);
+  const bookingIds = lockedRows.map(({ id }) => id);
+  const sessionIds = lockedRows.map(({ sessionId }) => sessionId);
   await lockSessions(tx, sessionIds);
   const rows = await tx
     .select({ booking: bookings, session: programSessions, programTitle: programs.title })
     .from(bookings)
     .innerJoin(programSessions, eq(programSessions.id, bookings.sessionId))
     .innerJoin(programs, eq(programs.id, bookings.programId))
-    .where(condition);
+    .where(equalsAny(bookings.id, bookingIds));
   return rows.map(({ booking, session, programTitle }) => ({
     ...booking,
     session: toSessionTime(session),

@@ -17,9 +17,12 @@ export async function lockAccountsAgainstDeletion(tx: Executor, condition: SQL):
   return rows.map(({ id }) => id);
 }
 
-export function lockBookings(tx: Executor, condition: SQL | undefined): Promise<{ sessionId: string }[]> {
+export function lockBookings(
+  tx: Executor,
+  condition: SQL | undefined,
+): Promise<{ id: string; sessionId: string }[]> {
   return tx
-    .select({ sessionId: bookings.sessionId })
+    .select({ id: bookings.id, sessionId: bookings.sessionId })
     .from(bookings)
     .where(condition)
     .orderBy(bookings.id)
