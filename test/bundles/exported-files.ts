@@ -6,6 +6,8 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 export const API_URL = 'https://api.example.com';
 export const MOBILE_DIRECTORY = fileURLToPath(new URL('../../mobile', import.meta.url));
 export const EXPORT_DIRECTORY = join(MOBILE_DIRECTORY, '.expo/test-export');
+/** Where `npm run build` writes the minified export. */
+export const RELEASE_EXPORT_DIRECTORY = join(MOBILE_DIRECTORY, 'dist');
 
 /** Exported file names hold a content hash, so a file is found by its extension. */
 export function findExportedFile(
